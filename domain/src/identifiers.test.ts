@@ -1,0 +1,28 @@
+import { expect, test } from 'vitest';
+import { parseIdentifier } from './identifiers';
+
+test.each([
+  '0803 123 4567',
+  '0803-123-4567',
+  '803 123 4567',
+  '+234 (0) 803 123 4567',
+  '2348031234567',
+  '\u202a+234 803 123 4567\u202c',
+])('normalizes the phone number "%s" to E.164', (text) => {
+  expect(parseIdentifier(text)).toEqual({ kind: 'phone', value: '+2348031234567' });
+});
+
+test('accepts a foreign phone number', () => {
+  expect(parseIdentifier('+1 (312) 555-0142')).toEqual({ kind: 'phone', value: '+13125550142' });
+});
+
+test('normalizes an email address', () => {
+  expect(parseIdentifier(' Amaka@Example.COM ')).toEqual({
+    kind: 'email',
+    value: 'amaka@example.com',
+  });
+});
+
+test.each(['080312345678', 'amaka', 'amaka@gmail', ''])('rejects the identifier "%s"', (text) => {
+  expect(parseIdentifier(text)).toBeUndefined();
+});

@@ -1,0 +1,30 @@
+import type { NumberSchema } from 'yup';
+import { createIntegerSchema } from './validation';
+
+export type LocationKind = 'state' | 'lga' | 'city' | 'town' | 'neighbourhood';
+
+export interface Coordinates {
+  latitude: number;
+  longitude: number;
+}
+
+/** A gazetteer entry. Names repeat across states, so records refer to the id. */
+export interface Location extends Coordinates {
+  id: number;
+  name: string;
+  kind: LocationKind;
+  /** Null for a state. */
+  lga: string | null;
+  state: string;
+}
+
+const MAX_LOCATION_ID = 2 ** 31 - 1;
+
+export function createLocationIdSchema(): NumberSchema {
+  return createIntegerSchema('the area', 1, MAX_LOCATION_ID);
+}
+
+/** "Lekki Phase 1, Eti-Osa, Lagos", with a repeated name written once. */
+export function formatLocation({ name, lga, state }: Location): string {
+  return [...new Set([name, lga ?? state, state])].join(', ');
+}

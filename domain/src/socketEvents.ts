@@ -1,0 +1,18 @@
+import type { ErrorBody } from './errors';
+import type { Notification } from './notifications';
+
+export type Acknowledge<Result = object> = (response: Result | { error: ErrorBody }) => void;
+
+export interface ListingEvent {
+  listingId: string;
+}
+
+export interface ServerEvents {
+  'availability:changed': (event: ListingEvent) => void;
+  'notification:created': (notification: Notification) => void;
+}
+
+export interface ClientEvents {
+  'listing:subscribe': (event: ListingEvent, acknowledge: Acknowledge) => void;
+  'listing:unsubscribe': (event: ListingEvent, acknowledge: Acknowledge) => void;
+}
