@@ -1,0 +1,4 @@
+import type { DevServer } from '../server/devServer';
+import type { SeedUserIds } from './accounts';
+
+export async function seedSavedItems(server: DevServer, userIds: SeedUserIds): Promise<void> {}

@@ -1,0 +1,17 @@
+import type { DevServer } from '../server/devServer';
+import { runJobs } from '../server/runJobs';
+import { seedAccounts } from './accounts';
+import { seedBookings } from './bookings';
+import { seedListings } from './listings';
+import { seedReviews } from './reviews';
+import { seedSavedItems } from './savedItems';
+
+/** Each step goes through the real services, and returns the clock to real time. */
+export async function seedDatabase(server: DevServer): Promise<void> {
+  const userIds = await seedAccounts(server);
+  await seedListings(server, userIds);
+  await seedBookings(server, userIds);
+  await seedReviews(server, userIds);
+  await seedSavedItems(server, userIds);
+  await runJobs(server.context);
+}

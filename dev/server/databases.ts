@@ -1,0 +1,75 @@
+import { randomBytes } from 'node:crypto';
+import { Client, escapeIdentifier } from 'pg';
+
+export const DEV_DATABASE_URL =
+  process.env.DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432/zaure_dev';
+
+const CONNECTION_TIMEOUT_MS = 5_000;
+
+/** Returns the URL of another database on the server that DEV_DATABASE_URL names. */
+function getDatabaseUrl(databaseName: string): string {
+  const url = new URL(DEV_DATABASE_URL);
+  url.pathname = databaseName;
+  return url.href;
+}
+
+export function getDatabaseName(databaseUrl: string): string {
+  return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+}
+
+/** Runs a statement on the server's maintenance database and returns its row count. */
+async function runMaintenanceQuery(statement: string, values: string[] = []): Promise<number> {
+  const client = new Client({
+    connectionString: getDatabaseUrl('postgres'),
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  await client.connect();
+  try {
+    const result = await client.query(statement, values);
+    return result.rows.length;
+  } finally {
+    await client.end();
+  }
+}
+
+/** Exits the process with one message when the PostgreSQL server cannot be reached. */
+export async function checkDatabaseServer(): Promise<void> {
+  try {
+    await runMaintenanceQuery('SELECT 1');
+  } catch (error) {
+    const cause: unknown = error instanceof AggregateError ? error.errors[0] : error;
+    console.error(
+      `Cannot reach PostgreSQL (${cause}).\n` +
+        'Start a PostgreSQL server and set DATABASE_URL to its address, for example:\n' +
+        '  export DATABASE_URL=postgres://user:password@localhost:5432/zaure_dev'
+    );
+    process.exit(1);
+  }
+}
+
+export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
+  const databaseName = getDatabaseName(databaseUrl);
+  const rowCount = await runMaintenanceQuery('SELECT 1 FROM pg_database WHERE datname = $1', [
+    databaseName,
+  ]);
+  if (rowCount > 0) return;
+  await runMaintenanceQuery(
+    `CREATE DATABASE ${escapeIdentifier(databaseName)} TEMPLATE template0 ENCODING UTF8`
+  );
+}
+
+/** Creates a database with a random name, empty or as a copy of templateUrl, and returns its URL. */
+export async function createTemporaryDatabase(templateUrl?: string): Promise<string> {
+  const databaseName = `zaure_test_${randomBytes(6).toString('hex')}`;
+  const templateName = templateUrl ? getDatabaseName(templateUrl) : 'template0';
+  await runMaintenanceQuery(
+    `CREATE DATABASE ${databaseName} TEMPLATE ${escapeIdentifier(templateName)} ENCODING UTF8`
+  );
+  return getDatabaseUrl(databaseName);
+}
+
+export async function dropDatabase(databaseUrl: string): Promise<void> {
+  await runMaintenanceQuery(
+    `DROP DATABASE ${escapeIdentifier(getDatabaseName(databaseUrl))} WITH (FORCE)`
+  );
+}

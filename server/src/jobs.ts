@@ -1,0 +1,22 @@
+import type { Job, PeriodicTask } from './lib/jobQueue';
+import { ACCOUNT_JOBS, ACCOUNT_TASKS } from './modules/accounts/accounts.jobs';
+import { BOOKING_TASKS } from './modules/bookings/bookings.jobs';
+import { NOTIFICATION_JOBS } from './modules/notifications/notifications.jobs';
+import { PAYMENT_JOBS, PAYMENT_TASKS } from './modules/payments/payments.jobs';
+import { PAYOUT_JOBS, PAYOUT_TASKS } from './modules/payouts/payouts.jobs';
+import { SEND_SEARCH_ALERTS_JOB } from './modules/savedSearches/alerts.service';
+
+export const JOBS: Job[] = [
+  ...ACCOUNT_JOBS,
+  ...NOTIFICATION_JOBS,
+  ...PAYMENT_JOBS,
+  ...PAYOUT_JOBS,
+  SEND_SEARCH_ALERTS_JOB,
+];
+
+export const PERIODIC_TASKS: PeriodicTask[] = [
+  ...PAYMENT_TASKS,
+  ...BOOKING_TASKS,
+  ...PAYOUT_TASKS,
+  ...ACCOUNT_TASKS,
+];

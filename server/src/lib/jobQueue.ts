@@ -1,0 +1,62 @@
+import { Logger, parseCronItems, run, type Runner, type TaskList } from 'graphile-worker';
+import { sql } from 'kysely';
+import type { Pool } from 'pg';
+import { object, string } from 'yup';
+import type { ServerContext } from './context';
+import type { Database } from './database';
+
+/** Background work on one row. A job that throws is retried with backoff, so it is idempotent. */
+export interface Job {
+  name: string;
+  run(context: ServerContext, recordId: string): Promise<void>;
+}
+
+/** Idempotent work that compares deadline columns with context.clock on every scheduled run. */
+export interface PeriodicTask {
+  name: string;
+  run(context: ServerContext): Promise<void>;
+}
+
+const JOB_CONCURRENCY = 4;
+const EVERY_MINUTE = '* * * * *';
+const jobPayloadSchema = object({ recordId: string().required() });
+
+/** Pass the transaction that writes the row: the job then exists exactly when the row does. */
+export async function enqueueJob(database: Database, job: Job, recordId: string): Promise<void> {
+  const payload = JSON.stringify({ recordId });
+  await sql`SELECT 1 FROM graphile_worker.add_job(${job.name}, ${payload}::json)`.execute(database);
+}
+
+export function startJobRunner(
+  context: ServerContext,
+  pool: Pool,
+  jobs: Job[],
+  periodicTasks: PeriodicTask[]
+): Promise<Runner> {
+  const taskList: TaskList = {};
+  for (const job of jobs) {
+    taskList[job.name] = (payload) =>
+      job.run(context, jobPayloadSchema.validateSync(payload).recordId);
+  }
+  for (const task of periodicTasks) {
+    taskList[task.name] = () => task.run(context);
+  }
+
+  // The next scheduled run replaces a retry, and jobKey keeps runs from accumulating.
+  const cronItems = periodicTasks.map(({ name }) => ({
+    task: name,
+    match: context.config.periodicTaskSchedule ?? EVERY_MINUTE,
+    options: { maxAttempts: 1, jobKey: name, backfillPeriod: 0 },
+  }));
+
+  return run({
+    pgPool: pool,
+    taskList,
+    parsedCronItems: parseCronItems(cronItems),
+    concurrency: JOB_CONCURRENCY,
+    noHandleSignals: true,
+    logger: new Logger(() => (level, message) => {
+      context.logger[level === 'error' ? 'error' : 'debug'](message);
+    }),
+  });
+}

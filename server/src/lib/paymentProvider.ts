@@ -1,0 +1,5 @@
+export interface PaymentProvider {
+  getStatus(
+    ref: string
+  ): Promise<{ status: 'pending' | 'succeeded' | 'failed'; amountKobo: number }>;
+}

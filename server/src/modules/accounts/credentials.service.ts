@@ -1,0 +1,60 @@
+import { hash as hashPassword, verify as verifyPassword } from '@node-rs/argon2';
+import type { Session, SignInInput, SignUpInput } from '@zaure/domain/accounts';
+import { randomUUID } from 'node:crypto';
+import type { ServerContext } from '../../lib/context';
+import { HttpError } from '../../lib/httpError';
+import type { RateLimit } from '../../lib/rateLimiter';
+import { createSession } from './sessions.service';
+import { findUserByIdentifier, insertUser } from './users.repository';
+
+const FAILED_SIGN_IN_LIMIT: RateLimit = {
+  name: 'failed_sign_in',
+  maxCount: 10,
+  windowSeconds: 15 * 60,
+  message: 'That was 10 wrong passwords. Try again in 15 minutes.',
+};
+
+// Verified in place of a real hash, so that an unknown account takes as long as a known one.
+const placeholderPasswordHash = await hashPassword(randomUUID());
+
+export async function signUp(context: ServerContext, input: SignUpInput): Promise<Session> {
+  const isEmail = input.identifier.includes('@');
+  const user = await insertUser(context.database, {
+    displayName: input.displayName,
+    email: isEmail ? input.identifier : null,
+    phone: isEmail ? null : input.identifier,
+    passwordHash: await hashPassword(input.password),
+    createdAt: context.clock.getCurrentTime(),
+  });
+  if (!user) {
+    const message = `That ${isEmail ? 'email' : 'phone number'} already has an account. Sign in instead.`;
+    throw new HttpError(409, 'identifier_taken', message, { identifier: message });
+  }
+  return createSession(context, user);
+}
+
+export async function signIn(context: ServerContext, input: SignInInput): Promise<Session> {
+  const user = await findUserByIdentifier(context.database, input.identifier);
+
+  // Counting before the check keeps parallel attempts within the limit.
+  const rateLimitKey = user?.id ?? input.identifier;
+  await context.rateLimiter.countAttempt(FAILED_SIGN_IN_LIMIT, rateLimitKey);
+  const isPasswordCorrect = await verifyPassword(
+    user?.passwordHash ?? placeholderPasswordHash,
+    input.password
+  );
+  if (!user || !isPasswordCorrect) {
+    throw new HttpError(
+      401,
+      'invalid_credentials',
+      'That email, phone number or password is not right.'
+    );
+  }
+  await context.rateLimiter.resetCount(FAILED_SIGN_IN_LIMIT, rateLimitKey);
+
+  if (user.suspendedAt) {
+    const message = `This account is suspended. Write to ${context.config.supportEmail} for help.`;
+    throw new HttpError(403, 'account_suspended', message);
+  }
+  return createSession(context, user);
+}

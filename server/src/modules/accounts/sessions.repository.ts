@@ -1,0 +1,83 @@
+import type { Insertable, Selectable } from 'kysely';
+import type { Database, Transaction } from '../../lib/database';
+import type { Sessions } from '../../lib/database.generated';
+import type { UserRow } from './users.repository';
+
+export type SessionRow = Selectable<Sessions>;
+
+export interface AuthenticatedUser extends UserRow {
+  sessionId: string;
+}
+
+export function insertSession(
+  database: Database,
+  session: Insertable<Sessions>
+): Promise<SessionRow> {
+  return database.insertInto('sessions').values(session).returningAll().executeTakeFirstOrThrow();
+}
+
+export function findSessionUser(
+  database: Database,
+  sessionId: string
+): Promise<AuthenticatedUser | undefined> {
+  return database
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .selectAll('users')
+    .select('sessions.id as sessionId')
+    .where('sessions.id', '=', sessionId)
+    .where('users.suspendedAt', 'is', null)
+    .executeTakeFirst();
+}
+
+export function lockSessionByRefreshToken(
+  transaction: Transaction,
+  tokenHash: string
+): Promise<SessionRow | undefined> {
+  return transaction
+    .selectFrom('sessions')
+    .innerJoin('refreshTokens', 'refreshTokens.sessionId', 'sessions.id')
+    .selectAll('sessions')
+    .where('refreshTokens.tokenHash', '=', tokenHash)
+    .forUpdate('sessions')
+    .executeTakeFirst();
+}
+
+export async function extendSession(
+  database: Database,
+  sessionId: string,
+  expiresAt: Date
+): Promise<void> {
+  await database.updateTable('sessions').set({ expiresAt }).where('id', '=', sessionId).execute();
+}
+
+export async function deleteSession(database: Database, sessionId: string): Promise<void> {
+  await database.deleteFrom('sessions').where('id', '=', sessionId).execute();
+}
+
+export async function deleteExpiredSessions(database: Database, now: Date): Promise<void> {
+  await database.deleteFrom('sessions').where('expiresAt', '<=', now).execute();
+}
+
+export async function insertRefreshToken(
+  database: Database,
+  sessionId: string,
+  tokenHash: string
+): Promise<void> {
+  await database.insertInto('refreshTokens').values({ sessionId, tokenHash }).execute();
+}
+
+/** Returns the time of the token's first use, which is `now` unless it was used before. */
+export async function markRefreshTokenUsed(
+  database: Database,
+  tokenHash: string,
+  now: Date
+): Promise<Date> {
+  const { usedAt } = await database
+    .updateTable('refreshTokens')
+    .set((builder) => ({ usedAt: builder.fn.coalesce('usedAt', builder.val(now)) }))
+    .where('tokenHash', '=', tokenHash)
+    .returning('usedAt')
+    .executeTakeFirstOrThrow();
+  return usedAt ?? now;
+}

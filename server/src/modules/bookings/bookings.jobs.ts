@@ -1,0 +1,3 @@
+import type { Job, PeriodicTask } from '../../lib/jobQueue';
+
+export const BOOKING_TASKS: PeriodicTask[] = [];

@@ -1,0 +1,5 @@
+import type { Job, PeriodicTask } from '../../lib/jobQueue';
+
+export const PAYOUT_JOBS: Job[] = [];
+
+export const PAYOUT_TASKS: PeriodicTask[] = [];

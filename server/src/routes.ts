@@ -1,0 +1,49 @@
+import { Router } from 'express';
+import type { ServerContext } from './lib/context';
+import { createAccountsRouter } from './modules/accounts/accounts.routes';
+import { createAvailabilityRouter } from './modules/availability/availability.routes';
+import { createBookingsRouter } from './modules/bookings/bookings.routes';
+import { createDashboardRouter } from './modules/dashboard/dashboard.routes';
+import { createEarningsRouter } from './modules/earnings/earnings.routes';
+import { createListingsRouter } from './modules/listings/listings.routes';
+import { createNotificationsRouter } from './modules/notifications/notifications.routes';
+import { createPaymentWebhookRouter } from './modules/payments/webhook.routes';
+import { createSharePageRouter } from './modules/listings/sharePage.routes';
+import { createLocationsRouter } from './modules/locations/locations.routes';
+import { createPaymentsRouter } from './modules/payments/payments.routes';
+import { createPayoutsRouter } from './modules/payouts/payouts.routes';
+import { createPhotosRouter } from './modules/photos/photos.routes';
+import { createReviewsRouter } from './modules/reviews/reviews.routes';
+import { createSavedSearchesRouter } from './modules/savedSearches/savedSearches.routes';
+import { createSearchRouter } from './modules/search/search.routes';
+import { createTransactionsRouter } from './modules/transactions/transactions.routes';
+import { createVerificationRouter } from './modules/verification/verification.routes';
+import { createWishlistRouter } from './modules/wishlist/wishlist.routes';
+
+/** The JSON routes under the API base path. */
+export function createApiRouter(context: ServerContext): Router {
+  return Router().use(
+    createAccountsRouter(context),
+    createLocationsRouter(context),
+    createSearchRouter(context),
+    createListingsRouter(context),
+    createPhotosRouter(context),
+    createVerificationRouter(context),
+    createWishlistRouter(context),
+    createSavedSearchesRouter(context),
+    createAvailabilityRouter(context),
+    createBookingsRouter(context),
+    createPaymentsRouter(context),
+    createPayoutsRouter(context),
+    createDashboardRouter(context),
+    createEarningsRouter(context),
+    createTransactionsRouter(context),
+    createReviewsRouter(context),
+    createNotificationsRouter(context)
+  );
+}
+
+/** Web pages and webhooks, which stand outside the base path and parse their own bodies. */
+export function createSiteRouter(context: ServerContext): Router {
+  return Router().use(createPaymentWebhookRouter(context), createSharePageRouter(context));
+}

@@ -1,0 +1,81 @@
+import type { Router } from 'express';
+import { once } from 'node:events';
+import { createServer, type Server } from 'node:http';
+import { pino } from 'pino';
+import { createApp } from './app';
+import type { ServerConfig } from './config';
+import { JOBS, PERIODIC_TASKS } from './jobs';
+import type { ServerAdapters, ServerContext } from './lib/context';
+import { createDatabase, createPool } from './lib/database';
+import { startJobRunner } from './lib/jobQueue';
+import { createPhotoStorage } from './lib/photoStorage';
+import { createRateLimiter } from './lib/rateLimiter';
+import { createRealtime, createSocketServer } from './lib/realtime';
+import { registerSocketHandlers } from './sockets';
+
+export interface RunningServer {
+  url: string;
+  context: ServerContext;
+  close(): Promise<void>;
+}
+
+const OPTIONAL_ADAPTER_NAMES = ['paymentProvider', 'payoutProvider', 'pushSender'] as const;
+
+/** `createAdditionalRouter` lets an entry point serve its own routes outside the API base path. */
+export async function startServer(
+  config: ServerConfig,
+  adapters: ServerAdapters,
+  createAdditionalRouter?: (context: ServerContext) => Router
+): Promise<RunningServer> {
+  const logger = pino({ level: config.logLevel });
+  for (const adapterName of OPTIONAL_ADAPTER_NAMES) {
+    if (!adapters[adapterName]) logger.warn(`adapters.${adapterName} is not set`);
+  }
+
+  const httpServer = createServer();
+  await once(httpServer.listen(config.port, config.host), 'listening');
+  const url = `http://127.0.0.1:${getListeningPort(httpServer)}`;
+  const publicUrl = config.publicUrl ?? url;
+
+  const pool = createPool(config.databaseUrl, logger);
+  const socketServer = createSocketServer(pool, logger);
+  const context: ServerContext = {
+    ...adapters,
+    config,
+    publicUrl,
+    logger,
+    database: createDatabase(pool),
+    realtime: createRealtime(socketServer),
+    rateLimiter: createRateLimiter(pool),
+    photoStorage: createPhotoStorage(config.photoDirectory, publicUrl),
+  };
+
+  httpServer.on('request', createApp(context, createAdditionalRouter?.(context)));
+  registerSocketHandlers(context, socketServer);
+  socketServer.attach(httpServer);
+  const jobRunner = await startJobRunner(context, pool, JOBS, PERIODIC_TASKS);
+  logger.info({ url }, 'Server is listening');
+
+  return {
+    url,
+    context,
+    async close() {
+      // socketServer.close() also closes httpServer and waits for requests in progress.
+      await Promise.all([socketServer.close(), jobRunner.stop()]);
+      await pool.end();
+    },
+  };
+}
+
+export function closeOnSignals(server: RunningServer): void {
+  const signal = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  void signal.then(() => server.close()).then(() => process.exit(0));
+}
+
+export function getListeningPort(httpServer: Server): number {
+  const address = httpServer.address();
+  if (address === null || typeof address === 'string') {
+    throw new Error(`httpServer must listen on a TCP port, got address ${address}`);
+  }
+  return address.port;
+}

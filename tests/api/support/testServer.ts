@@ -1,0 +1,11 @@
+import type { DevServer } from '@zaure/dev/server/devServer';
+import { startTemporaryServer } from '@zaure/dev/server/temporaryServer';
+import { setServerUrl } from '../../support/apiClient';
+
+/** The current test file's server, for its fakes and its database. */
+export let testServer: DevServer;
+
+export async function startTestServer() {
+  testServer = await startTemporaryServer(process.env.TEMPLATE_DATABASE_URL);
+  setServerUrl(testServer.url);
+}
