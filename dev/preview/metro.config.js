@@ -1,0 +1,3 @@
+const createMetroConfig = require('@zaure/mobile/createMetroConfig');
+
+module.exports = createMetroConfig(__dirname);

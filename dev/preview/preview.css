@@ -1,0 +1,17 @@
+/* Keeps the preview at a phone's width in a desktop window. */
+#root {
+  max-width: 430px;
+  margin: 0 auto;
+  overflow: hidden;
+  box-shadow: 0 0 0 100vmax #64748b;
+}
+
+/* A phone draws no focus ring around a text input and no scrollbar track. */
+input,
+textarea {
+  outline: none;
+}
+
+* {
+  scrollbar-width: none;
+}

@@ -1,0 +1,24 @@
+import type { Device } from '@zaure/mobile/src/lib/device';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { SafeAreaInsetsContext, SafeAreaProvider } from 'react-native-safe-area-context';
+import { PreviewDatePickerDialog } from './PreviewDatePickerDialog';
+import { PreviewPhotoViewer } from './PreviewPhotoViewer';
+import { PreviewWebPage } from './PreviewWebPage';
+
+const PHONE_INSETS = { top: 47, bottom: 24, left: 0, right: 0 };
+
+function PreviewSafeAreaProvider({ children }: PropsWithChildren): ReactElement {
+  return (
+    <SafeAreaProvider>
+      <SafeAreaInsetsContext value={PHONE_INSETS}>{children}</SafeAreaInsetsContext>
+    </SafeAreaProvider>
+  );
+}
+
+export const previewDevice: Device = {
+  tokenStorage: localStorage,
+  SafeAreaProvider: PreviewSafeAreaProvider,
+  WebPage: PreviewWebPage,
+  DatePickerDialog: PreviewDatePickerDialog,
+  PhotoViewer: PreviewPhotoViewer,
+};

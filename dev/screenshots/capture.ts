@@ -1,0 +1,65 @@
+import { expect, type Page } from '@playwright/test';
+import path from 'node:path';
+import { test as endToEndTest } from '../../tests/e2e/support/fixtures';
+
+const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../screenshots');
+// Reanimated drives its animations from JavaScript, so the browser cannot report their end.
+const ANIMATION_DURATION_MS = 450;
+
+// The default variant comes last, so the scenario continues in it.
+const VARIANTS = [
+  { name: 'narrow', colorScheme: 'light', viewport: { width: 320, height: 640 } },
+  { name: 'dark', colorScheme: 'dark', viewport: { width: 390, height: 844 } },
+  { name: 'light', colorScheme: 'light', viewport: { width: 390, height: 844 } },
+] as const;
+
+/** Each scenario gets its own copy of the sample data, whose dates follow the real clock. */
+export const scenario = endToEndTest.extend({ startTime: null });
+
+/** Writes screenshots/<variant>/<name>.png for each variant. Wait for the state's content first. */
+export async function captureScreen(page: Page, name: string) {
+  await expect
+    .poll(() =>
+      page.evaluate(() =>
+        [...document.images].every((image) => image.complete || image.loading === 'lazy')
+      )
+    )
+    .toBe(true);
+  for (const { name: variantName, colorScheme, viewport } of VARIANTS) {
+    await page.emulateMedia({ colorScheme });
+    await page.setViewportSize(viewport);
+    await page.waitForTimeout(ANIMATION_DURATION_MS);
+    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, variantName, `${name}.png`) });
+  }
+}
+
+/**
+ * Captures <name>-loading and <name>-error: it holds the requests whose URL matches urlPattern
+ * while openScreen runs, then fails them. Afterwards requests reach the server again.
+ */
+export async function captureLoadingAndError(
+  page: Page,
+  name: string,
+  urlPattern: RegExp,
+  openScreen: () => Promise<unknown>
+) {
+  let releaseRequests;
+  const release = new Promise((resolve) => (releaseRequests = resolve));
+  const isMatchingUrl = (url: URL) => url.pathname.startsWith('/api/') && urlPattern.test(url.href);
+  await page.route(isMatchingUrl, async (route) => {
+    await release;
+    await route.fulfill({
+      status: 500,
+      headers: { 'access-control-allow-origin': '*' },
+      json: { code: 'internal_error', message: 'Something went wrong on our side. Try again.' },
+    });
+  });
+
+  await openScreen();
+  await page.getByRole('progressbar').first().waitFor();
+  await captureScreen(page, `${name}-loading`);
+  releaseRequests();
+  await page.getByRole('button', { name: 'Try again' }).first().waitFor();
+  await captureScreen(page, `${name}-error`);
+  await page.unroute(isMatchingUrl);
+}

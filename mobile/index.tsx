@@ -1,0 +1,16 @@
+import { registerRootComponent } from 'expo';
+import type { ReactElement } from 'react';
+import { App } from './src/App';
+import { nativeDevice } from './src/native/nativeDevice';
+
+function getServerUrl(): string {
+  const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
+  if (!serverUrl) throw new Error('EXPO_PUBLIC_SERVER_URL must be set when the app is bundled');
+  return serverUrl;
+}
+
+function PhoneApp(): ReactElement {
+  return <App device={nativeDevice} serverUrl={getServerUrl()} />;
+}
+
+registerRootComponent(PhoneApp);

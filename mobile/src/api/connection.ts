@@ -1,0 +1,44 @@
+import NetInfo from '@react-native-community/netinfo';
+import { onlineManager } from '@tanstack/react-query';
+import { create as createAxios } from 'axios';
+import { selectIsOnline, useConnectionStore } from '../stores/connectionStore';
+
+const RETRY_INTERVAL_MS = 3_000;
+const healthClient = createAxios({ timeout: 6_000 });
+let isCheckInProgress = false;
+
+/** Records whether the server answers in time. One failed request alone does not mean offline. */
+export async function checkServerHealth(): Promise<void> {
+  if (isCheckInProgress) return;
+  isCheckInProgress = true;
+  const isServerReachable = await healthClient.get('/health').then(
+    () => true,
+    () => false
+  );
+  isCheckInProgress = false;
+  useConnectionStore.setState({ isServerReachable });
+}
+
+/** Keeps the connection store and TanStack Query current. Returns the function that stops it. */
+export function startConnectionMonitor(serverUrl: string): () => void {
+  healthClient.defaults.baseURL = serverUrl;
+  // NetInfo's own reachability check would call a third-party host.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+
+  const unsubscribeFromStore = useConnectionStore.subscribe((state) => {
+    onlineManager.setOnline(selectIsOnline(state));
+  });
+  const unsubscribeFromNetInfo = NetInfo.addEventListener(({ isConnected }) => {
+    useConnectionStore.setState({ isNetworkConnected: isConnected !== false });
+    if (isConnected) void checkServerHealth();
+  });
+  const retryTimer = setInterval(() => {
+    if (!useConnectionStore.getState().isServerReachable) void checkServerHealth();
+  }, RETRY_INTERVAL_MS);
+
+  return () => {
+    clearInterval(retryTimer);
+    unsubscribeFromNetInfo();
+    unsubscribeFromStore();
+  };
+}

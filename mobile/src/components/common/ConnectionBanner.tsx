@@ -1,0 +1,34 @@
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsOnline } from '../../stores/connectionStore';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+/** Pushes its children down while offline. The banner then covers the top inset for them. */
+export function ConnectionBanner({ children }: { children: ReactNode }): ReactElement {
+  const isOnline = useIsOnline();
+  const insets = useSafeAreaInsets();
+  const contentInsets = useMemo(
+    () => (isOnline ? insets : { ...insets, top: 0 }),
+    [isOnline, insets]
+  );
+
+  return (
+    <View className="flex-1">
+      {!isOnline && (
+        <View accessible role="alert" style={{ paddingTop: insets.top }} className="bg-banner">
+          <View className="flex-row items-center justify-center gap-2 px-4 py-2">
+            <Icon name="cloud-offline-outline" size={18} color="white" />
+            <AppText variant="small" weight="bold" color="white" className="shrink">
+              You’re offline. Messages will send later.
+            </AppText>
+          </View>
+        </View>
+      )}
+      <View className="flex-1">
+        <SafeAreaInsetsContext value={contentInsets}>{children}</SafeAreaInsetsContext>
+      </View>
+    </View>
+  );
+}

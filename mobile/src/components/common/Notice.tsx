@@ -1,0 +1,40 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { TONES, type Tone } from '../../theme/colors';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+
+const DEFAULT_ICONS: Record<Tone, IconName> = {
+  brand: 'information-circle-outline',
+  neutral: 'information-circle-outline',
+  success: 'checkmark-circle',
+  warning: 'alert-circle-outline',
+  danger: 'alert-circle',
+};
+
+interface NoticeProps {
+  message: string;
+  tone?: Tone;
+  icon?: IconName;
+}
+
+export function Notice({
+  message,
+  tone = 'brand',
+  icon = DEFAULT_ICONS[tone],
+}: NoticeProps): ReactElement {
+  const { color, backgroundClassName } = TONES[tone];
+
+  return (
+    <View
+      accessible
+      role={tone === 'danger' ? 'alert' : undefined}
+      className={clsx('flex-row gap-2.5 rounded-field px-3.5 py-3', backgroundClassName)}>
+      <Icon name={icon} size={20} color={color} />
+      <AppText variant="small" weight="semibold" color={color} className="flex-1">
+        {message}
+      </AppText>
+    </View>
+  );
+}

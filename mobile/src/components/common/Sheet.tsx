@@ -1,0 +1,127 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import {
+  createContext,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { BackHandler, Keyboard, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePalette } from '../../theme/PaletteProvider';
+import { AppText } from './AppText';
+import { CircleButton } from './CircleButton';
+import { ScreenFooter } from './ScreenFooter';
+
+export const IsInSheetContext = createContext(false);
+
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+const ANIMATION_CONFIG = { duration: 250 };
+
+interface SheetProps {
+  isOpen: boolean;
+  /** Must set isOpen to false. A drag, the backdrop and Android's back button all call it. */
+  onClose(): void;
+  title: string;
+  headerAction?: ReactNode;
+  children: ReactNode;
+  /** Fills the screen and pins the title and the footer. Otherwise the sheet fits its content. */
+  isFullHeight?: boolean;
+  /** The main action of a full-height sheet. */
+  footer?: ReactNode;
+}
+
+function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  return (
+    <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />
+  );
+}
+
+/** Its content renders in a portal above the navigator, outside the contexts of the screen. */
+export function Sheet({
+  isOpen,
+  onClose,
+  title,
+  headerAction,
+  children,
+  isFullHeight = false,
+  footer,
+}: SheetProps): ReactElement {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isPresentedRef = useRef(false);
+
+  const handleBackPress = useEffectEvent(() => {
+    onClose();
+    return true;
+  });
+
+  useEffect(() => {
+    if (!isOpen) return;
+    const modal = modalRef.current;
+    Keyboard.dismiss();
+    modal?.present();
+    isPresentedRef.current = true;
+    const backSubscription = BackHandler.addEventListener('hardwareBackPress', () =>
+      handleBackPress()
+    );
+
+    return () => {
+      backSubscription.remove();
+      // dismiss() on a modal that is not presented makes the next present() show nothing.
+      if (isPresentedRef.current) modal?.dismiss();
+      isPresentedRef.current = false;
+    };
+  }, [isOpen]);
+
+  function handleDismiss(): void {
+    // A dismissal that isOpen caused is not reported: the caller may have opened another sheet.
+    if (!isPresentedRef.current) return;
+    isPresentedRef.current = false;
+    onClose();
+  }
+
+  const header = (
+    <View className="flex-row items-center gap-3 pb-3 pl-6 pr-4">
+      <AppText role="heading" variant="heading" className="flex-1">
+        {title}
+      </AppText>
+      {headerAction}
+      <CircleButton icon="close" label="Close" onPress={onClose} />
+    </View>
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      stackBehavior="push"
+      topInset={insets.top + 12}
+      snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+      enableDynamicSizing={!isFullHeight}
+      keyboardBlurBehavior="restore"
+      animationConfigs={ANIMATION_CONFIG}
+      backdropComponent={SheetBackdrop}
+      backgroundStyle={{ backgroundColor: palette.surface, borderRadius: 24 }}
+      handleIndicatorStyle={{ backgroundColor: palette.border, width: 44 }}
+      onDismiss={handleDismiss}>
+      <IsInSheetContext value>
+        {isFullHeight && header}
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          {!isFullHeight && header}
+          <View style={{ paddingBottom: footer ? 24 : insets.bottom + 16 }} className="gap-4 px-6">
+            {children}
+          </View>
+        </BottomSheetScrollView>
+        {footer && <ScreenFooter>{footer}</ScreenFooter>}
+      </IsInSheetContext>
+    </BottomSheetModal>
+  );
+}

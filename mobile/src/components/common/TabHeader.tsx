@@ -1,0 +1,34 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from './AppText';
+import { ScreenStatusBar } from './ScreenStatusBar';
+
+interface TabHeaderProps {
+  title: string;
+  /** A small line above the title. */
+  overline?: string;
+  action?: ReactNode;
+}
+
+/** The first child of a tab screen. */
+export function TabHeader({ title, overline, action }: TabHeaderProps): ReactElement {
+  return (
+    <View style={{ paddingTop: useSafeAreaInsets().top }}>
+      <ScreenStatusBar backdrop="background" />
+      <View className="min-h-[68px] flex-row items-center gap-3 px-6 pt-2">
+        <View className="flex-1">
+          {overline && (
+            <AppText variant="small" color="textMuted">
+              {overline}
+            </AppText>
+          )}
+          <AppText role="heading" variant="display" numberOfLines={1}>
+            {title}
+          </AppText>
+        </View>
+        {action}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,31 @@
+import { countNights, formatLagosTime, getLagosDate } from '@zaure/domain/calendarDates';
+import { formatCount } from '@zaure/domain/text';
+import dayjs from 'dayjs';
+import { getCurrentTime, getToday } from './clock';
+
+function getDayTemplate(instant: Date | string): string {
+  const isCurrentYear = getToday().startsWith(formatLagosTime(instant, 'YYYY'));
+  return isCurrentYear ? 'D MMM' : 'D MMM YYYY';
+}
+
+/** "11 Mar, 2:00 pm" in Lagos time, with the year when it is not the current one. */
+export function formatDateTime(instant: Date | string): string {
+  return formatLagosTime(instant, `${getDayTemplate(instant)}, h:mm a`);
+}
+
+/** "Today", "Yesterday" or "4 Mar". */
+export function formatRelativeDay(instant: string): string {
+  const dayCount = countNights({ startDate: getLagosDate(instant), endDate: getToday() });
+  if (dayCount === 0) return 'Today';
+  if (dayCount === 1) return 'Yesterday';
+  return formatLagosTime(instant, getDayTemplate(instant));
+}
+
+/** "Just now", "5 minutes ago", "2 hours ago", and after a day as formatRelativeDay. */
+export function formatElapsedTime(instant: string): string {
+  const minuteCount = dayjs(getCurrentTime()).diff(instant, 'minute');
+  if (minuteCount < 1) return 'Just now';
+  if (minuteCount < 60) return `${formatCount(minuteCount, 'minute')} ago`;
+  if (minuteCount < 24 * 60) return `${formatCount(Math.floor(minuteCount / 60), 'hour')} ago`;
+  return formatRelativeDay(instant);
+}

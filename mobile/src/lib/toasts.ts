@@ -1,0 +1,14 @@
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+import { getErrorMessage } from './errors';
+
+export type ToastType = 'success' | 'info' | 'error';
+
+export function showToast(type: ToastType, message: string): void {
+  Toast.show({ type, text1: message });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast('error', getErrorMessage(error));
+}

@@ -1,0 +1,38 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import type { ColorScheme } from '../theme/colors';
+import { subscribeToSignOut, useCurrentUser } from './sessionStore';
+
+export type AppMode = 'tenant' | 'owner' | 'admin';
+
+interface Preferences {
+  mode: AppMode;
+  appearance: ColorScheme | 'system';
+  hasSeenIntroduction: boolean;
+}
+
+export const usePreferencesStore = create(
+  persist<Preferences>(
+    () => ({ mode: 'tenant', appearance: 'system', hasSeenIntroduction: false }),
+    {
+      name: 'preferences',
+      storage: createJSONStorage(() => AsyncStorage),
+      skipHydration: true,
+    }
+  )
+);
+
+export function updatePreferences(changes: Partial<Preferences>): void {
+  usePreferencesStore.setState(changes);
+}
+
+/** The stored mode, or tenant mode when the current user may not use it. */
+export function useActiveMode(): AppMode {
+  const user = useCurrentUser();
+  const mode = usePreferencesStore((preferences) => preferences.mode);
+  if (!user || (mode === 'admin' && !user.roles.includes('admin'))) return 'tenant';
+  return mode;
+}
+
+subscribeToSignOut(() => updatePreferences({ mode: 'tenant' }));

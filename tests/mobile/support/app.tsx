@@ -1,0 +1,84 @@
+// Importing this file gives the test file its own server, and resets the app after each test.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { queryClient } from '@zaure/mobile/src/api/queryClient';
+import { App } from '@zaure/mobile/src/App';
+import { nativeDevice } from '@zaure/mobile/src/native/nativeDevice';
+import * as SecureStore from 'expo-secure-store';
+import { fork, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import { Linking } from 'react-native';
+import { setServerUrl, getServerUrl } from '../../support/apiClient';
+import { createStoredState, type LaunchOptions } from '../../support/appState';
+import { setClock, TEST_START_TIME } from '../../support/control';
+import { closeSockets } from '../../support/sockets';
+import { resetStores } from './storeRegistry';
+
+let serverProcess: ChildProcess;
+
+beforeAll(async () => {
+  serverProcess = fork(require.resolve('./serverProcess'), {
+    execArgv: ['--import', 'tsx'],
+    env: { ...process.env, TZ: 'Africa/Lagos' },
+  });
+  const serverUrl = await new Promise<string>((resolve, reject) => {
+    serverProcess.once('message', resolve);
+    serverProcess.once('exit', (code) =>
+      reject(new Error(`serverProcess exited with code ${code}`))
+    );
+  });
+  setServerUrl(serverUrl);
+});
+
+beforeEach(async () => {
+  // Responses and socket events update the app at times that act() cannot wrap.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  await setClock(TEST_START_TIME);
+});
+
+afterEach(async () => {
+  cleanup();
+  closeSockets();
+  queryClient.clear();
+  resetStores();
+  await AsyncStorage.clear();
+});
+
+afterAll(async () => {
+  serverProcess.disconnect();
+  await once(serverProcess, 'exit');
+});
+
+/** Renders the whole app with the phone's adapters against the test file's server. */
+export async function renderApp(options: LaunchOptions = {}) {
+  const { session, preferences } = createStoredState(options);
+  await SecureStore.setItemAsync('session', session);
+  await AsyncStorage.setItem('preferences', preferences);
+  jest
+    .spyOn(Linking, 'getInitialURL')
+    .mockResolvedValue(options.path ? `zaure://${options.path}` : null);
+
+  render(<App device={nativeDevice} serverUrl={getServerUrl()} />);
+  await screen.findAllByRole(/button|tab/);
+}
+
+/** Presses the last enabled match, which is the one in an open sheet. */
+export async function pressControl(role: string, name: string | RegExp) {
+  const controls = await screen.findAllByRole(role, { name, disabled: false });
+  await act(async () => fireEvent.press(controls.at(-1)));
+}
+
+export function pressButton(name: string | RegExp) {
+  return pressControl('button', name);
+}
+
+export async function fillField(label: string, text: string) {
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
+}
+
+export async function setNetworkConnected(isConnected: boolean) {
+  const [listener] = jest.mocked(NetInfo.addEventListener).mock.lastCall;
+  await act(async () => listener({ isConnected }));
+}

@@ -1,0 +1,17 @@
+// Runs in a child process, because the server's modules cannot load under the phone presets.
+import { seedAdmin } from '@zaure/dev/seed/accounts';
+import {
+  createTemplateDatabase,
+  deleteTemporaryData,
+  startTemporaryServer,
+} from '@zaure/dev/server/temporaryServer';
+import { once } from 'node:events';
+
+const templateUrl = await createTemplateDatabase(seedAdmin);
+const server = await startTemporaryServer(templateUrl);
+await deleteTemporaryData(templateUrl);
+process.send(server.url);
+
+await once(process, 'disconnect');
+await server.close();
+process.exit(0);
