@@ -46,6 +46,8 @@ export interface NotificationPayload {
   body: string;
   /** The app link that a tap opens, without the scheme: "bookings/<id>". */
   path: string;
+  /** The mode that the app switches to before it opens path. */
+  mode?: 'tenant' | 'owner';
   listingId?: string;
   bookingId?: string;
   conversationId?: string;
