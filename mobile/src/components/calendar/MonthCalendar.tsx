@@ -1,0 +1,104 @@
+import { addToDate, formatDate, type CalendarDate } from '@zaure/domain/calendarDates';
+import { createContext, use, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Calendar, type DateData } from 'react-native-calendars';
+import { playSelectionHaptic } from '../../lib/haptics';
+import { AppText } from '../common/AppText';
+import { CircleButton } from '../common/CircleButton';
+import { DayCell, type DayDisplay } from './DayCell';
+
+const WEEKDAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
+// DayCell draws every colour, so one theme serves both colour schemes.
+const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
+const CALENDAR_STYLE = { paddingLeft: 0, paddingRight: 0 };
+
+interface DayCallbacks {
+  getDayDisplay(date: CalendarDate): DayDisplay;
+  onDayPress(date: CalendarDate): void;
+}
+
+interface MonthCalendarProps extends DayCallbacks {
+  /** Any date of the visible month. */
+  month: CalendarDate;
+  /** Receives the first date of the new month. */
+  onMonthChange(month: CalendarDate): void;
+  /** minDate and maxDate limit the month buttons. getDayDisplay disables single days. */
+  minDate: CalendarDate;
+  maxDate: CalendarDate;
+}
+
+// Calendar memoizes its days and passes them no custom props.
+const DayCallbacksContext = createContext<DayCallbacks | null>(null);
+
+export function getMonthStart(date: CalendarDate): CalendarDate {
+  return formatDate(date, 'YYYY-MM-01');
+}
+
+function CalendarDay({ date }: { date?: DateData }): ReactElement | null {
+  const callbacks = use(DayCallbacksContext);
+  if (!date || !callbacks) return null;
+
+  const { dateString } = date;
+  const handlePress = (): void => {
+    playSelectionHaptic();
+    callbacks.onDayPress(dateString);
+  };
+  return <DayCell {...callbacks.getDayDisplay(dateString)} date={dateString} onPress={handlePress} />;
+}
+
+function WeekdayRow(): ReactElement {
+  return (
+    <View aria-hidden className="flex-row pb-1.5 pt-3">
+      {WEEKDAY_INITIALS.map((initial, index) => (
+        <AppText key={index} variant="caption" color="textMuted" className="flex-1 text-center">
+          {initial}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
+export function MonthCalendar({
+  month,
+  onMonthChange,
+  minDate,
+  maxDate,
+  ...dayCallbacks
+}: MonthCalendarProps): ReactElement {
+  const monthStart = getMonthStart(month);
+  const nextMonthStart = addToDate(monthStart, 1, 'month');
+
+  return (
+    <View>
+      <View className="flex-row items-center">
+        <CircleButton
+          icon="chevron-back"
+          label="Previous month"
+          isDisabled={monthStart <= minDate}
+          onPress={() => onMonthChange(addToDate(monthStart, -1, 'month'))}
+        />
+        <AppText aria-live="polite" variant="subheading" weight="bold" className="flex-1 text-center">
+          {formatDate(monthStart, 'MMMM YYYY')}
+        </AppText>
+        <CircleButton
+          icon="chevron-forward"
+          label="Next month"
+          isDisabled={nextMonthStart > maxDate}
+          onPress={() => onMonthChange(nextMonthStart)}
+        />
+      </View>
+      <DayCallbacksContext value={dayCallbacks}>
+        <Calendar
+          key={monthStart}
+          current={monthStart}
+          firstDay={1}
+          hideExtraDays
+          customHeader={WeekdayRow}
+          dayComponent={CalendarDay}
+          theme={CALENDAR_THEME}
+          style={CALENDAR_STYLE}
+        />
+      </DayCallbacksContext>
+    </View>
+  );
+}
