@@ -5,3 +5,8 @@ declare module '*.svg' {
   const SvgComponent: FunctionComponent<SvgProps>;
   export default SvgComponent;
 }
+
+declare module '*.pmtiles' {
+  const assetId: number;
+  export default assetId;
+}
