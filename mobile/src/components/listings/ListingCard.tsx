@@ -1,0 +1,70 @@
+import type { ListingSummary } from '@zaure/domain/listings';
+import { formatCount } from '@zaure/domain/text';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../common/AppText';
+import { Icon, type IconName } from '../common/Icon';
+import { ListingCardFrame, type RequestedStay } from './ListingCardFrame';
+import { ListingCardPhoto } from './ListingCardPhoto';
+import { ListingCardPrice } from './ListingCardPrice';
+import { formatBedroomCount, FURNISHING_LABELS, LISTING_TYPE_DISPLAY } from './listingLabels';
+import { RatingLabel } from './RatingLabel';
+
+function FactLabel({ icon, text }: { icon: IconName; text: string }): ReactElement {
+  return (
+    <View className="flex-row items-center gap-1">
+      <Icon name={icon} size={16} color="textMuted" />
+      <AppText variant="small" color="textMuted">
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+interface ListingCardProps {
+  listing: ListingSummary;
+  stay?: RequestedStay;
+  distanceKm?: number | null;
+}
+
+/** The full-width card of a vertical list. */
+export const ListingCard = memo(function ListingCard({
+  listing,
+  stay,
+  distanceKm,
+}: ListingCardProps): ReactElement {
+  const furnishing = listing.isFurnished ? 'furnished' : 'unfurnished';
+
+  return (
+    <ListingCardFrame listing={listing} stay={stay} layout="large">
+      <ListingCardPhoto isLarge listing={listing} distanceKm={distanceKm} />
+      <View className="gap-1 px-4 pb-3.5 pt-3">
+        <View className="flex-row items-center gap-3">
+          <AppText variant="subheading" numberOfLines={1} className="flex-1">
+            {listing.title}
+          </AppText>
+          <RatingLabel listing={listing} />
+        </View>
+        <AppText variant="small" color="textMuted" numberOfLines={1}>
+          {LISTING_TYPE_DISPLAY[listing.type].label} · {listing.location.name}
+        </AppText>
+        <View className="flex-row flex-wrap gap-x-3 pb-1">
+          <FactLabel icon="bed-outline" text={formatBedroomCount(listing.bedroomCount)} />
+          <FactLabel icon="water-outline" text={formatCount(listing.bathroomCount, 'bath')} />
+          {listing.priceUnit === 'night' ? (
+            <FactLabel icon="people-outline" text={formatCount(listing.maxGuests, 'guest')} />
+          ) : (
+            <FactLabel icon="cube-outline" text={FURNISHING_LABELS[furnishing]} />
+          )}
+        </View>
+        {listing.status === 'verified' ? (
+          <ListingCardPrice isLarge listing={listing} dates={stay} />
+        ) : (
+          <AppText variant="small" weight="bold" color="textMuted">
+            This place cannot be booked right now.
+          </AppText>
+        )}
+      </View>
+    </ListingCardFrame>
+  );
+});

@@ -1,0 +1,33 @@
+import type { ListingSummary } from '@zaure/domain/listings';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { ListRow } from '../common/ListRow';
+import { PhotoImage } from '../common/PhotoImage';
+import { ListingCardFrame, type RequestedStay } from './ListingCardFrame';
+import { ListingCardPrice } from './ListingCardPrice';
+import { LISTING_TYPE_DISPLAY } from './listingLabels';
+import { RatingLabel } from './RatingLabel';
+
+interface ListingCardHorizontalProps {
+  listing: ListingSummary;
+  stay?: RequestedStay;
+}
+
+/** A low card with the photo beside the text, which leaves the map visible. */
+export function ListingCardHorizontal({ listing, stay }: ListingCardHorizontalProps): ReactElement {
+  return (
+    <ListingCardFrame listing={listing} stay={stay} layout="horizontal">
+      <PhotoImage photo={listing.coverPhoto} variant="thumbnail" className="w-1/3" />
+      <ListRow
+        title={listing.title}
+        maxTitleLines={1}
+        subtitle={`${LISTING_TYPE_DISPLAY[listing.type].label} · ${listing.location.name}`}
+        className="flex-1 px-3 py-4">
+        <View className="items-start gap-0.5 pt-0.5">
+          <RatingLabel isCountShown listing={listing} />
+          <ListingCardPrice listing={listing} dates={stay} />
+        </View>
+      </ListRow>
+    </ListingCardFrame>
+  );
+}
