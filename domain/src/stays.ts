@@ -1,5 +1,8 @@
+import { object } from 'yup';
 import { addToDate, getLagosInstant, type CalendarDate } from './calendarDates';
 import type { PriceUnit } from './pricing';
+import { formatCount } from './text';
+import { createCalendarDateSchema, createIntegerSchema } from './validation';
 
 /** What a tenant books: a start date and a number of the listing's nights, months or years. */
 export interface Stay {
@@ -27,4 +30,34 @@ export function getCheckInTime(startDate: CalendarDate): Date {
 
 export function getCheckOutTime(endDate: CalendarDate): Date {
   return getLagosInstant(endDate, CHECK_OUT_HOUR);
+}
+
+export const staySchema = object({
+  startDate: createCalendarDateSchema('the start date').required(),
+  periodCount: createIntegerSchema('the length of stay', 1, MAX_PERIOD_COUNTS.night).required(),
+});
+
+export interface StayError {
+  field: keyof Stay;
+  message: string;
+}
+
+/** Checks the limits that staySchema cannot, because they depend on the listing and the date. */
+export function findStayError(
+  stay: Stay,
+  priceUnit: PriceUnit,
+  today: CalendarDate
+): StayError | undefined {
+  if (stay.startDate < today) {
+    return { field: 'startDate', message: 'That start date has passed. Choose today or later.' };
+  }
+  if (stay.startDate > getLatestStartDate(today)) {
+    const message = `Choose a start date within the next ${BOOKING_WINDOW_MONTHS} months.`;
+    return { field: 'startDate', message };
+  }
+  if (stay.periodCount > MAX_PERIOD_COUNTS[priceUnit]) {
+    const message = `You can book up to ${formatCount(MAX_PERIOD_COUNTS[priceUnit], priceUnit)}.`;
+    return { field: 'periodCount', message };
+  }
+  return undefined;
 }

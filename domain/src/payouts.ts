@@ -1,0 +1,78 @@
+import { object, type InferType } from 'yup';
+import { passwordSchema } from './accounts';
+import type { BookingSummary } from './bookings';
+import { addToInstant, type CalendarDate } from './calendarDates';
+import { getCheckInTime } from './stays';
+import { createTextSchema } from './validation';
+
+export const ACCOUNT_CHANGE_DELAY_HOURS = 48;
+const PAYOUT_DELAY_HOURS = 24;
+
+/** A payout stays scheduled while its transfer is in progress. */
+export type PayoutStatus = 'scheduled' | 'paid' | 'failed';
+
+export interface Bank {
+  code: string;
+  name: string;
+}
+
+/** A bank account as responses show it. The full number never leaves the server. */
+export interface MaskedBankAccount {
+  bankName: string;
+  /** The last four digits. */
+  accountNumberSuffix: string;
+  /** The holder's name as the provider resolved it. */
+  accountName: string;
+}
+
+export interface PayoutAccount extends MaskedBankAccount {
+  /** Set while a recent change of account delays payouts. */
+  payoutsResumeAt: string | null;
+}
+
+export interface PayoutAccountResponse {
+  account: PayoutAccount | null;
+}
+
+export interface ResolvedAccountName {
+  accountName: string;
+}
+
+export interface PayoutBooking extends BookingSummary {
+  listingTitle: string;
+}
+
+export interface Payout {
+  id: string;
+  status: PayoutStatus;
+  /** The sum of the bookings' ownerAmountKobo. */
+  amountKobo: number;
+  dueAt: string;
+  paidAt: string | null;
+  isTransferInProgress: boolean;
+  /** Where the latest transfer was sent. Null before the first one. */
+  destination: MaskedBankAccount | null;
+  bookingIds: string[];
+  bookings: PayoutBooking[];
+}
+
+export function calculatePayoutDueTime(startDate: CalendarDate, confirmedAt: Date): Date {
+  const checkInTime = getCheckInTime(startDate);
+  const laterTime = checkInTime > confirmedAt ? checkInTime : confirmedAt;
+  return addToInstant(laterTime, PAYOUT_DELAY_HOURS, 'hour');
+}
+
+export const bankAccountInputSchema = object({
+  bankCode: createTextSchema('your bank', 20).required('Choose your bank.'),
+  accountNumber: createTextSchema('the account number', 40)
+    .required()
+    .transform((value: unknown) => (typeof value === 'string' ? value.replace(/[\s-]/g, '') : value))
+    .matches(/^\d{10}$/, {
+      message: 'Enter the 10 digits of the account number.',
+      excludeEmptyString: true,
+    }),
+});
+export type BankAccountInput = InferType<typeof bankAccountInputSchema>;
+
+export const payoutAccountInputSchema = bankAccountInputSchema.shape({ password: passwordSchema });
+export type PayoutAccountInput = InferType<typeof payoutAccountInputSchema>;
