@@ -2,7 +2,7 @@ import type { LocationKind } from '@zaure/domain/locations';
 import { parse } from 'csv-parse/sync';
 import { readFile } from 'node:fs/promises';
 import type { Database } from '../../lib/database';
-import { insertLocations } from './locations.repository';
+import { insertLocations, refreshLocationViews } from './locations.repository';
 
 interface GazetteerRecord {
   id: string;
@@ -37,4 +37,5 @@ export async function importGazetteer(database: Database): Promise<void> {
     alternateNames: record.alternate_names.split(';').filter(Boolean),
   }));
   await insertLocations(database, locations);
+  await refreshLocationViews(database);
 }

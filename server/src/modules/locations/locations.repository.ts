@@ -4,7 +4,7 @@ import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../lib/database';
 import type { DB, Locations } from '../../lib/database.generated';
 
-const LOCATION_COLUMNS = [
+export const LOCATION_COLUMNS = [
   'locations.id',
   'locations.name',
   'locations.kind',
@@ -44,4 +44,13 @@ export async function insertLocations(
     .values(locations)
     .onConflict((conflict) => conflict.column('id').doNothing())
     .execute();
+}
+
+/** Rebuilds the views that derive from the locations table. */
+export async function refreshLocationViews(database: Database): Promise<void> {
+  await sql`
+    REFRESH MATERIALIZED VIEW location_areas;
+    REFRESH MATERIALIZED VIEW location_names;
+    ANALYZE locations, location_areas, location_names
+  `.execute(database);
 }

@@ -1,6 +1,17 @@
-import { Router } from 'express';
+import type { Page } from '@zaure/domain/pagination';
+import { locationQuerySchema, type LocationSuggestion } from '@zaure/domain/search';
+import { Router, type Response } from 'express';
 import type { ServerContext } from '../../lib/context';
+import { validateInput } from '../../lib/validation';
+import { listPrefixSuggestions } from './suggestions.repository';
 
 export function createLocationsRouter(context: ServerContext): Router {
-  return Router();
+  const router = Router();
+
+  router.get('/locations', async (request, response: Response<Page<LocationSuggestion>>) => {
+    const { query = '' } = await validateInput(locationQuerySchema, request.query);
+    response.json({ items: await listPrefixSuggestions(context.database, query), nextCursor: null });
+  });
+
+  return router;
 }
