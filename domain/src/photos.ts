@@ -1,0 +1,11 @@
+import { array, object } from 'yup';
+import { MAX_PHOTO_COUNT } from './listingDrafts';
+import { createUuidSchema } from './validation';
+
+/** Every photo of the listing, cover first. */
+export const photoOrderInputSchema = object({
+  photoIds: array(createUuidSchema('that photo').required())
+    .label('the photos')
+    .max(MAX_PHOTO_COUNT)
+    .required(),
+});

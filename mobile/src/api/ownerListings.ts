@@ -1,0 +1,117 @@
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type { ListingInput, OwnerListing, OwnerListingSummary } from '@zaure/domain/listingDrafts';
+import type { ListingStatus } from '@zaure/domain/listings';
+import type { Page } from '@zaure/domain/pagination';
+import { sendRequest } from './httpClient';
+import { usePagedQuery, type PagedQuery } from './pagination';
+import { invalidateResources, queryClient } from './queryClient';
+
+interface ListingUpdate {
+  listingId: string;
+  input: ListingInput;
+}
+
+interface ListingSubmission {
+  listingId: string;
+  hasNoExtraFees: boolean;
+}
+
+export function getOwnerListingKey(listingId: string | undefined): unknown[] {
+  return ['ownerListings', 'detail', listingId];
+}
+
+/** Refetches everything that shows a listing's content or status. */
+export function invalidateListings(): Promise<void> {
+  return invalidateResources(
+    'ownerListings',
+    'listings',
+    'dashboard',
+    'verification',
+    'search',
+    'home'
+  );
+}
+
+function storeListing(listing: OwnerListing): void {
+  queryClient.setQueryData(getOwnerListingKey(listing.id), listing);
+  void invalidateListings();
+}
+
+export function useOwnerListingsQuery(
+  status?: ListingStatus
+): PagedQuery<Page<OwnerListingSummary>> {
+  return usePagedQuery({
+    queryKey: ['ownerListings', 'list', status],
+    url: '/owner/listings',
+    params: { status },
+    meta: { persist: true },
+  });
+}
+
+/** The query is disabled while listingId is undefined. */
+export function useOwnerListingQuery(listingId: string | undefined): UseQueryResult<OwnerListing> {
+  return useQuery({
+    queryKey: getOwnerListingKey(listingId),
+    queryFn: ({ signal }) =>
+      sendRequest<OwnerListing>('GET', `/owner/listings/${listingId}`, { signal }),
+    enabled: listingId !== undefined,
+    meta: { persist: true },
+  });
+}
+
+export function useCreateListingMutation(): UseMutationResult<OwnerListing, Error, ListingInput> {
+  return useMutation({
+    mutationFn: (input) => sendRequest<OwnerListing>('POST', '/listings', { data: input }),
+    onSuccess(listing) {
+      storeListing(listing);
+      // The first listing adds the owner role.
+      void invalidateResources('me');
+    },
+  });
+}
+
+export function useUpdateListingMutation(): UseMutationResult<OwnerListing, Error, ListingUpdate> {
+  return useMutation({
+    mutationFn: ({ listingId, input }) =>
+      sendRequest<OwnerListing>('PATCH', `/listings/${listingId}`, { data: input }),
+    onSuccess: storeListing,
+  });
+}
+
+export function useSubmitListingMutation(): UseMutationResult<
+  OwnerListing,
+  Error,
+  ListingSubmission
+> {
+  return useMutation({
+    mutationFn: ({ listingId, ...data }) =>
+      sendRequest<OwnerListing>('POST', `/listings/${listingId}/submit`, { data }),
+    onSuccess: storeListing,
+  });
+}
+
+/** The mutation's variable is the listing id. A duplicate resolves with the new draft. */
+export function useListingActionMutation(
+  action: 'pause' | 'resume' | 'duplicate'
+): UseMutationResult<OwnerListing, Error, string> {
+  return useMutation({
+    mutationFn: (listingId) =>
+      sendRequest<OwnerListing>('POST', `/listings/${listingId}/${action}`),
+    onSuccess: storeListing,
+  });
+}
+
+export function useDeleteDraftMutation(): UseMutationResult<void, Error, string> {
+  return useMutation({
+    mutationFn: (listingId) => sendRequest('DELETE', `/listings/${listingId}`),
+    onSuccess(_body, listingId) {
+      queryClient.removeQueries({ queryKey: getOwnerListingKey(listingId) });
+      void invalidateListings();
+    },
+  });
+}

@@ -1,0 +1,67 @@
+import type { ListingStatus } from '@zaure/domain/listings';
+import type { Location } from '@zaure/domain/locations';
+import type { SelectQueryBuilder } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { Database } from '../../lib/database';
+import type { BookingStatus, DB } from '../../lib/database.generated';
+import { selectPublicUser, type PublicUserRow } from '../accounts/users.repository';
+import { selectLocation } from '../locations/locations.repository';
+import { selectPhotos, type PhotoRow } from '../photos/photos.repository';
+import type { ListingRow } from './listings.repository';
+
+export interface ListingDetailRow extends ListingRow {
+  owner: PublicUserRow;
+  location: Location | null;
+  photos: PhotoRow[];
+}
+
+interface ViewedListingRow extends ListingDetailRow {
+  /** The distinct statuses of the viewer's bookings of this listing. Absent with no viewer. */
+  viewerBookings?: { status: BookingStatus }[];
+}
+
+interface OwnerListingsFilter {
+  status?: ListingStatus;
+  beforeSequenceNumber?: number;
+  rowCount: number;
+}
+
+function buildDetailQuery(database: Database): SelectQueryBuilder<DB, 'listings', ListingDetailRow> {
+  return database
+    .selectFrom('listings')
+    .selectAll('listings')
+    .select([
+      selectPublicUser('listings.ownerId').as('owner'),
+      selectLocation('listings.locationId').as('location'),
+      selectPhotos('listings.id').as('photos'),
+    ]);
+}
+
+export function findListingDetail(
+  database: Database,
+  listingId: string,
+  viewerId?: string
+): Promise<ViewedListingRow | undefined> {
+  const query = buildDetailQuery(database).where('listings.id', '=', listingId);
+  if (!viewerId) return query.executeTakeFirst();
+
+  const viewerBookings = database
+    .selectFrom('bookings')
+    .select('bookings.status')
+    .distinct()
+    .where('bookings.listingId', '=', listingId)
+    .where('bookings.tenantId', '=', viewerId);
+  return query.select(jsonArrayFrom(viewerBookings).as('viewerBookings')).executeTakeFirst();
+}
+
+/** Newest first. */
+export function listOwnerListingDetails(
+  database: Database,
+  ownerId: string,
+  { status, beforeSequenceNumber, rowCount }: OwnerListingsFilter
+): Promise<ListingDetailRow[]> {
+  let query = buildDetailQuery(database).where('ownerId', '=', ownerId);
+  if (status) query = query.where('status', '=', status);
+  if (beforeSequenceNumber) query = query.where('sequenceNumber', '<', beforeSequenceNumber);
+  return query.orderBy('sequenceNumber', 'desc').limit(rowCount).execute();
+}

@@ -1,0 +1,65 @@
+import { sql, type Insertable, type NotNull, type Selectable } from 'kysely';
+import type { Database, Transaction } from '../../lib/database';
+import type { ListingApprovals } from '../../lib/database.generated';
+import { selectPublicUser, type PublicUserRow } from '../accounts/users.repository';
+import { selectListingSummary, type ListingSummaryRow } from '../listings/summaries.repository';
+
+interface QueueKeyset {
+  time: Date;
+  sequenceNumber: number;
+}
+
+export interface QueueRow {
+  sequenceNumber: number;
+  submittedAt: Date;
+  verifiedAt: Date | null;
+  listing: ListingSummaryRow;
+  owner: PublicUserRow;
+}
+
+/** Oldest first. */
+export function listPendingListings(
+  database: Database,
+  after: QueueKeyset | undefined,
+  rowCount: number
+): Promise<QueueRow[]> {
+  let query = database
+    .selectFrom('listings')
+    .select([
+      'sequenceNumber',
+      'submittedAt',
+      'verifiedAt',
+      selectListingSummary('listings.id').as('listing'),
+      selectPublicUser('listings.ownerId').as('owner'),
+    ])
+    .where('status', '=', 'pending')
+    .$narrowType<{ submittedAt: NotNull }>();
+  if (after) {
+    query = query.where(
+      sql<boolean>`(submitted_at, sequence_number) > (${after.time}, ${after.sequenceNumber})`
+    );
+  }
+  return query.orderBy('submittedAt').orderBy('sequenceNumber').limit(rowCount).execute();
+}
+
+export function findApproval(
+  database: Database,
+  listingId: string
+): Promise<Selectable<ListingApprovals> | undefined> {
+  return database
+    .selectFrom('listingApprovals')
+    .selectAll()
+    .where('listingId', '=', listingId)
+    .executeTakeFirst();
+}
+
+export async function upsertApproval(
+  transaction: Transaction,
+  approval: Insertable<ListingApprovals>
+): Promise<void> {
+  await transaction
+    .insertInto('listingApprovals')
+    .values(approval)
+    .onConflict((conflict) => conflict.column('listingId').doUpdateSet(approval))
+    .execute();
+}
