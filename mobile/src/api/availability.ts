@@ -1,10 +1,29 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { Availability } from '@zaure/domain/availability';
+import type { PriceUnit } from '@zaure/domain/pricing';
 import type { ListingEvent } from '@zaure/domain/socketEvents';
+import { getLatestEndDate } from '@zaure/domain/staySelection';
 import { useEffect } from 'react';
+import { getToday } from '../lib/clock';
+import { sendRequest } from './httpClient';
 import { queryClient } from './queryClient';
 import { useConnectedSocket } from './socket';
 
 /** An open calendar refetches at this interval, since a socket event can be lost. */
 export const AVAILABILITY_REFETCH_INTERVAL_MS = 30_000;
+
+/** Loads the whole booking window at once, so changing month needs no request. */
+export function useAvailabilityQuery(listingId: string, priceUnit: PriceUnit): UseQueryResult<Availability> {
+  const startDate = getToday();
+  const params = { startDate, endDate: getLatestEndDate(startDate, priceUnit) };
+
+  return useQuery({
+    queryKey: ['availability', listingId, 'unavailableDates', params],
+    queryFn: ({ signal }) => sendRequest<Availability>('GET', `/listings/${listingId}/availability`, { params, signal }),
+    refetchInterval: AVAILABILITY_REFETCH_INTERVAL_MS,
+    meta: { isSilent: true },
+  });
+}
 
 // Stacked screens can show one listing, and the server keeps one subscription per socket.
 const subscriberCounts = new Map<string, number>();

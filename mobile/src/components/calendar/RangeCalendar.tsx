@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@zaure/domain/calendarDates';
 import { canEndSelection, selectRangeDate, type DateSelection } from '@zaure/domain/dateSelection';
-import { calculateEndDate, getLatestStartDate, MAX_PERIOD_COUNTS } from '@zaure/domain/stays';
+import { getLatestEndDate } from '@zaure/domain/staySelection';
 import { useState, type ReactElement } from 'react';
 import { getToday } from '../../lib/clock';
 import type { DayDisplay } from './DayCell';
@@ -21,15 +21,13 @@ export function RangeCalendar({
 }: RangeCalendarProps): ReactElement {
   const today = getToday();
   const [month, setMonth] = useState(selection.startDate ?? today);
-  const latestStay = { startDate: getLatestStartDate(today), periodCount: MAX_PERIOD_COUNTS.night };
 
   function getDayDisplay(date: CalendarDate): DayDisplay {
-    if (!canEndSelection(selection, date, unavailableDates)) {
-      return findSelectionDisplay(selection, date) ?? getStartDateDisplay(date, today, unavailableDates);
+    const isAvailable = !unavailableDates.includes(date);
+    if (canEndSelection(selection, date, unavailableDates)) {
+      return isAvailable ? { variant: 'default' } : { variant: 'muted', statusLabel: 'check-out only' };
     }
-    return unavailableDates.includes(date)
-      ? { variant: 'muted', statusLabel: 'check-out only' }
-      : { variant: 'default' };
+    return findSelectionDisplay(selection, date) ?? getStartDateDisplay(date, today, isAvailable);
   }
 
   return (
@@ -37,7 +35,7 @@ export function RangeCalendar({
       month={month}
       onMonthChange={setMonth}
       minDate={today}
-      maxDate={calculateEndDate(latestStay, 'night')}
+      maxDate={getLatestEndDate(today, 'night')}
       getDayDisplay={getDayDisplay}
       onDayPress={(date) => onChange(selectRangeDate(selection, date, unavailableDates))}
     />

@@ -21,9 +21,9 @@ export function findSelectionDisplay(
 export function getStartDateDisplay(
   date: CalendarDate,
   today: CalendarDate,
-  unavailableDates: CalendarDate[]
+  isAvailable: boolean
 ): DayDisplay {
-  if (date < today || date > getLatestStartDate(today) || unavailableDates.includes(date)) {
+  if (date < today || date > getLatestStartDate(today) || !isAvailable) {
     return { variant: 'unavailable', statusLabel: 'unavailable', isDisabled: true };
   }
   return { variant: date === today ? 'today' : 'default' };

@@ -1,0 +1,29 @@
+import type { BookingSummary } from '@zaure/domain/bookings';
+import { countNights, type CalendarDate } from '@zaure/domain/calendarDates';
+import { formatNaira } from '@zaure/domain/money';
+import type { Refund, RefundStatus } from '@zaure/domain/payments';
+import { formatCount } from '@zaure/domain/text';
+import { getToday } from '../../lib/clock';
+
+const REFUND_STATUS_LABELS: Record<RefundStatus, string> = {
+  pending: 'refund on its way',
+  succeeded: 'refunded',
+  failed: 'refund delayed',
+};
+
+/** "3 nights · 2 guests". */
+export function formatStaySize({ periodCount, priceUnit, guestCount }: BookingSummary): string {
+  return `${formatCount(periodCount, priceUnit)} · ${formatCount(guestCount, 'guest')}`;
+}
+
+/** "today", "tomorrow" or "in 7 days". */
+export function formatDaysUntil(date: CalendarDate): string {
+  const dayCount = countNights({ startDate: getToday(), endDate: date });
+  if (dayCount <= 0) return 'today';
+  return dayCount === 1 ? 'tomorrow' : `in ${formatCount(dayCount, 'day')}`;
+}
+
+/** "₦63,000 refunded". */
+export function formatRefund({ amountKobo, status }: Refund): string {
+  return `${formatNaira(amountKobo)} ${REFUND_STATUS_LABELS[status]}`;
+}

@@ -1,0 +1,21 @@
+import { formatDate, formatLagosTime, type CalendarDate } from '@zaure/domain/calendarDates';
+import type { PriceUnit } from '@zaure/domain/pricing';
+import { calculateEndDate, getCheckInTime, type Stay } from '@zaure/domain/stays';
+import { getToday } from '../../lib/clock';
+
+/** "Fri 12 Mar", or "12 Mar 2028" outside the current year. */
+export function formatStayDate(date: CalendarDate): string {
+  const isCurrentYear = getToday().startsWith(formatDate(date, 'YYYY'));
+  return formatDate(date, isCurrentYear ? 'ddd D MMM' : 'D MMM YYYY');
+}
+
+/** "Fri 12 Mar – Mon 15 Mar" for nights, and "1 Apr 2027 – 1 Apr 2028" for months and years. */
+export function formatStayDates(stay: Stay, priceUnit: PriceUnit): string {
+  return [stay.startDate, calculateEndDate(stay, priceUnit)]
+    .map((date) => (priceUnit === 'night' ? formatStayDate(date) : formatDate(date, 'D MMM YYYY')))
+    .join(' – ');
+}
+
+export function formatCheckInHour(startDate: CalendarDate): string {
+  return formatLagosTime(getCheckInTime(startDate), 'h:mm a');
+}
