@@ -1,0 +1,110 @@
+import {
+  APARTMENT_AMENITIES,
+  HOTEL_AMENITIES,
+  SHORTLET_AMENITIES,
+  type SampleListing,
+} from './sampleListing';
+
+export const ABUJA_LISTINGS: SampleListing[] = [
+  {
+    owner: 'halima',
+    ageDays: 95,
+    title: '6-bed residence in Maitama',
+    type: 'apartment',
+    description:
+      'A formal house on a large plot among the embassies, with two reception rooms, a study and a guest chalet. It has a gatehouse and a 60 kVA generator.',
+    address: '10 Gana Street',
+    locationId: 1791, // Maitama
+    latitude: 9.0915,
+    longitude: 7.4954,
+    priceKobo: 18_000_000_00,
+    priceUnit: 'year',
+    bedroomCount: 6,
+    bathroomCount: 7,
+    maxGuests: 12,
+    cancellationPolicy: 'moderate',
+    amenities: [...APARTMENT_AMENITIES, 'generator', 'security', 'air_conditioning'],
+    images: ['exterior-04', 'living-room-08', 'kitchen-03', 'bathroom-01'],
+  },
+  {
+    owner: 'halima',
+    ageDays: 360,
+    title: 'Designer 1-bed in Wuse 2',
+    type: 'shortlet',
+    description:
+      'Deep blue walls, a leather sofa and shelves of books. The city’s best restaurants are on your doorstep, but the flat faces the back garden and stays quiet at night.',
+    address: '44 Aminu Kano Crescent',
+    locationId: 1798, // Wuse 2
+    latitude: 9.0813,
+    longitude: 7.4751,
+    priceKobo: 70_000_00,
+    priceUnit: 'night',
+    isFurnished: true,
+    amenities: [...SHORTLET_AMENITIES, 'inverter', 'security', 'workspace'],
+    images: ['living-room-07', 'bedroom-02', 'kitchen-01', 'bathroom-01'],
+  },
+  {
+    owner: 'halima',
+    ageDays: 330,
+    title: 'Family 3-bed with a garden',
+    type: 'shortlet',
+    description:
+      'Room for the whole family, with a fenced lawn, a cot and a high chair. Shops, a pharmacy and a playground are inside the estate.',
+    address: '15 Fourth Avenue',
+    locationId: 1770, // Gwarinpa
+    latitude: 9.1081,
+    longitude: 7.4035,
+    priceKobo: 65_000_00,
+    priceUnit: 'night',
+    bedroomCount: 3,
+    bathroomCount: 3,
+    maxGuests: 6,
+    isFurnished: true,
+    amenities: [...SHORTLET_AMENITIES, 'parking', 'washing_machine', 'security'],
+    images: [
+      'living-room-02',
+      'dining-01',
+      'bedroom-01',
+      'bedroom-06',
+      'kitchen-02',
+      'bathroom-02',
+    ],
+  },
+  {
+    owner: 'halima',
+    ageDays: 12,
+    title: 'Lake-view twin rooms',
+    type: 'hotel',
+    description:
+      'Two double beds and a window full of Jabi Lake. Run the lakeside path before breakfast, or cross the road to the mall and the cinema.',
+    address: '2 Alex Ekwueme Way',
+    locationId: 1772, // Jabi
+    latitude: 9.0666,
+    longitude: 7.4226,
+    priceKobo: 62_000_00,
+    priceUnit: 'night',
+    maxGuests: 3,
+    isFurnished: true,
+    roomCount: 14,
+    amenities: [...HOTEL_AMENITIES, 'breakfast', 'pool', 'gym'],
+    images: ['hotel-room-02', 'bathroom-03', 'pool-03', 'dining-02'],
+  },
+  {
+    owner: 'yetunde',
+    ageDays: 230,
+    title: 'Business rooms at Unity Tower',
+    type: 'hotel',
+    description:
+      'Five minutes from the Federal Secretariat. Rooms have a full-size desk and wired internet, and guests may use a meeting room for two hours a day.',
+    address: '1 Constitution Avenue',
+    locationId: 1757, // Central Business District
+    latitude: 9.053,
+    longitude: 7.4878,
+    priceKobo: 88_000_00,
+    priceUnit: 'night',
+    isFurnished: true,
+    roomCount: 30,
+    amenities: [...HOTEL_AMENITIES, 'breakfast', 'elevator', 'workspace', 'gym'],
+    images: ['exterior-06', 'hotel-room-01', 'bathroom-01', 'dining-03'],
+  },
+];
