@@ -2,6 +2,7 @@ import { useMutation, useQuery, type InfiniteData, type UseMutationResult, type 
 import type { Booking, BookingInput, BookingRole, BookingSegment, CancellationInput, DeclineInput } from '@zaure/domain/bookings';
 import type { Page } from '@zaure/domain/pagination';
 import { useLayoutEffect } from 'react';
+import { hasErrorCode } from '../lib/errors';
 import { useCurrentUser } from '../stores/sessionStore';
 import { sendRequest } from './httpClient';
 import { usePagedQuery, type PagedQuery } from './pagination';
@@ -59,9 +60,14 @@ export function useBookingQuery(bookingId: string): UseQueryResult<Booking> {
 function useBookingMutation<Input>(url: string): UseMutationResult<Booking, Error, Input> {
   return useMutation({
     mutationFn: (input: Input) => sendRequest<Booking>('POST', url, { data: input ?? {} }),
-    onSuccess: (booking) => queryClient.setQueryData(getBookingQueryKey(booking.id), booking),
-    // A refusal also means that the cached price, dates or status are out of date.
-    onSettled: () => void invalidateBookingResources(),
+    onSuccess: (booking) => {
+      queryClient.setQueryData(getBookingQueryKey(booking.id), booking);
+      void invalidateBookingResources();
+    },
+    // A refusal means that the cached price, dates or status are stale. It shows with their new values.
+    onError: async (error) => {
+      if (!hasErrorCode(error, 'unreachable')) await invalidateBookingResources();
+    },
   });
 }
 

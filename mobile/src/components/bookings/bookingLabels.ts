@@ -16,11 +16,11 @@ export function formatStaySize({ periodCount, priceUnit, guestCount }: BookingSu
   return `${formatCount(periodCount, priceUnit)} · ${formatCount(guestCount, 'guest')}`;
 }
 
-/** "today", "tomorrow" or "in 7 days". */
+/** "Today", "Tomorrow" or "In 7 days". */
 export function formatDaysUntil(date: CalendarDate): string {
   const dayCount = countNights({ startDate: getToday(), endDate: date });
-  if (dayCount <= 0) return 'today';
-  return dayCount === 1 ? 'tomorrow' : `in ${formatCount(dayCount, 'day')}`;
+  if (dayCount <= 0) return 'Today';
+  return dayCount === 1 ? 'Tomorrow' : `In ${formatCount(dayCount, 'day')}`;
 }
 
 /** "₦63,000 refunded". */

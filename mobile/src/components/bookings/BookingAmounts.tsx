@@ -1,0 +1,26 @@
+import type { Booking, BookingRole } from '@zaure/domain/bookings';
+import { formatNaira } from '@zaure/domain/money';
+import type { ReactElement } from 'react';
+import { PriceBreakdown } from '../checkout/PriceBreakdown';
+import { Card } from '../common/Card';
+import { ValueRow } from '../common/ValueRow';
+
+interface BookingAmountsProps {
+  booking: Booking;
+  viewerRole: BookingRole;
+}
+
+export function BookingAmounts({ booking, viewerRole }: BookingAmountsProps): ReactElement {
+  return (
+    <Card className="gap-2 p-4">
+      <PriceBreakdown rate={booking} periodCount={booking.periodCount} />
+      {viewerRole === 'owner' && booking.paidAt && (
+        <ValueRow
+          isTotal
+          label={booking.status === 'requested' ? 'You get, if you accept' : 'You get'}
+          value={formatNaira(booking.ownerAmountKobo)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,70 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { Booking } from '@zaure/domain/bookings';
+import { formatNaira } from '@zaure/domain/money';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { playSuccessHaptic } from '../../lib/haptics';
+import { useCurrentUser } from '../../stores/sessionStore';
+import { PillButton } from '../common/PillButton';
+import { ScrollBody } from '../common/ScrollBody';
+import { PaymentSheet } from '../payments/PaymentSheet';
+import { BookingDetails } from './BookingDetails';
+import { BookingHero } from './BookingHero';
+
+interface BookingContentProps {
+  booking: Booking;
+  onRefresh(): Promise<unknown>;
+}
+
+export function BookingContent({ booking, onRefresh }: BookingContentProps): ReactElement {
+  const navigation = useNavigation();
+  const viewerRole = useCurrentUser()?.id === booking.owner.id ? 'owner' : 'tenant';
+  const { id: bookingId, listingId, status } = booking;
+  const [wasOpenedUnpaid] = useState(viewerRole === 'tenant' && booking.paidAt === null);
+  const [isPaymentSheetOpen, setIsPaymentSheetOpen] = useState(status === 'pending_payment');
+  const isJustPaid = wasOpenedUnpaid && booking.paidAt !== null;
+
+  const handlePaid = useEffectEvent(() => {
+    playSuccessHaptic();
+  });
+  useEffect(() => {
+    if (isJustPaid) handlePaid();
+  }, [isJustPaid]);
+
+  function reopenCheckout(): void {
+    const { startDate, periodCount, guestCount } = booking;
+    setIsPaymentSheetOpen(false);
+    navigation.dispatch(StackActions.replace('Checkout', { listingId, stay: { startDate, periodCount }, guestCount }));
+  }
+
+  function renderFooter(): ReactElement | undefined {
+    if (viewerRole === 'owner') return undefined;
+    if (status === 'pending_payment') {
+      const label = `Finish paying ${formatNaira(booking.totalKobo)}`;
+      return <PillButton icon="lock-closed" label={label} onPress={() => setIsPaymentSheetOpen(true)} />;
+    }
+    if (booking.cancellationReason === 'hold_expired') return <PillButton label="Book again" onPress={reopenCheckout} />;
+    if (status === 'completed' && !booking.hasReview) {
+      const openReviewForm = (): void => navigation.navigate('ReviewForm', { bookingId });
+      return <PillButton icon="star-outline" label="Write a review" onPress={openReviewForm} />;
+    }
+    if (isJustPaid) return <PillButton label="Done" onPress={() => navigation.dispatch(StackActions.popToTop())} />;
+    return undefined;
+  }
+
+  return (
+    <>
+      <ScrollBody footer={renderFooter()} onRefresh={onRefresh} className="gap-0">
+        <BookingHero booking={booking} viewerRole={viewerRole} />
+        <BookingDetails booking={booking} viewerRole={viewerRole} />
+      </ScrollBody>
+      {wasOpenedUnpaid && (
+        <PaymentSheet
+          booking={booking}
+          isOpen={isPaymentSheetOpen && !isJustPaid}
+          onClose={() => setIsPaymentSheetOpen(false)}
+          onBookAgain={reopenCheckout}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Booking, BookingRole } from '@zaure/domain/bookings';
+import { canTransition } from '@zaure/domain/bookingTransitions';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { CancellationPolicyRow } from '../checkout/CancellationPolicyRow';
+import { Avatar } from '../common/Avatar';
+import { Divider } from '../common/Divider';
+import { ListRow } from '../common/ListRow';
+import { Menu, MenuRow } from '../common/Menu';
+import { BookingAmounts } from './BookingAmounts';
+import { formatStaySize } from './bookingLabels';
+import { BookingTimeline } from './BookingTimeline';
+import { CancellationRow } from './CancellationRow';
+import { StayCard } from './StayCard';
+import { listTimelineSteps } from './timelineSteps';
+
+interface BookingDetailsProps {
+  booking: Booking;
+  viewerRole: BookingRole;
+}
+
+/** Everything under BookingHero, which its first card overlaps. */
+export function BookingDetails({ booking, viewerRole }: BookingDetailsProps): ReactElement {
+  const navigation = useNavigation();
+  const now = useCurrentTime(10_000);
+  const { id: bookingId, payoutId } = booking;
+  const isTenant = viewerRole === 'tenant';
+  const isPaid = booking.paidAt !== null;
+  const canCancel = canTransition(booking, 'cancelled', viewerRole, now);
+  const otherParty = isTenant ? booking.owner : booking.tenant;
+
+  return (
+    <View className="-mt-8 gap-4 px-6">
+      <StayCard booking={booking} />
+      <BookingTimeline steps={listTimelineSteps(booking, viewerRole, now)} />
+      <Divider />
+      <ListRow
+        title={`${isTenant ? 'Listed' : 'Booked'} by ${otherParty.displayName}`}
+        subtitle={formatStaySize(booking)}
+        leading={<Avatar user={otherParty} />}
+      />
+      {isTenant && canCancel && booking.status === 'confirmed' && (
+        <CancellationPolicyRow policy={booking.cancellationPolicy} startDate={booking.startDate} />
+      )}
+      <BookingAmounts booking={booking} viewerRole={viewerRole} />
+      {(isPaid || canCancel) && (
+        <Menu>
+          {isPaid && (
+            <MenuRow icon="receipt-outline" title="Receipt" onPress={() => navigation.navigate('Receipt', { bookingId })} />
+          )}
+          {payoutId && (
+            <MenuRow icon="wallet-outline" title="Payout" onPress={() => navigation.navigate('Payout', { payoutId })} />
+          )}
+          {canCancel && <CancellationRow booking={booking} viewerRole={viewerRole} />}
+        </Menu>
+      )}
+    </View>
+  );
+}

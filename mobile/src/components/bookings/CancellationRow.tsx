@@ -1,0 +1,85 @@
+import { MAX_CANCELLATION_NOTE_LENGTH, type Booking, type BookingRole } from '@zaure/domain/bookings';
+import { calculateCancellation, getRefundDeadline } from '@zaure/domain/cancellation';
+import { formatNaira } from '@zaure/domain/money';
+import { getFirstName } from '@zaure/domain/text';
+import { useState, type ReactElement } from 'react';
+import { useCancelBookingMutation } from '../../api/bookings';
+import { getCurrentTime } from '../../lib/clock';
+import { formatDateTime } from '../../lib/timeFormat';
+import { showToast } from '../../lib/toasts';
+import { Card } from '../common/Card';
+import { ConfirmationSheet } from '../common/ConfirmationSheet';
+import { Divider } from '../common/Divider';
+import { MenuRow } from '../common/Menu';
+import { TextField } from '../common/TextField';
+import { ValueRow } from '../common/ValueRow';
+
+function getConsequence(booking: Booking, viewerRole: BookingRole, refundKobo: number): string {
+  if (!booking.paidAt) return 'The dates become free for others. Any money you already sent is refunded in full.';
+  if (viewerRole === 'owner') {
+    return `${getFirstName(booking.tenant.displayName)} gets a full refund, and you are not paid for this stay.`;
+  }
+  if (refundKobo > 0) return 'The refund goes back to the card or account you paid from. This cannot be undone.';
+  const deadline = getRefundDeadline(booking.cancellationPolicy, booking.startDate);
+  return `The time for a refund ended on ${formatDateTime(deadline)}. This cannot be undone.`;
+}
+
+interface CancellationRowProps {
+  booking: Booking;
+  viewerRole: BookingRole;
+}
+
+/** The "Cancel booking" menu row with its sheet, which shows the exact refund first. */
+export function CancellationRow({ booking, viewerRole }: CancellationRowProps): ReactElement {
+  const cancelMutation = useCancelBookingMutation(booking.id);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [reason, setReason] = useState('');
+  // Fixed while the sheet is open, so a deadline that passes gets refund_changed instead of going unnoticed.
+  const [quoteTime, setQuoteTime] = useState(getCurrentTime);
+  const { refundKobo } = calculateCancellation(booking, viewerRole, quoteTime);
+
+  function openSheet(): void {
+    cancelMutation.reset();
+    setQuoteTime(getCurrentTime());
+    setIsSheetOpen(true);
+  }
+
+  function cancelBooking(): void {
+    cancelMutation.mutate(
+      { reason: reason.trim() || undefined, expectedRefundKobo: refundKobo },
+      {
+        onSuccess: () => showToast('success', 'The booking is cancelled.'),
+        onError: () => setQuoteTime(getCurrentTime()),
+      }
+    );
+  }
+
+  return (
+    <>
+      <MenuRow isDestructive icon="close-circle-outline" title="Cancel booking" onPress={openSheet} />
+      <ConfirmationSheet
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        title="Cancel this booking?"
+        message={getConsequence(booking, viewerRole, refundKobo)}
+        confirmLabel="Yes, cancel it"
+        cancelLabel="Keep booking"
+        onConfirm={cancelBooking}
+        mutation={cancelMutation}>
+        {booking.paidAt && (
+          <>
+            <Card className="gap-2 p-4">
+              <ValueRow label="Paid" value={formatNaira(booking.totalKobo)} />
+              {refundKobo < booking.totalKobo && (
+                <ValueRow label="Not refunded" value={formatNaira(booking.totalKobo - refundKobo)} />
+              )}
+              <Divider />
+              <ValueRow isTotal label="Refund" value={formatNaira(refundKobo)} />
+            </Card>
+            <TextField label="Reason (optional)" value={reason} maxLength={MAX_CANCELLATION_NOTE_LENGTH} onChangeText={setReason} />
+          </>
+        )}
+      </ConfirmationSheet>
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Booking } from '@zaure/domain/bookings';
+import { formatLagosTime } from '@zaure/domain/calendarDates';
+import { getCheckInTime } from '@zaure/domain/stays';
+import { getFirstName } from '@zaure/domain/text';
+import type { ReactElement } from 'react';
+import { getCurrentTime } from '../../lib/clock';
+import { formatDateTime } from '../../lib/timeFormat';
+import { Notice } from '../common/Notice';
+import { PillButton } from '../common/PillButton';
+import { formatDaysUntil, formatRefund } from './bookingLabels';
+
+/** The last row of a tenant's booking card: what to do, or what happens next. */
+export function TenantNextAction({ booking }: { booking: Booking }): ReactElement | null {
+  const navigation = useNavigation();
+  const { id: bookingId, status, startDate, endDate, responseDueAt } = booking;
+  const latestRefund = booking.refunds.at(-1);
+
+  if (status === 'pending_payment') {
+    const label = `Finish paying by ${formatLagosTime(booking.holdExpiresAt, 'h:mm a')}`;
+    return <PillButton isCompact label={label} onPress={() => navigation.navigate('Booking', { bookingId })} />;
+  }
+  if (status === 'requested' && responseDueAt) {
+    const message = `${getFirstName(booking.owner.displayName)} answers by ${formatDateTime(responseDueAt)}`;
+    return <Notice tone="neutral" icon="time-outline" message={message} />;
+  }
+  if (status === 'confirmed') {
+    const hasCheckedIn = getCurrentTime() >= getCheckInTime(startDate);
+    const dayText = formatDaysUntil(hasCheckedIn ? endDate : startDate).toLowerCase();
+    return <Notice icon="key-outline" message={`Your stay ${hasCheckedIn ? 'ends' : 'starts'} ${dayText}`} />;
+  }
+  if (status === 'completed' && !booking.hasReview) {
+    const openReviewForm = (): void => navigation.navigate('ReviewForm', { bookingId });
+    return <PillButton isCompact variant="tint" icon="star-outline" label="Write a review" onPress={openReviewForm} />;
+  }
+  if (!latestRefund) return null;
+  return <Notice tone="neutral" icon="arrow-undo-outline" message={formatRefund(latestRefund)} />;
+}

@@ -1,0 +1,37 @@
+import { OWNER_RESPONSE_HOURS, requiresOwnerApproval } from '@zaure/domain/bookings';
+import type { CalendarDate } from '@zaure/domain/calendarDates';
+import type { Listing } from '@zaure/domain/listings';
+import { getFirstName } from '@zaure/domain/text';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { IconCircle } from '../common/IconCircle';
+import { ListRow } from '../common/ListRow';
+import { CancellationPolicyRow } from './CancellationPolicyRow';
+
+interface BookingTermsProps {
+  listing: Listing;
+  startDate?: CalendarDate;
+}
+
+/** How a booking of this listing is confirmed, cancelled and paid out. */
+export function BookingTerms({ listing, startDate }: BookingTermsProps): ReactElement {
+  const ownerName = getFirstName(listing.owner.displayName);
+
+  return (
+    <View className="gap-4">
+      <CancellationPolicyRow policy={listing.cancellationPolicy} startDate={startDate} />
+      {requiresOwnerApproval(listing.type) && (
+        <ListRow
+          title={`${ownerName} answers within ${OWNER_RESPONSE_HOURS} hours`}
+          subtitle="You get a full refund unless your request is accepted."
+          leading={<IconCircle icon="time-outline" tone="warning" />}
+        />
+      )}
+      <ListRow
+        title="Your money is protected"
+        subtitle={`${ownerName} is paid a day after you check in.`}
+        leading={<IconCircle icon="shield-checkmark-outline" />}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { calculateQuote, type Booking } from '@zaure/domain/bookings';
+import { formatDateRange } from '@zaure/domain/calendarDates';
+import { getDisplayedPrice, type DisplayedPrice } from '@zaure/domain/displayedPrice';
+import type { Listing } from '@zaure/domain/listings';
+import { formatNaira } from '@zaure/domain/money';
+import type { Stay } from '@zaure/domain/stays';
+import { formatCount } from '@zaure/domain/text';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useBookingsQuery } from '../../api/bookings';
+import type { StayChoice } from '../../hooks/useStayChoice';
+import { useIsOnline } from '../../stores/connectionStore';
+import { useCurrentUser } from '../../stores/sessionStore';
+import { DatesTakenNotice } from '../checkout/DatesTakenNotice';
+import { AppText } from '../common/AppText';
+import { Notice } from '../common/Notice';
+import { OfflineHint } from '../common/OfflineHint';
+import { PillButton, type PillButtonProps } from '../common/PillButton';
+
+interface ListingFooterProps {
+  listing: Listing;
+  choice: StayChoice;
+  onBook(): void;
+}
+
+function getStayPrice(rate: Pick<Listing, 'priceKobo' | 'priceUnit'>, stay?: Stay): DisplayedPrice {
+  if (!stay) return getDisplayedPrice(rate);
+  const quote = calculateQuote(rate, stay);
+  const periodLabel = rate.priceUnit === 'night' ? formatDateRange(quote) : formatCount(stay.periodCount, rate.priceUnit);
+  return { totalKobo: quote.totalKobo, periodLabel };
+}
+
+/** The viewer's own booking that overlaps the selection, which must not read as "just taken". */
+function useOverlappingBooking(listing: Listing, { selection, isTaken }: StayChoice): Booking | undefined {
+  const bookings = useBookingsQuery('tenant', 'upcoming').data?.pages.flatMap((page) => page.items);
+  const { startDate, periodCount = 1 } = selection;
+  if (!isTaken || !startDate) return undefined;
+
+  const { endDate } = calculateQuote(listing, { startDate, periodCount });
+  return bookings?.find(
+    (booking) => booking.listingId === listing.id && booking.startDate < endDate && startDate < booking.endDate
+  );
+}
+
+function PriceBar({ price, action }: { price: DisplayedPrice; action: PillButtonProps }): ReactElement {
+  return (
+    <View className="flex-row items-center gap-3">
+      <View className="flex-1">
+        <AppText variant="heading" color="brand" numberOfLines={1} adjustsFontSizeToFit>
+          {formatNaira(price.totalKobo)}
+        </AppText>
+        <AppText variant="caption" color="textMuted">
+          {price.periodLabel}, with fees
+        </AppText>
+      </View>
+      <PillButton {...action} className="min-w-[42%]" />
+    </View>
+  );
+}
+
+/** The price with the viewer's next action. Render it inside ScreenFooter. */
+export function ListingFooter({ listing, choice, onBook }: ListingFooterProps): ReactElement {
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const isOwnListing = useCurrentUser()?.id === listing.owner.id;
+  const ownBooking = useOverlappingBooking(listing, choice);
+  const price = getStayPrice(listing, choice.stay);
+
+  if (isOwnListing) {
+    const openEditor = (): void => navigation.navigate('ListingEditor', { listingId: listing.id });
+    return <PriceBar price={price} action={{ variant: 'tint', label: 'Edit your listing', onPress: openEditor }} />;
+  }
+  if (listing.status !== 'verified') {
+    return <Notice tone="warning" message="This place is not listed now, so it cannot be booked." />;
+  }
+  if (ownBooking) {
+    const label = ownBooking.paidAt ? 'Your booking' : 'Finish paying';
+    const openBooking = (): void => navigation.navigate('Booking', { bookingId: ownBooking.id });
+    return <PriceBar price={getStayPrice(ownBooking, ownBooking)} action={{ label, onPress: openBooking }} />;
+  }
+  return (
+    <>
+      {choice.isTaken && <DatesTakenNotice />}
+      <PriceBar price={price} action={{ label: 'Book', isDisabled: !isOnline, onPress: onBook }} />
+      <OfflineHint action="book" />
+    </>
+  );
+}

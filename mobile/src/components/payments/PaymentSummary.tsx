@@ -1,0 +1,24 @@
+import type { Booking } from '@zaure/domain/bookings';
+import { formatDateRange } from '@zaure/domain/calendarDates';
+import { formatNaira } from '@zaure/domain/money';
+import type { ReactElement } from 'react';
+import { AppText } from '../common/AppText';
+import { BrandGradient } from '../common/BrandGradient';
+import { Skyline } from '../common/Skyline';
+
+export function PaymentSummary({ booking }: { booking: Booking }): ReactElement {
+  return (
+    <BrandGradient direction="diagonal" className="overflow-hidden rounded-sheet px-5 py-4">
+      <Skyline />
+      <AppText variant="small" weight="bold" color="navy" numberOfLines={1}>
+        {booking.listing.title}
+      </AppText>
+      <AppText variant="display" color="navy" numberOfLines={1} adjustsFontSizeToFit>
+        {formatNaira(booking.totalKobo)}
+      </AppText>
+      <AppText variant="small" weight="bold" color="navy">
+        {formatDateRange(booking)}, with fees
+      </AppText>
+    </BrandGradient>
+  );
+}
