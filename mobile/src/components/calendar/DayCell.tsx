@@ -14,6 +14,7 @@ const VARIANTS = {
   solid: { className: 'bg-brandSolid', color: 'white' },
   tint: { className: 'bg-brandTint', color: 'brand' },
   warning: { className: 'bg-warningTint', color: 'warning' },
+  inverse: { className: 'bg-text', color: 'background' },
 } satisfies Record<string, { className: string; color: ColorName }>;
 
 export interface DayDisplay {
