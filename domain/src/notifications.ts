@@ -1,3 +1,6 @@
+import { object, type InferType } from 'yup';
+import { createBooleanSchema, createEnumSchema, createTextSchema } from './validation';
+
 export const NOTIFICATION_CATEGORIES = [
   'bookings',
   'payments',
@@ -53,10 +56,44 @@ export interface NotificationPayload {
   conversationId?: string;
 }
 
-export interface Notification {
-  id: string;
+/** The part of a notification that is the same for every recipient. */
+export interface NotificationContent {
   kind: NotificationKind;
   payload: NotificationPayload;
+}
+
+export interface Notification extends NotificationContent {
+  id: string;
   readAt: string | null;
   createdAt: string;
 }
+
+export interface UnreadNotificationCount {
+  /** Capped at 100, since a badge shows "99+" above 99. */
+  unreadCount: number;
+}
+
+/** A muted category sends no push. Its notifications still appear in the in-app list. */
+export interface PushPreferences {
+  mutedCategories: NotificationCategory[];
+}
+
+export const pushPreferenceInputSchema = object({
+  category: createEnumSchema('the kind of notification', NOTIFICATION_CATEGORIES).required(),
+  isEnabled: createBooleanSchema('whether to send it').required(),
+});
+export type PushPreferenceInput = InferType<typeof pushPreferenceInputSchema>;
+
+export const pushTokenInputSchema = object({
+  token: createTextSchema('the push token', 512).required(),
+  platform: createEnumSchema('the platform', ['ios', 'android']),
+});
+export type PushTokenInput = InferType<typeof pushTokenInputSchema>;
+
+/** The fields of a push's data that the app reads when the push is tapped. */
+export const pushDataSchema = object({
+  notificationId: createTextSchema('the notification', 36).required(),
+  path: createTextSchema('the link', 500).defined(),
+  mode: createEnumSchema('the mode', ['tenant', 'owner']),
+});
+export type PushData = InferType<typeof pushDataSchema>;

@@ -36,3 +36,20 @@ CREATE TABLE refresh_tokens (
   used_at timestamptz(3)
 );
 CREATE INDEX ON refresh_tokens (session_id);
+
+CREATE TABLE password_resets (
+  user_id uuid PRIMARY KEY REFERENCES users,
+  -- Null until the job that sends the code has generated it.
+  code_hash text,
+  attempt_count integer NOT NULL CHECK (attempt_count >= 0),
+  expires_at timestamptz(3) NOT NULL
+);
+
+-- A row is deleted when its email has been sent.
+CREATE TABLE outgoing_emails (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  user_id uuid NOT NULL REFERENCES users,
+  recipient text NOT NULL,
+  subject text NOT NULL,
+  text text NOT NULL
+);

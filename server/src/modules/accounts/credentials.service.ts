@@ -2,17 +2,19 @@ import { hash as hashPassword, verify as verifyPassword } from '@node-rs/argon2'
 import type { Session, SignInInput, SignUpInput } from '@zaure/domain/accounts';
 import { randomUUID } from 'node:crypto';
 import type { ServerContext } from '../../lib/context';
-import { HttpError } from '../../lib/httpError';
+import { createFieldError, HttpError } from '../../lib/httpError';
 import type { RateLimit } from '../../lib/rateLimiter';
 import { createSession } from './sessions.service';
-import { findUserByIdentifier, insertUser } from './users.repository';
+import { findUserByIdentifier, insertUser, type UserRow } from './users.repository';
 
-const FAILED_SIGN_IN_LIMIT: RateLimit = {
+export const FAILED_SIGN_IN_LIMIT: RateLimit = {
   name: 'failed_sign_in',
   maxCount: 10,
   windowSeconds: 15 * 60,
   message: 'That was 10 wrong passwords. Try again in 15 minutes.',
 };
+
+const PASSWORD_CONFIRMATION_LIMIT: RateLimit = { ...FAILED_SIGN_IN_LIMIT, name: 'failed_password_confirmation' };
 
 // Verified in place of a real hash, so that an unknown account takes as long as a known one.
 const placeholderPasswordHash = await hashPassword(randomUUID());
@@ -51,10 +53,17 @@ export async function signIn(context: ServerContext, input: SignInInput): Promis
     );
   }
   await context.rateLimiter.resetCount(FAILED_SIGN_IN_LIMIT, rateLimitKey);
-
-  if (user.suspendedAt) {
-    const message = `This account is suspended. Write to ${context.config.supportEmail} for help.`;
-    throw new HttpError(403, 'account_suspended', message);
-  }
   return createSession(context, user);
+}
+
+/**
+ * Confirms a sensitive change. A wrong password is an error on the `password` field and not a 401,
+ * since the session is valid. The rate limiter uses the pool, so call it outside a transaction.
+ */
+export async function assertCurrentPassword(context: ServerContext, user: UserRow, password: string): Promise<void> {
+  await context.rateLimiter.countAttempt(PASSWORD_CONFIRMATION_LIMIT, user.id);
+  if (!(await verifyPassword(user.passwordHash ?? placeholderPasswordHash, password))) {
+    throw createFieldError('password', 'That password is not right.');
+  }
+  await context.rateLimiter.resetCount(PASSWORD_CONFIRMATION_LIMIT, user.id);
 }

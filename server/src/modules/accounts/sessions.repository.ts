@@ -30,6 +30,10 @@ export function findSessionUser(
     .executeTakeFirst();
 }
 
+export function lockSession(transaction: Transaction, sessionId: string): Promise<SessionRow | undefined> {
+  return transaction.selectFrom('sessions').selectAll().where('id', '=', sessionId).forUpdate().executeTakeFirst();
+}
+
 export function lockSessionByRefreshToken(
   transaction: Transaction,
   tokenHash: string
@@ -53,6 +57,17 @@ export async function extendSession(
 
 export async function deleteSession(database: Database, sessionId: string): Promise<void> {
   await database.deleteFrom('sessions').where('id', '=', sessionId).execute();
+}
+
+/** Returns the ids of the deleted sessions. */
+export async function deleteUserSessions(database: Database, userId: string, keptSessionId?: string): Promise<string[]> {
+  const sessions = await database
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .where('id', 'is distinct from', keptSessionId ?? null)
+    .returning('id')
+    .execute();
+  return sessions.map((session) => session.id);
 }
 
 export async function deleteExpiredSessions(database: Database, now: Date): Promise<void> {

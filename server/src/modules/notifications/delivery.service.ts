@@ -1,37 +1,67 @@
-import type { NotificationKind, NotificationPayload } from '@zaure/domain/notifications';
+import { CATEGORY_BY_NOTIFICATION_KIND, type NotificationKind, type NotificationPayload } from '@zaure/domain/notifications';
+import { randomUUID } from 'node:crypto';
+import pLimit from 'p-limit';
 import type { ServerContext } from '../../lib/context';
 import type { Transaction } from '../../lib/database';
 import { enqueueJob, type Job } from '../../lib/jobQueue';
+import { insertNotificationBatch, listUndeliveredNotifications, markBatchDelivered, type UndeliveredNotificationRow } from './delivery.repository';
 import { toNotification } from './notifications.mapper';
-import { findNotification, insertNotification } from './notifications.repository';
 
-export const DELIVER_NOTIFICATION_JOB: Job = {
-  name: 'deliver_notification',
-  run: deliverNotification,
-};
+const BATCH_SIZE = 1_000;
+const PUSH_CONCURRENCY = 25;
+
+export const DELIVER_NOTIFICATIONS_JOB: Job = { name: 'deliver_notifications', run: deliverBatch };
 
 /** Adds to the in-app list in `transaction`. The socket event and the push follow the commit. */
-export async function notifyUser(
+export function notifyUser(
   context: ServerContext,
   transaction: Transaction,
   userId: string,
   kind: NotificationKind,
   payload: NotificationPayload
 ): Promise<void> {
-  const createdAt = context.clock.getCurrentTime();
-  const notification = await insertNotification(transaction, { userId, kind, payload, createdAt });
-  await enqueueJob(transaction, DELIVER_NOTIFICATION_JOB, notification.id);
+  return notifyUsers(context, transaction, [userId], kind, payload);
 }
 
-async function deliverNotification(context: ServerContext, notificationId: string): Promise<void> {
-  const row = await findNotification(context.database, notificationId);
-  if (!row) return;
-  context.realtime.publishToUser(row.userId, 'notification:created', toNotification(row));
+/** As notifyUser, with one insert, one job and one socket broadcast per BATCH_SIZE recipients. */
+export async function notifyUsers(
+  context: ServerContext,
+  transaction: Transaction,
+  userIds: string[],
+  kind: NotificationKind,
+  payload: NotificationPayload
+): Promise<void> {
+  const createdAt = context.clock.getCurrentTime();
+  for (let startIndex = 0; startIndex < userIds.length; startIndex += BATCH_SIZE) {
+    const batch = { id: randomUUID(), userIds: userIds.slice(startIndex, startIndex + BATCH_SIZE) };
+    await insertNotificationBatch(transaction, { ...batch, kind, payload, createdAt });
+    await enqueueJob(transaction, DELIVER_NOTIFICATIONS_JOB, batch.id);
+  }
+}
+
+/** A retry repeats only the pushes that failed. */
+async function deliverBatch(context: ServerContext, batchId: string): Promise<void> {
+  const rows = await listUndeliveredNotifications(context.database, batchId);
+  for (const row of rows) context.realtime.publishToUser(row.userId, 'notification:created', toNotification(row));
+
+  const errorsById = new Map<string, unknown>();
+  await pLimit(PUSH_CONCURRENCY).map(rows, (row) =>
+    sendPush(context, row).catch((error: unknown) => errorsById.set(row.id, error))
+  );
+  await markBatchDelivered(context.database, batchId, [...errorsById.keys()]);
+
+  if (errorsById.size > 0) {
+    const [firstError] = errorsById.values();
+    throw new Error(`${errorsById.size} of ${rows.length} pushes failed for batchId ${batchId}: ${firstError}`);
+  }
+}
+
+async function sendPush(context: ServerContext, row: UndeliveredNotificationRow): Promise<void> {
+  const category = CATEGORY_BY_NOTIFICATION_KIND[row.kind];
+  if (row.readAt || row.mutedCategories.includes(category)) return;
 
   const { title, body, ...target } = row.payload;
-  await context.pushSender?.send(row.userId, title, body, {
-    ...target,
-    kind: row.kind,
-    notificationId,
-  });
+  // expo-notifications posts an Android push to the channel that data.channelId names.
+  const data = { ...target, kind: row.kind, notificationId: row.id, channelId: category };
+  await context.pushSender?.send(row.userId, title, body, data);
 }

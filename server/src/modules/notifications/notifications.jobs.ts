@@ -1,4 +1,4 @@
 import type { Job } from '../../lib/jobQueue';
-import { DELIVER_NOTIFICATION_JOB } from './delivery.service';
+import { DELIVER_NOTIFICATIONS_JOB } from './delivery.service';
 
-export const NOTIFICATION_JOBS: Job[] = [DELIVER_NOTIFICATION_JOB];
+export const NOTIFICATION_JOBS: Job[] = [DELIVER_NOTIFICATIONS_JOB];

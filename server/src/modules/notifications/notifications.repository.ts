@@ -1,27 +1,51 @@
-import type { Insertable, Selectable } from 'kysely';
+import type { Selectable } from 'kysely';
 import type { Database } from '../../lib/database';
 import type { Notifications } from '../../lib/database.generated';
+import { createNotFoundError } from '../../lib/httpError';
 
 export type NotificationRow = Selectable<Notifications>;
 
-export function insertNotification(
-  database: Database,
-  notification: Insertable<Notifications>
-): Promise<NotificationRow> {
-  return database
-    .insertInto('notifications')
-    .values(notification)
-    .returningAll()
-    .executeTakeFirstOrThrow();
-}
+const MAX_UNREAD_COUNT = 100;
 
-export function findNotification(
+/** Newest first. */
+export function listNotifications(
   database: Database,
-  notificationId: string
-): Promise<NotificationRow | undefined> {
+  userId: string,
+  rowCount: number,
+  beforeSequenceNumber = Number.MAX_SAFE_INTEGER
+): Promise<NotificationRow[]> {
   return database
     .selectFrom('notifications')
     .selectAll()
+    .where('userId', '=', userId)
+    .where('sequenceNumber', '<', beforeSequenceNumber)
+    .orderBy('sequenceNumber', 'desc')
+    .limit(rowCount)
+    .execute();
+}
+
+export async function countUnreadNotifications(database: Database, userId: string): Promise<number> {
+  const rows = await database
+    .selectFrom('notifications')
+    .select('userId')
+    .where('userId', '=', userId)
+    .where('readAt', 'is', null)
+    .limit(MAX_UNREAD_COUNT)
+    .execute();
+  return rows.length;
+}
+
+/** Keeps the first read time. Throws a 404 unless the notification belongs to userId. */
+export async function markNotificationRead(database: Database, userId: string, notificationId: string, now: Date): Promise<void> {
+  await database
+    .updateTable('notifications')
+    .set((builder) => ({ readAt: builder.fn.coalesce('readAt', builder.val(now)) }))
     .where('id', '=', notificationId)
-    .executeTakeFirst();
+    .where('userId', '=', userId)
+    .returning('id')
+    .executeTakeFirstOrThrow(() => createNotFoundError('notification'));
+}
+
+export async function markAllNotificationsRead(database: Database, userId: string, now: Date): Promise<void> {
+  await database.updateTable('notifications').set({ readAt: now }).where('userId', '=', userId).where('readAt', 'is', null).execute();
 }
