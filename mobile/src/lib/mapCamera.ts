@@ -18,3 +18,8 @@ export function toLngLat({ longitude, latitude }: Coordinates): [number, number]
 export function toCoordinates([longitude, latitude]: [number, number]): Coordinates {
   return { latitude, longitude };
 }
+
+export function isInsideMap({ latitude, longitude }: Coordinates): boolean {
+  const [west, south, east, north] = NIGERIA_BOUNDS;
+  return longitude >= west && longitude <= east && latitude >= south && latitude <= north;
+}

@@ -1,6 +1,6 @@
+import { MAX_PHOTO_SIDE_PX } from '@zaure/domain/listingDrafts';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
-const MAX_SIDE_PIXELS = 2_000;
 const JPEG_QUALITY = 0.8;
 
 /** Converts any image that the phone decodes, HEIC included, to a JPEG of at most 2,000 px. */
@@ -12,9 +12,9 @@ export async function convertToJpeg(uri: string): Promise<string> {
     let image = await context.renderAsync();
     nativeObjects.push(image);
 
-    if (Math.max(image.width, image.height) > MAX_SIDE_PIXELS) {
+    if (Math.max(image.width, image.height) > MAX_PHOTO_SIDE_PX) {
       const longerSide = image.width > image.height ? 'width' : 'height';
-      image = await context.resize({ [longerSide]: MAX_SIDE_PIXELS }).renderAsync();
+      image = await context.resize({ [longerSide]: MAX_PHOTO_SIDE_PX }).renderAsync();
       nativeObjects.push(image);
     }
     const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });

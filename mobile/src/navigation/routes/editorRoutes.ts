@@ -1,1 +1,7 @@
-export const EDITOR_ROUTES = {};
+import { ListingEditorScreen } from '../../screens/editor/ListingEditorScreen';
+import { ListingSubmittedScreen } from '../../screens/editor/ListingSubmittedScreen';
+
+export const EDITOR_ROUTES = {
+  ListingEditor: { screen: ListingEditorScreen, linking: 'owner/listings/:listingId?' },
+  ListingSubmitted: ListingSubmittedScreen,
+};

@@ -1,0 +1,36 @@
+import type { ListingType } from '@zaure/domain/listings';
+import { useState, type ReactElement } from 'react';
+import { useCreateListingMutation } from '../../api/ownerListings';
+import { getTypeDefaults } from '../../lib/editorValues';
+import { getErrorMessage } from '../../lib/errors';
+import { SubmitButton } from '../common/SubmitButton';
+import { StepLayout } from './StepLayout';
+import { TypeOptions } from './TypeOptions';
+
+/** The first step of a new listing. No draft exists until the owner moves on from it. */
+export function DraftCreator({ onCreate }: { onCreate(listingId: string): void }): ReactElement {
+  const createMutation = useCreateListingMutation();
+  const [type, setType] = useState<ListingType>('shortlet');
+
+  function createDraft(): void {
+    createMutation.mutate(getTypeDefaults(type), { onSuccess: ({ id }) => onCreate(id) });
+  }
+
+  const footer = (
+    <SubmitButton
+      label="Next"
+      offlineAction="start a listing"
+      isLoading={createMutation.isPending}
+      onPress={createDraft}
+    />
+  );
+  return (
+    <StepLayout step="type" isProgressShown footer={footer}>
+      <TypeOptions
+        value={type}
+        error={createMutation.error ? getErrorMessage(createMutation.error) : undefined}
+        onChange={setType}
+      />
+    </StepLayout>
+  );
+}

@@ -1,0 +1,61 @@
+import type { Location } from '@zaure/domain/locations';
+import type { ReactElement } from 'react';
+import type { ListingForm } from '../../hooks/useListingForm';
+import { calculateDistanceKm } from '../../lib/distance';
+import { Notice } from '../common/Notice';
+import { TextField } from '../common/TextField';
+import { LocationField } from '../locations/LocationField';
+import { PinField } from './PinField';
+
+/** A pin this close to a newly chosen area stays, since neighbouring area names overlap. */
+const NEARBY_PIN_KM = 2;
+/** A pin this far from its area was probably set while the owner was somewhere else. */
+const DISTANT_PIN_KM = 25;
+
+export function LocationStep({ form }: { form: ListingForm }): ReactElement {
+  const { location, pin } = form.values;
+  const pinDistanceKm = location && pin ? calculateDistanceKm(location, pin) : 0;
+
+  function changeLocation(nextLocation: Location): void {
+    const { latitude, longitude } = nextLocation;
+    const isPinKept =
+      pin !== null &&
+      (nextLocation.id === location?.id || calculateDistanceKm(nextLocation, pin) < NEARBY_PIN_KM);
+    form.changeValues({ location: nextLocation, pin: isPinKept ? pin : { latitude, longitude } });
+  }
+
+  return (
+    <>
+      <LocationField
+        label="Area or LGA"
+        value={location}
+        error={form.findError('location')}
+        onChange={changeLocation}
+      />
+      <TextField
+        {...form.bindText('address')}
+        label="Street address"
+        placeholder="12 Admiralty Way"
+        autoComplete="street-address"
+        autoCapitalize="words"
+        returnKeyType="done"
+      />
+      {pin ? (
+        <PinField
+          key={location?.id}
+          initialPin={pin}
+          error={form.findError('pin')}
+          onChange={(nextPin) => form.changeValues({ pin: nextPin })}
+        />
+      ) : (
+        <Notice icon="map-outline" message="Choose the area, then place the pin on the map." />
+      )}
+      {pinDistanceKm > DISTANT_PIN_KM && (
+        <Notice
+          tone="warning"
+          message={`The pin is ${Math.round(pinDistanceKm)} km from ${location?.name}. Check that it is on the property.`}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import { MAX_PHOTO_COUNT } from '@zaure/domain/listingDrafts';
+import type { Photo } from '@zaure/domain/listings';
+import { useState, type ReactElement } from 'react';
+import { startUpload } from '../../api/photos';
+import type { ListingForm } from '../../hooks/useListingForm';
+import { useDevice } from '../../lib/device';
+import { showToast } from '../../lib/toasts';
+import { usePhotoUploads } from '../../stores/photoUploadsStore';
+import { PhotoSourceSheet } from '../photos/PhotoSourceSheet';
+import { AddPhotosTile } from './AddPhotosTile';
+import { PhotoDeletionSheet } from './PhotoDeletionSheet';
+import { PhotoGuidance } from './PhotoGuidance';
+import { PhotoOrderSheet } from './PhotoOrderSheet';
+import { PhotoTile } from './PhotoTile';
+import { TileGrid } from './TileGrid';
+import { UploadTile } from './UploadTile';
+
+type SheetName = 'source' | 'order' | 'deletion';
+
+export function PhotosStep({ form: { listing } }: { form: ListingForm }): ReactElement {
+  const device = useDevice();
+  const uploads = usePhotoUploads(listing.id);
+  const [openSheetName, setOpenSheetName] = useState<SheetName>();
+  const [selectedPhoto, setSelectedPhoto] = useState<Photo>();
+  const remainingCount = MAX_PHOTO_COUNT - listing.photos.length - uploads.length;
+  const closeSheet = (): void => setOpenSheetName(undefined);
+
+  function selectPhoto(photo: Photo, sheetName: SheetName): void {
+    setSelectedPhoto(photo);
+    setOpenSheetName(sheetName);
+  }
+
+  function addPhotos(photoUris: string[]): void {
+    for (const uri of photoUris.slice(0, remainingCount)) startUpload(device, listing.id, uri);
+    if (photoUris.length > remainingCount) {
+      showToast('info', `A listing holds ${MAX_PHOTO_COUNT} photos, so we left out the rest.`);
+    }
+  }
+
+  return (
+    <>
+      <TileGrid>
+        {listing.photos.map((photo, index) => (
+          <PhotoTile
+            key={photo.id}
+            photo={photo}
+            index={index}
+            onArrange={() => selectPhoto(photo, 'order')}
+            onDelete={() => selectPhoto(photo, 'deletion')}
+          />
+        ))}
+        {uploads.map((upload) => (
+          <UploadTile key={upload.id} upload={upload} />
+        ))}
+        {remainingCount > 0 && <AddPhotosTile onPress={() => setOpenSheetName('source')} />}
+      </TileGrid>
+      <PhotoGuidance photoCount={listing.photos.length} uploads={uploads} />
+      <PhotoSourceSheet
+        isOpen={openSheetName === 'source'}
+        onClose={closeSheet}
+        title="Add photos"
+        selectionLimit={remainingCount}
+        onPick={addPhotos}
+      />
+      {selectedPhoto && (
+        <>
+          <PhotoOrderSheet
+            listing={listing}
+            photo={selectedPhoto}
+            isOpen={openSheetName === 'order'}
+            onClose={closeSheet}
+          />
+          <PhotoDeletionSheet
+            listingId={listing.id}
+            photo={selectedPhoto}
+            isOpen={openSheetName === 'deletion'}
+            onClose={closeSheet}
+          />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import { CANCELLATION_POLICIES, type CancellationPolicy } from '@zaure/domain/listings';
+import { PRICE_UNITS } from '@zaure/domain/pricing';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { ListingForm } from '../../hooks/useListingForm';
+import { AmountField } from '../common/AmountField';
+import { FieldLayout } from '../common/FieldLayout';
+import { OptionRow } from '../common/OptionRow';
+import { SegmentedControl } from '../common/SegmentedControl';
+import { PRICE_UNIT_LABELS } from '../listings/listingLabels';
+import { EarningsPreview } from './EarningsPreview';
+
+const POLICY_OPTIONS: Record<CancellationPolicy, { title: string; subtitle: string }> = {
+  flexible: { title: 'Flexible', subtitle: 'Full refund up to 24 hours before check-in' },
+  moderate: { title: 'Moderate', subtitle: 'Half refund up to 5 days before check-in' },
+};
+
+export function PriceStep({ form }: { form: ListingForm }): ReactElement {
+  const { values, editedListing, changeValues } = form;
+  const isPriceValid = form.submissionErrors.every(({ field }) => field !== 'priceText');
+
+  return (
+    <>
+      <FieldLayout label="You charge for" error={form.findError('priceUnit')}>
+        <SegmentedControl
+          label="You charge for"
+          options={PRICE_UNITS}
+          optionLabels={PRICE_UNIT_LABELS}
+          value={values.priceUnit ?? undefined}
+          onChange={(priceUnit) => changeValues({ priceUnit })}
+        />
+      </FieldLayout>
+      <AmountField
+        {...form.bindText('priceText')}
+        label="Your price"
+        placeholder="45,000 or 1.5m"
+        hint="Include every charge. Nothing can be added later."
+        returnKeyType="done"
+      />
+      {isPriceValid && (
+        <EarningsPreview priceKobo={editedListing.priceKobo} priceUnit={editedListing.priceUnit} />
+      )}
+      <FieldLayout
+        label="Cancellation policy"
+        hint="If a tenant cancels later than that, you are paid in full.">
+        <View role="radiogroup" aria-label="Cancellation policy" className="gap-3">
+          {CANCELLATION_POLICIES.map((cancellationPolicy) => (
+            <OptionRow
+              key={cancellationPolicy}
+              {...POLICY_OPTIONS[cancellationPolicy]}
+              isSelected={cancellationPolicy === values.cancellationPolicy}
+              onSelect={() => changeValues({ cancellationPolicy })}
+            />
+          ))}
+        </View>
+      </FieldLayout>
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import type { OwnerListing } from '@zaure/domain/listingDrafts';
+import type { ReactElement } from 'react';
+import { Notice } from '../common/Notice';
+
+export function StatusNotice({ listing }: { listing: OwnerListing }): ReactElement {
+  switch (listing.status) {
+    case 'draft':
+      return <Notice tone="neutral" icon="create-outline" message="Draft. Only you can see it for now." />;
+    case 'pending':
+      return (
+        <Notice
+          tone="warning"
+          icon="time-outline"
+          message="Pending. We will notify you as soon as it has been checked."
+        />
+      );
+    case 'verified':
+      return (
+        <Notice tone="success" icon="shield-checkmark" message="Verified. Tenants can find and book it." />
+      );
+    case 'paused':
+      return (
+        <Notice
+          tone="neutral"
+          icon="pause-circle-outline"
+          message="Paused. Resume it from Listings to take bookings again."
+        />
+      );
+    case 'rejected':
+      return (
+        <Notice
+          tone="danger"
+          message={`Rejected: ${listing.rejectionReason}\nFix this, then submit again.`}
+        />
+      );
+  }
+}

@@ -1,0 +1,71 @@
+import { MAX_PHOTO_COUNT, MIN_PHOTO_COUNT } from '@zaure/domain/listingDrafts';
+import { clsx } from 'clsx';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { EDITOR_STEPS, type EditorStep } from '../../lib/editorSteps';
+import { AppText } from '../common/AppText';
+import { ScrollBody } from '../common/ScrollBody';
+
+const STEP_HEADINGS: Record<EditorStep, { title: string; message: string }> = {
+  type: {
+    title: 'What are you listing?',
+    message: 'It takes about five minutes, and we save as you go.',
+  },
+  location: { title: 'Where is it?', message: 'Tenants see only the area until they book.' },
+  details: { title: 'Describe the place', message: 'Say what a tenant would ask you first.' },
+  photos: {
+    title: 'Show the place',
+    message: `Add ${MIN_PHOTO_COUNT} to ${MAX_PHOTO_COUNT} photos. The first is the cover.`,
+  },
+  price: { title: 'Set your price', message: 'You get all of it. Tenants pay our fee on top.' },
+  review: { title: 'Review your listing', message: 'This is how tenants see it in search.' },
+};
+
+function StepProgress({ step }: { step: EditorStep }): ReactElement {
+  const stepNumber = EDITOR_STEPS.indexOf(step) + 1;
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Step ${stepNumber} of ${EDITOR_STEPS.length}`}
+      className="flex-row gap-1">
+      {EDITOR_STEPS.map((name, index) => (
+        <View
+          key={name}
+          className={clsx('h-[5px] flex-1 rounded-full', index < stepNumber ? 'bg-azure' : 'bg-border')}
+        />
+      ))}
+    </View>
+  );
+}
+
+interface StepLayoutProps {
+  step: EditorStep;
+  isProgressShown: boolean;
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+export function StepLayout({
+  step,
+  isProgressShown,
+  footer,
+  children,
+}: StepLayoutProps): ReactElement {
+  const { title, message } = STEP_HEADINGS[step];
+
+  // The key returns the scroll position to the top for each step.
+  return (
+    <ScrollBody key={step} footer={footer}>
+      {isProgressShown && <StepProgress step={step} />}
+      <View className="gap-0.5">
+        <AppText role="heading" variant="title">
+          {title}
+        </AppText>
+        <AppText color="textMuted">{message}</AppText>
+      </View>
+      {children}
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,54 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { yupResolver } from '@hookform/resolvers/yup';
+import { submissionInputSchema } from '@zaure/domain/listingDrafts';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useSubmitListingMutation } from '../../api/ownerListings';
+import type { ListingForm } from '../../hooks/useListingForm';
+import { createSubmitHandler } from '../../lib/forms';
+import { playSuccessHaptic } from '../../lib/haptics';
+import { offerPushPermission } from '../../stores/pushOfferStore';
+import { CheckboxRow } from '../common/CheckboxRow';
+import { FormErrorNotice } from '../common/FormErrorNotice';
+import { Notice } from '../common/Notice';
+import { SubmitButton } from '../common/SubmitButton';
+
+interface SubmissionFooterProps {
+  form: ListingForm;
+  onInvalid(): void;
+}
+
+export function SubmissionFooter({ form, onInvalid }: SubmissionFooterProps): ReactElement {
+  const navigation = useNavigation();
+  const submitMutation = useSubmitListingMutation();
+  const confirmationForm = useForm({ resolver: yupResolver(submissionInputSchema) });
+  const { control, formState } = confirmationForm;
+  const { field, fieldState } = useController({ control, name: 'hasNoExtraFees' });
+
+  const handleSubmit = createSubmitHandler(confirmationForm, async (confirmation) => {
+    const listingId = form.listing.id;
+    await form.saveStep('review');
+    await submitMutation.mutateAsync({ listingId, ...confirmation });
+    playSuccessHaptic();
+    navigation.dispatch(StackActions.replace('ListingSubmitted', { listingId }));
+    offerPushPermission('listing');
+  });
+
+  return (
+    <>
+      {fieldState.error?.message && <Notice tone="danger" message={fieldState.error.message} />}
+      <FormErrorNotice control={control} />
+      <CheckboxRow
+        label="I will not ask for any agency, legal, caution or inspection fee."
+        isChecked={field.value === true}
+        onChange={field.onChange}
+      />
+      <SubmitButton
+        label="Submit"
+        offlineAction="submit"
+        isLoading={formState.isSubmitting}
+        onPress={form.submissionErrors.length > 0 ? onInvalid : handleSubmit}
+      />
+    </>
+  );
+}

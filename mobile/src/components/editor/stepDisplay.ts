@@ -1,0 +1,49 @@
+import type { OwnerListing } from '@zaure/domain/listingDrafts';
+import { formatNaira } from '@zaure/domain/money';
+import { formatCount } from '@zaure/domain/text';
+import type { InputStep } from '../../lib/editorSteps';
+import type { PhotoUpload } from '../../stores/photoUploadsStore';
+import type { IconName } from '../common/Icon';
+import { formatBedroomCount, LISTING_TYPE_DISPLAY } from '../listings/listingLabels';
+
+export const STEP_DISPLAY: Record<InputStep, { title: string; icon: IconName }> = {
+  type: { title: 'Property type', icon: 'home-outline' },
+  location: { title: 'Location', icon: 'location-outline' },
+  details: { title: 'Details', icon: 'list-outline' },
+  photos: { title: 'Photos', icon: 'images-outline' },
+  price: { title: 'Price and policy', icon: 'pricetag-outline' },
+};
+
+function joinPresentParts(parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** One line per step that says what it holds. */
+export function getStepSummaries(
+  listing: OwnerListing,
+  uploads: PhotoUpload[]
+): Record<InputStep, string> {
+  const pendingCount = uploads.filter(({ status }) => status === 'pending').length;
+  const failedCount = uploads.length - pendingCount;
+
+  return {
+    type: listing.type ? LISTING_TYPE_DISPLAY[listing.type].label : '',
+    location: joinPresentParts([listing.address, listing.location?.name]),
+    details: joinPresentParts([
+      listing.type === 'hotel'
+        ? formatCount(listing.roomCount, 'room')
+        : formatBedroomCount(listing.bedroomCount),
+      formatCount(listing.maxGuests, 'guest'),
+      formatCount(listing.amenities.length, 'amenity', 'amenities'),
+    ]),
+    photos: joinPresentParts([
+      formatCount(listing.photos.length, 'photo'),
+      pendingCount > 0 && `${pendingCount} uploading`,
+      failedCount > 0 && `${failedCount} did not upload`,
+    ]),
+    price: joinPresentParts([
+      listing.priceKobo !== null && `${formatNaira(listing.priceKobo)} a ${listing.priceUnit}`,
+      `${listing.cancellationPolicy} policy`,
+    ]),
+  };
+}

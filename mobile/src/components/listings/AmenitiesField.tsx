@@ -1,0 +1,34 @@
+import { AMENITIES, type Amenity } from '@zaure/domain/listings';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Chip } from '../common/Chip';
+import { FieldLayout } from '../common/FieldLayout';
+import { AMENITY_DISPLAY } from './listingLabels';
+
+export function invertAmenitySelection(selection: Amenity[], amenity: Amenity): Amenity[] {
+  return selection.includes(amenity)
+    ? selection.filter((selectedAmenity) => selectedAmenity !== amenity)
+    : [...selection, amenity];
+}
+
+interface AmenitiesFieldProps {
+  value: Amenity[];
+  onChange(amenities: Amenity[]): void;
+}
+
+export function AmenitiesField({ value, onChange }: AmenitiesFieldProps): ReactElement {
+  return (
+    <FieldLayout label="Amenities">
+      <View className="flex-row flex-wrap gap-2">
+        {AMENITIES.map((amenity) => (
+          <Chip
+            key={amenity}
+            {...AMENITY_DISPLAY[amenity]}
+            isSelected={value.includes(amenity)}
+            onPress={() => onChange(invertAmenitySelection(value, amenity))}
+          />
+        ))}
+      </View>
+    </FieldLayout>
+  );
+}
