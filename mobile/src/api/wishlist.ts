@@ -1,6 +1,7 @@
 import { queryOptions, useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
 import type { ListingSummary } from '@zaure/domain/listings';
 import type { Page } from '@zaure/domain/pagination';
+import type { WishlistIds } from '@zaure/domain/wishlist';
 import { showErrorToast } from '../lib/toasts';
 import { useCurrentUser } from '../stores/sessionStore';
 import { sendRequest } from './httpClient';
@@ -16,8 +17,7 @@ const WISHLIST_MUTATION_KEY = ['wishlist'];
 
 const wishlistIdsOptions = queryOptions({
   queryKey: ['wishlist', 'ids'],
-  queryFn: ({ signal }) =>
-    sendRequest<{ listingIds: string[] }>('GET', '/wishlist/ids', { signal }),
+  queryFn: ({ signal }) => sendRequest<WishlistIds>('GET', '/wishlist/ids', { signal }),
   // Every card subscribes, so a shorter time would refetch while a list scrolls.
   staleTime: 60_000,
   meta: { persist: true, isSilent: true },

@@ -27,16 +27,11 @@ interface ListingCardProps {
   distanceKm?: number | null;
 }
 
-/** The full-width card of a vertical list. */
-export const ListingCard = memo(function ListingCard({
-  listing,
-  stay,
-  distanceKm,
-}: ListingCardProps): ReactElement {
+export function ListingCardContent({ listing, stay, distanceKm }: ListingCardProps): ReactElement {
   const furnishing = listing.isFurnished ? 'furnished' : 'unfurnished';
 
   return (
-    <ListingCardFrame listing={listing} stay={stay} layout="large">
+    <>
       <ListingCardPhoto isLarge listing={listing} distanceKm={distanceKm} />
       <View className="gap-1 px-4 pb-3.5 pt-3">
         <View className="flex-row items-center gap-3">
@@ -65,6 +60,15 @@ export const ListingCard = memo(function ListingCard({
           </AppText>
         )}
       </View>
+    </>
+  );
+}
+
+/** The full-width card of a vertical list. */
+export const ListingCard = memo(function ListingCard(props: ListingCardProps): ReactElement {
+  return (
+    <ListingCardFrame listing={props.listing} stay={props.stay} layout="large">
+      <ListingCardContent {...props} />
     </ListingCardFrame>
   );
 });

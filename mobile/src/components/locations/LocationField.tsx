@@ -1,4 +1,5 @@
 import { formatLocation, type Location } from '@zaure/domain/locations';
+import { MAX_SEARCH_TEXT_LENGTH } from '@zaure/domain/search';
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import type { FieldProps } from '../common/FieldLayout';
@@ -59,12 +60,10 @@ export function LocationField({
           autoCorrect={false}
           autoCapitalize="words"
           returnKeyType="search"
-          maxLength={200}
+          maxLength={MAX_SEARCH_TEXT_LENGTH}
           onChangeText={setText}
         />
-        {query !== '' && (
-          <LocationSuggestions query={query} areStatesIncluded={false} onSelect={handleSelect} />
-        )}
+        {query !== '' && <LocationSuggestions query={query} onSelect={handleSelect} />}
       </Sheet>
     </>
   );

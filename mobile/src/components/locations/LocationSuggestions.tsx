@@ -1,9 +1,11 @@
 import type { Location, LocationKind } from '@zaure/domain/locations';
+import { formatCount } from '@zaure/domain/text';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useLocationSuggestionsQuery } from '../../api/locations';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { getErrorMessage } from '../../lib/errors';
+import { AppText } from '../common/AppText';
 import type { IconName } from '../common/Icon';
 import { IconCircle } from '../common/IconCircle';
 import { ListRow } from '../common/ListRow';
@@ -27,22 +29,26 @@ function describeLocation({ name, kind, lga, state }: Location): string {
 }
 
 interface LocationSuggestionsProps {
-  /** Trimmed and not empty. */
+  /** An empty query suggests the locations with the most listings. */
   query: string;
-  areStatesIncluded: boolean;
+  /** Includes whole states, and shows the number of listings in each location. */
+  isForSearch?: boolean;
   onSelect(location: Location): void;
 }
 
 export function LocationSuggestions({
   query,
-  areStatesIncluded,
+  isForSearch = false,
   onSelect,
-}: LocationSuggestionsProps): ReactElement {
-  const suggestionsQuery = useLocationSuggestionsQuery(useDebouncedValue(query));
+}: LocationSuggestionsProps): ReactElement | null {
+  const debouncedQuery = useDebouncedValue(query);
+  const suggestionsQuery = useLocationSuggestionsQuery(debouncedQuery);
+  const isOutdated = debouncedQuery !== query || suggestionsQuery.isPlaceholderData;
   const locations = suggestionsQuery.data?.filter(
-    (location) => areStatesIncluded || location.kind !== 'state'
+    (location) => isForSearch || location.kind !== 'state'
   );
 
+  if (query === '' && !locations?.length) return null;
   if (suggestionsQuery.isPaused) {
     return (
       <Notice
@@ -60,7 +66,7 @@ export function LocationSuggestions({
       </View>
     );
   }
-  if (!locations) {
+  if (!locations || (locations.length === 0 && isOutdated)) {
     return (
       <SkeletonGroup className="gap-4 py-2">
         <SkeletonRow />
@@ -74,12 +80,25 @@ export function LocationSuggestions({
   }
   return (
     <View>
+      {query === '' && (
+        <AppText role="heading" variant="subheading" className="pb-1.5 pt-4">
+          Popular areas
+        </AppText>
+      )}
       {locations.map((location) => (
         <ListRow
           key={location.id}
           title={location.name}
           subtitle={describeLocation(location)}
           leading={<IconCircle icon={LOCATION_KIND_DISPLAY[location.kind].icon} />}
+          trailing={
+            isForSearch &&
+            location.listingCount > 0 && (
+              <AppText variant="caption" color="textMuted">
+                {formatCount(location.listingCount, 'place')}
+              </AppText>
+            )
+          }
           onPress={() => onSelect(location)}
           className="py-2"
         />

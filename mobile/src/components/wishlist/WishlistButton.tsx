@@ -19,7 +19,7 @@ import { Icon } from '../common/Icon';
 const VARIANTS = {
   onPhoto: { className: 'h-11 w-11 bg-photoControl', iconSize: 22, color: 'navy' },
   onThumbnail: { className: 'h-8 w-8 bg-photoControl', iconSize: 18, color: 'navy' },
-  subtle: { className: 'h-11 w-11 bg-surfaceSubtle', iconSize: 22, color: 'text' },
+  plain: { className: 'h-11 w-11 bg-transparent', iconSize: 22, color: 'text' },
 } satisfies Record<string, { className: string; iconSize: number; color: ColorName }>;
 
 interface WishlistButtonProps {

@@ -1,6 +1,31 @@
 import type { ReactElement } from 'react';
-import { TabHeader } from '../../components/common/TabHeader';
+import { useHomeQuery } from '../../api/search';
+import { QueryFallback } from '../../components/common/QueryFallback';
+import { HeroScrollView } from '../../components/search/home/HeroScrollView';
+import { HomeCarousels, HomeCarouselsSkeleton } from '../../components/search/home/HomeCarousels';
+import { HomeHero } from '../../components/search/home/HomeHero';
+import { HomeSearchBox } from '../../components/search/home/HomeSearchBox';
+import { ListingTypeChips } from '../../components/search/home/ListingTypeChips';
+import { RecentSearchCarousel } from '../../components/search/home/RecentSearchCarousel';
+import { WishlistPrefetcher } from '../../components/wishlist/WishlistPrefetcher';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 
 export function HomeScreen(): ReactElement {
-  return <TabHeader title="Search" />;
+  const homeQuery = useHomeQuery();
+  useRefetchOnFocus(homeQuery);
+
+  return (
+    <HeroScrollView onRefresh={homeQuery.refetch}>
+      <HomeHero />
+      <HomeSearchBox />
+      <ListingTypeChips />
+      <RecentSearchCarousel />
+      {homeQuery.data ? (
+        <HomeCarousels content={homeQuery.data} />
+      ) : (
+        <QueryFallback query={homeQuery} skeleton={<HomeCarouselsSkeleton />} />
+      )}
+      <WishlistPrefetcher />
+    </HeroScrollView>
+  );
 }

@@ -1,0 +1,79 @@
+import { AMENITIES, FURNISHING_OPTIONS } from '@zaure/domain/listings';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+import { Chip } from '../../common/Chip';
+import { FieldLayout } from '../../common/FieldLayout';
+import { SegmentedControl } from '../../common/SegmentedControl';
+import { StepperRow } from '../../common/StepperRow';
+import { AMENITY_DISPLAY, FURNISHING_LABELS } from '../../listings/listingLabels';
+import { invertAmenitySelection, type FilterFieldProps } from './filterForm';
+
+const MAX_GUEST_COUNT = 20;
+const BEDROOM_LABELS: Record<string, string> = { 0: 'Any', 1: '1+', 2: '2+', 3: '3+', 4: '4+' };
+
+export function FurnishingFilter({ control }: FilterFieldProps): ReactElement {
+  const { field } = useController({ control, name: 'furnishing' });
+
+  return (
+    <FieldLayout label="Furnishing">
+      <SegmentedControl
+        label="Furnishing"
+        options={FURNISHING_OPTIONS}
+        optionLabels={FURNISHING_LABELS}
+        value={field.value}
+        onChange={field.onChange}
+      />
+    </FieldLayout>
+  );
+}
+
+export function BedroomsFilter({ control }: FilterFieldProps): ReactElement {
+  const { field } = useController({ control, name: 'minBedroomCount' });
+
+  return (
+    <FieldLayout label="Number of bedrooms">
+      <SegmentedControl
+        label="Number of bedrooms"
+        options={Object.keys(BEDROOM_LABELS)}
+        optionLabels={BEDROOM_LABELS}
+        value={String(field.value)}
+        onChange={(option) => field.onChange(Number(option))}
+      />
+    </FieldLayout>
+  );
+}
+
+export function GuestsFilter({ control }: FilterFieldProps): ReactElement {
+  const { field } = useController({ control, name: 'guestCount' });
+
+  return (
+    <StepperRow
+      title="Guests"
+      subtitle="Everyone who will stay"
+      value={field.value}
+      min={1}
+      max={MAX_GUEST_COUNT}
+      onChange={field.onChange}
+    />
+  );
+}
+
+export function AmenitiesFilter({ control }: FilterFieldProps): ReactElement {
+  const { field } = useController({ control, name: 'amenities' });
+
+  return (
+    <FieldLayout label="Amenities">
+      <View className="flex-row flex-wrap gap-2">
+        {AMENITIES.map((amenity) => (
+          <Chip
+            key={amenity}
+            {...AMENITY_DISPLAY[amenity]}
+            isSelected={field.value.includes(amenity)}
+            onPress={() => field.onChange(invertAmenitySelection(field.value, amenity))}
+          />
+        ))}
+      </View>
+    </FieldLayout>
+  );
+}

@@ -1,0 +1,99 @@
+import type { SearchResult } from '@zaure/domain/search';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { HomeContent } from '../../../api/search';
+import { useOpenSearch } from '../../../hooks/useOpenSearch';
+import {
+  createLocationArea,
+  createNearbyArea,
+  type SearchCriteria,
+} from '../../../lib/searchCriteria';
+import { EmptyView } from '../../common/EmptyView';
+import { SkeletonBlock, SkeletonGroup } from '../../common/Skeletons';
+import { ListingCardCompact } from '../../listings/ListingCardCompact';
+import { Carousel } from './Carousel';
+import { PopularAreaTile } from './PopularAreaTile';
+
+interface ListingCarouselProps {
+  title: string;
+  listings: SearchResult[];
+  /** The search that "See all" opens. */
+  search: Partial<SearchCriteria>;
+}
+
+function ListingCarousel({ title, listings, search }: ListingCarouselProps): ReactElement {
+  const openSearch = useOpenSearch();
+
+  return (
+    <Carousel
+      title={title}
+      items={listings}
+      getKey={(listing) => listing.id}
+      renderItem={(listing) => (
+        <ListingCardCompact listing={listing} distanceKm={listing.distanceKm} />
+      )}
+      onSeeAll={() => openSearch(search)}
+    />
+  );
+}
+
+export function HomeCarousels({ content }: { content: HomeContent }): ReactElement {
+  const openSearch = useOpenSearch();
+  const { position, nearby, topRated, newest, popularAreas } = content;
+
+  if (newest.length === 0) {
+    return (
+      <EmptyView
+        icon="home"
+        title="No places yet"
+        message="Search for your area and save the search. We will tell you when a place is listed."
+      />
+    );
+  }
+  return (
+    <View className="pb-2">
+      {position && (
+        <ListingCarousel
+          title="Near you"
+          listings={nearby}
+          search={{ area: createNearbyArea(position) }}
+        />
+      )}
+      <ListingCarousel title="Top rated" listings={topRated} search={{ sort: 'recommended' }} />
+      <Carousel
+        title="Popular areas"
+        items={popularAreas}
+        getKey={(area) => String(area.location.id)}
+        renderItem={(area) => (
+          <PopularAreaTile
+            area={area}
+            onPress={() => openSearch({ area: createLocationArea(area.location) })}
+          />
+        )}
+      />
+      <ListingCarousel title="Newly listed" listings={newest} search={{ sort: 'newest' }} />
+    </View>
+  );
+}
+
+export function HomeCarouselsSkeleton(): ReactElement {
+  const cards = Array.from({ length: 2 }, (_, index) => (
+    <View key={index} className="w-[220px] gap-2.5">
+      <SkeletonBlock className="h-[140px] rounded-card" />
+      <SkeletonBlock className="h-4 w-4/5 rounded-full" />
+      <SkeletonBlock className="h-3 w-1/2 rounded-full" />
+      <SkeletonBlock className="h-4 w-2/3 rounded-full" />
+    </View>
+  ));
+
+  return (
+    <SkeletonGroup className="gap-8 pl-6 pt-3">
+      {Array.from({ length: 2 }, (_, index) => (
+        <View key={index} className="gap-4">
+          <SkeletonBlock className="h-5 w-36 rounded-full" />
+          <View className="flex-row gap-4">{cards}</View>
+        </View>
+      ))}
+    </SkeletonGroup>
+  );
+}

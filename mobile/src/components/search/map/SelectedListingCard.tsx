@@ -1,0 +1,34 @@
+import type { ListingSummary } from '@zaure/domain/listings';
+import type { ReactElement } from 'react';
+import { useListingQuery } from '../../../api/listings';
+import { getErrorMessage } from '../../../lib/errors';
+import { useActiveSearch } from '../../../stores/searchStore';
+import { Card } from '../../common/Card';
+import { Notice } from '../../common/Notice';
+import { SkeletonGroup, SkeletonRow } from '../../common/Skeletons';
+import { ListingCardHorizontal } from '../../listings/ListingCardHorizontal';
+
+interface SelectedListingCardProps {
+  listingId: string;
+  /** The listing as the list has already loaded it, which is shown without waiting. */
+  loadedListing: ListingSummary | undefined;
+}
+
+export function SelectedListingCard({
+  listingId,
+  loadedListing,
+}: SelectedListingCardProps): ReactElement {
+  const { filters } = useActiveSearch();
+  const { data: listing = loadedListing, error, isPaused } = useListingQuery(listingId);
+
+  if (listing) return <ListingCardHorizontal listing={listing} stay={filters} />;
+  if (isPaused) return <Notice message="Connect to the internet to see this place." />;
+  if (error) return <Notice tone="danger" message={getErrorMessage(error)} />;
+  return (
+    <Card>
+      <SkeletonGroup className="px-4 py-9">
+        <SkeletonRow />
+      </SkeletonGroup>
+    </Card>
+  );
+}
