@@ -1,9 +1,11 @@
 import { object, type InferType } from 'yup';
-import type { PublicUser } from './accounts';
+import type { PublicUser, User } from './accounts';
 import type { ListingFields } from './listingDrafts';
 import type { Listing, ListingSummary } from './listings';
 import type { Location } from './locations';
 import { createIntegerSchema, createTextSchema } from './validation';
+
+export const MAX_VERIFIED_LISTING_COUNT = 100;
 
 export interface VerificationQueueItem extends ListingSummary {
   owner: PublicUser;
@@ -23,7 +25,10 @@ export interface ListingApproval {
 export interface ListingVerification {
   /** Has the address and the exact pin. */
   listing: Listing;
-  submittedAt: string;
+  /** Has the contact details that an admin needs to confirm the owner's identity. */
+  owner: User;
+  /** The owner's verified listings, counted up to MAX_VERIFIED_LISTING_COUNT. */
+  verifiedListingCount: number;
   lastApproval: ListingApproval | null;
   /** The reason for the last rejection, unless the listing was verified after it. */
   lastRejectionReason: string | null;

@@ -77,6 +77,8 @@ export function useCreateListingMutation(): UseMutationResult<OwnerListing, Erro
 
 export function useUpdateListingMutation(): UseMutationResult<OwnerListing, Error, ListingUpdate> {
   return useMutation({
+    // Updates run in order, so an autosave cannot overwrite a later save.
+    scope: { id: 'listingUpdate' },
     mutationFn: ({ listingId, input }) =>
       sendRequest<OwnerListing>('PATCH', `/listings/${listingId}`, { data: input }),
     onSuccess: storeListing,

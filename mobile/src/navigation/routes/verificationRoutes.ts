@@ -1,1 +1,5 @@
-export const VERIFICATION_ROUTES = {};
+import { VerificationScreen } from '../../screens/verification/VerificationScreen';
+
+export const VERIFICATION_ROUTES = {
+  Verification: { screen: VerificationScreen, linking: 'admin/listings/:listingId' },
+};

@@ -1,6 +1,30 @@
 import type { ReactElement } from 'react';
+import { useVerificationQueueQuery } from '../../api/verification';
+import { EmptyView } from '../../components/common/EmptyView';
+import { PagedList } from '../../components/common/PagedList';
+import { CardListSkeleton } from '../../components/common/Skeletons';
 import { TabHeader } from '../../components/common/TabHeader';
+import { QueueListItem } from '../../components/verification/QueueListItem';
 
 export function VerificationQueueScreen(): ReactElement {
-  return <TabHeader title="Verify" />;
+  const queueQuery = useVerificationQueueQuery();
+
+  return (
+    <>
+      <TabHeader title="Verify" overline="Listings, oldest first" />
+      <PagedList
+        query={queueQuery}
+        skeleton={<CardListSkeleton />}
+        renderItem={(listing) => <QueueListItem listing={listing} />}
+        emptyView={
+          <EmptyView
+            icon="shield-checkmark"
+            title="Nothing to verify"
+            message="Listings appear here when owners submit them."
+            action={{ label: 'Check again', onPress: queueQuery.refetch }}
+          />
+        }
+      />
+    </>
+  );
 }

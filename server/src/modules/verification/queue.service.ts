@@ -1,15 +1,30 @@
 import type { Page, PageQuery } from '@zaure/domain/pagination';
-import type { ListingApproval, ListingVerification, VerificationQueueItem } from '@zaure/domain/verification';
+import type {
+  ListingApproval,
+  ListingVerification,
+  VerificationQueueItem,
+} from '@zaure/domain/verification';
 import type { ServerContext } from '../../lib/context';
 import type { Database } from '../../lib/database';
 import { createNotFoundError } from '../../lib/httpError';
-import { createPage, decodeCursor, sequenceCursorSchema, timeCursorSchema } from '../../lib/pagination';
-import { toPublicUser } from '../accounts/users.mapper';
+import {
+  createPage,
+  decodeCursor,
+  sequenceCursorSchema,
+  timeCursorSchema,
+} from '../../lib/pagination';
+import { toPublicUser, toUser } from '../accounts/users.mapper';
+import { getUser } from '../accounts/users.repository';
 import { findListingDetail } from '../listings/details.repository';
 import { toListingSummary, toListingWithAddress } from '../listings/listings.mapper';
 import { isSubmittedListing } from '../listings/listings.repository';
 import { findLocation } from '../locations/locations.repository';
-import { findApproval, listPendingListings, type QueueRow } from './verification.repository';
+import {
+  countVerifiedListings,
+  findApproval,
+  listPendingListings,
+  type QueueRow,
+} from './verification.repository';
 
 const queueCursorSchema = timeCursorSchema.pick(['time']).concat(sequenceCursorSchema);
 
@@ -35,7 +50,10 @@ export async function listVerificationQueue(
   );
 }
 
-async function findLastApproval(database: Database, listingId: string): Promise<ListingApproval | undefined> {
+async function findLastApproval(
+  database: Database,
+  listingId: string
+): Promise<ListingApproval | undefined> {
   const approval = await findApproval(database, listingId);
   if (!approval?.fields.locationId) return undefined;
   return {
@@ -54,7 +72,8 @@ export async function getListingVerification(
   if (!row || !isSubmittedListing(row)) throw createNotFoundError('listing');
   return {
     listing: toListingWithAddress(context, row),
-    submittedAt: row.submittedAt.toISOString(),
+    owner: toUser(context, await getUser(context.database, row.ownerId)),
+    verifiedListingCount: await countVerifiedListings(context.database, row.ownerId),
     lastApproval: (await findLastApproval(context.database, listingId)) ?? null,
     lastRejectionReason: row.rejectionReason,
   };

@@ -1,3 +1,4 @@
+import { MAX_VERIFIED_LISTING_COUNT } from '@zaure/domain/verification';
 import { sql, type Insertable, type NotNull, type Selectable } from 'kysely';
 import type { Database, Transaction } from '../../lib/database';
 import type { ListingApprovals } from '../../lib/database.generated';
@@ -40,6 +41,17 @@ export function listPendingListings(
     );
   }
   return query.orderBy('submittedAt').orderBy('sequenceNumber').limit(rowCount).execute();
+}
+
+export async function countVerifiedListings(database: Database, ownerId: string): Promise<number> {
+  const rows = await database
+    .selectFrom('listings')
+    .select('sequenceNumber')
+    .where('ownerId', '=', ownerId)
+    .where('status', '=', 'verified')
+    .limit(MAX_VERIFIED_LISTING_COUNT)
+    .execute();
+  return rows.length;
 }
 
 export function findApproval(

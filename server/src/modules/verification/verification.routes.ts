@@ -16,11 +16,14 @@ import { getListingVerification, listVerificationQueue } from './queue.service';
 export function createVerificationRouter(context: ServerContext): Router {
   const router = Router();
 
-  router.get('/admin/listings', async (request, response: Response<Page<VerificationQueueItem>>) => {
-    await authenticateAdmin(context, request);
-    const query = await validateInput(pageQuerySchema, request.query);
-    response.json(await listVerificationQueue(context, query));
-  });
+  router.get(
+    '/admin/listings',
+    async (request, response: Response<Page<VerificationQueueItem>>) => {
+      await authenticateAdmin(context, request);
+      const query = await validateInput(pageQuerySchema, request.query);
+      response.json(await listVerificationQueue(context, query));
+    }
+  );
 
   router.get('/admin/listings/:id', async (request, response: Response<ListingVerification>) => {
     await authenticateAdmin(context, request);

@@ -1,0 +1,19 @@
+import type { ListingFields } from '@zaure/domain/listingDrafts';
+import { formatNaira } from '@zaure/domain/money';
+import type { ReactElement } from 'react';
+import { AppText } from '../common/AppText';
+
+interface OwnerPriceProps {
+  listing: Pick<ListingFields, 'priceKobo' | 'priceUnit'>;
+}
+
+/** The price as the owner set it, without the service fee. */
+export function OwnerPrice({ listing }: OwnerPriceProps): ReactElement | null {
+  if (listing.priceKobo === null || listing.priceUnit === null) return null;
+  return (
+    <AppText weight="extrabold" color="brand">
+      {formatNaira(listing.priceKobo)}
+      <AppText variant="small" color="textMuted">{` a ${listing.priceUnit}`}</AppText>
+    </AppText>
+  );
+}

@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Listing } from '@zaure/domain/listings';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useDecisionMutation } from '../../api/verification';
+import { playSuccessHaptic } from '../../lib/haptics';
+import { showErrorToast, showToast } from '../../lib/toasts';
+import { useIsOnline } from '../../stores/connectionStore';
+import { OfflineHint } from '../common/OfflineHint';
+import { PillButton } from '../common/PillButton';
+import { RejectionSheet } from './RejectionSheet';
+
+interface DecisionButtonsProps {
+  listing: Listing;
+  isChecklistComplete: boolean;
+}
+
+export function DecisionButtons({
+  listing,
+  isChecklistComplete,
+}: DecisionButtonsProps): ReactElement {
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const verifyMutation = useDecisionMutation(listing.id, 'verify');
+  const [isRejectionOpen, setIsRejectionOpen] = useState(false);
+
+  function returnToQueue(message: string): void {
+    playSuccessHaptic();
+    showToast('success', message);
+    navigation.goBack();
+  }
+
+  function handleVerify(): void {
+    verifyMutation.mutate(
+      { revision: listing.revision },
+      {
+        onSuccess: () => returnToQueue('Listing verified. It is now in search.'),
+        onError: showErrorToast,
+      }
+    );
+  }
+
+  return (
+    <>
+      <View className="flex-row gap-3">
+        <PillButton
+          variant="danger"
+          label="Reject"
+          isDisabled={!isOnline || verifyMutation.isPending}
+          onPress={() => setIsRejectionOpen(true)}
+        />
+        <PillButton
+          label="Verify"
+          isDisabled={!isOnline || !isChecklistComplete}
+          isLoading={verifyMutation.isPending}
+          onPress={handleVerify}
+          className="flex-1"
+        />
+      </View>
+      <OfflineHint action="verify or reject it" />
+      <RejectionSheet
+        listing={listing}
+        isOpen={isRejectionOpen}
+        onClose={() => setIsRejectionOpen(false)}
+        onRejected={() => returnToQueue('Listing rejected. The owner has been told why.')}
+      />
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Listing } from '@zaure/domain/listings';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Menu, MenuRow } from '../common/Menu';
+import { AmenitiesSection } from '../listing/AmenitiesSection';
+import { DescriptionSection } from '../listing/DescriptionSection';
+import { LocationSection } from '../listing/LocationSection';
+import { LISTING_TYPE_DISPLAY } from '../listings/listingLabels';
+import { formatListingSize } from './approvalChanges';
+
+/** The exact pin and the rest of what the owner submitted. */
+export function SubmittedDetails({ listing }: { listing: Listing }): ReactElement {
+  const navigation = useNavigation();
+  const { icon, label } = LISTING_TYPE_DISPLAY[listing.type];
+  const { tourUrl } = listing;
+
+  return (
+    <View className="gap-6 pt-2">
+      <LocationSection listing={listing} />
+      <DescriptionSection description={listing.description} />
+      <Menu>
+        <MenuRow icon={icon} title={label} subtitle={formatListingSize(listing)} />
+        {tourUrl && (
+          <MenuRow
+            icon="cube-outline"
+            title="Virtual tour"
+            subtitle={tourUrl}
+            onPress={() => navigation.navigate('VirtualTour', { tourUrl })}
+          />
+        )}
+      </Menu>
+      <AmenitiesSection listing={listing} />
+    </View>
+  );
+}

@@ -1,0 +1,78 @@
+import type { Listing } from '@zaure/domain/listings';
+import type { ListingVerification } from '@zaure/domain/verification';
+import { useState, type ReactElement } from 'react';
+import { useCurrentUser } from '../../stores/sessionStore';
+import { Card } from '../common/Card';
+import { CheckboxRow } from '../common/CheckboxRow';
+import { Notice } from '../common/Notice';
+import { ScrollBody } from '../common/ScrollBody';
+import { DecisionButtons } from './DecisionButtons';
+import { SubmittedDetails } from './SubmittedDetails';
+import { VERIFICATION_CHECKS } from './verificationChecks';
+import { VerificationSummary } from './VerificationSummary';
+
+interface VerificationFormProps {
+  verification: ListingVerification;
+  onRefresh(): Promise<unknown>;
+}
+
+interface Checklist {
+  /** The revision that the admin checked. An edit by the owner invalidates checkedLabels. */
+  revision: number;
+  checkedLabels: string[];
+}
+
+function findReadOnlyReason(listing: Listing, adminId: string | undefined): string | undefined {
+  if (listing.status !== 'pending') return 'This listing has already been checked.';
+  if (listing.owner.id === adminId) return 'This is your listing, so another admin must check it.';
+  return undefined;
+}
+
+export function VerificationForm({ verification, onRefresh }: VerificationFormProps): ReactElement {
+  const { listing } = verification;
+  const { revision } = listing;
+  const readOnlyReason = findReadOnlyReason(listing, useCurrentUser()?.id);
+  const [checklist, setChecklist] = useState<Checklist>({ revision, checkedLabels: [] });
+  const isChecklistStale = checklist.revision !== revision;
+  const checkedLabels = isChecklistStale ? [] : checklist.checkedLabels;
+  const isChecklistComplete = checkedLabels.length === VERIFICATION_CHECKS.length;
+
+  function setChecked(label: string, isChecked: boolean): void {
+    const otherLabels = checkedLabels.filter((checkedLabel) => checkedLabel !== label);
+    setChecklist({ revision, checkedLabels: isChecked ? [...otherLabels, label] : otherLabels });
+  }
+
+  if (readOnlyReason) {
+    return (
+      <ScrollBody onRefresh={onRefresh}>
+        <Notice message={readOnlyReason} />
+        <VerificationSummary verification={verification} />
+        <SubmittedDetails listing={listing} />
+      </ScrollBody>
+    );
+  }
+  return (
+    <ScrollBody
+      onRefresh={onRefresh}
+      footer={<DecisionButtons listing={listing} isChecklistComplete={isChecklistComplete} />}>
+      <VerificationSummary verification={verification} />
+      {isChecklistStale && (
+        <Notice
+          tone="danger"
+          message="The owner has just edited this listing. Go through the checklist again."
+        />
+      )}
+      <Card className="px-4 py-2">
+        {VERIFICATION_CHECKS.map(({ label }) => (
+          <CheckboxRow
+            key={label}
+            label={label}
+            isChecked={checkedLabels.includes(label)}
+            onChange={(isChecked) => setChecked(label, isChecked)}
+          />
+        ))}
+      </Card>
+      <SubmittedDetails listing={listing} />
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,56 @@
+import { formatCount } from '@zaure/domain/text';
+import { MAX_VERIFIED_LISTING_COUNT, type ListingVerification } from '@zaure/domain/verification';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../common/AppText';
+import { Avatar } from '../common/Avatar';
+import { CopyButton } from '../common/CopyButton';
+import { ListRow } from '../common/ListRow';
+import { Notice } from '../common/Notice';
+import { OwnerPrice } from '../ownerListings/OwnerPrice';
+import { ChangesPanel } from './ChangesPanel';
+import { PhotoStrip } from './PhotoStrip';
+
+function formatVerifiedCount(listingCount: number): string {
+  if (listingCount === 0) return 'No verified listings yet';
+  if (listingCount === MAX_VERIFIED_LISTING_COUNT) return `${listingCount}+ verified listings`;
+  return formatCount(listingCount, 'verified listing');
+}
+
+/** The photos, address, price, history and owner of a listing under verification. */
+export function VerificationSummary({
+  verification,
+}: {
+  verification: ListingVerification;
+}): ReactElement {
+  const { listing, owner, verifiedListingCount, lastApproval, lastRejectionReason } = verification;
+  const contactText = owner.phone ?? owner.email;
+
+  return (
+    <>
+      <PhotoStrip photos={listing.photos} approvedPhotoIds={lastApproval?.photoIds} />
+      <View>
+        <AppText role="heading" variant="heading">
+          {listing.title}
+        </AppText>
+        <AppText variant="small" color="textMuted">
+          {`${listing.address}, ${listing.location.name}`}
+        </AppText>
+        <OwnerPrice listing={listing} />
+      </View>
+      {lastApproval && <ChangesPanel approval={lastApproval} listing={listing} />}
+      {lastRejectionReason && (
+        <Notice tone="warning" message={`Last rejected with: “${lastRejectionReason}”`} />
+      )}
+      <ListRow
+        title={owner.displayName}
+        subtitle={formatVerifiedCount(verifiedListingCount)}
+        leading={<Avatar user={owner} />}
+        trailing={contactText && <CopyButton name="contact" text={contactText} />}>
+        <AppText variant="small" color="textMuted">
+          {contactText}
+        </AppText>
+      </ListRow>
+    </>
+  );
+}
