@@ -26,7 +26,9 @@ interface OwnerListingsFilter {
   rowCount: number;
 }
 
-function buildDetailQuery(database: Database): SelectQueryBuilder<DB, 'listings', ListingDetailRow> {
+function buildDetailQuery(
+  database: Database
+): SelectQueryBuilder<DB, 'listings', ListingDetailRow> {
   return database
     .selectFrom('listings')
     .selectAll('listings')

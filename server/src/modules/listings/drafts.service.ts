@@ -1,4 +1,8 @@
-import { MAX_TITLE_LENGTH, type ListingInput, type OwnerListing } from '@zaure/domain/listingDrafts';
+import {
+  MAX_TITLE_LENGTH,
+  type ListingInput,
+  type OwnerListing,
+} from '@zaure/domain/listingDrafts';
 import { randomUUID } from 'node:crypto';
 import type { ServerContext } from '../../lib/context';
 import { HttpError } from '../../lib/httpError';
@@ -39,24 +43,29 @@ export async function duplicateListing(
 ): Promise<OwnerListing> {
   const photoCopies: PhotoRow[] = [];
   // The row lock keeps the source photos from being deleted while their files are copied.
-  const draftId = await runWithOwnListing(context, ownerId, listingId, async (transaction, source) => {
-    const draft = await insertListing(transaction, {
-      ...toListingFields(source),
-      title: source.title && createCopyTitle(source.title),
-      // A second random offset of the same pin would narrow down the exact one.
-      approximateLatitude: source.approximateLatitude,
-      approximateLongitude: source.approximateLongitude,
-      ownerId,
-      createdAt: context.clock.getCurrentTime(),
-    });
-    for (const photo of await listPhotos(transaction, listingId)) {
-      const photoCopy = { ...photo, id: randomUUID() };
-      photoCopies.push(photoCopy);
-      await copyPhotoFiles(context.photoStorage, photo.id, photoCopy.id);
+  const draftId = await runWithOwnListing(
+    context,
+    ownerId,
+    listingId,
+    async (transaction, source) => {
+      const draft = await insertListing(transaction, {
+        ...toListingFields(source),
+        title: source.title && createCopyTitle(source.title),
+        // A second random offset of the same pin would narrow down the exact one.
+        approximateLatitude: source.approximateLatitude,
+        approximateLongitude: source.approximateLongitude,
+        ownerId,
+        createdAt: context.clock.getCurrentTime(),
+      });
+      for (const photo of await listPhotos(transaction, listingId)) {
+        const photoCopy = { ...photo, id: randomUUID() };
+        photoCopies.push(photoCopy);
+        await copyPhotoFiles(context.photoStorage, photo.id, photoCopy.id);
+      }
+      await insertPhotos(transaction, draft.id, photoCopies, 0);
+      return draft.id;
     }
-    await insertPhotos(transaction, draft.id, photoCopies, 0);
-    return draft.id;
-  }).catch(async (error: unknown) => {
+  ).catch(async (error: unknown) => {
     await deletePhotoFiles(context.photoStorage, photoCopies);
     throw error;
   });
@@ -68,13 +77,18 @@ export async function deleteDraft(
   ownerId: string,
   listingId: string
 ): Promise<void> {
-  const deletedPhotos = await runWithOwnListing(context, ownerId, listingId, async (transaction, listing) => {
-    if (listing.status !== 'draft') {
-      throw new HttpError(409, 'not_a_draft', 'Only a draft can be deleted.');
+  const deletedPhotos = await runWithOwnListing(
+    context,
+    ownerId,
+    listingId,
+    async (transaction, listing) => {
+      if (listing.status !== 'draft') {
+        throw new HttpError(409, 'not_a_draft', 'Only a draft can be deleted.');
+      }
+      const photos = await listPhotos(transaction, listingId);
+      await deleteListing(transaction, listingId);
+      return photos;
     }
-    const photos = await listPhotos(transaction, listingId);
-    await deleteListing(transaction, listingId);
-    return photos;
-  });
+  );
   await deletePhotoFiles(context.photoStorage, deletedPhotos);
 }

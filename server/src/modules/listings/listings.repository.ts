@@ -54,7 +54,11 @@ export function insertListing(
   transaction: Transaction,
   listing: Insertable<Listings>
 ): Promise<ListingRow> {
-  return transaction.insertInto('listings').values(listing).returningAll().executeTakeFirstOrThrow();
+  return transaction
+    .insertInto('listings')
+    .values(listing)
+    .returningAll()
+    .executeTakeFirstOrThrow();
 }
 
 export async function updateListing(

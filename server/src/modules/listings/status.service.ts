@@ -1,4 +1,9 @@
-import { canSubmitListing, listMissingItems, type MissingItem, type OwnerListing } from '@zaure/domain/listingDrafts';
+import {
+  canSubmitListing,
+  listMissingItems,
+  type MissingItem,
+  type OwnerListing,
+} from '@zaure/domain/listingDrafts';
 import type { ServerContext } from '../../lib/context';
 import { HttpError } from '../../lib/httpError';
 import { enqueueJob } from '../../lib/jobQueue';
@@ -11,8 +16,15 @@ import { getOwnerListing } from './viewing.service';
 // Each function accepts a listing that already has its target status, so a retry is harmless.
 
 function createIncompleteError(missingItems: MissingItem[]): HttpError {
-  const fieldErrors = Object.fromEntries(missingItems.map(({ field, message }) => [field, message]));
-  return new HttpError(400, 'listing_incomplete', Object.values(fieldErrors).join(' '), fieldErrors);
+  const fieldErrors = Object.fromEntries(
+    missingItems.map(({ field, message }) => [field, message])
+  );
+  return new HttpError(
+    400,
+    'listing_incomplete',
+    Object.values(fieldErrors).join(' '),
+    fieldErrors
+  );
 }
 
 export async function submitListing(

@@ -34,6 +34,8 @@ export async function deletePhotoFiles(
   storage: PhotoStorage,
   photos: { id: string }[]
 ): Promise<void> {
-  const keys = photos.flatMap(({ id }) => PHOTO_VARIANTS.map((variant) => getPhotoKey(id, variant)));
+  const keys = photos.flatMap(({ id }) =>
+    PHOTO_VARIANTS.map((variant) => getPhotoKey(id, variant))
+  );
   await Promise.all(keys.map((key) => storage.deleteFile(key)));
 }

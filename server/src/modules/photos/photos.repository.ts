@@ -1,4 +1,10 @@
-import { expressionBuilder, sql, type RawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
+import {
+  expressionBuilder,
+  sql,
+  type RawBuilder,
+  type Selectable,
+  type SelectQueryBuilder,
+} from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database, Transaction } from '../../lib/database';
 import type { DB, Photos } from '../../lib/database.generated';
@@ -38,7 +44,9 @@ export async function insertPhotos(
   if (photos.length === 0) return;
   await transaction
     .insertInto('photos')
-    .values(photos.map((photo, index) => ({ ...photo, listingId, position: firstPosition + index })))
+    .values(
+      photos.map((photo, index) => ({ ...photo, listingId, position: firstPosition + index }))
+    )
     .execute();
 }
 
