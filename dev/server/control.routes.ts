@@ -4,6 +4,7 @@ import { validateInput } from '@zaure/server/lib/validation';
 import { json, Router, type NextFunction, type Request, type Response } from 'express';
 import { date, object } from 'yup';
 import type { FakeAdapters } from './fakes/fakeAdapters';
+import { createProviderControlRouter } from './fakes/fakeProviders.routes';
 import { runJobs } from './runJobs';
 
 const LOOPBACK_ADDRESSES = ['127.0.0.1', '::1', '::ffff:127.0.0.1'];
@@ -23,7 +24,7 @@ function requireLoopbackCaller(request: Request, _response: Response, next: Next
 
 /** The routes under /dev, with which tests and developers drive the fakes. */
 export function createControlRouter(context: ServerContext, fakes: FakeAdapters): Router {
-  const router = Router().use(requireLoopbackCaller, json());
+  const router = Router().use(requireLoopbackCaller, json(), createProviderControlRouter(fakes));
 
   router.post('/clock', async (request, response) => {
     const { now } = await validateInput(clockInputSchema, request.body);

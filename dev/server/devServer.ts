@@ -3,7 +3,10 @@ import { startServer, type RunningServer } from '@zaure/server/server';
 import { Router } from 'express';
 import { createControlRouter } from './control.routes';
 import { createFakeAdapters, type FakeAdapters } from './fakes/fakeAdapters';
-import { createSampleTourRouter } from './sampleTour.routes';
+import { CARD_PAGE_PATH } from './fakes/fakePaymentProvider';
+import { createCardPageRouter } from './fakes/fakeProviders.routes';
+import { openProviderDatabase } from './fakes/providerDatabase';
+import { createSampleTourRouter, linkSampleTour } from './sampleTour.routes';
 
 export interface DevServer extends RunningServer {
   fakes: FakeAdapters;
@@ -25,9 +28,23 @@ const DEFAULT_CONFIG = {
 
 /** Starts the real server with the fakes and the control routes. */
 export async function startDevServer(config: DevServerConfig): Promise<DevServer> {
-  const fakes = createFakeAdapters();
-  const server = await startServer({ ...DEFAULT_CONFIG, ...config }, fakes, (context) =>
-    Router().use('/dev', createControlRouter(context, fakes)).use(createSampleTourRouter())
-  );
-  return { ...server, fakes };
+  const fakes = createFakeAdapters(await openProviderDatabase(config.databaseUrl));
+  const server = await startServer({ ...DEFAULT_CONFIG, ...config }, fakes, (context) => {
+    // This callback runs once the port is known and before the first request is handled.
+    fakes.paymentProvider.publicUrl = context.publicUrl;
+    return Router()
+      .use('/dev', createControlRouter(context, fakes))
+      .use(CARD_PAGE_PATH, createCardPageRouter(fakes))
+      .use(createSampleTourRouter());
+  });
+  await linkSampleTour(server.context);
+
+  return {
+    ...server,
+    fakes,
+    async close() {
+      await server.close();
+      await fakes.providerDatabase.destroy();
+    },
+  };
 }

@@ -2,6 +2,7 @@ import { object, type InferType } from 'yup';
 import { passwordSchema } from './accounts';
 import type { BookingSummary } from './bookings';
 import { addToInstant, type CalendarDate } from './calendarDates';
+import { pageQuerySchema } from './pagination';
 import { getCheckInTime } from './stays';
 import { createTextSchema } from './validation';
 
@@ -61,6 +62,15 @@ export function calculatePayoutDueTime(startDate: CalendarDate, confirmedAt: Dat
   const laterTime = checkInTime > confirmedAt ? checkInTime : confirmedAt;
   return addToInstant(laterTime, PAYOUT_DELAY_HOURS, 'hour');
 }
+
+export const payoutListQuerySchema = pageQuerySchema.shape({
+  /** Selects the payouts that are due in this Lagos month. */
+  month: createTextSchema('the month', 7).matches(
+    /^2\d{3}-(0[1-9]|1[0-2])$/,
+    'Choose a real month, like 2027-03.'
+  ),
+});
+export type PayoutListQuery = InferType<typeof payoutListQuerySchema>;
 
 export const bankAccountInputSchema = object({
   bankCode: createTextSchema('your bank', 20).required('Choose your bank.'),

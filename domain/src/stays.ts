@@ -1,5 +1,5 @@
 import { object } from 'yup';
-import { addToDate, getLagosInstant, type CalendarDate } from './calendarDates';
+import { addToDate, getLagosInstant, type CalendarDate, type DateRange } from './calendarDates';
 import type { PriceUnit } from './pricing';
 import { formatCount } from './text';
 import { createCalendarDateSchema, createIntegerSchema } from './validation';
@@ -22,6 +22,12 @@ export function calculateEndDate(stay: Stay, priceUnit: PriceUnit): CalendarDate
 
 export function getLatestStartDate(today: CalendarDate): CalendarDate {
   return addToDate(today, BOOKING_WINDOW_MONTHS, 'month');
+}
+
+/** Every night that a booking made on `today` can include. */
+export function getBookableRange(today: CalendarDate): DateRange {
+  const longestStay = { startDate: getLatestStartDate(today), periodCount: MAX_PERIOD_COUNTS.year };
+  return { startDate: today, endDate: calculateEndDate(longestStay, 'year') };
 }
 
 export function getCheckInTime(startDate: CalendarDate): Date {

@@ -12,7 +12,7 @@ CREATE TABLE payments (
   status payment_status NOT NULL DEFAULT 'pending',
   amount_kobo bigint NOT NULL CHECK (amount_kobo > 0),
   received_kobo bigint NOT NULL DEFAULT 0,
-  -- The sum of the payment's refunds in every status.
+  -- The amount of the payment's refund, whatever its status. The check limits that amount.
   refund_total_kobo bigint NOT NULL DEFAULT 0 CHECK (refund_total_kobo BETWEEN 0 AND received_kobo),
   -- Whether this payment paid for the booking. Any other money that is received is refunded.
   is_applied boolean NOT NULL DEFAULT false CHECK (NOT is_applied OR received_kobo = amount_kobo),
@@ -40,7 +40,7 @@ CREATE TYPE refund_reason AS ENUM ('cancellation', 'late_payment', 'wrong_amount
 CREATE TABLE refunds (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   sequence_number bigint GENERATED ALWAYS AS IDENTITY,
-  payment_id uuid NOT NULL REFERENCES payments,
+  payment_id uuid NOT NULL UNIQUE REFERENCES payments,
   booking_id uuid NOT NULL REFERENCES bookings,
   amount_kobo bigint NOT NULL CHECK (amount_kobo > 0),
   status refund_status NOT NULL DEFAULT 'pending',
@@ -50,5 +50,4 @@ CREATE TABLE refunds (
   CONSTRAINT refunds_succeeded_check CHECK ((status = 'succeeded') = (refunded_at IS NOT NULL))
 );
 CREATE INDEX ON refunds (booking_id);
-CREATE INDEX ON refunds (payment_id);
 CREATE INDEX ON refunds (status, sequence_number) WHERE status <> 'succeeded';

@@ -1,6 +1,14 @@
-import { Router } from 'express';
+import { raw, Router } from 'express';
 import type { ServerContext } from '../../lib/context';
+import { PAYMENT_WEBHOOK_PATH } from '../../lib/paymentProvider';
+import { handlePaymentWebhook } from './reconciliation.service';
+
+// The signature covers the exact bytes, which parsing the JSON would not preserve.
+const readRawBody = raw({ type: () => true, limit: '100kb' });
 
 export function createPaymentWebhookRouter(context: ServerContext): Router {
-  return Router();
+  return Router().post(PAYMENT_WEBHOOK_PATH, readRawBody, async (request, response) => {
+    await handlePaymentWebhook(context, request.body ?? Buffer.alloc(0), request.headers);
+    response.sendStatus(200);
+  });
 }

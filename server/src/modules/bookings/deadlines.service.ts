@@ -1,0 +1,64 @@
+// Each task lists bookings without a lock, so it checks the status again under the lock.
+import { getLagosDate } from '@zaure/domain/calendarDates';
+import type { ServerContext } from '../../lib/context';
+import { processRecords } from '../../lib/processRecords';
+import { notifyStayCompleted } from './bookingNotifications';
+import { listEndedStays, listExpiredHolds, listExpiredRequests } from './bookings.repository';
+import { applyCancellation } from './cancellation.service';
+import { runWithLockedBooking, transitionBooking, type LockedListing } from './transitions.service';
+
+const HOLD_EXPIRY = { reason: 'hold_expired', refundKobo: 0, ownerAmountKobo: 0 } as const;
+
+/** Frees the dates of the listing's expired holds without waiting for expireBookingHolds. */
+export async function releaseExpiredHolds(
+  context: ServerContext,
+  locked: LockedListing
+): Promise<void> {
+  for (const booking of await listExpiredHolds(locked.transaction, locked.now, locked.listing.id)) {
+    await applyCancellation(context, { ...locked, booking }, HOLD_EXPIRY);
+  }
+}
+
+export async function expireBookingHolds(context: ServerContext): Promise<void> {
+  const holds = await listExpiredHolds(context.database, context.clock.getCurrentTime());
+  await processRecords(context, holds, expireHold);
+}
+
+export async function declineExpiredRequests(context: ServerContext): Promise<void> {
+  const requests = await listExpiredRequests(context.database, context.clock.getCurrentTime());
+  await processRecords(context, requests, declineExpiredRequest);
+}
+
+export async function completeEndedStays(context: ServerContext): Promise<void> {
+  const today = getLagosDate(context.clock.getCurrentTime());
+  await processRecords(context, await listEndedStays(context.database, today), completeStay);
+}
+
+function expireHold(context: ServerContext, bookingId: string): Promise<void> {
+  return runWithLockedBooking(context, bookingId, async (locked) => {
+    if (locked.booking.status !== 'pending_payment') return;
+    await applyCancellation(context, locked, HOLD_EXPIRY);
+  });
+}
+
+function declineExpiredRequest(context: ServerContext, bookingId: string): Promise<void> {
+  return runWithLockedBooking(context, bookingId, async (locked) => {
+    if (locked.booking.status !== 'requested') return;
+    await applyCancellation(context, locked, {
+      reason: 'request_expired',
+      refundKobo: locked.booking.totalKobo,
+      ownerAmountKobo: 0,
+    });
+  });
+}
+
+function completeStay(context: ServerContext, bookingId: string): Promise<void> {
+  return runWithLockedBooking(context, bookingId, async (locked) => {
+    if (locked.booking.status !== 'confirmed') return;
+    const completed = await transitionBooking(locked, 'system', {
+      status: 'completed',
+      closedAt: locked.now,
+    });
+    await notifyStayCompleted(context, completed);
+  });
+}

@@ -1,0 +1,77 @@
+// Transactions lock rows in one order, which prevents deadlocks: user, listing, booking, payout.
+// A booking's lock also covers its payments and refunds.
+import type { BookingStatus } from '@zaure/domain/bookings';
+import { canTransition, type BookingActor } from '@zaure/domain/bookingTransitions';
+import type { ServerContext } from '../../lib/context';
+import type { Transaction } from '../../lib/database';
+import { createNotFoundError, HttpError } from '../../lib/httpError';
+import { lockListing, type ListingRow } from '../listings/listings.repository';
+import { updateBookingAndPayout } from '../payouts/scheduling.service';
+import {
+  findBooking,
+  lockBooking,
+  type BookingChanges,
+  type BookingRow,
+} from './bookings.repository';
+
+export interface LockedListing {
+  transaction: Transaction;
+  listing: ListingRow;
+  /** The one instant against which the transaction compares every deadline. */
+  now: Date;
+}
+
+export interface LockedBooking extends LockedListing {
+  booking: BookingRow;
+}
+
+/** Runs `callback` with the booking and its listing locked, then tells the listing's viewers. */
+export async function runWithLockedBooking(
+  context: ServerContext,
+  bookingId: string,
+  callback: (locked: LockedBooking) => Promise<void>
+): Promise<void> {
+  const unlockedBooking = await findBooking(context.database, bookingId);
+  if (!unlockedBooking) throw createNotFoundError('booking');
+  const { listingId } = unlockedBooking;
+
+  await context.database.transaction().execute(async (transaction) => {
+    const listing = await lockListing(transaction, listingId);
+    const booking = await lockBooking(transaction, bookingId);
+    await callback({ transaction, listing, booking, now: context.clock.getCurrentTime() });
+  });
+  context.realtime.publishAvailabilityChange(listingId);
+}
+
+/** The only way in which a booking's status changes. Returns `locked` with the updated booking. */
+export async function transitionBooking(
+  locked: LockedBooking,
+  actor: BookingActor,
+  changes: BookingChanges & { status: BookingStatus }
+): Promise<LockedBooking> {
+  assertTransition(locked, changes.status, actor);
+  const booking = await updateBookingAndPayout(locked.transaction, locked.booking, changes);
+  return { ...locked, booking };
+}
+
+export function assertTransition(
+  { booking, now }: LockedBooking,
+  to: BookingStatus,
+  actor: BookingActor
+): void {
+  if (canTransition(booking, to, actor, now)) return;
+  throw new HttpError(409, 'invalid_transition', getRefusalMessage(booking.status, to));
+}
+
+function getRefusalMessage(from: BookingStatus, to: BookingStatus): string {
+  if (from === 'pending_payment') return 'This booking has not been paid for.';
+  if (from === 'requested') {
+    return to === 'confirmed'
+      ? 'The time to accept this request has passed.'
+      : 'This is still a request. Decline it instead.';
+  }
+  if (from === 'confirmed' && to === 'cancelled') {
+    return 'Check-in time has passed, so only Zaure support can cancel this booking.';
+  }
+  return `This booking is already ${from}.`;
+}
