@@ -28,3 +28,19 @@ export function createLocationIdSchema(): NumberSchema {
 export function formatLocation({ name, lga, state }: Location): string {
   return [...new Set([name, lga ?? state, state])].join(', ');
 }
+
+const EARTH_RADIUS_KM = 6371;
+
+function toRadians(degrees: number): number {
+  return (degrees * Math.PI) / 180;
+}
+
+/** The haversine distance. */
+export function calculateDistanceKm(from: Coordinates, to: Coordinates): number {
+  const haversine =
+    Math.sin(toRadians(to.latitude - from.latitude) / 2) ** 2 +
+    Math.cos(toRadians(from.latitude)) *
+      Math.cos(toRadians(to.latitude)) *
+      Math.sin(toRadians(to.longitude - from.longitude) / 2) ** 2;
+  return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(haversine));
+}

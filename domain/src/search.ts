@@ -27,7 +27,6 @@ export const DEFAULT_RADIUS_KM = 10;
 export const MAX_RADIUS_KM = 100;
 export const MAX_TOTAL_COUNT = 100;
 
-const searchTextSchema = createTextSchema('the search', MAX_SEARCH_TEXT_LENGTH);
 const latitudeSchema = createNumberSchema('the latitude', -90, 90);
 const longitudeSchema = createNumberSchema('the longitude', -180, 180);
 // A bound includes the service fee, so it can exceed MAX_PRICE_KOBO.
@@ -37,12 +36,18 @@ const priceBoundSchema = createIntegerSchema('the price', 0, MAX_PRICE_BOUND_KOB
   'Enter ₦2,000,000,000 or less for the price.'
 );
 
+/** Five decimals are about a metre. An unrounded value near zero underflows in PostgreSQL. */
+function roundCoordinate(degrees: number | null): number | null {
+  return degrees && Number(degrees.toFixed(5));
+}
+
 const filterFieldsSchema = object({
   /** Ignored when locationId is set. */
-  query: searchTextSchema,
+  query: createTextSchema('the search', MAX_SEARCH_TEXT_LENGTH),
   locationId: createLocationIdSchema(),
-  latitude: latitudeSchema,
-  longitude: longitudeSchema,
+  // Distances are measured in the Mercator projection, which ends near the poles.
+  latitude: latitudeSchema.min(-85).max(85).transform(roundCoordinate),
+  longitude: longitudeSchema.transform(roundCoordinate),
   radiusKm: createNumberSchema('the distance in km', 1, MAX_RADIUS_KM),
   north: latitudeSchema,
   south: latitudeSchema,

@@ -16,12 +16,11 @@ CREATE TABLE locations (
 -- Lower-case ASCII words separated by one space: 'Ìkẹjà  G.R.A.' becomes 'ikeja g r a'.
 -- NFKD separates the tone marks that unaccent has no rule for, and the inner pattern drops them.
 CREATE FUNCTION normalize_search_text(input_text text) RETURNS text
-LANGUAGE sql STABLE AS $$
-  SELECT btrim(regexp_replace(
-    lower(regexp_replace(unaccent(normalize(input_text, NFKD)), '[\u0300-\u036f'']', '', 'g')),
-    '[^a-z0-9]+', ' ', 'g'
-  ))
-$$;
+LANGUAGE sql IMMUTABLE
+RETURN btrim(regexp_replace(
+  lower(regexp_replace(unaccent(normalize(input_text, NFKD)), '[\u0300-\u036f'']', '', 'g')),
+  '[^a-z0-9]+', ' ', 'g'
+));
 
 -- One row for each area that contains a location. Every location contains itself.
 CREATE MATERIALIZED VIEW location_areas AS
@@ -47,19 +46,30 @@ WHERE kind = 'neighbourhood' AND strpos(' ' || locations.name || ' ', ' ' || are
 CREATE UNIQUE INDEX ON location_areas (location_id, area_id);
 CREATE INDEX ON location_areas (area_id, location_id);
 
+-- The neighbourhoods and towns that no other contains: Lekki, but not Lekki Phase 1.
+CREATE MATERIALIZED VIEW local_areas AS
+SELECT location_id FROM location_areas JOIN locations area ON area.id = area_id
+WHERE area.kind IN ('neighbourhood', 'town')
+GROUP BY location_id HAVING bool_and(area_id = location_id);
+CREATE UNIQUE INDEX ON local_areas (location_id);
+
 -- The normalized names and aliases that search text is compared with. Locations that share a name
 -- and an LGA appear once: as the city if it has neighbourhoods, and otherwise as the LGA.
 CREATE MATERIALIZED VIEW location_names AS
 SELECT DISTINCT
-  first_value(id) OVER (
-    PARTITION BY locations.name, lga, state
-    ORDER BY kind = 'city' AND locations.name IN (SELECT city FROM locations WHERE city <> '') DESC, kind
-  ) AS location_id,
+  first_value(id) OVER duplicates AS location_id,
   normalized_name COLLATE "C" AS name,
   -- Without spaces, 'V.I.' equals 'VI' and 'Portharcourt' equals 'Port Harcourt'.
   replace(normalized_name, ' ', '') COLLATE "C" AS compact_name,
-  normalized_name <> normalize_search_text(locations.name) AS is_alias
-FROM locations, unnest(locations.name || alternate_names) spelling, normalize_search_text(spelling) normalized_name;
+  normalized_name <> normalize_search_text(name) AS is_alias,
+  bool_or(kind IN ('city', 'neighbourhood')) OVER (PARTITION BY name, lga, state) AS is_urban
+FROM locations,
+  unnest(name || alternate_names) spelling,
+  normalize_search_text(spelling) normalized_name
+WINDOW duplicates AS (
+  PARTITION BY name, lga, state
+  ORDER BY kind = 'city' AND name IN (SELECT city FROM locations WHERE city IS NOT NULL) DESC, kind
+);
 CREATE INDEX ON location_names (compact_name);
 CREATE INDEX ON location_names USING gin (name gin_trgm_ops);
 
@@ -68,3 +78,4 @@ CREATE TABLE location_listing_counts (
   location_id integer PRIMARY KEY REFERENCES locations,
   listing_count integer NOT NULL
 );
+CREATE INDEX ON location_listing_counts (listing_count DESC, location_id);

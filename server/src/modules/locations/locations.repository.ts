@@ -4,7 +4,7 @@ import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../lib/database';
 import type { DB, Locations } from '../../lib/database.generated';
 
-export const LOCATION_COLUMNS = [
+const LOCATION_COLUMNS = [
   'locations.id',
   'locations.name',
   'locations.kind',
@@ -50,7 +50,8 @@ export async function insertLocations(
 export async function refreshLocationViews(database: Database): Promise<void> {
   await sql`
     REFRESH MATERIALIZED VIEW location_areas;
+    REFRESH MATERIALIZED VIEW local_areas;
     REFRESH MATERIALIZED VIEW location_names;
-    ANALYZE locations, location_areas, location_names
+    ANALYZE locations, location_areas, local_areas, location_names
   `.execute(database);
 }

@@ -1,7 +1,44 @@
+import { formatNaira } from '@zaure/domain/money';
+import type { NotificationPayload } from '@zaure/domain/notifications';
+import { calculatePrice } from '@zaure/domain/pricing';
+import type { ServerContext } from '../../lib/context';
+import type { Database } from '../../lib/database';
 import type { Job } from '../../lib/jobQueue';
+import {
+  findListing,
+  isSubmittedListing,
+  type SubmittedListingRow,
+} from '../listings/listings.repository';
+import { findLocation } from '../locations/locations.repository';
+import { notifyUsers } from '../notifications/delivery.service';
+import { insertSearchAlerts } from './alerts.repository';
 
 /** recordId is the id of the listing that became verified. */
-export const SEND_SEARCH_ALERTS_JOB: Job = {
-  name: 'send_search_alerts',
-  run: async () => undefined,
-};
+export const SEND_SEARCH_ALERTS_JOB: Job = { name: 'send_search_alerts', run: sendSearchAlerts };
+
+async function createAlertPayload(
+  database: Database,
+  listing: SubmittedListingRow
+): Promise<NotificationPayload> {
+  const location = await findLocation(database, listing.locationId);
+  const price = formatNaira(calculatePrice(listing.priceKobo, 1).totalKobo);
+  return {
+    title: `New match in ${location?.name ?? 'your saved search'}`,
+    body: `${listing.title} · ${price} a ${listing.priceUnit}, with fees`,
+    path: `listings/${listing.id}`,
+    mode: 'tenant',
+    listingId: listing.id,
+  };
+}
+
+async function sendSearchAlerts(context: ServerContext, listingId: string): Promise<void> {
+  const { database, clock } = context;
+  const listing = await findListing(database, listingId);
+  if (!listing || !isSubmittedListing(listing)) return;
+  const payload = await createAlertPayload(database, listing);
+
+  await database.transaction().execute(async (transaction) => {
+    const userIds = await insertSearchAlerts(transaction, listingId, clock.getCurrentTime());
+    await notifyUsers(context, transaction, userIds, 'saved_search_match', payload);
+  });
+}

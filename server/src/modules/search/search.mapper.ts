@@ -1,0 +1,19 @@
+import { calculateDistanceKm } from '@zaure/domain/locations';
+import type { SearchFilters, SearchResult } from '@zaure/domain/search';
+import type { ServerContext } from '../../lib/context';
+import { toListingSummary } from '../listings/listings.mapper';
+import type { SearchResultRow } from './search.repository';
+
+export function toSearchResult(
+  context: ServerContext,
+  { listing }: SearchResultRow,
+  { latitude, longitude }: SearchFilters
+): SearchResult {
+  const hasPosition = latitude !== undefined && longitude !== undefined;
+  return {
+    ...toListingSummary(context, listing),
+    distanceKm: hasPosition
+      ? Number(calculateDistanceKm({ latitude, longitude }, listing).toFixed(2))
+      : null,
+  };
+}

@@ -1,0 +1,127 @@
+import { getLagosDate } from '@zaure/domain/calendarDates';
+import type { SearchFilters } from '@zaure/domain/search';
+import { MAX_PERIOD_COUNTS } from '@zaure/domain/stays';
+import { sql, type RawBuilder } from 'kysely';
+import { isListingAvailable } from '../availability/availability.repository';
+
+type FilterName = keyof SearchFilters;
+
+/** Returns a filter as SQL text, or SQL NULL when it is not set. */
+type FilterReader = (name: FilterName) => RawBuilder<unknown>;
+
+/** A condition on the search_entries row `entry`. It applies when the filter is set. */
+interface FilterCondition {
+  filterName: FilterName;
+  build(read: FilterReader, now: Date): RawBuilder<unknown>;
+}
+
+const KM_PER_DEGREE = 111;
+
+function selectPriceBound(read: FilterReader, name: FilterName): RawBuilder<number> {
+  return sql`get_comparable_price(${read(name)}::bigint, ${read('priceUnit')}::price_unit)`;
+}
+
+function isWithinRadius(read: FilterReader): RawBuilder<boolean> {
+  const latitude = sql`${read('latitude')}::float8`;
+  const longitude = sql`${read('longitude')}::float8`;
+  const radius = sql`${read('radiusKm')}::float8 / cos(radians(${latitude}))`;
+  const degrees = sql`${radius} / ${sql.lit(KM_PER_DEGREE)}`;
+  return sql`
+    entry.latitude BETWEEN ${latitude} - ${degrees} AND ${latitude} + ${degrees}
+    AND entry.longitude BETWEEN ${longitude} - ${degrees} AND ${longitude} + ${degrees}
+    AND project_coordinates(entry.latitude, entry.longitude)
+      <-> project_coordinates(${latitude}, ${longitude}) <= ${radius}
+  `;
+}
+
+function isAvailableForDates(read: FilterReader, now: Date): RawBuilder<boolean> {
+  // The startDate of a saved search can be in the past.
+  const startDate = sql<string>`greatest(${read('startDate')}::date, ${getLagosDate(now)}::date)`;
+  const requestedEndDate = sql`coalesce(${read('endDate')}::date, ${startDate} + 1)`;
+  const shortestStay = sql`CASE entry.price_unit
+    WHEN 'night' THEN interval '1 day' WHEN 'month' THEN interval '1 month' ELSE interval '1 year'
+  END`;
+  const stay = {
+    listingId: sql<string>`entry.listing_id`,
+    roomCount: sql<number>`(SELECT room_count FROM listings WHERE id = entry.listing_id)`,
+    startDate,
+    endDate: sql<string>`greatest(${requestedEndDate}, (${startDate} + ${shortestStay})::date)`,
+  };
+  return sql`
+    ${requestedEndDate} > ${startDate}
+    AND (entry.price_unit <> 'night'
+      OR ${requestedEndDate} - ${startDate} <= ${MAX_PERIOD_COUNTS.night})
+    AND ${isListingAvailable(stay, now)}
+  `;
+}
+
+const FILTER_CONDITIONS: FilterCondition[] = [
+  { filterName: 'type', build: (read) => sql`entry.type = ${read('type')}::listing_type` },
+  {
+    filterName: 'priceUnit',
+    build: (read) => sql`entry.price_unit = ANY (
+      CASE ${read('priceUnit')}::price_unit WHEN 'night' THEN '{night}'::price_unit[] ELSE '{month,year}' END
+    )`,
+  },
+  {
+    filterName: 'minPriceKobo',
+    build: (read) => sql`entry.comparable_price_kobo >= ${selectPriceBound(read, 'minPriceKobo')}`,
+  },
+  {
+    filterName: 'maxPriceKobo',
+    build: (read) => sql`entry.comparable_price_kobo <= ${selectPriceBound(read, 'maxPriceKobo')}`,
+  },
+  {
+    filterName: 'amenities',
+    // No selected bit may be missing. For `= 0`, the planner would assume that 0.5% of rows match.
+    build: (read) => sql`get_amenity_mask(${read('amenities')}::jsonb) & ~entry.amenity_mask < 1`,
+  },
+  {
+    filterName: 'furnishing',
+    build: (read) => sql`entry.is_furnished = (${read('furnishing')} = 'furnished')`,
+  },
+  {
+    filterName: 'guestCount',
+    build: (read) => sql`entry.max_guests >= ${read('guestCount')}::integer`,
+  },
+  {
+    filterName: 'minBedroomCount',
+    build: (read) => sql`entry.bedroom_count >= ${read('minBedroomCount')}::integer`,
+  },
+  {
+    filterName: 'north',
+    build: (read) => sql`
+      entry.latitude BETWEEN ${read('south')}::float8 AND ${read('north')}::float8
+      AND entry.longitude BETWEEN ${read('west')}::float8 AND ${read('east')}::float8
+    `,
+  },
+  { filterName: 'radiusKm', build: isWithinRadius },
+  { filterName: 'startDate', build: isAvailableForDates },
+];
+
+function joinConditions(conditions: RawBuilder<unknown>[]): RawBuilder<boolean> {
+  return conditions.length > 0 ? sql.join(conditions, sql` AND `).$castTo() : sql.lit(true);
+}
+
+/** True when `entry` satisfies `filters`, which are the result of normalizeFilters. */
+export function matchesFilters(filters: SearchFilters, now: Date): RawBuilder<boolean> {
+  const read: FilterReader = (name) => {
+    const value = filters[name] ?? null;
+    return sql.val(Array.isArray(value) ? JSON.stringify(value) : value);
+  };
+  return joinConditions(
+    FILTER_CONDITIONS.filter(({ filterName }) => filters[filterName] !== undefined).map(
+      ({ build }) => build(read, now)
+    )
+  );
+}
+
+/** The conditions of matchesFilters, for filters that are stored in a jsonb column. */
+export function matchesStoredFilters(filtersColumn: string, now: Date): RawBuilder<boolean> {
+  const read: FilterReader = (name) => sql`(${sql.ref(filtersColumn)} ->> ${sql.lit(name)})`;
+  return joinConditions(
+    FILTER_CONDITIONS.map(
+      ({ filterName, build }) => sql`(${read(filterName)} IS NULL OR ${build(read, now)})`
+    )
+  );
+}

@@ -1,0 +1,105 @@
+import type { SearchFilters, SearchSort } from '@zaure/domain/search';
+import { sql, type RawBuilder } from 'kysely';
+import { matchesFilters } from './searchPredicate';
+
+export const ALL_LISTINGS_SCOPE_ID = 0;
+
+/** A listing matches when it is in any of the scopes and satisfies all the filters. */
+export interface SearchCriteria {
+  scopeIds: number[];
+  filters: SearchFilters;
+  now: Date;
+}
+
+export interface SearchKeyset {
+  sortValue: number;
+  sequenceNumber: number;
+}
+
+export interface SearchRange {
+  sort: SearchSort;
+  limit: number;
+  keyset?: SearchKeyset;
+}
+
+interface SearchOrder {
+  sortValue: RawBuilder<number>;
+  sortValueType: 'bigint' | 'float8';
+  direction: 'ASC' | 'DESC';
+  /** FROM items that split a scope into index ranges, each of which is read in order. */
+  partitions?: RawBuilder<unknown>;
+  /** A condition that selects the range of the order's index. */
+  indexCondition?: RawBuilder<boolean>;
+}
+
+// Nightly prices are lower than rents, so in one range the cheapest apartment would follow every
+// short-let.
+const PRICE_ORDER: Omit<SearchOrder, 'direction'> = {
+  sortValue: sql`entry.comparable_price_kobo`,
+  sortValueType: 'bigint',
+  partitions: sql`
+    unnest(enum_range(NULL::listing_type)) partition_type,
+    unnest(enum_range(NULL::price_unit)) partition_unit,
+  `,
+  indexCondition: sql`entry.type = partition_type AND entry.price_unit = partition_unit`,
+};
+
+const ORDERS: Record<SearchSort, SearchOrder> = {
+  recommended: { sortValue: sql`entry.rating_score`, sortValueType: 'bigint', direction: 'DESC' },
+  newest: { sortValue: sql`entry.verified_at_ms`, sortValueType: 'bigint', direction: 'DESC' },
+  price_asc: { ...PRICE_ORDER, direction: 'ASC' },
+  price_desc: { ...PRICE_ORDER, direction: 'DESC' },
+};
+
+function getSearchOrder(
+  sort: SearchSort,
+  { latitude, longitude, radiusKm }: SearchFilters
+): SearchOrder {
+  if (sort !== 'recommended' || radiusKm === undefined) return ORDERS[sort];
+  const pin = sql`project_coordinates(entry.latitude, entry.longitude)`;
+  const center = sql`project_coordinates(${latitude}, ${longitude})`;
+  return {
+    sortValue: sql`${pin} <-> ${center}`,
+    sortValueType: 'float8',
+    direction: 'ASC',
+    indexCondition: sql`${pin} <@ circle(${center}, ${radiusKm} / cos(radians(${latitude})))`,
+  };
+}
+
+function followsKeyset(order: SearchOrder, keyset: SearchKeyset): RawBuilder<boolean> {
+  // The cast through numeric accepts a fraction, which a forged cursor can hold.
+  return sql`(${order.sortValue}, entry.sequence_number)
+    ${sql.raw(order.direction === 'ASC' ? '>' : '<')}
+    (${keyset.sortValue}::numeric::${sql.raw(order.sortValueType)}, ${keyset.sequenceNumber})`;
+}
+
+/**
+ * A subquery of listing_id, sort_value and sequence_number, in order. It reads the first `limit`
+ * matches of each scope from an index and merges them, so its cost does not grow with a scope.
+ */
+export function selectMatches(
+  { scopeIds, filters, now }: SearchCriteria,
+  { sort, limit, keyset }: SearchRange
+): RawBuilder<unknown> {
+  const order = getSearchOrder(sort, filters);
+  const direction = sql.raw(order.direction);
+  const fullOrder = sql`sort_value ${direction}, sequence_number ${direction}`;
+  // The GiST index orders by distance alone, so WITH TIES leaves ties to the outer query.
+  const indexOrder = order.sortValueType === 'float8' ? sql`sort_value` : fullOrder;
+  // The geographic indexes are partial, and the planner needs a constant to choose them.
+  const scopeId = scopeIds.includes(ALL_LISTINGS_SCOPE_ID) ? ALL_LISTINGS_SCOPE_ID : sql`scope.id`;
+
+  return sql`(
+    SELECT DISTINCT scope_matches.*
+    FROM unnest(${scopeIds}::integer[]) scope (id), ${order.partitions ?? sql``} LATERAL (
+      SELECT entry.listing_id, ${order.sortValue} AS sort_value, entry.sequence_number
+      FROM search_entries entry
+      WHERE entry.scope_id = ${scopeId}
+        AND ${order.indexCondition ?? true}
+        AND ${keyset ? followsKeyset(order, keyset) : true}
+        AND ${matchesFilters(filters, now)}
+      ORDER BY ${indexOrder} FETCH FIRST ${sql.lit(limit)} ROWS WITH TIES
+    ) scope_matches
+    ORDER BY ${fullOrder} LIMIT ${limit}
+  )`;
+}
