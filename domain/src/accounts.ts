@@ -1,5 +1,5 @@
-import { object, string, type InferType } from 'yup';
-import { parseIdentifier } from './identifiers';
+import { object, string, type InferType, type ObjectSchema } from 'yup';
+import { parseIdentifier, type Identifier } from './identifiers';
 import { createTextSchema } from './validation';
 
 export type Role = 'tenant' | 'owner' | 'admin';
@@ -31,11 +31,13 @@ export interface Session extends SessionTokens {
 export const MIN_PASSWORD_LENGTH = 8;
 
 /** Casts any usual spelling of an email address or phone number to its stored form. */
+function normalizeIdentifier(value: unknown): unknown {
+  return typeof value === 'string' ? (parseIdentifier(value)?.value ?? value) : value;
+}
+
 export const identifierSchema = createTextSchema('your email or phone number', 254)
   .required()
-  .transform((value: unknown) =>
-    typeof value === 'string' ? (parseIdentifier(value)?.value ?? value) : value
-  )
+  .transform(normalizeIdentifier)
   .test(
     'identifier',
     'Enter an email like amaka@example.com or a phone number like 0803 123 4567.',
@@ -59,3 +61,38 @@ export type SignInInput = InferType<typeof signInInputSchema>;
 export const refreshTokenInputSchema = object({
   refreshToken: createTextSchema('the refresh token', 200).required(),
 });
+
+export const profileInputSchema = object({ displayName: displayNameSchema });
+export type ProfileInput = InferType<typeof profileInputSchema>;
+
+export const CONTACT_KINDS = ['email', 'phone'] as const;
+export type ContactKind = Identifier['kind'];
+
+export const CONTACT_NOUNS: Record<ContactKind, string> = { email: 'email', phone: 'phone number' };
+
+export interface ContactInput {
+  /** An empty string removes the email address or phone number. */
+  identifier: string;
+  password: string;
+}
+
+function createContactInputSchema(kind: ContactKind, invalidMessage: string): ObjectSchema<ContactInput> {
+  return object({
+    identifier: createTextSchema(`your ${CONTACT_NOUNS[kind]}`, 254)
+      .defined()
+      .transform(normalizeIdentifier)
+      .test(kind, invalidMessage, (value) => !value || parseIdentifier(value)?.kind === kind),
+    password: passwordSchema,
+  });
+}
+
+export const CONTACT_INPUT_SCHEMAS = {
+  email: createContactInputSchema('email', 'Enter an email like amaka@example.com.'),
+  phone: createContactInputSchema('phone', 'Enter a phone number like 0803 123 4567.'),
+};
+
+export const passwordChangeInputSchema = object({
+  password: passwordSchema.label('your current password'),
+  newPassword: newPasswordSchema.label('your new password'),
+});
+export type PasswordChangeInput = InferType<typeof passwordChangeInputSchema>;

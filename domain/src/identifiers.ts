@@ -24,3 +24,10 @@ export function parseIdentifier(text: string): Identifier | undefined {
   const phoneNumber = parsePhoneNumberFromString(visibleText, 'NG');
   return phoneNumber?.isValid() ? { kind: 'phone', value: phoneNumber.number } : undefined;
 }
+
+/** "0803 555 0142" for a Nigerian E.164 number, and "+44 7911 123456" for any other. */
+export function formatPhoneNumber(phone: string): string {
+  const phoneNumber = parsePhoneNumberFromString(phone);
+  if (!phoneNumber) return phone;
+  return phoneNumber.country === 'NG' ? phoneNumber.formatNational() : phoneNumber.formatInternational();
+}

@@ -39,8 +39,7 @@ CREATE INDEX ON refresh_tokens (session_id);
 
 CREATE TABLE password_resets (
   user_id uuid PRIMARY KEY REFERENCES users,
-  -- Null until the job that sends the code has generated it.
-  code_hash text,
+  code_hash text NOT NULL,
   attempt_count integer NOT NULL CHECK (attempt_count >= 0),
   expires_at timestamptz(3) NOT NULL
 );

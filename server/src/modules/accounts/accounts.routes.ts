@@ -4,16 +4,18 @@ import {
   signUpInputSchema,
   type Session,
   type SessionTokens,
-  type User,
 } from '@zaure/domain/accounts';
+import { passwordResetInputSchema, resetCodeRequestSchema, type ResetCodeReceipt } from '@zaure/domain/passwordReset';
 import { Router, type Response } from 'express';
 import type { ServerContext } from '../../lib/context';
 import type { RateLimit } from '../../lib/rateLimiter';
 import { validateInput } from '../../lib/validation';
 import { authenticateRequest } from './authentication.service';
 import { signIn, signUp } from './credentials.service';
+import { resetPassword } from './passwords.service';
+import { createProfileRouter } from './profile.routes';
+import { requestResetCode } from './resetCodes.service';
 import { refreshSession, signOut } from './sessions.service';
-import { toUser } from './users.mapper';
 
 // Carriers put many users behind one IP address, so this limit is high.
 const IP_ADDRESS_LIMIT: RateLimit = {
@@ -49,10 +51,18 @@ export function createAccountsRouter(context: ServerContext): Router {
     response.sendStatus(204);
   });
 
-  router.get('/me', async (request, response: Response<User>) => {
-    const user = await authenticateRequest(context, request);
-    response.json(toUser(context, user));
+  router.post('/auth/reset-code', async (request, response: Response<ResetCodeReceipt>) => {
+    await context.rateLimiter.countAttempt(IP_ADDRESS_LIMIT, String(request.ip));
+    const { identifier } = await validateInput(resetCodeRequestSchema, request.body);
+    await requestResetCode(context, identifier);
+    response.status(202).json({ supportEmail: context.config.supportEmail });
   });
 
-  return router;
+  router.post('/auth/reset-password', async (request, response: Response<Session>) => {
+    await context.rateLimiter.countAttempt(IP_ADDRESS_LIMIT, String(request.ip));
+    const input = await validateInput(passwordResetInputSchema, request.body);
+    response.json(await resetPassword(context, input));
+  });
+
+  return router.use(createProfileRouter(context));
 }

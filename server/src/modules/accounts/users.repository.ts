@@ -1,7 +1,7 @@
 import type { Role } from '@zaure/domain/accounts';
-import { expressionBuilder, sql, type Insertable, type RawBuilder, type Selectable } from 'kysely';
+import { expressionBuilder, sql, type Insertable, type RawBuilder, type Selectable, type Updateable } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
-import type { Database } from '../../lib/database';
+import type { Database, Transaction } from '../../lib/database';
 import type { DB, Users } from '../../lib/database.generated';
 
 export type UserRow = Selectable<Users>;
@@ -45,6 +45,15 @@ export function getUser(database: Database, userId: string): Promise<UserRow> {
     .selectAll()
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
+}
+
+/** FOR NO KEY UPDATE does not block inserts that only refer to the user. */
+export function lockUser(transaction: Transaction, userId: string): Promise<UserRow> {
+  return transaction.selectFrom('users').selectAll().where('id', '=', userId).forNoKeyUpdate().executeTakeFirstOrThrow();
+}
+
+export function updateUser(database: Database, userId: string, changes: Updateable<Users>): Promise<UserRow> {
+  return database.updateTable('users').set(changes).where('id', '=', userId).returningAll().executeTakeFirstOrThrow();
 }
 
 /** `identifier` is a normalized email address or phone number. */

@@ -5,7 +5,6 @@ import type { ServerContext } from '../../lib/context';
 import type { Transaction } from '../../lib/database';
 import { enqueueJob, type Job } from '../../lib/jobQueue';
 import { insertNotificationBatch, listUndeliveredNotifications, markBatchDelivered, type UndeliveredNotificationRow } from './delivery.repository';
-import { toNotification } from './notifications.mapper';
 
 const BATCH_SIZE = 1_000;
 const PUSH_CONCURRENCY = 25;
@@ -42,7 +41,10 @@ export async function notifyUsers(
 /** A retry repeats only the pushes that failed. */
 async function deliverBatch(context: ServerContext, batchId: string): Promise<void> {
   const rows = await listUndeliveredNotifications(context.database, batchId);
-  for (const row of rows) context.realtime.publishToUser(row.userId, 'notification:created', toNotification(row));
+  if (!rows[0]) return;
+  const { kind, payload } = rows[0];
+  const userIds = rows.map((row) => row.userId);
+  context.realtime.publishToUsers(userIds, 'notification:created', { kind, payload });
 
   const errorsById = new Map<string, unknown>();
   await pLimit(PUSH_CONCURRENCY).map(rows, (row) =>

@@ -1,0 +1,36 @@
+import { formatLagosTime } from '@zaure/domain/calendarDates';
+import type { ServerContext } from '../../lib/context';
+import type { Transaction } from '../../lib/database';
+import { enqueueJob, type Job } from '../../lib/jobQueue';
+import { deleteOutgoingEmail, findOutgoingEmail, insertOutgoingEmail } from './emails.repository';
+import type { UserRow } from './users.repository';
+
+export const SEND_EMAIL_JOB: Job = { name: 'send_email', run: sendOutgoingEmail };
+
+/** Tells user.email, if set, that a credential changed. `user` is the row before the change. */
+export async function enqueueCredentialChangeEmail(
+  context: ServerContext,
+  transaction: Transaction,
+  user: UserRow,
+  credentialName: string
+): Promise<void> {
+  if (!user.email) return;
+  const timeText = formatLagosTime(context.clock.getCurrentTime(), 'D MMMM YYYY [at] h:mm a');
+  const email = await insertOutgoingEmail(transaction, user.id, {
+    to: user.email,
+    subject: `Your Zaure ${credentialName} was changed`,
+    text: [
+      `The ${credentialName} on your Zaure account was changed on ${timeText}, Lagos time.`,
+      'If that was you, there is nothing more to do.',
+      `If it was not, write to ${context.config.supportEmail} straight away.`,
+    ].join('\n\n'),
+  });
+  await enqueueJob(transaction, SEND_EMAIL_JOB, email.id);
+}
+
+async function sendOutgoingEmail(context: ServerContext, emailId: string): Promise<void> {
+  const email = await findOutgoingEmail(context.database, emailId);
+  if (!email) return;
+  await context.mailer.send(email);
+  await deleteOutgoingEmail(context.database, emailId);
+}

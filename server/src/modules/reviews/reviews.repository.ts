@@ -1,0 +1,50 @@
+import type { RatingFrequency } from '@zaure/domain/reviews';
+import type { Insertable, NotNull, Selectable, SelectQueryBuilder } from 'kysely';
+import type { Database } from '../../lib/database';
+import type { DB, Reviews } from '../../lib/database.generated';
+import { selectPublicUser, type PublicUserRow } from '../accounts/users.repository';
+
+export type ReviewRow = Selectable<Reviews>;
+
+export interface ReviewDetailsRow extends ReviewRow {
+  author: PublicUserRow;
+  listingTitle: string;
+}
+
+/** The reviews of one listing, or of all the listings of one owner. */
+export type ReviewScope = { listingId: string } | { ownerId: string };
+
+/** Returns undefined when the booking already has a review. */
+export function insertReview(database: Database, review: Insertable<Reviews>): Promise<ReviewRow | undefined> {
+  return database.insertInto('reviews').values(review).onConflict((conflict) => conflict.column('bookingId').doNothing()).returningAll().executeTakeFirst();
+}
+
+function selectVisibleReviews(database: Database, scope: ReviewScope): SelectQueryBuilder<DB, 'reviews', object> {
+  const query = database.selectFrom('reviews').where('reviews.hiddenAt', 'is', null);
+  return 'listingId' in scope ? query.where('reviews.listingId', '=', scope.listingId) : query.where('reviews.ownerId', '=', scope.ownerId);
+}
+
+/** Newest first. */
+export function listReviews(
+  database: Database,
+  scope: ReviewScope,
+  rowCount: number,
+  beforeSequenceNumber = Number.MAX_SAFE_INTEGER
+): Promise<ReviewDetailsRow[]> {
+  return selectVisibleReviews(database, scope)
+    .innerJoin('listings', 'listings.id', 'reviews.listingId')
+    .selectAll('reviews')
+    .select(['listings.title as listingTitle', selectPublicUser('reviews.authorId').as('author')])
+    .where('reviews.sequenceNumber', '<', beforeSequenceNumber)
+    .orderBy('reviews.sequenceNumber', 'desc')
+    .limit(rowCount)
+    .$narrowType<{ listingTitle: NotNull }>()
+    .execute();
+}
+
+export function listRatingFrequencies(database: Database, scope: ReviewScope): Promise<RatingFrequency[]> {
+  return selectVisibleReviews(database, scope)
+    .select((builder) => ['starCount', builder.fn.countAll<number>().as('reviewCount')])
+    .groupBy('starCount')
+    .execute();
+}
