@@ -76,7 +76,10 @@ export interface ContactInput {
   password: string;
 }
 
-function createContactInputSchema(kind: ContactKind, invalidMessage: string): ObjectSchema<ContactInput> {
+function createContactInputSchema(
+  kind: ContactKind,
+  invalidMessage: string
+): ObjectSchema<ContactInput> {
   return object({
     identifier: createTextSchema(`your ${CONTACT_NOUNS[kind]}`, 254)
       .defined()

@@ -29,5 +29,7 @@ export function parseIdentifier(text: string): Identifier | undefined {
 export function formatPhoneNumber(phone: string): string {
   const phoneNumber = parsePhoneNumberFromString(phone);
   if (!phoneNumber) return phone;
-  return phoneNumber.country === 'NG' ? phoneNumber.formatNational() : phoneNumber.formatInternational();
+  return phoneNumber.country === 'NG'
+    ? phoneNumber.formatNational()
+    : phoneNumber.formatInternational();
 }

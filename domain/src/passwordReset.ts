@@ -18,7 +18,9 @@ const INVALID_CODE_MESSAGE = `Enter the ${RESET_CODE_LENGTH} digits of your code
 
 export const passwordResetInputSchema = resetCodeRequestSchema.shape({
   code: createTextSchema('your code', 50)
-    .transform((value: unknown) => (typeof value === 'string' ? value.replace(/[\s.-]/g, '') : value))
+    .transform((value: unknown) =>
+      typeof value === 'string' ? value.replace(/[\s.-]/g, '') : value
+    )
     .required(INVALID_CODE_MESSAGE)
     .matches(new RegExp(`^\\d{${RESET_CODE_LENGTH}}$`), INVALID_CODE_MESSAGE),
   newPassword: newPasswordSchema.label('your new password'),

@@ -35,8 +35,13 @@ export interface ReviewPage extends Page<Review> {
   summary: RatingSummary | null;
 }
 
+const INVALID_STAR_COUNT_MESSAGE = 'Choose from 1 to 5 stars.';
+
 export const reviewInputSchema = object({
-  starCount: createIntegerSchema('the number of stars', 1, 5).required('Choose from 1 to 5 stars.'),
+  starCount: createIntegerSchema('the number of stars', 1, 5)
+    .min(1, INVALID_STAR_COUNT_MESSAGE)
+    .max(5, INVALID_STAR_COUNT_MESSAGE)
+    .required(INVALID_STAR_COUNT_MESSAGE),
   text: createTextSchema('your review', MAX_REVIEW_LENGTH).default(''),
 });
 export type ReviewInput = InferType<typeof reviewInputSchema>;
@@ -54,5 +59,9 @@ export function summarizeRatings(frequencies: RatingFrequency[]): RatingSummary 
     starCount,
     reviewCount: frequencies.find((entry) => entry.starCount === starCount)?.reviewCount ?? 0,
   }));
-  return { ratingAverage: ratingCount === 0 ? 0 : starTotal / ratingCount, ratingCount, distribution };
+  return {
+    ratingAverage: ratingCount === 0 ? 0 : starTotal / ratingCount,
+    ratingCount,
+    distribution,
+  };
 }

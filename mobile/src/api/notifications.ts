@@ -1,4 +1,9 @@
-import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import {
   CATEGORY_BY_NOTIFICATION_KIND,
   type Notification,
@@ -6,6 +11,7 @@ import {
   type NotificationContent,
   type PushPreferenceInput,
   type PushPreferences,
+  type PushTokenInput,
   type UnreadNotificationCount,
 } from '@zaure/domain/notifications';
 import type { Page } from '@zaure/domain/pagination';
@@ -18,7 +24,14 @@ import { invalidateResources, queryClient } from './queryClient';
 import { useConnectedSocket } from './socket';
 
 const PUSH_PREFERENCES_KEY = ['me', 'pushPreferences'];
-const MONEY_RESOURCES = ['bookings', 'payments', 'payouts', 'earnings', 'transactions', 'dashboard'];
+const MONEY_RESOURCES = [
+  'bookings',
+  'payments',
+  'payouts',
+  'earnings',
+  'transactions',
+  'dashboard',
+];
 
 /** The resources that the event behind a notification can have changed. */
 const RESOURCES_BY_CATEGORY: Record<NotificationCategory, string[]> = {
@@ -31,7 +44,11 @@ const RESOURCES_BY_CATEGORY: Record<NotificationCategory, string[]> = {
 };
 
 export function useNotificationsQuery(): PagedQuery<Page<Notification>> {
-  return usePagedQuery({ queryKey: ['notifications', 'list'], url: '/notifications', meta: { persist: true } });
+  return usePagedQuery({
+    queryKey: ['notifications', 'list'],
+    url: '/notifications',
+    meta: { persist: true },
+  });
 }
 
 /** Zero while signed out. */
@@ -69,14 +86,23 @@ export function usePushPreferencesQuery(): UseQueryResult<PushPreferences> {
   });
 }
 
-export function useSetPushPreferenceMutation(): UseMutationResult<PushPreferences, Error, PushPreferenceInput> {
+export function useSetPushPreferenceMutation(): UseMutationResult<
+  PushPreferences,
+  Error,
+  PushPreferenceInput
+> {
   return useMutation({
     // Mutations in one scope run in order, so an earlier response cannot overwrite a later one.
     scope: { id: 'pushPreferences' },
-    mutationFn: (input) => sendRequest<PushPreferences>('PATCH', '/me/push-preferences', { data: input }),
+    mutationFn: (input) =>
+      sendRequest<PushPreferences>('PATCH', '/me/push-preferences', { data: input }),
     onSuccess: (preferences) => queryClient.setQueryData(PUSH_PREFERENCES_KEY, preferences),
     onError: showErrorToast,
   });
+}
+
+export function registerPushToken(input: PushTokenInput): Promise<void> {
+  return sendRequest('POST', '/me/push-tokens', { data: input });
 }
 
 function invalidateAffectedResources({ kind }: NotificationContent): void {

@@ -1,7 +1,10 @@
 import type { NotificationCategory } from '@zaure/domain/notifications';
 
 /** Shown on the preferences screen and as Android's notification channels. */
-export const NOTIFICATION_CATEGORY_LABELS: Record<NotificationCategory, { name: string; description: string }> = {
+export const NOTIFICATION_CATEGORY_LABELS: Record<
+  NotificationCategory,
+  { name: string; description: string }
+> = {
   bookings: { name: 'Bookings', description: 'Requests, confirmations and cancellations' },
   payments: { name: 'Payments', description: 'Refunds, payouts and failed payments' },
   messages: { name: 'Messages', description: 'Chats and replies to your rental requests' },

@@ -1,4 +1,9 @@
-import { NOTIFICATION_CATEGORIES, pushDataSchema, type PushData, type PushTokenInput } from '@zaure/domain/notifications';
+import {
+  NOTIFICATION_CATEGORIES,
+  pushDataSchema,
+  type PushData,
+  type PushTokenInput,
+} from '@zaure/domain/notifications';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { NOTIFICATION_CATEGORY_LABELS } from '../lib/notificationCategories';
@@ -6,7 +11,12 @@ import type { PushPermission, PushService } from '../lib/pushTypes';
 
 // Without a handler, a push that arrives while the app is in the foreground is not shown.
 Notifications.setNotificationHandler({
-  handleNotification: async () => ({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: false, shouldSetBadge: false }),
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: false,
+    shouldSetBadge: false,
+  }),
 });
 
 /** Android 13 and later need a channel before they show the prompt or issue a token. Idempotent. */
@@ -57,7 +67,9 @@ export const nativePush: PushService = {
     return toPushToken(await Notifications.getDevicePushTokenAsync());
   },
   subscribeToTokenChange(listener) {
-    const subscription = Notifications.addPushTokenListener((token) => listener(toPushToken(token)));
+    const subscription = Notifications.addPushTokenListener((token) =>
+      listener(toPushToken(token))
+    );
     return () => subscription.remove();
   },
   subscribeToTaps,

@@ -26,5 +26,7 @@ export function offerPushPermission(reason: PushOfferReason): void {
 }
 
 export function markPushOfferAnswered(reason: PushOfferReason): void {
-  usePushOfferStore.setState(({ answeredReasons }) => ({ answeredReasons: [...answeredReasons, reason] }));
+  usePushOfferStore.setState(({ answeredReasons }) => ({
+    answeredReasons: [...answeredReasons, reason],
+  }));
 }

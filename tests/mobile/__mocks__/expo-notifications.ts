@@ -7,7 +7,10 @@ export const AndroidImportance = { DEFAULT: 5, HIGH: 6 };
 // Blocked by default, so that the push offer does not interrupt a test of something else.
 export const getPermissionsAsync = jest.fn(async () => ({ granted: false, canAskAgain: false }));
 export const requestPermissionsAsync = jest.fn(async () => ({ granted: true, canAskAgain: true }));
-export const getDevicePushTokenAsync = jest.fn(async () => ({ type: Platform.OS, data: 'device-token' }));
+export const getDevicePushTokenAsync = jest.fn(async () => ({
+  type: Platform.OS,
+  data: 'device-token',
+}));
 export const getLastNotificationResponse = jest.fn(() => null);
 export const clearLastNotificationResponse = jest.fn();
 export const addNotificationResponseReceivedListener = jest.fn(createSubscription);

@@ -1,15 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import LogoMark from '../../../assets/logo-mark.svg';
+import { useSignInDismissal } from '../../hooks/useSignInCompletion';
 import { usePalette } from '../../theme/PaletteProvider';
 import { AppText } from '../common/AppText';
 import { CircleButton } from '../common/CircleButton';
 import { ScreenStatusBar } from '../common/ScreenStatusBar';
 import { ScrollBody } from '../common/ScrollBody';
 import { Skyline } from '../common/Skyline';
+import { Wordmark } from './Wordmark';
 
 interface CredentialsLayoutProps {
   title: string;
@@ -22,7 +22,7 @@ export function CredentialsLayout({
   message,
   children,
 }: CredentialsLayoutProps): ReactElement {
-  const navigation = useNavigation();
+  const dismissSignIn = useSignInDismissal();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
 
@@ -34,12 +34,9 @@ export function CredentialsLayout({
       <ScreenStatusBar backdrop="background" />
       <ScrollBody className="gap-4 px-6 pt-3">
         <Skyline color="textMuted" />
-        <View className="flex-row items-center gap-2">
-          <LogoMark width={38} height={38} />
-          <AppText variant="title" className="flex-1">
-            zaure
-          </AppText>
-          <CircleButton icon="close" label="Close" onPress={navigation.goBack} />
+        <View className="flex-row items-center justify-between">
+          <Wordmark />
+          <CircleButton icon="close" label="Close" onPress={dismissSignIn} />
         </View>
         <View className="gap-2 pb-2 pt-6">
           <AppText role="heading" variant="display">

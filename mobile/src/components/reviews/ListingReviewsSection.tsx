@@ -27,8 +27,18 @@ function RecentReviews({ listing }: ListingReviewsSectionProps): ReactElement {
   const firstPage = data?.pages[0];
 
   if (!firstPage) {
-    if (isPaused) return <Notice tone="neutral" icon="cloud-offline-outline" message="Reviews will load when you are back online." />;
-    if (isError) return <TextButton icon="refresh" label="Reviews did not load. Try again" onPress={refetch} />;
+    if (isPaused)
+      return (
+        <Notice
+          tone="neutral"
+          icon="cloud-offline-outline"
+          message="Reviews will load when you are back online."
+        />
+      );
+    if (isError)
+      return (
+        <TextButton icon="refresh" label="Reviews did not load. Try again" onPress={refetch} />
+      );
     return <ReviewsSkeleton reviewCount={RECENT_REVIEW_COUNT} className="gap-6" />;
   }
   return (
@@ -43,7 +53,11 @@ function RecentReviews({ listing }: ListingReviewsSectionProps): ReactElement {
       <PillButton
         isCompact
         variant="secondary"
-        label={listing.ratingCount === 1 ? 'Show the whole review' : `Show all ${formatCount(listing.ratingCount, 'review')}`}
+        label={
+          listing.ratingCount === 1
+            ? 'Show the whole review'
+            : `Show all ${formatCount(listing.ratingCount, 'review')}`
+        }
         onPress={() => navigation.navigate('ListingReviews', { listingId: listing.id })}
       />
     </View>
@@ -56,7 +70,11 @@ export function ListingReviewsSection({ listing }: ListingReviewsSectionProps): 
       {listing.ratingCount > 0 ? (
         <RecentReviews listing={listing} />
       ) : (
-        <ListRow leading={<IconCircle icon="star-outline" />} title="No reviews yet" subtitle="Only people who have stayed here can write one." />
+        <ListRow
+          leading={<IconCircle icon="star-outline" />}
+          title="No reviews yet"
+          subtitle="Only people who have stayed here can write one."
+        />
       )}
     </Section>
   );

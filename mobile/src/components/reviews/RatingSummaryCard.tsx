@@ -7,7 +7,11 @@ import { BrandGradient } from '../common/BrandGradient';
 import { Card } from '../common/Card';
 import { StarRow } from './StarRow';
 
-function DistributionBar({ starCount, reviewCount, totalCount }: RatingFrequency & { totalCount: number }): ReactElement {
+function DistributionBar({
+  starCount,
+  reviewCount,
+  totalCount,
+}: RatingFrequency & { totalCount: number }): ReactElement {
   return (
     <View
       accessible
@@ -18,7 +22,10 @@ function DistributionBar({ starCount, reviewCount, totalCount }: RatingFrequency
         {starCount}
       </AppText>
       <View className="h-2 flex-1 rounded-full bg-border">
-        <BrandGradient style={{ width: `${(100 * reviewCount) / totalCount}%` }} className="h-2 rounded-full" />
+        <BrandGradient
+          style={{ width: `${(100 * reviewCount) / totalCount}%` }}
+          className="h-2 rounded-full"
+        />
       </View>
       <AppText variant="caption" color="textMuted" className="min-w-6 text-right">
         {reviewCount}
@@ -28,7 +35,11 @@ function DistributionBar({ starCount, reviewCount, totalCount }: RatingFrequency
 }
 
 /** Renders nothing when there is no review. */
-export function RatingSummaryCard({ summary }: { summary?: RatingSummary | null }): ReactElement | null {
+export function RatingSummaryCard({
+  summary,
+}: {
+  summary?: RatingSummary | null;
+}): ReactElement | null {
   if (!summary?.ratingCount) return null;
 
   return (
@@ -42,7 +53,11 @@ export function RatingSummaryCard({ summary }: { summary?: RatingSummary | null 
       </View>
       <View className="flex-1 gap-1">
         {summary.distribution.map((frequency) => (
-          <DistributionBar key={frequency.starCount} {...frequency} totalCount={summary.ratingCount} />
+          <DistributionBar
+            key={frequency.starCount}
+            {...frequency}
+            totalCount={summary.ratingCount}
+          />
         ))}
       </View>
     </Card>

@@ -13,7 +13,11 @@ interface ReviewListItemProps {
   maxTextLines?: number;
 }
 
-export function ReviewListItem({ review, isListingShown = false, maxTextLines }: ReviewListItemProps): ReactElement {
+export function ReviewListItem({
+  review,
+  isListingShown = false,
+  maxTextLines,
+}: ReviewListItemProps): ReactElement {
   return (
     <View className="gap-2.5 py-4">
       <ListRow

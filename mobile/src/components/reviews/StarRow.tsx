@@ -13,7 +13,11 @@ export function StarRow({ rating }: { rating: number }): ReactElement {
   const roundedRating = Math.round(rating * 2) / 2;
 
   return (
-    <View accessible role="img" aria-label={`${roundedRating} out of 5 stars`} className="flex-row gap-0.5">
+    <View
+      accessible
+      role="img"
+      aria-label={`${roundedRating} out of 5 stars`}
+      className="flex-row gap-0.5">
       {STAR_COUNTS.map((position) => (
         <Icon key={position} name={getStarIcon(position, roundedRating)} size={14} color="star" />
       ))}

@@ -1,6 +1,42 @@
+import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
-import { TabHeader } from '../../components/common/TabHeader';
+import { View } from 'react-native';
+import LogoMark from '../../../assets/logo-mark.svg';
+import { AccountLayout } from '../../components/accounts/AccountLayout';
+import { AccountSummary } from '../../components/accounts/AccountSummary';
+import { ActivityMenu } from '../../components/accounts/ActivityMenu';
+import { AppearanceRow } from '../../components/accounts/AppearanceRow';
+import { SignInInvitation } from '../../components/accounts/SignInInvitation';
+import { SignOutRow } from '../../components/accounts/SignOutRow';
+import { AppText } from '../../components/common/AppText';
+import { Avatar } from '../../components/common/Avatar';
+import { Menu } from '../../components/common/Menu';
+import { LegalMenu } from '../../components/legal/LegalMenu';
+import { useCurrentUser } from '../../stores/sessionStore';
+
+function LogoAvatar(): ReactElement {
+  return (
+    <View className="rounded-full bg-brandTint p-5">
+      <LogoMark width={48} height={48} />
+    </View>
+  );
+}
 
 export function AccountScreen(): ReactElement {
-  return <TabHeader title="Profile" />;
+  const user = useCurrentUser();
+
+  return (
+    <AccountLayout avatar={user ? <Avatar user={user} size={88} /> : <LogoAvatar />}>
+      {user ? <AccountSummary user={user} /> : <SignInInvitation />}
+      {user && <ActivityMenu />}
+      <Menu>
+        <AppearanceRow />
+        {user && <SignOutRow />}
+      </Menu>
+      <LegalMenu />
+      <AppText variant="caption" color="textMuted" className="text-center">
+        Zaure {Constants.expoConfig?.version}
+      </AppText>
+    </AccountLayout>
+  );
 }

@@ -1,16 +1,26 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useNavigation } from '@react-navigation/native';
 import { signInInputSchema } from '@zaure/domain/accounts';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useSignInMutation } from '../../api/accounts';
+import {
+  CURRENT_PASSWORD_INPUT_PROPS,
+  IDENTIFIER_INPUT_PROPS,
+  NEXT_KEY_PROPS,
+} from '../../components/accounts/credentialInputProps';
 import { CredentialsLayout } from '../../components/accounts/CredentialsLayout';
+import { PromptLink } from '../../components/accounts/PromptLink';
 import { FormErrorNotice } from '../../components/common/FormErrorNotice';
 import { FormTextField } from '../../components/common/FormTextField';
 import { SubmitButton } from '../../components/common/SubmitButton';
+import { TextButton } from '../../components/common/TextButton';
 import { useSignInCompletion } from '../../hooks/useSignInCompletion';
 import { createSubmitHandler } from '../../lib/forms';
+import { setPendingAction } from '../../stores/pendingAction';
 
 export function SignInScreen(): ReactElement {
+  const navigation = useNavigation();
   const signInMutation = useSignInMutation();
   const completeSignIn = useSignInCompletion();
   const form = useForm({
@@ -18,43 +28,52 @@ export function SignInScreen(): ReactElement {
     defaultValues: { identifier: '', password: '' },
   });
 
+  // The action of a cancelled sign-in must not run after a later one.
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => setPendingAction(undefined)),
+    [navigation]
+  );
+
   const handleSubmit = createSubmitHandler(form, async (input) => {
     await signInMutation.mutateAsync(input);
     completeSignIn();
   });
+
+  function openPasswordReset(): void {
+    navigation.navigate('ResetCodeRequest', { identifier: form.getValues('identifier') });
+  }
 
   return (
     <CredentialsLayout
       title="Welcome back"
       message="Sign in to book, save places and message owners.">
       <FormTextField
+        {...IDENTIFIER_INPUT_PROPS}
+        {...NEXT_KEY_PROPS}
         control={form.control}
         name="identifier"
         label="Email or phone number"
-        keyboardType="email-address"
-        autoComplete="username"
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="next"
-        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
       />
       <FormTextField
+        {...CURRENT_PASSWORD_INPUT_PROPS}
         control={form.control}
         name="password"
         label="Password"
-        secureTextEntry
-        autoComplete="current-password"
-        autoCapitalize="none"
-        returnKeyType="go"
         onSubmitEditing={handleSubmit}
       />
+      <TextButton label="Forgot password?" onPress={openPasswordReset} className="-my-3 self-end" />
       <FormErrorNotice control={form.control} />
       <SubmitButton
         label="Sign in"
         offlineAction="sign in"
         isLoading={form.formState.isSubmitting}
         onPress={handleSubmit}
+      />
+      <PromptLink
+        prompt="New to Zaure?"
+        label="Create an account"
+        onPress={() => navigation.navigate('SignUp')}
       />
     </CredentialsLayout>
   );

@@ -5,7 +5,11 @@ import {
   type Session,
   type SessionTokens,
 } from '@zaure/domain/accounts';
-import { passwordResetInputSchema, resetCodeRequestSchema, type ResetCodeReceipt } from '@zaure/domain/passwordReset';
+import {
+  passwordResetInputSchema,
+  resetCodeRequestSchema,
+  type ResetCodeReceipt,
+} from '@zaure/domain/passwordReset';
 import { Router, type Response } from 'express';
 import type { ServerContext } from '../../lib/context';
 import type { RateLimit } from '../../lib/rateLimiter';

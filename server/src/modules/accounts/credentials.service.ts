@@ -14,7 +14,10 @@ export const FAILED_SIGN_IN_LIMIT: RateLimit = {
   message: 'That was 10 wrong passwords. Try again in 15 minutes.',
 };
 
-const PASSWORD_CONFIRMATION_LIMIT: RateLimit = { ...FAILED_SIGN_IN_LIMIT, name: 'failed_password_confirmation' };
+const PASSWORD_CONFIRMATION_LIMIT: RateLimit = {
+  ...FAILED_SIGN_IN_LIMIT,
+  name: 'failed_password_confirmation',
+};
 
 // Verified in place of a real hash, so that an unknown account takes as long as a known one.
 const placeholderPasswordHash = await hashPassword(randomUUID());
@@ -60,7 +63,11 @@ export async function signIn(context: ServerContext, input: SignInInput): Promis
  * Confirms a sensitive change. A wrong password is an error on the `password` field and not a 401,
  * since the session is valid. The rate limiter uses the pool, so call it outside a transaction.
  */
-export async function assertCurrentPassword(context: ServerContext, user: UserRow, password: string): Promise<void> {
+export async function assertCurrentPassword(
+  context: ServerContext,
+  user: UserRow,
+  password: string
+): Promise<void> {
   await context.rateLimiter.countAttempt(PASSWORD_CONFIRMATION_LIMIT, user.id);
   if (!(await verifyPassword(user.passwordHash ?? placeholderPasswordHash, password))) {
     throw createFieldError('password', 'That password is not right.');

@@ -12,24 +12,39 @@ import type { AuthenticatedUser } from './sessions.repository';
 import { createSession, revokeAllSessions } from './sessions.service';
 import { findUserByIdentifier, lockUser, updateUser } from './users.repository';
 
-const REJECTED_CODE_MESSAGE = 'That code is not right or has expired. After 5 tries, ask for a new one.';
+const REJECTED_CODE_MESSAGE =
+  'That code is not right or has expired. After 5 tries, ask for a new one.';
 
-async function replacePassword(context: ServerContext, transaction: Transaction, userId: string, passwordHash: string): Promise<void> {
+async function replacePassword(
+  context: ServerContext,
+  transaction: Transaction,
+  userId: string,
+  passwordHash: string
+): Promise<void> {
   const user = await updateUser(transaction, userId, { passwordHash });
   await deletePasswordReset(transaction, userId);
   await enqueueCredentialChangeEmail(context, transaction, user, 'password');
 }
 
 /** Revokes every session except the one that made the change. */
-export async function changePassword(context: ServerContext, user: AuthenticatedUser, input: PasswordChangeInput): Promise<void> {
+export async function changePassword(
+  context: ServerContext,
+  user: AuthenticatedUser,
+  input: PasswordChangeInput
+): Promise<void> {
   await assertCurrentPassword(context, user, input.password);
   const passwordHash = await hashPassword(input.newPassword);
-  await context.database.transaction().execute((transaction) => replacePassword(context, transaction, user.id, passwordHash));
+  await context.database
+    .transaction()
+    .execute((transaction) => replacePassword(context, transaction, user.id, passwordHash));
   await revokeAllSessions(context, user.id, user.sessionId);
 }
 
 /** Revokes every session and returns a new one. */
-export async function resetPassword(context: ServerContext, input: PasswordResetInput): Promise<Session> {
+export async function resetPassword(
+  context: ServerContext,
+  input: PasswordResetInput
+): Promise<Session> {
   // Hashing comes first, so that an unknown account takes about as long as a known one.
   const passwordHash = await hashPassword(input.newPassword);
   const user = await findUserByIdentifier(context.database, input.identifier);

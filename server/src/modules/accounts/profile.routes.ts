@@ -1,4 +1,10 @@
-import { CONTACT_INPUT_SCHEMAS, CONTACT_KINDS, passwordChangeInputSchema, profileInputSchema, type User } from '@zaure/domain/accounts';
+import {
+  CONTACT_INPUT_SCHEMAS,
+  CONTACT_KINDS,
+  passwordChangeInputSchema,
+  profileInputSchema,
+  type User,
+} from '@zaure/domain/accounts';
 import { Router, type Response } from 'express';
 import type { ServerContext } from '../../lib/context';
 import { validateInput } from '../../lib/validation';

@@ -9,7 +9,12 @@ import { enqueueCredentialChangeEmail } from './emails.service';
 import { deletePasswordReset } from './passwordResets.repository';
 import { lockUser, updateUser, type UserRow } from './users.repository';
 
-async function updateContact(transaction: Transaction, userId: string, kind: ContactKind, identifier: string | null): Promise<UserRow> {
+async function updateContact(
+  transaction: Transaction,
+  userId: string,
+  kind: ContactKind,
+  identifier: string | null
+): Promise<UserRow> {
   try {
     return await updateUser(transaction, userId, { [kind]: identifier });
   } catch (error) {
@@ -21,7 +26,12 @@ async function updateContact(transaction: Transaction, userId: string, kind: Con
 }
 
 /** Adds, replaces or removes the user's email address or phone number. */
-export async function changeContact(context: ServerContext, user: UserRow, kind: ContactKind, input: ContactInput): Promise<UserRow> {
+export async function changeContact(
+  context: ServerContext,
+  user: UserRow,
+  kind: ContactKind,
+  input: ContactInput
+): Promise<UserRow> {
   await assertCurrentPassword(context, user, input.password);
   const identifier = input.identifier || null;
   const otherKind = kind === 'email' ? 'phone' : 'email';
@@ -41,16 +51,29 @@ export async function changeContact(context: ServerContext, user: UserRow, kind:
 }
 
 /** Null removes the avatar. The previous file is deleted after the commit. */
-export async function setAvatarKey(context: ServerContext, userId: string, avatarKey: string | null): Promise<UserRow> {
-  const { previousKey, user } = await context.database.transaction().execute(async (transaction) => {
-    const previousUser = await lockUser(transaction, userId);
-    return { previousKey: previousUser.avatarKey, user: await updateUser(transaction, userId, { avatarKey }) };
-  });
+export async function setAvatarKey(
+  context: ServerContext,
+  userId: string,
+  avatarKey: string | null
+): Promise<UserRow> {
+  const { previousKey, user } = await context.database
+    .transaction()
+    .execute(async (transaction) => {
+      const previousUser = await lockUser(transaction, userId);
+      return {
+        previousKey: previousUser.avatarKey,
+        user: await updateUser(transaction, userId, { avatarKey }),
+      };
+    });
   if (previousKey) await context.photoStorage.deleteFile(previousKey);
   return user;
 }
 
-export async function saveAvatar(context: ServerContext, userId: string, webpImage: Buffer): Promise<UserRow> {
+export async function saveAvatar(
+  context: ServerContext,
+  userId: string,
+  webpImage: Buffer
+): Promise<UserRow> {
   const avatarKey = `${randomUUID()}.webp`;
   await context.photoStorage.saveFile(avatarKey, webpImage);
   return setAvatarKey(context, userId, avatarKey);

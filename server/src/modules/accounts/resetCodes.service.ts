@@ -33,7 +33,11 @@ export async function requestResetCode(context: ServerContext, identifier: strin
 }
 
 /** Replaces any earlier code and returns the new one unsent, for support or a job to pass on. */
-export async function issueResetCode(context: ServerContext, database: Database, userId: string): Promise<string> {
+export async function issueResetCode(
+  context: ServerContext,
+  database: Database,
+  userId: string
+): Promise<string> {
   const code = String(randomInt(10 ** RESET_CODE_LENGTH)).padStart(RESET_CODE_LENGTH, '0');
   await replacePasswordReset(database, {
     userId,
@@ -45,8 +49,17 @@ export async function issueResetCode(context: ServerContext, database: Database,
 }
 
 /** Counts an attempt, so `transaction` must commit even when the result is false. */
-export async function verifyResetCode(context: ServerContext, transaction: Transaction, userId: string, code: string): Promise<boolean> {
-  const reset = await incrementResetAttemptCount(transaction, userId, context.clock.getCurrentTime());
+export async function verifyResetCode(
+  context: ServerContext,
+  transaction: Transaction,
+  userId: string,
+  code: string
+): Promise<boolean> {
+  const reset = await incrementResetAttemptCount(
+    transaction,
+    userId,
+    context.clock.getCurrentTime()
+  );
   if (!reset || reset.attemptCount > MAX_ATTEMPT_COUNT) return false;
   return reset.codeHash === hashResetCode(context, userId, code);
 }

@@ -30,8 +30,16 @@ export function findSessionUser(
     .executeTakeFirst();
 }
 
-export function lockSession(transaction: Transaction, sessionId: string): Promise<SessionRow | undefined> {
-  return transaction.selectFrom('sessions').selectAll().where('id', '=', sessionId).forUpdate().executeTakeFirst();
+export function lockSession(
+  transaction: Transaction,
+  sessionId: string
+): Promise<SessionRow | undefined> {
+  return transaction
+    .selectFrom('sessions')
+    .selectAll()
+    .where('id', '=', sessionId)
+    .forUpdate()
+    .executeTakeFirst();
 }
 
 export function lockSessionByRefreshToken(
@@ -60,7 +68,11 @@ export async function deleteSession(database: Database, sessionId: string): Prom
 }
 
 /** Returns the ids of the deleted sessions. */
-export async function deleteUserSessions(database: Database, userId: string, keptSessionId?: string): Promise<string[]> {
+export async function deleteUserSessions(
+  database: Database,
+  userId: string,
+  keptSessionId?: string
+): Promise<string[]> {
   const sessions = await database
     .deleteFrom('sessions')
     .where('userId', '=', userId)

@@ -82,7 +82,11 @@ async function revokeSession(context: ServerContext, sessionId: string): Promise
 }
 
 /** Signs userId out on every device except that of keptSessionId, and closes their sockets. */
-export async function revokeAllSessions(context: ServerContext, userId: string, keptSessionId?: string): Promise<void> {
+export async function revokeAllSessions(
+  context: ServerContext,
+  userId: string,
+  keptSessionId?: string
+): Promise<void> {
   const sessionIds = await deleteUserSessions(context.database, userId, keptSessionId);
   for (const sessionId of sessionIds) context.realtime.disconnectSession(sessionId);
 }

@@ -1,5 +1,12 @@
 import type { Role } from '@zaure/domain/accounts';
-import { expressionBuilder, sql, type Insertable, type RawBuilder, type Selectable, type Updateable } from 'kysely';
+import {
+  expressionBuilder,
+  sql,
+  type Insertable,
+  type RawBuilder,
+  type Selectable,
+  type Updateable,
+} from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database, Transaction } from '../../lib/database';
 import type { DB, Users } from '../../lib/database.generated';
@@ -49,11 +56,25 @@ export function getUser(database: Database, userId: string): Promise<UserRow> {
 
 /** FOR NO KEY UPDATE does not block inserts that only refer to the user. */
 export function lockUser(transaction: Transaction, userId: string): Promise<UserRow> {
-  return transaction.selectFrom('users').selectAll().where('id', '=', userId).forNoKeyUpdate().executeTakeFirstOrThrow();
+  return transaction
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', userId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
 }
 
-export function updateUser(database: Database, userId: string, changes: Updateable<Users>): Promise<UserRow> {
-  return database.updateTable('users').set(changes).where('id', '=', userId).returningAll().executeTakeFirstOrThrow();
+export function updateUser(
+  database: Database,
+  userId: string,
+  changes: Updateable<Users>
+): Promise<UserRow> {
+  return database
+    .updateTable('users')
+    .set(changes)
+    .where('id', '=', userId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
 }
 
 /** `identifier` is a normalized email address or phone number. */

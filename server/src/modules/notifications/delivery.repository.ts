@@ -13,7 +13,10 @@ export interface UndeliveredNotificationRow extends NotificationRow {
   mutedCategories: NotificationCategory[];
 }
 
-export async function insertNotificationBatch(database: Database, batch: NotificationBatch): Promise<void> {
+export async function insertNotificationBatch(
+  database: Database,
+  batch: NotificationBatch
+): Promise<void> {
   await sql`
     INSERT INTO notifications (user_id, kind, payload, created_at, delivery_batch_id)
     SELECT user_id, ${batch.kind}, ${JSON.stringify(batch.payload)}, ${batch.createdAt}, ${batch.id}
@@ -21,7 +24,10 @@ export async function insertNotificationBatch(database: Database, batch: Notific
   `.execute(database);
 }
 
-export function listUndeliveredNotifications(database: Database, batchId: string): Promise<UndeliveredNotificationRow[]> {
+export function listUndeliveredNotifications(
+  database: Database,
+  batchId: string
+): Promise<UndeliveredNotificationRow[]> {
   const mutedCategories = sql<NotificationCategory[]>`
     ARRAY(SELECT category FROM muted_push_categories WHERE user_id = notifications.user_id)
   `;
@@ -33,7 +39,11 @@ export function listUndeliveredNotifications(database: Database, batchId: string
     .execute();
 }
 
-export async function markBatchDelivered(database: Database, batchId: string, failedNotificationIds: string[]): Promise<void> {
+export async function markBatchDelivered(
+  database: Database,
+  batchId: string,
+  failedNotificationIds: string[]
+): Promise<void> {
   await database
     .updateTable('notifications')
     .set({ deliveryBatchId: null })

@@ -1,10 +1,19 @@
-import { CATEGORY_BY_NOTIFICATION_KIND, type NotificationKind, type NotificationPayload } from '@zaure/domain/notifications';
+import {
+  CATEGORY_BY_NOTIFICATION_KIND,
+  type NotificationKind,
+  type NotificationPayload,
+} from '@zaure/domain/notifications';
 import { randomUUID } from 'node:crypto';
 import pLimit from 'p-limit';
 import type { ServerContext } from '../../lib/context';
 import type { Transaction } from '../../lib/database';
 import { enqueueJob, type Job } from '../../lib/jobQueue';
-import { insertNotificationBatch, listUndeliveredNotifications, markBatchDelivered, type UndeliveredNotificationRow } from './delivery.repository';
+import {
+  insertNotificationBatch,
+  listUndeliveredNotifications,
+  markBatchDelivered,
+  type UndeliveredNotificationRow,
+} from './delivery.repository';
 
 const BATCH_SIZE = 1_000;
 const PUSH_CONCURRENCY = 25;
@@ -54,7 +63,9 @@ async function deliverBatch(context: ServerContext, batchId: string): Promise<vo
 
   if (errorsById.size > 0) {
     const [firstError] = errorsById.values();
-    throw new Error(`${errorsById.size} of ${rows.length} pushes failed for batchId ${batchId}: ${firstError}`);
+    throw new Error(
+      `${errorsById.size} of ${rows.length} pushes failed for batchId ${batchId}: ${firstError}`
+    );
   }
 }
 

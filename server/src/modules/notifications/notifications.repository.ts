@@ -24,7 +24,10 @@ export function listNotifications(
     .execute();
 }
 
-export async function countUnreadNotifications(database: Database, userId: string): Promise<number> {
+export async function countUnreadNotifications(
+  database: Database,
+  userId: string
+): Promise<number> {
   const rows = await database
     .selectFrom('notifications')
     .select('userId')
@@ -36,7 +39,12 @@ export async function countUnreadNotifications(database: Database, userId: strin
 }
 
 /** Keeps the first read time. Throws a 404 unless the notification belongs to userId. */
-export async function markNotificationRead(database: Database, userId: string, notificationId: string, now: Date): Promise<void> {
+export async function markNotificationRead(
+  database: Database,
+  userId: string,
+  notificationId: string,
+  now: Date
+): Promise<void> {
   await database
     .updateTable('notifications')
     .set((builder) => ({ readAt: builder.fn.coalesce('readAt', builder.val(now)) }))
@@ -46,6 +54,15 @@ export async function markNotificationRead(database: Database, userId: string, n
     .executeTakeFirstOrThrow(() => createNotFoundError('notification'));
 }
 
-export async function markAllNotificationsRead(database: Database, userId: string, now: Date): Promise<void> {
-  await database.updateTable('notifications').set({ readAt: now }).where('userId', '=', userId).where('readAt', 'is', null).execute();
+export async function markAllNotificationsRead(
+  database: Database,
+  userId: string,
+  now: Date
+): Promise<void> {
+  await database
+    .updateTable('notifications')
+    .set({ readAt: now })
+    .where('userId', '=', userId)
+    .where('readAt', 'is', null)
+    .execute();
 }

@@ -1,4 +1,10 @@
-import { pushPreferenceInputSchema, pushTokenInputSchema, type Notification, type PushPreferences, type UnreadNotificationCount } from '@zaure/domain/notifications';
+import {
+  pushPreferenceInputSchema,
+  pushTokenInputSchema,
+  type Notification,
+  type PushPreferences,
+  type UnreadNotificationCount,
+} from '@zaure/domain/notifications';
 import { pageQuerySchema, type Page } from '@zaure/domain/pagination';
 import { Router, type Response } from 'express';
 import type { ServerContext } from '../../lib/context';
@@ -6,7 +12,12 @@ import { createPage, decodeCursor, sequenceCursorSchema } from '../../lib/pagina
 import { validateId, validateInput } from '../../lib/validation';
 import { authenticateRequest } from '../accounts/authentication.service';
 import { toNotification } from './notifications.mapper';
-import { countUnreadNotifications, listNotifications, markAllNotificationsRead, markNotificationRead } from './notifications.repository';
+import {
+  countUnreadNotifications,
+  listNotifications,
+  markAllNotificationsRead,
+  markNotificationRead,
+} from './notifications.repository';
 import { getPushPreferences, setPushPreference } from './push.repository';
 import { registerPushToken } from './pushTokens.service';
 
@@ -19,13 +30,18 @@ export function createNotificationsRouter(context: ServerContext): Router {
     const { cursor, limit } = await validateInput(pageQuerySchema, request.query);
     const keyset = decodeCursor(sequenceCursorSchema, cursor);
     const rows = await listNotifications(database, user.id, limit + 1, keyset?.sequenceNumber);
-    response.json(createPage(rows, limit, toNotification, ({ sequenceNumber }) => ({ sequenceNumber })));
+    response.json(
+      createPage(rows, limit, toNotification, ({ sequenceNumber }) => ({ sequenceNumber }))
+    );
   });
 
-  router.get('/notifications/unread-count', async (request, response: Response<UnreadNotificationCount>) => {
-    const user = await authenticateRequest(context, request);
-    response.json({ unreadCount: await countUnreadNotifications(database, user.id) });
-  });
+  router.get(
+    '/notifications/unread-count',
+    async (request, response: Response<UnreadNotificationCount>) => {
+      const user = await authenticateRequest(context, request);
+      response.json({ unreadCount: await countUnreadNotifications(database, user.id) });
+    }
+  );
 
   router.post('/notifications/read', async (request, response) => {
     const user = await authenticateRequest(context, request);

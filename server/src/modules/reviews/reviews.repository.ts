@@ -15,13 +15,26 @@ export interface ReviewDetailsRow extends ReviewRow {
 export type ReviewScope = { listingId: string } | { ownerId: string };
 
 /** Returns undefined when the booking already has a review. */
-export function insertReview(database: Database, review: Insertable<Reviews>): Promise<ReviewRow | undefined> {
-  return database.insertInto('reviews').values(review).onConflict((conflict) => conflict.column('bookingId').doNothing()).returningAll().executeTakeFirst();
+export function insertReview(
+  database: Database,
+  review: Insertable<Reviews>
+): Promise<ReviewRow | undefined> {
+  return database
+    .insertInto('reviews')
+    .values(review)
+    .onConflict((conflict) => conflict.column('bookingId').doNothing())
+    .returningAll()
+    .executeTakeFirst();
 }
 
-function selectVisibleReviews(database: Database, scope: ReviewScope): SelectQueryBuilder<DB, 'reviews', object> {
+function selectVisibleReviews(
+  database: Database,
+  scope: ReviewScope
+): SelectQueryBuilder<DB, 'reviews', object> {
   const query = database.selectFrom('reviews').where('reviews.hiddenAt', 'is', null);
-  return 'listingId' in scope ? query.where('reviews.listingId', '=', scope.listingId) : query.where('reviews.ownerId', '=', scope.ownerId);
+  return 'listingId' in scope
+    ? query.where('reviews.listingId', '=', scope.listingId)
+    : query.where('reviews.ownerId', '=', scope.ownerId);
 }
 
 /** Newest first. */
@@ -42,7 +55,10 @@ export function listReviews(
     .execute();
 }
 
-export function listRatingFrequencies(database: Database, scope: ReviewScope): Promise<RatingFrequency[]> {
+export function listRatingFrequencies(
+  database: Database,
+  scope: ReviewScope
+): Promise<RatingFrequency[]> {
   return selectVisibleReviews(database, scope)
     .select((builder) => ['starCount', builder.fn.countAll<number>().as('reviewCount')])
     .groupBy('starCount')

@@ -1,5 +1,10 @@
 import type { PageQuery } from '@zaure/domain/pagination';
-import { summarizeRatings, type Review, type ReviewInput, type ReviewPage } from '@zaure/domain/reviews';
+import {
+  summarizeRatings,
+  type Review,
+  type ReviewInput,
+  type ReviewPage,
+} from '@zaure/domain/reviews';
 import { formatCount, getFirstName } from '@zaure/domain/text';
 import type { ServerContext } from '../../lib/context';
 import type { Transaction } from '../../lib/database';
@@ -7,13 +12,26 @@ import { createNotFoundError, HttpError } from '../../lib/httpError';
 import { createPage, decodeCursor, sequenceCursorSchema } from '../../lib/pagination';
 import type { PublicUserRow } from '../accounts/users.repository';
 import { findBooking } from '../bookings/bookings.repository';
-import { findListing, isSubmittedListing, lockListing, updateListing } from '../listings/listings.repository';
+import {
+  findListing,
+  isSubmittedListing,
+  lockListing,
+  updateListing,
+} from '../listings/listings.repository';
 import { notifyUser } from '../notifications/delivery.service';
 import { toReview } from './reviews.mapper';
-import { insertReview, listRatingFrequencies, listReviews, type ReviewScope } from './reviews.repository';
+import {
+  insertReview,
+  listRatingFrequencies,
+  listReviews,
+  type ReviewScope,
+} from './reviews.repository';
 
 /** Call it in the transaction that adds, hides or restores a review of listingId. */
-export async function recomputeListingRating(transaction: Transaction, listingId: string): Promise<void> {
+export async function recomputeListingRating(
+  transaction: Transaction,
+  listingId: string
+): Promise<void> {
   // Without the row lock, two parallel transactions would each omit the other's review.
   await lockListing(transaction, listingId);
   const frequencies = await listRatingFrequencies(transaction, { listingId });
@@ -21,12 +39,21 @@ export async function recomputeListingRating(transaction: Transaction, listingId
   await updateListing(transaction, listingId, { ratingAverage, ratingCount });
 }
 
-export async function createReview(context: ServerContext, author: PublicUserRow, bookingId: string, input: ReviewInput): Promise<Review> {
+export async function createReview(
+  context: ServerContext,
+  author: PublicUserRow,
+  bookingId: string,
+  input: ReviewInput
+): Promise<Review> {
   const booking = await findBooking(context.database, bookingId);
   if (booking?.tenantId !== author.id) throw createNotFoundError('booking');
   // The status completed is final, so the booking needs no lock.
   if (booking.status !== 'completed') {
-    throw new HttpError(409, 'booking_not_completed', 'You can review a stay once it is completed.');
+    throw new HttpError(
+      409,
+      'booking_not_completed',
+      'You can review a stay once it is completed.'
+    );
   }
   const { listingId, ownerId } = booking;
   const createdAt = context.clock.getCurrentTime();
@@ -52,18 +79,31 @@ export async function createReview(context: ServerContext, author: PublicUserRow
   });
 }
 
-export async function getReviewPage(context: ServerContext, scope: ReviewScope, { cursor, limit }: PageQuery): Promise<ReviewPage> {
+export async function getReviewPage(
+  context: ServerContext,
+  scope: ReviewScope,
+  { cursor, limit }: PageQuery
+): Promise<ReviewPage> {
   const keyset = decodeCursor(sequenceCursorSchema, cursor);
   const [rows, frequencies] = await Promise.all([
     listReviews(context.database, scope, limit + 1, keyset?.sequenceNumber),
     keyset ? null : listRatingFrequencies(context.database, scope),
   ]);
-  const page = createPage(rows, limit, (row) => toReview(context, row), ({ sequenceNumber }) => ({ sequenceNumber }));
+  const page = createPage(
+    rows,
+    limit,
+    (row) => toReview(context, row),
+    ({ sequenceNumber }) => ({ sequenceNumber })
+  );
   return { ...page, summary: frequencies && summarizeRatings(frequencies) };
 }
 
 /** Reviews stay readable while a listing is paused or pending again. */
-export async function getListingReviewPage(context: ServerContext, listingId: string, pageQuery: PageQuery): Promise<ReviewPage> {
+export async function getListingReviewPage(
+  context: ServerContext,
+  listingId: string,
+  pageQuery: PageQuery
+): Promise<ReviewPage> {
   const listing = await findListing(context.database, listingId);
   if (!listing?.verifiedAt) throw createNotFoundError('listing');
   return getReviewPage(context, { listingId }, pageQuery);

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import type { User } from '@zaure/domain/accounts';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { IconCircle } from '../common/IconCircle';
+import { ListRow } from '../common/ListRow';
+import { TextButton } from '../common/TextButton';
+import { ModeSwitchButtons } from './ModeSwitchButtons';
+
+export function AccountSummary({ user }: { user: User }): ReactElement {
+  const navigation = useNavigation();
+
+  return (
+    <>
+      <View className="items-center">
+        <AppText role="heading" variant="title" className="max-w-full text-center">
+          {user.displayName}
+        </AppText>
+        <TextButton
+          label="Edit profile"
+          onPress={() => navigation.navigate('ProfileForm')}
+          className="-my-2"
+        />
+      </View>
+      <ModeSwitchButtons user={user} />
+      {!user.email && (
+        <Card>
+          <ListRow
+            leading={<IconCircle icon="mail-outline" tone="warning" />}
+            title="Add your email"
+            subtitle="You will need it if you forget your password."
+            onPress={() => navigation.navigate('ContactForm', { kind: 'email' })}
+            className="p-4"
+          />
+        </Card>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import { useLinkTo } from '@react-navigation/native';
+import type { PushData } from '@zaure/domain/notifications';
+import { useMarkNotificationReadMutation } from '../api/notifications';
+import { showToast } from '../lib/toasts';
+import { updatePreferences } from '../stores/preferencesStore';
+import { getSession } from '../stores/sessionStore';
+
+/** Returns the function that marks a notification read and opens its screen in its mode. */
+export function useOpenNotification(): (data: PushData) => void {
+  const openLink = useLinkTo();
+  const markReadMutation = useMarkNotificationReadMutation();
+
+  return ({ notificationId, path, mode }) => {
+    if (getSession()) {
+      markReadMutation.mutate(notificationId);
+      if (mode) updatePreferences({ mode });
+    }
+    try {
+      openLink(`/${path}`);
+    } catch {
+      // A newer server can send a path that this version of the app has no screen for.
+      showToast('info', 'Update Zaure to open this notification.');
+    }
+  };
+}

@@ -1,0 +1,84 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { formatPhoneNumber } from '@zaure/domain/identifiers';
+import {
+  passwordResetInputSchema,
+  RESET_CODE_LENGTH,
+  RESET_CODE_LIFETIME_MINUTES,
+} from '@zaure/domain/passwordReset';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useResetPasswordMutation } from '../../api/accounts';
+import { NEW_PASSWORD_INPUT_PROPS } from '../../components/accounts/credentialInputProps';
+import { CredentialsLayout } from '../../components/accounts/CredentialsLayout';
+import { PromptLink } from '../../components/accounts/PromptLink';
+import { FormErrorNotice } from '../../components/common/FormErrorNotice';
+import { FormTextField } from '../../components/common/FormTextField';
+import { Notice } from '../../components/common/Notice';
+import { SubmitButton } from '../../components/common/SubmitButton';
+import { useSignInCompletion } from '../../hooks/useSignInCompletion';
+import { createSubmitHandler } from '../../lib/forms';
+import { showToast } from '../../lib/toasts';
+
+type PasswordResetScreenProps = StaticScreenProps<{
+  identifier: string;
+  /** Absent when the user already had a code and requested none. */
+  supportEmail?: string;
+}>;
+
+export function PasswordResetScreen({ route }: PasswordResetScreenProps): ReactElement {
+  const { identifier, supportEmail } = route.params;
+  const navigation = useNavigation();
+  const resetMutation = useResetPasswordMutation();
+  const completeSignIn = useSignInCompletion();
+  const form = useForm({
+    resolver: yupResolver(passwordResetInputSchema),
+    defaultValues: { identifier, code: '', newPassword: '' },
+  });
+  const identifierText = identifier.includes('@') ? identifier : formatPhoneNumber(identifier);
+
+  const handleSubmit = createSubmitHandler(form, async (input) => {
+    await resetMutation.mutateAsync(input);
+    showToast('success', 'Your password is changed, and you are signed in.');
+    completeSignIn();
+  });
+
+  return (
+    <CredentialsLayout
+      title="Enter your code"
+      message={`Use the latest code for ${identifierText}. It works for ${RESET_CODE_LIFETIME_MINUTES} minutes.`}>
+      {supportEmail && (
+        <Notice
+          icon="mail-outline"
+          message={`If that account has an email, the code is on its way. Check your spam folder too. No email on your account? Ask ${supportEmail} for a code.`}
+        />
+      )}
+      <FormTextField
+        control={form.control}
+        name="code"
+        label={`${RESET_CODE_LENGTH}-digit code`}
+        keyboardType="number-pad"
+        autoComplete="one-time-code"
+      />
+      <FormTextField
+        {...NEW_PASSWORD_INPUT_PROPS}
+        control={form.control}
+        name="newPassword"
+        label="New password"
+        onSubmitEditing={handleSubmit}
+      />
+      <FormErrorNotice control={form.control} />
+      <SubmitButton
+        label="Save and sign in"
+        offlineAction="reset your password"
+        isLoading={form.formState.isSubmitting}
+        onPress={handleSubmit}
+      />
+      <PromptLink
+        prompt="Code missing or expired?"
+        label="Get a new one"
+        onPress={navigation.goBack}
+      />
+    </CredentialsLayout>
+  );
+}

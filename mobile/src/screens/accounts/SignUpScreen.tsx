@@ -1,0 +1,76 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { signUpInputSchema } from '@zaure/domain/accounts';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useSignUpMutation } from '../../api/accounts';
+import {
+  IDENTIFIER_INPUT_PROPS,
+  NAME_INPUT_PROPS,
+  NEW_PASSWORD_INPUT_PROPS,
+  NEXT_KEY_PROPS,
+} from '../../components/accounts/credentialInputProps';
+import { CredentialsLayout } from '../../components/accounts/CredentialsLayout';
+import { PromptLink } from '../../components/accounts/PromptLink';
+import { FormErrorNotice } from '../../components/common/FormErrorNotice';
+import { FormTextField } from '../../components/common/FormTextField';
+import { SubmitButton } from '../../components/common/SubmitButton';
+import { LegalConsent } from '../../components/legal/LegalConsent';
+import { useSignInCompletion } from '../../hooks/useSignInCompletion';
+import { createSubmitHandler } from '../../lib/forms';
+
+export function SignUpScreen(): ReactElement {
+  const navigation = useNavigation();
+  const signUpMutation = useSignUpMutation();
+  const completeSignIn = useSignInCompletion();
+  const form = useForm({
+    resolver: yupResolver(signUpInputSchema),
+    defaultValues: { displayName: '', identifier: '', password: '' },
+  });
+
+  const handleSubmit = createSubmitHandler(form, async (input) => {
+    await signUpMutation.mutateAsync(input);
+    completeSignIn();
+  });
+
+  return (
+    <CredentialsLayout title="Join Zaure" message="One account to book a place or list your own.">
+      <FormTextField
+        {...NAME_INPUT_PROPS}
+        {...NEXT_KEY_PROPS}
+        control={form.control}
+        name="displayName"
+        label="Your name"
+        onSubmitEditing={() => form.setFocus('identifier')}
+      />
+      <FormTextField
+        {...IDENTIFIER_INPUT_PROPS}
+        {...NEXT_KEY_PROPS}
+        control={form.control}
+        name="identifier"
+        label="Email or phone number"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <FormTextField
+        {...NEW_PASSWORD_INPUT_PROPS}
+        control={form.control}
+        name="password"
+        label="Password"
+        onSubmitEditing={handleSubmit}
+      />
+      <LegalConsent />
+      <FormErrorNotice control={form.control} />
+      <SubmitButton
+        label="Create account"
+        offlineAction="create an account"
+        isLoading={form.formState.isSubmitting}
+        onPress={handleSubmit}
+      />
+      <PromptLink
+        prompt="Already have an account?"
+        label="Sign in"
+        onPress={() => navigation.dispatch(StackActions.popTo('SignIn'))}
+      />
+    </CredentialsLayout>
+  );
+}

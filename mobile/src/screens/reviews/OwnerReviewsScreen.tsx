@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { useOwnerReviewsQuery } from '../../api/reviews';
+import { StackHeader } from '../../components/common/StackHeader';
+import { ReviewList } from '../../components/reviews/ReviewList';
+
+export function OwnerReviewsScreen(): ReactElement {
+  const reviewsQuery = useOwnerReviewsQuery();
+
+  return (
+    <>
+      <StackHeader title="Reviews of your places" />
+      <ReviewList
+        isListingShown
+        query={reviewsQuery}
+        emptyMessage="We ask each tenant for a review the day after they check out."
+      />
+    </>
+  );
+}
