@@ -1,8 +1,12 @@
 import type { Device } from '@zaure/mobile/src/lib/device';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { SafeAreaInsetsContext, SafeAreaProvider } from 'react-native-safe-area-context';
+import { createPreviewPhotoForm } from './createPreviewPhotoForm';
+import { downloadPreviewFile } from './downloadPreviewFile';
 import { PreviewDatePickerDialog } from './PreviewDatePickerDialog';
+import { PreviewMap } from './PreviewMap';
 import { PreviewPhotoViewer } from './PreviewPhotoViewer';
+import { previewPush } from './previewPush';
 import { PreviewWebPage } from './PreviewWebPage';
 
 const PHONE_INSETS = { top: 47, bottom: 24, left: 0, right: 0 };
@@ -17,6 +21,10 @@ function PreviewSafeAreaProvider({ children }: PropsWithChildren): ReactElement 
 
 export const previewDevice: Device = {
   tokenStorage: localStorage,
+  shareFile: downloadPreviewFile,
+  createPhotoForm: createPreviewPhotoForm,
+  Map: PreviewMap,
+  push: previewPush,
   SafeAreaProvider: PreviewSafeAreaProvider,
   WebPage: PreviewWebPage,
   DatePickerDialog: PreviewDatePickerDialog,

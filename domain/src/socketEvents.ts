@@ -1,5 +1,5 @@
 import type { ErrorBody } from './errors';
-import type { Notification } from './notifications';
+import type { NotificationContent } from './notifications';
 
 export type Acknowledge<Result = object> = (response: Result | { error: ErrorBody }) => void;
 
@@ -9,7 +9,7 @@ export interface ListingEvent {
 
 export interface ServerEvents {
   'availability:changed': (event: ListingEvent) => void;
-  'notification:created': (notification: Notification) => void;
+  'notification:created': (content: NotificationContent) => void;
 }
 
 export interface ClientEvents {

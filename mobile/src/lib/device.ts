@@ -7,6 +7,9 @@ import {
   type ReactElement,
 } from 'react';
 import type { StateStorage } from 'zustand/middleware';
+import type { MapProps } from './mapTypes';
+import type { PushService } from './pushTypes';
+import type { SharedFile } from './sharedFile';
 
 export interface WebPageProps {
   url: string;
@@ -36,6 +39,11 @@ export interface PhotoViewerProps {
 /** The capabilities that need a phone. The entry point supplies their implementations. */
 export interface Device {
   tokenStorage: StateStorage;
+  shareFile(file: SharedFile): Promise<void>;
+  /** Returns a multipart body with the local JPEG in its `photo` field. */
+  createPhotoForm(jpegUri: string): Promise<FormData>;
+  Map: ComponentType<MapProps>;
+  push: PushService;
   SafeAreaProvider: ComponentType<PropsWithChildren>;
   WebPage: ComponentType<WebPageProps>;
   DatePickerDialog: ComponentType<DatePickerDialogProps>;

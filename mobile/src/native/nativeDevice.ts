@@ -1,9 +1,13 @@
 import * as SecureStore from 'expo-secure-store';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Device } from '../lib/device';
+import { createNativePhotoForm } from './createNativePhotoForm';
 import { NativeDatePickerDialog } from './NativeDatePickerDialog';
+import { NativeMap } from './NativeMap';
 import { NativePhotoViewer } from './NativePhotoViewer';
+import { nativePush } from './nativePush';
 import { NativeWebPage } from './NativeWebPage';
+import { shareNativeFile } from './shareNativeFile';
 
 export const nativeDevice: Device = {
   tokenStorage: {
@@ -11,6 +15,10 @@ export const nativeDevice: Device = {
     setItem: SecureStore.setItemAsync,
     removeItem: SecureStore.deleteItemAsync,
   },
+  shareFile: shareNativeFile,
+  createPhotoForm: createNativePhotoForm,
+  Map: NativeMap,
+  push: nativePush,
   SafeAreaProvider,
   WebPage: NativeWebPage,
   DatePickerDialog: NativeDatePickerDialog,

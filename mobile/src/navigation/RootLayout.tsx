@@ -1,7 +1,26 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
+import { useNotificationSubscription } from '../api/notifications';
+import { useCurrentUserSync } from '../api/profile';
+import { useSessionRevocation } from '../api/signOut';
+import { ModeTransition } from '../components/accounts/ModeTransition';
+import { PushOfferSheet } from '../components/notifications/PushOfferSheet';
+import { usePaymentResumption } from '../hooks/usePaymentResumption';
+import { usePushNotifications } from '../hooks/usePushNotifications';
 
 /** Wraps the root stack, inside the navigation container, so sheets and listeners can navigate. */
 export function RootLayout({ children }: { children: ReactNode }): ReactElement {
-  return <BottomSheetModalProvider>{children}</BottomSheetModalProvider>;
+  useCurrentUserSync();
+  useSessionRevocation();
+  useNotificationSubscription();
+  usePushNotifications();
+  usePaymentResumption();
+
+  return (
+    <BottomSheetModalProvider>
+      {children}
+      <PushOfferSheet />
+      <ModeTransition />
+    </BottomSheetModalProvider>
+  );
 }

@@ -1,4 +1,5 @@
 import { createStackNavigator } from '@react-navigation/stack';
+import { IntroductionLayout } from '../components/introduction/IntroductionLayout';
 import { ModeTabs } from './ModeTabs';
 import { RootLayout } from './RootLayout';
 import { ACCOUNT_ROUTES } from './routes/accountRoutes';
@@ -18,7 +19,10 @@ export const RootStack = createStackNavigator({
   layout: ({ children }) => <RootLayout>{children}</RootLayout>,
   screenOptions: { headerShown: false, cardStyle: { flex: 1 } },
   screens: {
-    Tabs: ModeTabs,
+    Tabs: {
+      screen: ModeTabs,
+      layout: ({ children }) => <IntroductionLayout>{children}</IntroductionLayout>,
+    },
     ...ACCOUNT_ROUTES,
     ...BOOKING_ROUTES,
     ...EDITOR_ROUTES,

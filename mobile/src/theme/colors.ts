@@ -74,6 +74,8 @@ export const GRADIENTS = {
   photoWash: ['#01E8AD00', '#10A0F74D'],
   /** The top of a full-bleed photo, behind light status bar text. */
   photoShade: ['#0F172A80', '#0F172A00'],
+  /** The bottom of a photo, behind a white caption. */
+  photoCaption: ['#0F172A00', '#0F172AB3', '#0F172AE6'],
 } as const;
 
 export type Tone = 'brand' | 'success' | 'warning' | 'danger' | 'neutral';

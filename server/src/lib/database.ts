@@ -21,8 +21,8 @@ types.setTypeParser(types.builtins.INT8, Number);
 // The job runner and the socket adapter each keep one of these connections for LISTEN.
 const POOL_SIZE = 12;
 
-export function createPool(databaseUrl: string, logger: Logger): Pool {
-  const pool = new Pool({ connectionString: databaseUrl, max: POOL_SIZE });
+export function createPool(databaseUrl: string, logger: Logger, poolSize = POOL_SIZE): Pool {
+  const pool = new Pool({ connectionString: databaseUrl, max: poolSize });
   const logConnectionError = (error: Error): void => {
     logger.warn(`Database connection failed: ${error.message}`);
   };

@@ -17,8 +17,8 @@ export type ServerSocket = Socket<UntrustedEvents, ServerEvents, DefaultEventsMa
 
 /** Reaches sockets on every server process. Call it after the transaction commits. */
 export interface Realtime {
-  publishToUser<Event extends keyof ServerEvents>(
-    userId: string,
+  publishToUsers<Event extends keyof ServerEvents>(
+    userIds: string[],
     event: Event,
     ...payload: Parameters<ServerEvents[Event]>
   ): void;
@@ -42,8 +42,11 @@ export function createSocketServer(pool: Pool, logger: Logger): SocketServer {
 
 export function createRealtime(socketServer: SocketServer): Realtime {
   return {
-    publishToUser(userId, event, ...payload) {
-      socketServer.to(getRoomName('user', userId)).emit<keyof ServerEvents>(event, ...payload);
+    publishToUsers(userIds, event, ...payload) {
+      // An empty room list would address every socket.
+      if (userIds.length === 0) return;
+      const roomNames = userIds.map((userId) => getRoomName('user', userId));
+      socketServer.to(roomNames).emit<keyof ServerEvents>(event, ...payload);
     },
     publishAvailabilityChange(listingId) {
       socketServer

@@ -11,11 +11,20 @@ interface ChipProps {
   icon?: IconName;
   /** Makes the chip a checkbox. Without it the chip is a button. */
   isSelected?: boolean;
+  /** The selected look, for a button chip whose filter is in use. */
+  isHighlighted?: boolean;
   className?: string;
 }
 
-export function Chip({ label, onPress, icon, isSelected, className }: ChipProps): ReactElement {
-  const color = isSelected ? 'brand' : 'text';
+export function Chip({
+  label,
+  onPress,
+  icon,
+  isSelected,
+  isHighlighted = isSelected,
+  className,
+}: ChipProps): ReactElement {
+  const color = isHighlighted ? 'brand' : 'text';
 
   function handlePress(): void {
     playSelectionHaptic();
@@ -31,7 +40,7 @@ export function Chip({ label, onPress, icon, isSelected, className }: ChipProps)
       onPress={handlePress}
       className={clsx(
         'min-h-10 flex-row items-center justify-center gap-1.5 rounded-full border px-3 active:opacity-60',
-        isSelected ? 'border-brand bg-brandTint' : 'border-border bg-surface',
+        isHighlighted ? 'border-brand bg-brandTint' : 'border-border bg-surface',
         className
       )}>
       {icon && <Icon name={icon} size={17} color={color} />}
