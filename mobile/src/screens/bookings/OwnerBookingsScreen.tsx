@@ -1,6 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { OWNER_RESPONSE_HOURS, type Booking } from '@zaure/domain/bookings';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useBookingsQuery } from '../../api/bookings';
+import { BookingListItem } from '../../components/bookings/BookingListItem';
+import { EmptyView, type EmptyViewProps } from '../../components/common/EmptyView';
+import { PagedList } from '../../components/common/PagedList';
+import { SegmentedControl } from '../../components/common/SegmentedControl';
+import { CardListSkeleton } from '../../components/common/Skeletons';
 import { TabHeader } from '../../components/common/TabHeader';
+import { BookingRequestCard } from '../../components/ownerBookings/BookingRequestCard';
+import {
+  OWNER_SEGMENTS,
+  setOwnerSegment,
+  useOwnerSegment,
+  type OwnerSegment,
+} from '../../stores/ownerSegmentStore';
+
+const SEGMENT_LABELS = { pending: 'Pending', confirmed: 'Confirmed', past: 'Past' };
+
+const EMPTY_VIEWS: Record<OwnerSegment, EmptyViewProps> = {
+  pending: {
+    icon: 'checkmark-done-circle',
+    title: 'Nothing to answer',
+    message: `When a tenant pays for an apartment, you have ${OWNER_RESPONSE_HOURS} hours to accept or decline here.`,
+    action: { label: 'See confirmed bookings', onPress: () => setOwnerSegment('confirmed') },
+  },
+  confirmed: {
+    icon: 'calendar',
+    title: 'No confirmed bookings',
+    message: 'Clear photos and an open calendar help tenants choose your place.',
+  },
+  past: {
+    icon: 'time',
+    title: 'No past bookings',
+    message: 'Completed, cancelled and declined bookings are kept here.',
+  },
+};
+
+function renderBooking(booking: Booking): ReactElement {
+  if (booking.status === 'requested') return <BookingRequestCard booking={booking} />;
+  return <BookingListItem booking={booking} viewerRole="owner" />;
+}
 
 export function OwnerBookingsScreen(): ReactElement {
-  return <TabHeader title="Bookings" />;
+  const navigation = useNavigation();
+  const segment = useOwnerSegment();
+  const bookingsQuery = useBookingsQuery('owner', segment);
+  const defaultAction = {
+    label: 'See your listings',
+    onPress: () => navigation.navigate('Tabs', { screen: 'OwnerListings' }),
+  };
+
+  return (
+    <>
+      <TabHeader title="Bookings" />
+      <View className="px-6 pb-1">
+        <SegmentedControl
+          label="Bookings to show"
+          options={OWNER_SEGMENTS}
+          optionLabels={SEGMENT_LABELS}
+          value={segment}
+          onChange={setOwnerSegment}
+        />
+      </View>
+      <PagedList
+        key={segment}
+        query={bookingsQuery}
+        renderItem={renderBooking}
+        skeleton={<CardListSkeleton />}
+        emptyView={<EmptyView action={defaultAction} {...EMPTY_VIEWS[segment]} />}
+      />
+    </>
+  );
 }

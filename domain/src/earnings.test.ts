@@ -1,0 +1,17 @@
+import { expect, test } from 'vitest';
+import { getMonthlyEarnings, listChartMonths } from './earnings';
+
+test.each([
+  ['2027-03', '2026-10', '2027-03'],
+  ['2026-10', '2026-10', '2027-03'],
+  ['2026-09', '2026-04', '2026-09'],
+  ['2027-04', '2027-04', '2027-09'],
+])('in March 2027, charts %s on the page from %s to %s', (selectedMonth, firstMonth, lastMonth) => {
+  const months = listChartMonths(selectedMonth, '2027-03');
+
+  expect([months[0], months[5]]).toEqual([firstMonth, lastMonth]);
+});
+
+test('reports zero for a month with no payout', () => {
+  expect(getMonthlyEarnings({ months: [] }, '2027-03').totalKobo).toBe(0);
+});

@@ -1,0 +1,86 @@
+import type { BookingStatus, Quote } from './bookings';
+import { formatDate, formatLagosTime } from './calendarDates';
+import { formatNaira } from './money';
+import type { PaymentMethod, Refund } from './payments';
+import { SERVICE_FEE_PERCENT } from './pricing';
+import { formatCount } from './text';
+
+export const PAYMENT_METHOD_LABELS: Record<PaymentMethod, string> = {
+  card: 'Card',
+  bank_transfer: 'Bank transfer',
+  ussd: 'USSD',
+};
+
+export interface Receipt extends Quote {
+  bookingId: string;
+  reference: string;
+  bookingStatus: BookingStatus;
+  tenantName: string;
+  ownerName: string;
+  listingTitle: string;
+  /** Includes the street only when the viewer may see it on the booking. */
+  address: string;
+  paidAt: string;
+  paymentMethod: PaymentMethod;
+  providerRef: string;
+  /** The refunds of this payment, oldest first. */
+  refunds: Refund[];
+}
+
+export interface ReceiptLine {
+  label: string;
+  value: string;
+  isTotal?: boolean;
+}
+
+/** Keeps the receipt of a booking that is not in force from passing as proof of a stay. */
+export const RECEIPT_WARNINGS: Partial<Record<BookingStatus, string>> = {
+  requested: 'The owner has not accepted this booking yet.',
+  declined: 'This booking was declined.',
+  cancelled: 'This booking was cancelled.',
+};
+
+export const RECEIPT_FOOTNOTE =
+  'This is the whole price. No agency, legal, caution or inspection fee is due.';
+
+const DATE_TEMPLATE = 'D MMM YYYY';
+
+/** The screen and the PDF both print these lines, so they cannot differ. */
+export function listReceiptDetails(receipt: Receipt): ReceiptLine[] {
+  const startText = formatDate(receipt.startDate, DATE_TEMPLATE);
+  return [
+    { label: 'Tenant', value: receipt.tenantName },
+    { label: 'Owner', value: receipt.ownerName },
+    { label: 'Property', value: receipt.listingTitle },
+    { label: 'Address', value: receipt.address },
+    { label: 'Period', value: `${startText} – ${formatDate(receipt.endDate, DATE_TEMPLATE)}` },
+    { label: 'Paid on', value: formatLagosTime(receipt.paidAt, `${DATE_TEMPLATE}, h:mm a`) },
+    { label: 'Paid by', value: PAYMENT_METHOD_LABELS[receipt.paymentMethod] },
+  ];
+}
+
+function toRefundLine({ amountKobo, refundedAt }: Refund): ReceiptLine {
+  return {
+    label: refundedAt
+      ? `Refunded on ${formatLagosTime(refundedAt, DATE_TEMPLATE)}`
+      : 'Refund on its way',
+    value: formatNaira(amountKobo),
+  };
+}
+
+export function listReceiptAmounts(receipt: Receipt): ReceiptLine[] {
+  const periodText = formatCount(receipt.periodCount, receipt.priceUnit);
+  return [
+    {
+      label: `${formatNaira(receipt.priceKobo)} × ${periodText}`,
+      value: formatNaira(receipt.subtotalKobo),
+    },
+    { label: `Service fee (${SERVICE_FEE_PERCENT}%)`, value: formatNaira(receipt.serviceFeeKobo) },
+    { label: 'Total paid', value: formatNaira(receipt.totalKobo), isTotal: true },
+    ...receipt.refunds.map(toRefundLine),
+  ];
+}
+
+export function getReceiptFileName(receipt: Receipt): string {
+  return `zaure-receipt-${receipt.reference}.pdf`;
+}

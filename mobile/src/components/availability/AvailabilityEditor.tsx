@@ -1,0 +1,127 @@
+import { useNavigation } from '@react-navigation/native';
+import type { AvailabilityInput, CalendarDay } from '@zaure/domain/availability';
+import { addToDate, type CalendarDate, type DateRange } from '@zaure/domain/calendarDates';
+import { getCalendarDay, isDayOccupied, selectNight } from '@zaure/domain/ownerCalendar';
+import { getLatestStartDate } from '@zaure/domain/stays';
+import { useState, type ReactElement } from 'react';
+import { useAvailabilitySubscription } from '../../api/availability';
+import { useAvailabilityMutation, useOwnerCalendarQuery } from '../../api/ownerCalendar';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { getToday } from '../../lib/clock';
+import { useIsOnline } from '../../stores/connectionStore';
+import type { DayDisplay } from '../calendar/DayCell';
+import { getMonthStart, MonthCalendar } from '../calendar/MonthCalendar';
+import { QueryFallback } from '../common/QueryFallback';
+import { ScrollBody } from '../common/ScrollBody';
+import { SkeletonBlock, SkeletonGroup, SkeletonRow } from '../common/Skeletons';
+import { CalendarLegend } from './CalendarLegend';
+import { GuestList } from './GuestList';
+import { OccupiedDaySheet } from './OccupiedDaySheet';
+import { getOwnerDayDisplay } from './ownerDayDisplay';
+import { RangeActions } from './RangeActions';
+import { SelectionModeControl, type SelectionMode } from './SelectionModeControl';
+
+const SKELETON = (
+  <SkeletonGroup className="gap-4">
+    <SkeletonBlock className="h-16 rounded-field" />
+    <SkeletonRow />
+  </SkeletonGroup>
+);
+
+interface AvailabilityEditorProps {
+  listingId: string;
+  /** Scrolls with the calendar. */
+  header: ReactElement;
+}
+
+export function AvailabilityEditor({ listingId, header }: AvailabilityEditorProps): ReactElement {
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const today = getToday();
+  const [month, setMonth] = useState(getMonthStart(today));
+  const [selection, setSelection] = useState<{ mode: SelectionMode; range?: DateRange }>({
+    mode: 'day',
+  });
+  const [daySheet, setDaySheet] = useState({ isOpen: false, date: today });
+  const calendarQuery = useOwnerCalendarQuery(listingId, {
+    startDate: month,
+    endDate: addToDate(month, 1, 'month'),
+  });
+  const availabilityMutation = useAvailabilityMutation(listingId);
+  useAvailabilitySubscription(listingId);
+  useRefetchOnFocus(calendarQuery);
+
+  const calendar = calendarQuery.data;
+  const selectedRange = isOnline ? selection.range : undefined;
+  const closeDaySheet = (): void => setDaySheet({ ...daySheet, isOpen: false });
+
+  function getDayDisplay(date: CalendarDate): DayDisplay {
+    if (!calendar || date < today) return { variant: 'muted', isDisabled: true };
+    const isDisabled = !isOnline && !isDayOccupied(getCalendarDay(calendar, date));
+    return { ...getOwnerDayDisplay(calendar, date, today, selectedRange), isDisabled };
+  }
+
+  function toggleDay(day: CalendarDay): void {
+    availabilityMutation.mutate({ dates: [day.date], isBlocked: !day.hasOwnerBlock });
+    closeDaySheet();
+  }
+
+  function handleDayPress(day: CalendarDay): void {
+    if (isOnline && selection.mode === 'range') {
+      setSelection({ mode: 'range', range: selectNight(selectedRange, day.date) });
+    } else if (isDayOccupied(day)) {
+      setDaySheet({ isOpen: true, date: day.date });
+    } else {
+      toggleDay(day);
+    }
+  }
+
+  function changeRange(change: AvailabilityInput): void {
+    availabilityMutation.mutate(change);
+    setSelection({ mode: 'range' });
+  }
+
+  function openBooking(bookingId: string): void {
+    closeDaySheet();
+    navigation.navigate('Booking', { bookingId });
+  }
+
+  return (
+    <ScrollBody
+      onRefresh={calendarQuery.refetch}
+      footer={
+        selectedRange && (
+          <RangeActions listingId={listingId} range={selectedRange} onChange={changeRange} />
+        )
+      }>
+      {header}
+      <MonthCalendar
+        month={month}
+        onMonthChange={setMonth}
+        minDate={today}
+        maxDate={getLatestStartDate(today)}
+        getDayDisplay={getDayDisplay}
+        onDayPress={(date) => calendar && handleDayPress(getCalendarDay(calendar, date))}
+      />
+      {calendar ? (
+        <>
+          <CalendarLegend calendar={calendar} />
+          <SelectionModeControl mode={selection.mode} onChange={(mode) => setSelection({ mode })} />
+          <GuestList
+            bookings={calendar.bookings.filter((booking) => booking.endDate >= today)}
+            onOpenBooking={openBooking}
+          />
+          <OccupiedDaySheet
+            {...daySheet}
+            calendar={calendar}
+            onClose={closeDaySheet}
+            onToggleDay={toggleDay}
+            onOpenBooking={openBooking}
+          />
+        </>
+      ) : (
+        <QueryFallback query={calendarQuery} skeleton={SKELETON} />
+      )}
+    </ScrollBody>
+  );
+}

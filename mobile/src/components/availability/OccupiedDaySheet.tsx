@@ -1,0 +1,62 @@
+import type { CalendarDay, OwnerCalendar } from '@zaure/domain/availability';
+import { HOLD_DURATION_MINUTES } from '@zaure/domain/bookings';
+import { formatDate, type CalendarDate } from '@zaure/domain/calendarDates';
+import { getCalendarDay, listNightBookings } from '@zaure/domain/ownerCalendar';
+import { formatCount } from '@zaure/domain/text';
+import type { ReactElement } from 'react';
+import { AppText } from '../common/AppText';
+import { Notice } from '../common/Notice';
+import { Sheet } from '../common/Sheet';
+import { SubmitButton } from '../common/SubmitButton';
+import { GuestList } from './GuestList';
+
+interface OccupiedDaySheetProps {
+  isOpen: boolean;
+  onClose(): void;
+  calendar: OwnerCalendar;
+  date: CalendarDate;
+  onToggleDay(day: CalendarDay): void;
+  onOpenBooking(bookingId: string): void;
+}
+
+/** Shows who takes the rooms on one night, and lets a hotel block the rooms that are left. */
+export function OccupiedDaySheet({
+  calendar,
+  date,
+  onToggleDay,
+  onOpenBooking,
+  ...sheetProps
+}: OccupiedDaySheetProps): ReactElement {
+  const day = getCalendarDay(calendar, date);
+  const vacantRoomCount = calendar.roomCount - day.bookedRoomCount - day.heldRoomCount;
+  const toggleVerb = day.hasOwnerBlock ? 'Unblock' : 'Block';
+
+  return (
+    <Sheet {...sheetProps} title={formatDate(date, 'dddd D MMMM')}>
+      {calendar.roomCount > 1 && (
+        <AppText color="textMuted">
+          {day.bookedRoomCount} of {calendar.roomCount} rooms booked
+        </AppText>
+      )}
+      <GuestList bookings={listNightBookings(calendar, date)} onOpenBooking={onOpenBooking} />
+      {day.heldRoomCount > 0 && (
+        <Notice
+          icon="time-outline"
+          message={`A tenant is paying for this night. It is released if they do not pay within ${HOLD_DURATION_MINUTES} minutes.`}
+        />
+      )}
+      {day.hasExternalBlock && (
+        <Notice tone="warning" message="Another calendar blocks this night. Change it there." />
+      )}
+      {(day.hasOwnerBlock || day.availableRoomCount > 0) && (
+        <SubmitButton
+          variant="secondary"
+          label={`${toggleVerb} ${formatCount(vacantRoomCount, 'free room')}`}
+          offlineAction="change your calendar"
+          className="pt-2"
+          onPress={() => onToggleDay(day)}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Dashboard } from '@zaure/domain/dashboard';
+import { formatCount } from '@zaure/domain/text';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { setOwnerSegment, type OwnerSegment } from '../../stores/ownerSegmentStore';
+import { IconCard } from '../common/IconCard';
+import { EarningsHero } from './EarningsHero';
+import { GuestCountTile } from './GuestCountTile';
+import { PayoutAlert } from './PayoutAlert';
+import { RequestsSection } from './RequestsSection';
+import { UnverifiedListingsSection } from './UnverifiedListingsSection';
+
+function formatRating({ ratingAverage, ratingCount }: Dashboard): string {
+  if (ratingCount === 0) return 'Guests review after their stay';
+  return `${ratingAverage.toFixed(1)} from ${formatCount(ratingCount, 'guest')}`;
+}
+
+export function DashboardContent({ dashboard }: { dashboard: Dashboard }): ReactElement {
+  const navigation = useNavigation();
+
+  function openBookings(segment: OwnerSegment): void {
+    setOwnerSegment(segment);
+    navigation.navigate('Tabs', { screen: 'OwnerBookings' });
+  }
+
+  return (
+    <>
+      <EarningsHero dashboard={dashboard} />
+      <RequestsSection requests={dashboard.requests} onSeeAll={() => openBookings('pending')} />
+      <PayoutAlert dashboard={dashboard} />
+      <View className="flex-row gap-3">
+        <GuestCountTile
+          icon="log-in-outline"
+          tone="success"
+          title="Arriving today"
+          emptyMessage="Nobody checks in today."
+          group={dashboard.arrivals}
+          onSeeAll={() => openBookings('confirmed')}
+        />
+        <GuestCountTile
+          icon="log-out-outline"
+          title="Leaving today"
+          emptyMessage="Nobody checks out today."
+          group={dashboard.departures}
+          onSeeAll={() => openBookings('confirmed')}
+        />
+      </View>
+      <IconCard
+        icon="star-outline"
+        tone="warning"
+        title="Reviews"
+        subtitle={formatRating(dashboard)}
+        onPress={() => navigation.navigate('OwnerReviews')}
+      />
+      <UnverifiedListingsSection listings={dashboard.unverifiedListings} />
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import type { OwnerListingSummary } from '@zaure/domain/listingDrafts';
+import type { ReactElement } from 'react';
+import { AppText } from '../common/AppText';
+import { ListRow } from '../common/ListRow';
+import { Menu } from '../common/Menu';
+import { PhotoImage } from '../common/PhotoImage';
+import { Section } from '../common/Section';
+import { formatListingTitle } from '../ownerListings/draftLabels';
+
+function getNextStep({ status, rejectionReason, missingItems }: OwnerListingSummary): string {
+  if (status === 'rejected') return `Needs changes: ${rejectionReason}`;
+  if (status === 'pending') return 'We are checking this listing.';
+  return `Draft. ${missingItems[0]?.message ?? 'It is ready to submit.'}`;
+}
+
+export function UnverifiedListingsSection({
+  listings,
+}: {
+  listings: OwnerListingSummary[];
+}): ReactElement | null {
+  const navigation = useNavigation();
+  if (listings.length === 0) return null;
+
+  return (
+    <Section title="Not live yet">
+      <Menu>
+        {listings.map((listing) => (
+          <ListRow
+            key={listing.id}
+            title={formatListingTitle(listing)}
+            maxTitleLines={1}
+            leading={
+              <PhotoImage
+                photo={listing.coverPhoto}
+                variant="thumbnail"
+                className="h-[52px] w-[52px] rounded-field"
+              />
+            }
+            className="py-3"
+            onPress={() => navigation.navigate('ListingEditor', { listingId: listing.id })}>
+            <AppText
+              variant="small"
+              color={listing.status === 'rejected' ? 'danger' : 'textMuted'}
+              numberOfLines={2}>
+              {getNextStep(listing)}
+            </AppText>
+          </ListRow>
+        ))}
+      </Menu>
+    </Section>
+  );
+}

@@ -1,0 +1,29 @@
+import { sumEarnings, type Earnings } from '@zaure/domain/earnings';
+import { formatNaira } from '@zaure/domain/money';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../common/AppText';
+
+function TotalTile({ label, amountKobo }: { label: string; amountKobo: number }): ReactElement {
+  return (
+    <View accessible className="flex-1 rounded-card bg-surfaceSubtle px-3.5 py-2.5">
+      <AppText variant="caption" color="textMuted">
+        {label}
+      </AppText>
+      <AppText weight="extrabold" numberOfLines={1} adjustsFontSizeToFit>
+        {formatNaira(amountKobo)}
+      </AppText>
+    </View>
+  );
+}
+
+export function AllTimeTotals({ earnings }: { earnings: Earnings }): ReactElement {
+  const { paidKobo, totalKobo } = sumEarnings(earnings.months);
+
+  return (
+    <View className="flex-row gap-3">
+      <TotalTile label="Paid to you so far" amountKobo={paidKobo} />
+      <TotalTile label="Still to come" amountKobo={totalKobo - paidKobo} />
+    </View>
+  );
+}

@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatLagosTime } from '@zaure/domain/calendarDates';
+import { formatMonth, type CalendarMonth } from '@zaure/domain/earnings';
+import { formatNaira } from '@zaure/domain/money';
+import type { Payout } from '@zaure/domain/payouts';
+import { formatCount } from '@zaure/domain/text';
+import { Fragment, type ReactElement } from 'react';
+import { usePayoutsQuery } from '../../api/payouts';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { AppText } from '../common/AppText';
+import { Divider } from '../common/Divider';
+import { ListRow } from '../common/ListRow';
+import { QueryFallback } from '../common/QueryFallback';
+import { ShowMoreButton } from '../common/ShowMoreButton';
+import { SkeletonGroup, SkeletonRow } from '../common/Skeletons';
+import { AmountWithStatus } from '../transactions/AmountWithStatus';
+import { PayoutStatusBadge } from '../transactions/StatusBadges';
+
+const SKELETON = (
+  <SkeletonGroup className="gap-6">
+    <SkeletonRow />
+    <SkeletonRow />
+  </SkeletonGroup>
+);
+
+/** "Amaka Obi · 3 nights" or "2 bookings". */
+function formatBookings({ bookings }: Payout): string {
+  const [booking] = bookings;
+  if (!booking || bookings.length > 1) return formatCount(bookings.length, 'booking');
+  return `${booking.tenant.displayName} · ${formatCount(booking.periodCount, booking.priceUnit)}`;
+}
+
+export function PayoutList({ month }: { month: CalendarMonth }): ReactElement {
+  const navigation = useNavigation();
+  const payoutsQuery = usePayoutsQuery(month);
+  const payouts = payoutsQuery.data?.pages.flatMap((page) => page.items);
+  useRefetchOnFocus(payoutsQuery);
+
+  if (!payouts) return <QueryFallback query={payoutsQuery} skeleton={SKELETON} />;
+  if (payouts.length === 0) {
+    return (
+      <AppText color="textMuted">
+        No payouts in {formatMonth(month, 'MMMM')}. Each booking is paid out a day after check-in.
+      </AppText>
+    );
+  }
+  return (
+    <>
+      {payouts.map((payout, index) => (
+        <Fragment key={payout.id}>
+          {index > 0 && <Divider />}
+          <ListRow
+            title={formatLagosTime(payout.dueAt, 'D MMMM')}
+            subtitle={formatBookings(payout)}
+            trailing={
+              <AmountWithStatus
+                amountText={formatNaira(payout.amountKobo)}
+                badge={<PayoutStatusBadge payout={payout} />}
+              />
+            }
+            onPress={() => navigation.navigate('Payout', { payoutId: payout.id })}
+          />
+        </Fragment>
+      ))}
+      <ShowMoreButton query={payoutsQuery} />
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Booking } from '@zaure/domain/bookings';
+import { formatNaira } from '@zaure/domain/money';
+import { formatCount } from '@zaure/domain/text';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { formatStayDate } from '../checkout/stayLabels';
+import { AppText } from '../common/AppText';
+import { Avatar } from '../common/Avatar';
+import { Card } from '../common/Card';
+import { ListRow } from '../common/ListRow';
+import { BookingRequestActions } from './BookingRequestActions';
+import { ResponseDeadlineBadge } from './ResponseDeadlineBadge';
+
+export function BookingRequestCard({ booking }: { booking: Booking }): ReactElement {
+  const navigation = useNavigation();
+  const periodText = formatCount(booking.periodCount, booking.priceUnit);
+
+  return (
+    <Card className="gap-3 p-4">
+      <Pressable
+        role="button"
+        onPress={() => navigation.navigate('Booking', { bookingId: booking.id })}
+        className="gap-3 active:opacity-70">
+        <ListRow
+          title={booking.tenant.displayName}
+          maxTitleLines={2}
+          subtitle={booking.listing.title}
+          leading={<Avatar user={booking.tenant} />}
+          trailing={<ResponseDeadlineBadge booking={booking} />}
+        />
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <AppText variant="small" color="textMuted">
+            {periodText} from {formatStayDate(booking.startDate)} · paid
+          </AppText>
+          <AppText weight="extrabold" color="brand">
+            {formatNaira(booking.ownerAmountKobo)}
+          </AppText>
+        </View>
+      </Pressable>
+      {/* FlashList recycles this card, and the key keeps one booking's sheet from another. */}
+      <BookingRequestActions key={booking.id} booking={booking} />
+    </Card>
+  );
+}

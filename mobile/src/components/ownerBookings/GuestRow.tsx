@@ -1,0 +1,37 @@
+import type { BookingSummary } from '@zaure/domain/bookings';
+import { formatDateRange } from '@zaure/domain/calendarDates';
+import { formatCount } from '@zaure/domain/text';
+import type { ReactElement } from 'react';
+import { AppText } from '../common/AppText';
+import { Avatar } from '../common/Avatar';
+import { ListRow, type ListRowProps } from '../common/ListRow';
+
+interface GuestRowProps extends Pick<ListRowProps, 'trailing'> {
+  booking: BookingSummary;
+  /** For a list that spans several listings. */
+  listingTitle?: string;
+  onOpenBooking(bookingId: string): void;
+}
+
+export function GuestRow({
+  booking,
+  listingTitle,
+  onOpenBooking,
+  ...rowProps
+}: GuestRowProps): ReactElement {
+  return (
+    <ListRow
+      {...rowProps}
+      title={booking.tenant.displayName}
+      maxTitleLines={2}
+      subtitle={`${formatDateRange(booking)} · ${formatCount(booking.guestCount, 'guest')}`}
+      leading={<Avatar user={booking.tenant} />}
+      onPress={() => onOpenBooking(booking.id)}>
+      {listingTitle !== undefined && (
+        <AppText variant="small" color="textMuted" numberOfLines={1}>
+          {listingTitle}
+        </AppText>
+      )}
+    </ListRow>
+  );
+}

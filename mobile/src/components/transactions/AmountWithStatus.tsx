@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { ColorName } from '../../theme/colors';
+import { AppText } from '../common/AppText';
+
+interface AmountWithStatusProps {
+  amountText: string;
+  color?: ColorName;
+  badge: ReactElement;
+}
+
+/** The end of a row about money. */
+export function AmountWithStatus({
+  amountText,
+  color,
+  badge,
+}: AmountWithStatusProps): ReactElement {
+  return (
+    <View className="items-end gap-1">
+      <AppText weight="bold" color={color}>
+        {amountText}
+      </AppText>
+      {badge}
+    </View>
+  );
+}
