@@ -35,7 +35,12 @@ export function isUuid(text: string): boolean {
 // In every function below, `label` completes the messages above: "the title", "your name".
 
 export function createTextSchema(label: string, maxLength: number): yup.StringSchema {
-  return yup.string().label(label).trim().max(maxLength);
+  // yup's own trim() throws a TypeError for an array or an object.
+  return yup
+    .string()
+    .label(label)
+    .transform((value: unknown) => (typeof value === 'string' ? value.trim() : value))
+    .max(maxLength);
 }
 
 export function createNumberSchema(label: string, min: number, max: number): yup.NumberSchema {
@@ -58,7 +63,7 @@ export function createEnumSchema<Value extends string>(
 }
 
 export function createUuidSchema(label: string): yup.StringSchema {
-  return yup.string().label(label).lowercase().matches(UUID_PATTERN, 'We could not find ${path}.');
+  return yup.string().label(label).matches(UUID_PATTERN, 'We could not find ${path}.');
 }
 
 export function createCalendarDateSchema(label: string): yup.StringSchema {

@@ -1,7 +1,6 @@
 CREATE EXTENSION IF NOT EXISTS pg_trgm;
 CREATE EXTENSION IF NOT EXISTS unaccent;
 CREATE EXTENSION IF NOT EXISTS fuzzystrmatch;
-CREATE EXTENSION IF NOT EXISTS earthdistance CASCADE;
 
 -- @socket.io/postgres-adapter stores here the packets that exceed the NOTIFY payload limit.
 CREATE TABLE socket_io_attachments (

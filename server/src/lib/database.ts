@@ -22,7 +22,8 @@ types.setTypeParser(types.builtins.INT8, Number);
 const POOL_SIZE = 12;
 
 export function createPool(databaseUrl: string, logger: Logger, poolSize = POOL_SIZE): Pool {
-  const pool = new Pool({ connectionString: databaseUrl, max: poolSize });
+  // A high cost estimate would start 100 ms of JIT compilation for a 2 ms query.
+  const pool = new Pool({ connectionString: databaseUrl, max: poolSize, options: '-c jit=off' });
   const logConnectionError = (error: Error): void => {
     logger.warn(`Database connection failed: ${error.message}`);
   };

@@ -9,7 +9,7 @@ import { Icon, type IconName } from './Icon';
 const VARIANTS = {
   subtle: { className: 'bg-surfaceSubtle', color: 'text' },
   plain: { className: 'bg-transparent', color: 'text' },
-  floating: { className: 'bg-surface', color: 'text' },
+  floating: { className: 'border border-border bg-surface', color: 'text' },
   onPhoto: { className: 'bg-photoControl', color: 'navy' },
   onGradient: { className: 'bg-gradientControl', color: 'navy' },
 } satisfies Record<string, { className: string; color: ColorName }>;
