@@ -1,4 +1,4 @@
-import { fillField, openApp, pressButton } from '../../tests/e2e/support/app';
+import { fillField, getVisibleText, openApp, pressButton } from '../../tests/e2e/support/app';
 import { captureScreen, scenario } from './capture';
 
 scenario('sign in', async ({ page, context }) => {
@@ -17,4 +17,48 @@ scenario('sign in', async ({ page, context }) => {
   await context.setOffline(true);
   await page.getByText('You’re offline').waitFor();
   await captureScreen(page, 'sign-in-offline');
+});
+
+scenario('sign up', async ({ page }) => {
+  await openApp(page, { path: 'sign-up' });
+  await captureScreen(page, 'sign-up');
+
+  await fillField(page, 'Email or phone number', '0803 555');
+  await fillField(page, 'Password', 'short');
+  await pressButton(page, 'Create account');
+  await captureScreen(page, 'sign-up-invalid');
+
+  await pressButton(page, 'Terms of use');
+  await captureScreen(page, 'legal-terms');
+  await pressButton(page, 'Go back');
+  await pressButton(page, 'Privacy notice');
+  await captureScreen(page, 'legal-privacy');
+});
+
+scenario('password reset', async ({ page }) => {
+  await openApp(page, { path: 'sign-in' });
+  await fillField(page, 'Email or phone number', '0803 555 0142');
+  await pressButton(page, 'Forgot password?');
+  await captureScreen(page, 'password-reset-request');
+
+  await pressButton(page, 'Send code');
+  await getVisibleText(page, 'Enter your code').waitFor();
+  await captureScreen(page, 'password-reset');
+
+  await fillField(page, '6-digit code', '123456');
+  await fillField(page, 'New password', 'a new password');
+  await pressButton(page, 'Save and sign in');
+  await getVisibleText(page, 'That code is not right').waitFor();
+  await captureScreen(page, 'password-reset-refused');
+});
+
+scenario('introduction', async ({ page }) => {
+  await openApp(page, { isFirstLaunch: true });
+  await captureScreen(page, 'introduction-1');
+
+  for (const pageNumber of [2, 3]) {
+    await pressButton(page, 'Next');
+    await page.getByLabel(`Page ${pageNumber} of 3`).waitFor();
+    await captureScreen(page, `introduction-${pageNumber}`);
+  }
 });

@@ -1,4 +1,72 @@
+import { addToInstant } from '@zaure/domain/calendarDates';
+import type { Database } from '@zaure/server/lib/database';
+import { getUser } from '@zaure/server/modules/accounts/users.repository';
+import { createReview } from '@zaure/server/modules/reviews/reviews.service';
+import type { NotNull } from 'kysely';
 import type { DevServer } from '../server/devServer';
 import type { SeedUserIds } from './accounts';
+import { SAMPLE_REVIEWS } from './sampleReviews';
 
-export async function seedReviews(server: DevServer, userIds: SeedUserIds): Promise<void> {}
+const REVIEW_DELAY_HOURS = 9;
+const UNREAD_NOTIFICATION_DAYS = 2;
+
+interface CompletedBooking {
+  id: string;
+  tenantId: string;
+  closedAt: Date;
+}
+
+/** Oldest first. */
+function listCompletedBookings(
+  database: Database,
+  closedBefore: Date
+): Promise<CompletedBooking[]> {
+  return database
+    .selectFrom('bookings')
+    .select(['id', 'tenantId', 'closedAt'])
+    .where('status', '=', 'completed')
+    .where('closedAt', '<', closedBefore)
+    .orderBy('closedAt')
+    .orderBy('sequenceNumber')
+    .$narrowType<{ closedAt: NotNull }>()
+    .execute();
+}
+
+async function markReviewNotificationsRead(database: Database, createdBefore: Date): Promise<void> {
+  await database
+    .updateTable('notifications')
+    .set({ readAt: createdBefore })
+    .where('kind', '=', 'review_received')
+    .where('createdAt', '<', createdBefore)
+    .execute();
+}
+
+/** Reviews every completed booking except Amaka's latest, which is left for trying the form. */
+export async function seedReviews(
+  { context, fakes }: DevServer,
+  userIds: SeedUserIds
+): Promise<void> {
+  const now = new Date();
+  const bookings = await listCompletedBookings(
+    context.database,
+    addToInstant(now, -REVIEW_DELAY_HOURS, 'hour')
+  );
+  const unreviewedBooking = bookings.findLast((booking) => booking.tenantId === userIds.amaka);
+
+  for (const [index, booking] of bookings.entries()) {
+    const input = SAMPLE_REVIEWS[index % SAMPLE_REVIEWS.length];
+    if (!input || booking === unreviewedBooking) continue;
+    fakes.clock.setTime(addToInstant(booking.closedAt, REVIEW_DELAY_HOURS, 'hour'));
+    await createReview(
+      context,
+      await getUser(context.database, booking.tenantId),
+      booking.id,
+      input
+    );
+  }
+  fakes.clock.setTime(null);
+  await markReviewNotificationsRead(
+    context.database,
+    addToInstant(now, -UNREAD_NOTIFICATION_DAYS, 'day')
+  );
+}

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { parseIdentifier } from './identifiers';
+import { formatPhoneNumber, parseIdentifier } from './identifiers';
 
 test.each([
   '0803 123 4567',
@@ -25,4 +25,11 @@ test('normalizes an email address', () => {
 
 test.each(['080312345678', 'amaka', 'amaka@gmail', ''])('rejects the identifier "%s"', (text) => {
   expect(parseIdentifier(text)).toBeUndefined();
+});
+
+test.each([
+  ['+2348031234567', '0803 123 4567'],
+  ['+13125550142', '+1 312 555 0142'],
+])('formats %s as "%s"', (phone, expectedText) => {
+  expect(formatPhoneNumber(phone)).toBe(expectedText);
 });

@@ -12,7 +12,7 @@ CREATE TABLE notifications (
 );
 COMMENT ON COLUMN notifications.kind IS '@type import("@zaure/domain/notifications").NotificationKind';
 COMMENT ON COLUMN notifications.payload IS '@type import("@zaure/domain/notifications").NotificationPayload';
-CREATE INDEX ON notifications (user_id, sequence_number);
+CREATE INDEX ON notifications (user_id, created_at, sequence_number);
 CREATE INDEX ON notifications (user_id) WHERE read_at IS NULL;
 CREATE INDEX ON notifications (delivery_batch_id) WHERE delivery_batch_id IS NOT NULL;
 

@@ -74,7 +74,7 @@ export function useMarkAllNotificationsReadMutation(): UseMutationResult<void, E
   return useMutation({
     mutationFn: () => sendRequest('POST', '/notifications/read'),
     onSuccess: () => invalidateResources('notifications'),
-    onError: showErrorToast,
+    onError: (error) => showErrorToast(error),
   });
 }
 
@@ -97,7 +97,7 @@ export function useSetPushPreferenceMutation(): UseMutationResult<
     mutationFn: (input) =>
       sendRequest<PushPreferences>('PATCH', '/me/push-preferences', { data: input }),
     onSuccess: (preferences) => queryClient.setQueryData(PUSH_PREFERENCES_KEY, preferences),
-    onError: showErrorToast,
+    onError: (error) => showErrorToast(error),
   });
 }
 

@@ -74,6 +74,6 @@ export function useSetAvatarMutation(): UseMutationResult<User, Error, string | 
         ? uploadPhoto<User>(device, { method: 'PUT', url, photoUri })
         : sendRequest<User>('DELETE', url),
     onSuccess: cacheProfile,
-    onError: showErrorToast,
+    onError: (error) => showErrorToast(error),
   });
 }

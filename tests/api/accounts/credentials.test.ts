@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { signUpTenant } from '../../support/accounts';
 import { signedOutClient } from '../../support/apiClient';
+import { requestSignIn } from '../../support/sessions';
 
 function requestSignUp(overrides) {
   return signedOutClient.post('/auth/sign-up', {
@@ -8,10 +9,6 @@ function requestSignUp(overrides) {
     password: 'a long password',
     ...overrides,
   });
-}
-
-function requestSignIn(identifier, password) {
-  return signedOutClient.post('/auth/sign-in', { identifier, password });
 }
 
 test('creates a tenant account from an email address', async () => {

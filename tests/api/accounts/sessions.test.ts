@@ -1,20 +1,12 @@
 import { expect, test } from 'vitest';
 import { signUpTenant } from '../../support/accounts';
-import { createTokenClient, signedOutClient } from '../../support/apiClient';
+import { signedOutClient } from '../../support/apiClient';
 import { setClock } from '../../support/control';
+import { getProfileStatus, requestSignOut } from '../../support/sessions';
 import { connectSocket, waitForEvent } from '../../support/sockets';
 
 function requestRefresh({ refreshToken }) {
   return signedOutClient.post('/auth/refresh', { refreshToken });
-}
-
-function requestSignOut({ refreshToken }) {
-  return signedOutClient.post('/auth/sign-out', { refreshToken });
-}
-
-async function getProfileStatus({ accessToken }) {
-  const response = await createTokenClient(accessToken).get('/me');
-  return response.status;
 }
 
 test.each([

@@ -3,9 +3,7 @@ import type { User } from '@zaure/domain/accounts';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../common/AppText';
-import { Card } from '../common/Card';
-import { IconCircle } from '../common/IconCircle';
-import { ListRow } from '../common/ListRow';
+import { IconCard } from '../common/IconCard';
 import { TextButton } from '../common/TextButton';
 import { ModeSwitchButtons } from './ModeSwitchButtons';
 
@@ -26,15 +24,13 @@ export function AccountSummary({ user }: { user: User }): ReactElement {
       </View>
       <ModeSwitchButtons user={user} />
       {!user.email && (
-        <Card>
-          <ListRow
-            leading={<IconCircle icon="mail-outline" tone="warning" />}
-            title="Add your email"
-            subtitle="You will need it if you forget your password."
-            onPress={() => navigation.navigate('ContactForm', { kind: 'email' })}
-            className="p-4"
-          />
-        </Card>
+        <IconCard
+          icon="mail-outline"
+          tone="warning"
+          title="Add your email"
+          subtitle="You will need it if you forget your password."
+          onPress={() => navigation.navigate('ContactForm', { kind: 'email' })}
+        />
       )}
     </>
   );

@@ -18,7 +18,7 @@ export function ProfileFormScreen(): ReactElement | null {
   const completeForm = useFormCompletion();
   const form = useForm({
     resolver: yupResolver(profileInputSchema),
-    defaultValues: { displayName: user?.displayName },
+    defaultValues: { displayName: user?.displayName ?? '' },
   });
   // A sign-out renders the screen once more before it resets the navigator.
   if (!user) return null;

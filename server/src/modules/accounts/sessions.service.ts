@@ -2,6 +2,7 @@ import type { Session, SessionTokens } from '@zaure/domain/accounts';
 import { addToInstant } from '@zaure/domain/calendarDates';
 import type { ServerContext } from '../../lib/context';
 import type { Transaction } from '../../lib/database';
+import { HttpError } from '../../lib/httpError';
 import {
   deleteSession,
   deleteUserSessions,

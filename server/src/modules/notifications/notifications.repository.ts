@@ -1,4 +1,4 @@
-import type { Selectable } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import type { Database } from '../../lib/database';
 import type { Notifications } from '../../lib/database.generated';
 import { createNotFoundError } from '../../lib/httpError';
@@ -12,15 +12,20 @@ export function listNotifications(
   database: Database,
   userId: string,
   rowCount: number,
-  beforeSequenceNumber = Number.MAX_SAFE_INTEGER
+  keyset?: { time: Date; sequenceNumber: number }
 ): Promise<NotificationRow[]> {
-  return database
+  const query = database
     .selectFrom('notifications')
     .selectAll()
     .where('userId', '=', userId)
-    .where('sequenceNumber', '<', beforeSequenceNumber)
+    .orderBy('createdAt', 'desc')
     .orderBy('sequenceNumber', 'desc')
-    .limit(rowCount)
+    .limit(rowCount);
+  if (!keyset) return query.execute();
+
+  const { time, sequenceNumber } = keyset;
+  return query
+    .where(sql<boolean>`(created_at, sequence_number) < (${time}, ${sequenceNumber})`)
     .execute();
 }
 
