@@ -1,7 +1,7 @@
 import { countNights, type CalendarDate } from './calendarDates';
 import { isRangeAvailable, type DateSelection } from './dateSelection';
 import type { PriceUnit } from './pricing';
-import { calculateEndDate, getLatestStartDate, MAX_PERIOD_COUNTS, type Stay } from './stays';
+import { calculateEndDate, MAX_PERIOD_COUNTS, type Stay } from './stays';
 
 /** A stay that is being chosen. A nightly one has no periodCount until its check-out is chosen. */
 export type StaySelection = Partial<Stay>;
@@ -34,10 +34,4 @@ export function getMaxPeriodCount(startDate: CalendarDate, priceUnit: PriceUnit,
     periodCount -= 1;
   }
   return periodCount;
-}
-
-/** The end of the longest stay from the latest start date. */
-export function getLatestEndDate(today: CalendarDate, priceUnit: PriceUnit): CalendarDate {
-  const startDate = getLatestStartDate(today);
-  return calculateEndDate({ startDate, periodCount: MAX_PERIOD_COUNTS[priceUnit] }, priceUnit);
 }

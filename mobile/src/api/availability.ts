@@ -1,8 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Availability } from '@zaure/domain/availability';
-import type { PriceUnit } from '@zaure/domain/pricing';
 import type { ListingEvent } from '@zaure/domain/socketEvents';
-import { getLatestEndDate } from '@zaure/domain/staySelection';
+import { getBookableRange } from '@zaure/domain/stays';
 import { useEffect } from 'react';
 import { getToday } from '../lib/clock';
 import { sendRequest } from './httpClient';
@@ -13,9 +12,8 @@ import { useConnectedSocket } from './socket';
 export const AVAILABILITY_REFETCH_INTERVAL_MS = 30_000;
 
 /** Loads the whole booking window at once, so changing month needs no request. */
-export function useAvailabilityQuery(listingId: string, priceUnit: PriceUnit): UseQueryResult<Availability> {
-  const startDate = getToday();
-  const params = { startDate, endDate: getLatestEndDate(startDate, priceUnit) };
+export function useAvailabilityQuery(listingId: string): UseQueryResult<Availability> {
+  const params = getBookableRange(getToday());
 
   return useQuery({
     queryKey: ['availability', listingId, 'unavailableDates', params],

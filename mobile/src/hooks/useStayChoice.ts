@@ -23,7 +23,7 @@ export interface StayChoice {
 /** Holds the dates that a tenant is choosing, checked against the listing's live availability. */
 export function useStayChoice({ id, priceUnit }: Listing, initialSelection: StaySelection): StayChoice {
   const [selection, setSelection] = useState(initialSelection);
-  const availabilityQuery = useAvailabilityQuery(id, priceUnit);
+  const availabilityQuery = useAvailabilityQuery(id);
   useAvailabilitySubscription(id);
   useRefetchOnFocus(availabilityQuery);
 

@@ -1,14 +1,19 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { Booking } from '@zaure/domain/bookings';
 import { formatNaira } from '@zaure/domain/money';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { playSuccessHaptic } from '../../lib/haptics';
+import { offerPushPermission } from '../../stores/pushOfferStore';
 import { useCurrentUser } from '../../stores/sessionStore';
 import { PillButton } from '../common/PillButton';
 import { ScrollBody } from '../common/ScrollBody';
+import { BookingRequestActions } from '../ownerBookings/BookingRequestActions';
 import { PaymentSheet } from '../payments/PaymentSheet';
 import { BookingDetails } from './BookingDetails';
 import { BookingHero } from './BookingHero';
+
+// The push offer's sheet must not cover the success animation.
+const PUSH_OFFER_DELAY_MS = 1_500;
 
 interface BookingContentProps {
   booking: Booking;
@@ -23,11 +28,11 @@ export function BookingContent({ booking, onRefresh }: BookingContentProps): Rea
   const [isPaymentSheetOpen, setIsPaymentSheetOpen] = useState(status === 'pending_payment');
   const isJustPaid = wasOpenedUnpaid && booking.paidAt !== null;
 
-  const handlePaid = useEffectEvent(() => {
-    playSuccessHaptic();
-  });
   useEffect(() => {
-    if (isJustPaid) handlePaid();
+    if (!isJustPaid) return;
+    playSuccessHaptic();
+    const offerTimer = setTimeout(() => offerPushPermission('booking'), PUSH_OFFER_DELAY_MS);
+    return () => clearTimeout(offerTimer);
   }, [isJustPaid]);
 
   function reopenCheckout(): void {
@@ -37,7 +42,9 @@ export function BookingContent({ booking, onRefresh }: BookingContentProps): Rea
   }
 
   function renderFooter(): ReactElement | undefined {
-    if (viewerRole === 'owner') return undefined;
+    if (viewerRole === 'owner') {
+ return status === 'requested' ? <BookingRequestActions booking={booking} /> : undefined;
+}
     if (status === 'pending_payment') {
       const label = `Finish paying ${formatNaira(booking.totalKobo)}`;
       return <PillButton icon="lock-closed" label={label} onPress={() => setIsPaymentSheetOpen(true)} />;

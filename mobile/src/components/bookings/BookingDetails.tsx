@@ -9,6 +9,7 @@ import { Avatar } from '../common/Avatar';
 import { Divider } from '../common/Divider';
 import { ListRow } from '../common/ListRow';
 import { Menu, MenuRow } from '../common/Menu';
+import { ResponseDeadlineBadge } from '../ownerBookings/ResponseDeadlineBadge';
 import { BookingAmounts } from './BookingAmounts';
 import { formatStaySize } from './bookingLabels';
 import { BookingTimeline } from './BookingTimeline';
@@ -40,6 +41,7 @@ export function BookingDetails({ booking, viewerRole }: BookingDetailsProps): Re
         title={`${isTenant ? 'Listed' : 'Booked'} by ${otherParty.displayName}`}
         subtitle={formatStaySize(booking)}
         leading={<Avatar user={otherParty} />}
+        trailing={<ResponseDeadlineBadge booking={booking} />}
       />
       {isTenant && canCancel && booking.status === 'confirmed' && (
         <CancellationPolicyRow policy={booking.cancellationPolicy} startDate={booking.startDate} />

@@ -47,12 +47,12 @@ interface BookingHeroProps {
   viewerRole: BookingRole;
 }
 
-/** Continues the gradient of the header above it. */
+/** Continues the header's gradient, and extends under the header so that overscroll shows no gap. */
 export function BookingHero({ booking, viewerRole }: BookingHeroProps): ReactElement {
   const display = STATUS_DISPLAY[booking.status];
 
   return (
-    <BrandGradient className="items-center overflow-hidden rounded-b-hero px-6 pb-12">
+    <BrandGradient className="-mt-96 items-center overflow-hidden rounded-b-hero px-6 pb-12 pt-96">
       <Skyline />
       <StatusIcon key={booking.status} icon={display.icon} color={display.color} />
       <AppText role="heading" aria-live="polite" variant="title" color="navy" className="text-center">

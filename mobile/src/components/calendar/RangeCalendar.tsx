@@ -1,6 +1,6 @@
-import type { CalendarDate } from '@zaure/domain/calendarDates';
+import { addToDate, type CalendarDate } from '@zaure/domain/calendarDates';
 import { canEndSelection, selectRangeDate, type DateSelection } from '@zaure/domain/dateSelection';
-import { getLatestEndDate } from '@zaure/domain/staySelection';
+import { getLatestStartDate, MAX_PERIOD_COUNTS } from '@zaure/domain/stays';
 import { useState, type ReactElement } from 'react';
 import { getToday } from '../../lib/clock';
 import type { DayDisplay } from './DayCell';
@@ -21,6 +21,8 @@ export function RangeCalendar({
 }: RangeCalendarProps): ReactElement {
   const today = getToday();
   const [month, setMonth] = useState(selection.startDate ?? today);
+  // A check-out date can be later than the last check-in date.
+  const maxDate = addToDate(getLatestStartDate(today), MAX_PERIOD_COUNTS.night, 'day');
 
   function getDayDisplay(date: CalendarDate): DayDisplay {
     const isAvailable = !unavailableDates.includes(date);
@@ -35,7 +37,7 @@ export function RangeCalendar({
       month={month}
       onMonthChange={setMonth}
       minDate={today}
-      maxDate={getLatestEndDate(today, 'night')}
+      maxDate={maxDate}
       getDayDisplay={getDayDisplay}
       onDayPress={(date) => onChange(selectRangeDate(selection, date, unavailableDates))}
     />

@@ -17,6 +17,7 @@ import { Notice } from '../common/Notice';
 import { ScreenFooter } from '../common/ScreenFooter';
 import { Section } from '../common/Section';
 import { TextButton } from '../common/TextButton';
+import { ListingReviewsSection } from '../reviews/ListingReviewsSection';
 import { AmenitiesSection } from './AmenitiesSection';
 import { DescriptionSection } from './DescriptionSection';
 import { ListingFooter } from './ListingFooter';
@@ -87,6 +88,8 @@ export function ListingContent({ listing, initialDates, guestCount }: ListingCon
         <Divider />
         {listing.status === 'verified' && <StaySections listing={listing} choice={choice} />}
         <LocationSection listing={listing} />
+        <Divider />
+        <ListingReviewsSection listing={listing} />
       </ListingLayout>
       <ScreenFooter>
         <ListingFooter listing={listing} choice={choice} onBook={handleBook} />

@@ -31,16 +31,16 @@ function getStayPrice(rate: Pick<Listing, 'priceKobo' | 'priceUnit'>, stay?: Sta
   return { totalKobo: quote.totalKobo, periodLabel };
 }
 
-/** The viewer's own booking that overlaps the selection, which must not read as "just taken". */
-function useOverlappingBooking(listing: Listing, { selection, isTaken }: StayChoice): Booking | undefined {
-  const bookings = useBookingsQuery('tenant', 'upcoming').data?.pages.flatMap((page) => page.items);
+/** The viewer's booking that makes the selection unavailable or, with no selection, their hold. */
+function useOwnBooking(listing: Listing, { selection, isTaken }: StayChoice): Booking | undefined {
+  const pages = useBookingsQuery('tenant', 'upcoming').data?.pages ?? [];
+  const bookings = pages.flatMap((page) => page.items).filter(({ listingId }) => listingId === listing.id);
   const { startDate, periodCount = 1 } = selection;
-  if (!isTaken || !startDate) return undefined;
+  if (!startDate) return bookings.find(({ status }) => status === 'pending_payment');
+  if (!isTaken) return undefined;
 
   const { endDate } = calculateQuote(listing, { startDate, periodCount });
-  return bookings?.find(
-    (booking) => booking.listingId === listing.id && booking.startDate < endDate && startDate < booking.endDate
-  );
+  return bookings.find((booking) => booking.startDate < endDate && startDate < booking.endDate);
 }
 
 function PriceBar({ price, action }: { price: DisplayedPrice; action: PillButtonProps }): ReactElement {
@@ -64,7 +64,7 @@ export function ListingFooter({ listing, choice, onBook }: ListingFooterProps): 
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const isOwnListing = useCurrentUser()?.id === listing.owner.id;
-  const ownBooking = useOverlappingBooking(listing, choice);
+  const ownBooking = useOwnBooking(listing, choice);
   const price = getStayPrice(listing, choice.stay);
 
   if (isOwnListing) {

@@ -1,6 +1,7 @@
 import type { Booking } from '@zaure/domain/bookings';
 import { formatNaira } from '@zaure/domain/money';
 import { isPaymentMethodAvailable, MAX_USSD_AMOUNT_KOBO, PAYMENT_METHODS, type Payment, type PaymentMethod } from '@zaure/domain/payments';
+import { PAYMENT_METHOD_LABELS } from '@zaure/domain/receipts';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStartPaymentMutation } from '../../api/payments';
@@ -30,12 +31,12 @@ export function PaymentMethodForm({ booking, lastPayment }: PaymentMethodFormPro
       {failureMessage && <Notice tone="danger" message={failureMessage} />}
       <View role="radiogroup" aria-label="How to pay" className="gap-2.5">
         {PAYMENT_METHODS.map((method) => {
-          const { title, subtitle, icon } = PAYMENT_METHOD_DISPLAY[method];
+          const { subtitle, icon } = PAYMENT_METHOD_DISPLAY[method];
           const isAvailable = isPaymentMethodAvailable(method, booking.totalKobo);
           return (
             <OptionRow
               key={method}
-              title={title}
+              title={PAYMENT_METHOD_LABELS[method]}
               subtitle={isAvailable ? subtitle : USSD_LIMIT_MESSAGE}
               icon={icon}
               isSelected={method === selectedMethod}

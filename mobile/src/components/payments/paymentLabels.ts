@@ -3,7 +3,6 @@ import type { Payment, PaymentMethod } from '@zaure/domain/payments';
 import type { IconName } from '../common/Icon';
 
 interface PaymentMethodDisplay {
-  title: string;
   subtitle: string;
   icon: IconName;
   /** Completes "Pay by …" and "Paid by …". */
@@ -11,9 +10,9 @@ interface PaymentMethodDisplay {
 }
 
 export const PAYMENT_METHOD_DISPLAY: Record<PaymentMethod, PaymentMethodDisplay> = {
-  card: { title: 'Card', subtitle: 'Verve, Mastercard or Visa', icon: 'card-outline', name: 'card' },
-  bank_transfer: { title: 'Bank transfer', subtitle: 'From your bank’s app', icon: 'swap-horizontal-outline', name: 'bank transfer' },
-  ussd: { title: 'USSD', subtitle: 'Dial a code on your phone', icon: 'keypad-outline', name: 'USSD' },
+  card: { subtitle: 'Verve, Mastercard or Visa', icon: 'card-outline', name: 'card' },
+  bank_transfer: { subtitle: 'From your bank’s app', icon: 'swap-horizontal-outline', name: 'bank transfer' },
+  ussd: { subtitle: 'Dial a code on your phone', icon: 'keypad-outline', name: 'USSD' },
 };
 
 /** Why the last attempt did not pay for the booking. Undefined when the tenant abandoned it. */

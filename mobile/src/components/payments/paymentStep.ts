@@ -17,8 +17,6 @@ export function getPaymentStep(booking: Booking, payment: Payment | null, now: D
   // No retry is offered while money may have been taken.
   if (booking.paidAt || isAwaitingBooking || (isPending && payment.isOutcomeUnknown)) return { name: 'checking' };
   if (!isHoldLive(booking, now)) return { name: 'expired' };
-  if (!isPending) return { name: 'choosing' };
-
-  const { instructions } = payment;
-  return instructions ? { name: 'paying', payment, instructions } : { name: 'checking' };
+  if (!isPending || !payment.instructions) return { name: 'choosing' };
+  return { name: 'paying', payment, instructions: payment.instructions };
 }
