@@ -7,5 +7,5 @@ export default defineConfig({
   testMatch: '*.screenshots.ts',
   globalSetup: './globalSetup.ts',
   timeout: 300_000,
-  use: { ...endToEndConfig.use, deviceScaleFactor: 1.5 },
+  use: { ...endToEndConfig.use, deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1) },
 });

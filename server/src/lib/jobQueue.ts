@@ -21,10 +21,20 @@ const JOB_CONCURRENCY = 4;
 const EVERY_MINUTE = '* * * * *';
 const jobPayloadSchema = object({ recordId: string().required() });
 
-/** Pass the transaction that writes the row: the job then exists exactly when the row does. */
-export async function enqueueJob(database: Database, job: Job, recordId: string): Promise<void> {
+/**
+ * Pass the transaction that writes the row: the job then exists exactly when the row does.
+ * A job with a higher priority number runs later.
+ */
+export async function enqueueJob(
+  database: Database,
+  job: Job,
+  recordId: string,
+  priority = 0
+): Promise<void> {
   const payload = JSON.stringify({ recordId });
-  await sql`SELECT 1 FROM graphile_worker.add_job(${job.name}, ${payload}::json)`.execute(database);
+  await sql`
+    SELECT 1 FROM graphile_worker.add_job(${job.name}, ${payload}::json, priority => ${priority})
+  `.execute(database);
 }
 
 export function startJobRunner(

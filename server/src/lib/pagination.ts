@@ -14,6 +14,11 @@ export const sequenceCursorSchema = object({
   sequenceNumber: createIntegerSchema('sequenceNumber', 0, Number.MAX_SAFE_INTEGER).required(),
 });
 
+/** The keyset of a list ordered by a timestamp and then by an identity column. */
+export const timeSequenceCursorSchema = timeCursorSchema
+  .pick(['time'])
+  .concat(sequenceCursorSchema);
+
 /** A cursor is client input, so its keyset is validated before it reaches a query. */
 export function decodeCursor<Schema extends AnyObjectSchema>(
   schema: Schema,
