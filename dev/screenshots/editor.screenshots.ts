@@ -114,7 +114,7 @@ scenario('editor: submitted listings', async ({ page }) => {
 
   for (const status of ['rejected', 'pending', 'paused', 'verified']) {
     await restartApp(page, await getEditorPath(user, status));
-    await getVisibleText(page, 'Review your listing').waitFor();
+    await getVisibleText(page, 'Tap any section').waitFor();
     await captureScreen(page, `editor-review-${status}`);
   }
 

@@ -92,7 +92,7 @@ export function useReorderPhotosMutation(
       await queryClient.cancelQueries({ queryKey: getOwnerListingKey(listingId) });
       updateCachedPhotos(listingId, () => photos);
     },
-    onError: showErrorToast,
+    onError: (error) => showErrorToast(error),
     onSettled() {
       // A refetch between two queued moves would briefly show the earlier order.
       const isLastMove = queryClient.isMutating({ mutationKey: REORDER_MUTATION_KEY }) === 1;

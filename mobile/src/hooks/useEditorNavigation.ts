@@ -45,7 +45,8 @@ export function useEditorNavigation(initialHistory: EditorStep[]): EditorNavigat
 
   function closeEditor(): void {
     isClosingRef.current = true;
-    navigation.goBack();
+    // The owner can leave while the save that precedes this call is in progress.
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   usePreventRemove(previousStep !== undefined, ({ data: { action } }) => {

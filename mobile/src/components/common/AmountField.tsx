@@ -28,7 +28,8 @@ export function AmountField({
   const isAbbreviated = amountKobo !== undefined && /[a-z]\s*$/i.test(value);
 
   function handleBlur(): void {
-    if (amountKobo !== undefined) onChangeText(formatAmountText(amountKobo));
+    const fullText = amountKobo === undefined ? value : formatAmountText(amountKobo);
+    if (fullText !== value) onChangeText(fullText);
     onBlur?.();
   }
 

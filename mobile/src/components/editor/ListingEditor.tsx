@@ -59,8 +59,8 @@ export function ListingEditor({ title, listing, isNew }: ListingEditorProps): Re
         title={title}
         action={listing.status === 'draft' && <SaveAndExitButton form={form} onExit={closeEditor} />}
       />
-      <StepLayout step={step} isProgressShown={isNew} footer={footer}>
-        {Step ? <Step form={form} /> : <ReviewStep form={form} onOpenStep={openStep} />}
+      <StepLayout step={step} title={step === 'review' && !isNew ? form.editedListing.title : undefined} isProgressShown={isNew} footer={footer}>
+        {Step ? <Step form={form} /> : <ReviewStep form={form} isPreviewFirst={isNew} onOpenStep={openStep} />}
       </StepLayout>
       <MissingItemsSheet
         form={form}

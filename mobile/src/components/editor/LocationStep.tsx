@@ -14,6 +14,7 @@ const DISTANT_PIN_KM = 25;
 
 export function LocationStep({ form }: { form: ListingForm }): ReactElement {
   const { location, pin } = form.values;
+  const mapCenter = pin ?? location;
   const pinDistanceKm = location && pin ? calculateDistanceKm(location, pin) : 0;
 
   function changeLocation(nextLocation: Location): void {
@@ -40,10 +41,10 @@ export function LocationStep({ form }: { form: ListingForm }): ReactElement {
         autoCapitalize="words"
         returnKeyType="done"
       />
-      {pin ? (
+      {mapCenter ? (
         <PinField
           key={location?.id}
-          initialPin={pin}
+          initialCenter={mapCenter}
           error={form.findError('pin')}
           onChange={(nextPin) => form.changeValues({ pin: nextPin })}
         />

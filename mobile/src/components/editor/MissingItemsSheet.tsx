@@ -33,7 +33,7 @@ export function MissingItemsSheet({
         <Notice tone="success" message="Everything is ready now. You can submit." />
       ) : (
         <>
-          <AppText color="textMuted">Finish this first. The rest of your work is kept.</AppText>
+          <AppText color="textMuted">Here is what your listing still needs.</AppText>
           <Menu>
             {form.submissionErrors.map(({ field, message }) => (
               <MenuRow

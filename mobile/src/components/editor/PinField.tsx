@@ -10,13 +10,13 @@ import { BaseMap } from '../map/BaseMap';
 import { ExactPin } from '../map/MapPins';
 
 interface PinFieldProps {
-  initialPin: Coordinates;
+  initialCenter: Coordinates;
   error: string | undefined;
   onChange(pin: Coordinates): void;
 }
 
 /** Sets the pin by dragging the map under it, by a tap, or from the phone's position. */
-export function PinField({ initialPin, error, onChange }: PinFieldProps): ReactElement {
+export function PinField({ initialCenter, error, onChange }: PinFieldProps): ReactElement {
   const { canRequestPosition, isLocating, requestPosition } = useCurrentPosition();
   const mapRef = useRef<MapHandle>(null);
   const zoomRef = useRef(NEIGHBOURHOOD_ZOOM);
@@ -44,11 +44,11 @@ export function PinField({ initialPin, error, onChange }: PinFieldProps): ReactE
       <FieldLayout label="Pin" hint="Move the map until the pin is on the property." error={error}>
         <BaseMap
           ref={mapRef}
-          initialCamera={{ center: initialPin, zoom: NEIGHBOURHOOD_ZOOM }}
+          initialCamera={{ center: initialCenter, zoom: NEIGHBOURHOOD_ZOOM }}
           centerElement={<ExactPin />}
           onViewportChange={handleViewportChange}
           onPress={movePin}
-          className="h-56 rounded-card"
+          className="h-52 rounded-card"
         />
       </FieldLayout>
       {canRequestPosition && (

@@ -1,4 +1,4 @@
-import { CANCELLATION_POLICIES, type CancellationPolicy } from '@zaure/domain/listings';
+import { CANCELLATION_POLICIES } from '@zaure/domain/listings';
 import { PRICE_UNITS } from '@zaure/domain/pricing';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -9,11 +9,7 @@ import { OptionRow } from '../common/OptionRow';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { PRICE_UNIT_LABELS } from '../listings/listingLabels';
 import { EarningsPreview } from './EarningsPreview';
-
-const POLICY_OPTIONS: Record<CancellationPolicy, { title: string; subtitle: string }> = {
-  flexible: { title: 'Flexible', subtitle: 'Full refund up to 24 hours before check-in' },
-  moderate: { title: 'Moderate', subtitle: 'Half refund up to 5 days before check-in' },
-};
+import { POLICY_DISPLAY } from './stepDisplay';
 
 export function PriceStep({ form }: { form: ListingForm }): ReactElement {
   const { values, editedListing, changeValues } = form;
@@ -47,7 +43,7 @@ export function PriceStep({ form }: { form: ListingForm }): ReactElement {
           {CANCELLATION_POLICIES.map((cancellationPolicy) => (
             <OptionRow
               key={cancellationPolicy}
-              {...POLICY_OPTIONS[cancellationPolicy]}
+              {...POLICY_DISPLAY[cancellationPolicy]}
               isSelected={cancellationPolicy === values.cancellationPolicy}
               onSelect={() => changeValues({ cancellationPolicy })}
             />

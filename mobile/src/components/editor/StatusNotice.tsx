@@ -30,7 +30,7 @@ export function StatusNotice({ listing }: { listing: OwnerListing }): ReactEleme
       return (
         <Notice
           tone="danger"
-          message={`Rejected: ${listing.rejectionReason}\nFix this, then submit again.`}
+          message={`Rejected: ${listing.rejectionReason}`}
         />
       );
   }

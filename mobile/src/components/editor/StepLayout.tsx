@@ -9,7 +9,7 @@ import { ScrollBody } from '../common/ScrollBody';
 const STEP_HEADINGS: Record<EditorStep, { title: string; message: string }> = {
   type: {
     title: 'What are you listing?',
-    message: 'It takes about five minutes, and we save as you go.',
+    message: 'Six short steps. We save as you go.',
   },
   location: { title: 'Where is it?', message: 'Tenants see only the area until they book.' },
   details: { title: 'Describe the place', message: 'Say what a tenant would ask you first.' },
@@ -18,7 +18,7 @@ const STEP_HEADINGS: Record<EditorStep, { title: string; message: string }> = {
     message: `Add ${MIN_PHOTO_COUNT} to ${MAX_PHOTO_COUNT} photos. The first is the cover.`,
   },
   price: { title: 'Set your price', message: 'You get all of it. Tenants pay our fee on top.' },
-  review: { title: 'Review your listing', message: 'This is how tenants see it in search.' },
+  review: { title: 'Review your listing', message: 'Tap any section to change it.' },
 };
 
 function StepProgress({ step }: { step: EditorStep }): ReactElement {
@@ -42,6 +42,8 @@ function StepProgress({ step }: { step: EditorStep }): ReactElement {
 
 interface StepLayoutProps {
   step: EditorStep;
+  /** Replaces the step's own title. */
+  title?: string | null;
   isProgressShown: boolean;
   footer: ReactNode;
   children: ReactNode;
@@ -49,11 +51,12 @@ interface StepLayoutProps {
 
 export function StepLayout({
   step,
+  title,
   isProgressShown,
   footer,
   children,
 }: StepLayoutProps): ReactElement {
-  const { title, message } = STEP_HEADINGS[step];
+  const heading = STEP_HEADINGS[step];
 
   // The key returns the scroll position to the top for each step.
   return (
@@ -61,9 +64,9 @@ export function StepLayout({
       {isProgressShown && <StepProgress step={step} />}
       <View className="gap-0.5">
         <AppText role="heading" variant="title">
-          {title}
+          {title ?? heading.title}
         </AppText>
-        <AppText color="textMuted">{message}</AppText>
+        <AppText color="textMuted">{heading.message}</AppText>
       </View>
       {children}
     </ScrollBody>

@@ -44,7 +44,7 @@ export function SubmissionFooter({ form, onInvalid }: SubmissionFooterProps): Re
         onChange={field.onChange}
       />
       <SubmitButton
-        label="Submit"
+        label={form.listing.status === 'rejected' ? 'Submit again' : 'Submit'}
         offlineAction="submit"
         isLoading={formState.isSubmitting}
         onPress={form.submissionErrors.length > 0 ? onInvalid : handleSubmit}

@@ -1,4 +1,5 @@
 import type { OwnerListing } from '@zaure/domain/listingDrafts';
+import type { CancellationPolicy } from '@zaure/domain/listings';
 import { formatNaira } from '@zaure/domain/money';
 import { formatCount } from '@zaure/domain/text';
 import type { InputStep } from '../../lib/editorSteps';
@@ -12,6 +13,11 @@ export const STEP_DISPLAY: Record<InputStep, { title: string; icon: IconName }> 
   details: { title: 'Details', icon: 'list-outline' },
   photos: { title: 'Photos', icon: 'images-outline' },
   price: { title: 'Price and policy', icon: 'pricetag-outline' },
+};
+
+export const POLICY_DISPLAY: Record<CancellationPolicy, { title: string; subtitle: string }> = {
+  flexible: { title: 'Flexible', subtitle: 'Full refund up to 24 hours before check-in' },
+  moderate: { title: 'Moderate', subtitle: '50% refund up to 5 days before check-in' },
 };
 
 function joinPresentParts(parts: (string | false | null | undefined)[]): string {
@@ -34,7 +40,7 @@ export function getStepSummaries(
         ? formatCount(listing.roomCount, 'room')
         : formatBedroomCount(listing.bedroomCount),
       formatCount(listing.maxGuests, 'guest'),
-      formatCount(listing.amenities.length, 'amenity', 'amenities'),
+      formatCount(listing.bathroomCount, 'bath'),
     ]),
     photos: joinPresentParts([
       formatCount(listing.photos.length, 'photo'),
@@ -43,7 +49,7 @@ export function getStepSummaries(
     ]),
     price: joinPresentParts([
       listing.priceKobo !== null && `${formatNaira(listing.priceKobo)} a ${listing.priceUnit}`,
-      `${listing.cancellationPolicy} policy`,
+      POLICY_DISPLAY[listing.cancellationPolicy].title,
     ]),
   };
 }

@@ -5,10 +5,10 @@ import { Chip } from '../common/Chip';
 import { FieldLayout } from '../common/FieldLayout';
 import { AMENITY_DISPLAY } from './listingLabels';
 
+/** Adds or removes `amenity`. The result is in the order of AMENITIES. */
 export function invertAmenitySelection(selection: Amenity[], amenity: Amenity): Amenity[] {
-  return selection.includes(amenity)
-    ? selection.filter((selectedAmenity) => selectedAmenity !== amenity)
-    : [...selection, amenity];
+  if (selection.includes(amenity)) return selection.filter((selected) => selected !== amenity);
+  return AMENITIES.filter((candidate) => candidate === amenity || selection.includes(candidate));
 }
 
 interface AmenitiesFieldProps {

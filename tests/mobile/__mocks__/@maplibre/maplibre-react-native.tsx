@@ -22,6 +22,6 @@ export function Camera({ ref, ...props }) {
 
 export function Marker({ onPress, ...props }) {
   return (
-    <View testID="map-marker" {...props} onPress={() => onPress({ stopPropagation: jest.fn() })} />
+    <View testID="map-marker" {...props} onPress={(event = { stopPropagation: jest.fn() }) => onPress(event)} />
   );
 }
