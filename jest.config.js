@@ -28,7 +28,7 @@ function createProject({ watchPlugins: _watchPlugins, ...preset }) {
       '\\.(css|pbf|pmtiles)$': 'jest-expo/src/preset/assetFileTransformer.js',
     },
     transformIgnorePatterns: [
-      packagePattern.replace('(?!(', '(?!(@shopify/flash-list|@sentry|'),
+      packagePattern.replace('(?!(', '(?!(@gorhom|@shopify/flash-list|@sentry|'),
       ...otherPatterns,
     ],
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup.js'],
