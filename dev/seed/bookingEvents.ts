@@ -1,5 +1,10 @@
 import { calculateQuote, type BookingInput } from '@zaure/domain/bookings';
-import { addToDate, addToInstant, getLagosDate, getLagosInstant } from '@zaure/domain/calendarDates';
+import {
+  addToDate,
+  addToInstant,
+  getLagosDate,
+  getLagosInstant,
+} from '@zaure/domain/calendarDates';
 import { calculatePayoutDueTime } from '@zaure/domain/payouts';
 import { getUser } from '@zaure/server/modules/accounts/users.repository';
 import { cancelBooking } from '@zaure/server/modules/bookings/cancellation.service';
@@ -33,7 +38,12 @@ async function createPaidBooking(
 ): Promise<string> {
   const { id } = await createPendingBooking(context, tenantId, input);
   const method = input.periodCount % 2 === 0 ? 'card' : 'bank_transfer';
-  const payment = await startPayment(context, await getUser(context.database, tenantId), id, method);
+  const payment = await startPayment(
+    context,
+    await getUser(context.database, tenantId),
+    id,
+    method
+  );
   await updateFakePayment(fakes.providerDatabase, payment.providerRef, { outcome: 'succeeded' });
   await pollPayment(context, tenantId, payment.id);
   return id;
@@ -58,7 +68,12 @@ export async function listBookingEvents(
   const tenantId = userIds[sample.tenant];
   const startDate = addToDate(getLagosDate(now), sample.startDay, 'day');
   const quote = calculateQuote(listing, { startDate, periodCount: sample.periodCount });
-  const input = { ...quote, listingId: listing.id, guestCount: 2, expectedTotalKobo: quote.totalKobo };
+  const input = {
+    ...quote,
+    listingId: listing.id,
+    guestCount: 2,
+    expectedTotalKobo: quote.totalKobo,
+  };
   const bookedAt = sample.bookedHoursAgo
     ? addToInstant(now, -sample.bookedHoursAgo, 'hour')
     : getLagosInstant(addToDate(startDate, -DEFAULT_NOTICE_DAYS, 'day'), 10);

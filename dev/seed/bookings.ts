@@ -37,7 +37,10 @@ async function listOtherOwnersStays(
     .execute();
 
   return listings.flatMap(({ title, verifiedAt }, index) => {
-    const ageDays = countNights({ startDate: getLagosDate(verifiedAt), endDate: getLagosDate(now) });
+    const ageDays = countNights({
+      startDate: getLagosDate(verifiedAt),
+      endDate: getLagosDate(now),
+    });
     // Subtracting index gives each listing its own dates and stay lengths.
     const startDays = OTHER_OWNERS_START_DAYS.map((startDay) => startDay - index).filter(
       (startDay) => ageDays + startDay >= MIN_DAYS_FROM_VERIFICATION_TO_STAY
@@ -75,7 +78,10 @@ export async function seedBookings(server: DevServer, userIds: SeedUserIds): Pro
     { time: addToInstant(now, -2, 'day'), run: () => markNotificationsRead(server, userIds) },
     { time: now, run: () => seedOwnerBlocks(server, now) },
   ];
-  for (const sample of [...SAMPLE_BOOKINGS, ...(await listOtherOwnersStays(server, userIds, now))]) {
+  for (const sample of [
+    ...SAMPLE_BOOKINGS,
+    ...(await listOtherOwnersStays(server, userIds, now)),
+  ]) {
     events.push(...(await listBookingEvents(server, userIds, sample, now)));
   }
 

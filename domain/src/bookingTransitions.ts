@@ -26,7 +26,6 @@ const BOOKING_TRANSITIONS: BookingTransition[] = [
   { from: 'requested', to: 'declined', actor: 'owner' },
   { from: 'requested', to: 'declined', actor: 'system' },
   { from: 'requested', to: 'cancelled', actor: 'tenant' },
-  { from: 'requested', to: 'cancelled', actor: 'support' },
 
   { from: 'confirmed', to: 'cancelled', actor: 'tenant', deadline: 'check_in' },
   { from: 'confirmed', to: 'cancelled', actor: 'owner', deadline: 'check_in' },
@@ -44,7 +43,11 @@ interface BookingState {
   responseDueAt: Date | string | null;
 }
 
-function isBeforeDeadline(booking: BookingState, transition: BookingTransition, now: Date): boolean {
+function isBeforeDeadline(
+  booking: BookingState,
+  transition: BookingTransition,
+  now: Date
+): boolean {
   switch (transition.deadline) {
     case 'response':
       return booking.responseDueAt !== null && now < new Date(booking.responseDueAt);

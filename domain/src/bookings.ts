@@ -21,12 +21,7 @@ export const MAX_CANCELLATION_NOTE_LENGTH = 500;
 export const DATE_CONFLICT_MESSAGE = 'Those dates were just taken.';
 
 export type BookingStatus =
-  | 'pending_payment'
-  | 'requested'
-  | 'confirmed'
-  | 'declined'
-  | 'cancelled'
-  | 'completed';
+  'pending_payment' | 'requested' | 'confirmed' | 'declined' | 'cancelled' | 'completed';
 
 /** Why a booking is cancelled or, for the last two values, declined. */
 export type CancellationReason =

@@ -76,7 +76,9 @@ export const bankAccountInputSchema = object({
   bankCode: createTextSchema('your bank', 20).required('Choose your bank.'),
   accountNumber: createTextSchema('the account number', 40)
     .required()
-    .transform((value: unknown) => (typeof value === 'string' ? value.replace(/[\s-]/g, '') : value))
+    .transform((value: unknown) =>
+      typeof value === 'string' ? value.replace(/[\s-]/g, '') : value
+    )
     .matches(/^\d{10}$/, {
       message: 'Enter the 10 digits of the account number.',
       excludeEmptyString: true,

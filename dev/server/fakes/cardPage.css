@@ -33,26 +33,138 @@
   }
 }
 
-* { box-sizing: border-box; margin: 0; }
-body { max-width: 440px; margin: 0 auto; padding: 16px 20px 24px; background: var(--background); color: var(--text); font: 16px/1.4 -apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif; }
-header { display: flex; align-items: center; justify-content: space-between; padding-bottom: 14px; border-bottom: 1px solid var(--border); }
-h1 { font-size: 26px; letter-spacing: -0.02em; }
-p { color: var(--text-muted); font-size: 14px; }
-button, input { width: 100%; color: inherit; font: inherit; font-variant-numeric: tabular-nums; }
-button { border: 0; cursor: pointer; }
-button:active { opacity: 0.75; }
-form { display: grid; grid-template-columns: 1fr 1fr; gap: 12px; margin: 16px 0 20px; }
-label { display: grid; gap: 6px; font-size: 14px; font-weight: 600; }
-input { height: 48px; padding: 0 14px; border: 1px solid var(--input-border); border-radius: 10px; background: none; font-size: 16px; font-weight: 400; }
-:focus-visible { outline: 2px solid var(--accent); outline-offset: -1px; }
+* {
+  box-sizing: border-box;
+  margin: 0;
+}
+body {
+  max-width: 440px;
+  margin: 0 auto;
+  padding: 16px 20px 24px;
+  background: var(--background);
+  color: var(--text);
+  font:
+    16px/1.4 -apple-system,
+    Roboto,
+    'Helvetica Neue',
+    Arial,
+    sans-serif;
+}
+header {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  padding-bottom: 14px;
+  border-bottom: 1px solid var(--border);
+}
+h1 {
+  font-size: 26px;
+  letter-spacing: -0.02em;
+}
+p {
+  color: var(--text-muted);
+  font-size: 14px;
+}
+button,
+input {
+  width: 100%;
+  color: inherit;
+  font: inherit;
+  font-variant-numeric: tabular-nums;
+}
+button {
+  border: 0;
+  cursor: pointer;
+}
+button:active {
+  opacity: 0.75;
+}
+form {
+  display: grid;
+  grid-template-columns: 1fr 1fr;
+  gap: 12px;
+  margin: 16px 0 20px;
+}
+label {
+  display: grid;
+  gap: 6px;
+  font-size: 14px;
+  font-weight: 600;
+}
+input {
+  height: 48px;
+  padding: 0 14px;
+  border: 1px solid var(--input-border);
+  border-radius: 10px;
+  background: none;
+  font-size: 16px;
+  font-weight: 400;
+}
+:focus-visible {
+  outline: 2px solid var(--accent);
+  outline-offset: -1px;
+}
 
-.full-width { grid-column: 1 / -1; }
-.submit { height: 52px; margin-top: 4px; border-radius: 10px; background: #047857; color: #ffffff; font-weight: 700; }
-.badge { padding: 4px 10px; border-radius: 999px; font-size: 12px; font-weight: 700; }
-.alert { padding: 10px 14px; border-radius: 10px; }
-.test-card { display: flex; align-items: center; justify-content: space-between; min-height: 44px; margin-top: 6px; padding: 0 14px; border-radius: 10px; background: var(--surface); font-size: 14px; }
-.result { display: grid; justify-items: center; gap: 8px; padding-top: 56px; text-align: center; }
-.result svg { width: 72px; height: 72px; margin-bottom: 8px; padding: 20px; border-radius: 50%; fill: none; stroke: currentColor; stroke-width: 2.5; stroke-linecap: round; stroke-linejoin: round; }
-.success { background: var(--success-tint); color: var(--success); }
-.warning { background: var(--warning-tint); color: var(--warning); }
-.danger { background: var(--danger-tint); color: var(--danger); }
+.full-width {
+  grid-column: 1 / -1;
+}
+.submit {
+  height: 52px;
+  margin-top: 4px;
+  border-radius: 10px;
+  background: #047857;
+  color: #ffffff;
+  font-weight: 700;
+}
+.badge {
+  padding: 4px 10px;
+  border-radius: 999px;
+  font-size: 12px;
+  font-weight: 700;
+}
+.alert {
+  padding: 10px 14px;
+  border-radius: 10px;
+}
+.test-card {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  min-height: 44px;
+  margin-top: 6px;
+  padding: 0 14px;
+  border-radius: 10px;
+  background: var(--surface);
+  font-size: 14px;
+}
+.result {
+  display: grid;
+  justify-items: center;
+  gap: 8px;
+  padding-top: 56px;
+  text-align: center;
+}
+.result svg {
+  width: 72px;
+  height: 72px;
+  margin-bottom: 8px;
+  padding: 20px;
+  border-radius: 50%;
+  fill: none;
+  stroke: currentColor;
+  stroke-width: 2.5;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+}
+.success {
+  background: var(--success-tint);
+  color: var(--success);
+}
+.warning {
+  background: var(--warning-tint);
+  color: var(--warning);
+}
+.danger {
+  background: var(--danger-tint);
+  color: var(--danger);
+}

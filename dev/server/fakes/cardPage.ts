@@ -48,7 +48,8 @@ const FORM_SCRIPT = `
 
 function renderForm(amountText: string, errorMessage: string | undefined): string {
   const testCardButtons = TEST_CARDS.map(
-    ({ number, label }) => `<button class="test-card" value="${number}"><b>${label}</b>${number}</button>`
+    ({ number, label }) =>
+      `<button class="test-card" value="${number}"><b>${label}</b>${number}</button>`
   );
   return `
     <form method="post">

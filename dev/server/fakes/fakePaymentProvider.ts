@@ -3,8 +3,8 @@ import type { PaymentInstructions } from '@zaure/domain/payments';
 import type { Clock } from '@zaure/server/lib/clock';
 import type { PaymentProvider, PaymentRequest } from '@zaure/server/lib/paymentProvider';
 import { createHash } from 'node:crypto';
-import { findFakePayment, insertFakePayment, refundFakePayment } from './fakePayments.repository';
 import { toProviderStatus } from './fakeOutcomes';
+import { findFakePayment, insertFakePayment, refundFakePayment } from './fakePayments.repository';
 import type { ProviderDatabase } from './providerDatabase';
 import { parseWebhook } from './webhooks';
 
@@ -22,13 +22,21 @@ export function calculateSettlementTime(clock: Clock): Date {
 }
 
 /** The digits depend only on the ref, so a repeated request gets the same instructions. */
-function createInstructions(publicUrl: string, { ref, method }: PaymentRequest): PaymentInstructions {
+function createInstructions(
+  publicUrl: string,
+  { ref, method }: PaymentRequest
+): PaymentInstructions {
   const digits = String(createHash('sha256').update(ref).digest().readUInt32BE()).padStart(10, '0');
   switch (method) {
     case 'card':
       return { method, checkoutUrl: `${publicUrl}${CARD_PAGE_PATH}/${ref}` };
     case 'bank_transfer':
-      return { method, bankName: 'Test Bank', accountNumber: digits, accountName: 'Zaure Checkout' };
+      return {
+        method,
+        bankName: 'Test Bank',
+        accountNumber: digits,
+        accountName: 'Zaure Checkout',
+      };
     case 'ussd':
       // No bank answers on *000, so dialling the code on a real phone moves no money.
       return { method, code: `*000*${digits.slice(-4)}#` };

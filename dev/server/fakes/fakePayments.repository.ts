@@ -67,7 +67,10 @@ export function refundFakePayment(
     const refundableKobo = payment.amountKobo - (await getRefundedKobo(transaction, ref));
     if (request.amountKobo > refundableKobo) return 'failed';
     if (refundOutcome === 'succeeded' || refundOutcome === 'timeout') {
-      await transaction.insertInto('refunds').values({ ...request, ref }).execute();
+      await transaction
+        .insertInto('refunds')
+        .values({ ...request, ref })
+        .execute();
     }
     return refundOutcome;
   });

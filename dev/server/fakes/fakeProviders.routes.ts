@@ -1,4 +1,8 @@
-import { createBooleanSchema, createEnumSchema, createIntegerSchema } from '@zaure/domain/validation';
+import {
+  createBooleanSchema,
+  createEnumSchema,
+  createIntegerSchema,
+} from '@zaure/domain/validation';
 import { createNotFoundError } from '@zaure/server/lib/httpError';
 import { validateInput } from '@zaure/server/lib/validation';
 import { Router, urlencoded } from 'express';

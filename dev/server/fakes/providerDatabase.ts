@@ -1,6 +1,6 @@
-import type { ProviderStatus } from '@zaure/server/lib/paymentProvider';
 import { createPool } from '@zaure/server/lib/database';
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import type { ProviderStatus } from '@zaure/server/lib/paymentProvider';
+import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
 import { pino } from 'pino';
 import type { FakeOutcome } from './fakeOutcomes';
 
@@ -57,9 +57,8 @@ const CREATE_SCHEMA_SQL = `
 /** The fakes' own schema. Their state survives a restart and is shared by server processes. */
 export async function openProviderDatabase(databaseUrl: string): Promise<ProviderDatabase> {
   const pool = createPool(databaseUrl, pino({ level: 'silent' }), POOL_SIZE);
-  await pool.query(CREATE_SCHEMA_SQL);
   const dialect = new PostgresDialect({ pool });
-  return new Kysely<ProviderTables>({ dialect, plugins: [new CamelCasePlugin()] }).withSchema(
-    'fake_providers'
-  );
+  const database = new Kysely<ProviderTables>({ dialect, plugins: [new CamelCasePlugin()] });
+  await sql.raw(CREATE_SCHEMA_SQL).execute(database);
+  return database.withSchema('fake_providers');
 }

@@ -18,7 +18,10 @@ function signBody(body: Buffer | string): string {
 export function createWebhook(ref: string): Webhook {
   // The indentation fails a receiver that checks re-serialized JSON instead of the raw body.
   const body = JSON.stringify({ event: 'payment.updated', ref }, null, 2);
-  return { body, headers: { 'content-type': 'application/json', [SIGNATURE_HEADER]: signBody(body) } };
+  return {
+    body,
+    headers: { 'content-type': 'application/json', [SIGNATURE_HEADER]: signBody(body) },
+  };
 }
 
 export function parseWebhook(rawBody: Buffer, headers: IncomingHttpHeaders): string | undefined {

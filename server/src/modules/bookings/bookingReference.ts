@@ -6,6 +6,9 @@ const CODE_LENGTH = 6;
 
 /** "ZR-7K4M2Q". */
 export function generateBookingReference(): string {
-  const characters = Array.from({ length: CODE_LENGTH }, () => ALPHABET[randomInt(ALPHABET.length)]);
+  const characters = Array.from(
+    { length: CODE_LENGTH },
+    () => ALPHABET[randomInt(ALPHABET.length)]
+  );
   return `ZR-${characters.join('')}`;
 }

@@ -1,5 +1,9 @@
 import type { PeriodicTask } from '../../lib/jobQueue';
-import { completeEndedStays, declineExpiredRequests, expireBookingHolds } from './deadlines.service';
+import {
+  completeEndedStays,
+  declineExpiredRequests,
+  expireBookingHolds,
+} from './deadlines.service';
 
 export const BOOKING_TASKS: PeriodicTask[] = [
   { name: 'expire_booking_holds', run: expireBookingHolds },

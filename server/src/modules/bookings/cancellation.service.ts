@@ -92,7 +92,11 @@ export async function applyCancellation(
   await deleteBookingBlocks(transaction, booking);
   if (refundKobo > 0) {
     const payment = await getPayment(transaction, { bookingId: booking.id, isApplied: true });
-    await createRefund(transaction, payment, { amountKobo: refundKobo, reason: 'cancellation', now });
+    await createRefund(transaction, payment, {
+      amountKobo: refundKobo,
+      reason: 'cancellation',
+      now,
+    });
   }
   await notifyCancellation(context, cancelled, reason, refundKobo);
 }

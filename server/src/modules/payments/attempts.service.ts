@@ -10,6 +10,7 @@ import { randomUUID } from 'node:crypto';
 import type { ServerContext } from '../../lib/context';
 import type { Transaction } from '../../lib/database';
 import { createFieldError, createNotFoundError, HttpError } from '../../lib/httpError';
+import { callProvider } from '../../lib/providerCalls';
 import type { UserRow } from '../accounts/users.repository';
 import { listUnavailableDates } from '../availability/availability.repository';
 import { findBooking, lockBooking, type BookingRow } from '../bookings/bookings.repository';
@@ -34,8 +35,7 @@ export async function startPayment(
   bookingId: string,
   method: PaymentMethod
 ): Promise<Payment> {
-  const { database, clock, logger } = context;
-  const provider = getPaymentProvider(context);
+  const { database, clock } = context;
   const booking = await findBooking(database, bookingId);
   if (booking?.tenantId !== tenant.id) throw createNotFoundError('booking');
   if (!isPaymentMethodAvailable(method, booking.totalKobo)) {
@@ -49,22 +49,9 @@ export async function startPayment(
   const payment = await database
     .transaction()
     .execute((transaction) => openAttempt(transaction, bookingId, method, clock.getCurrentTime()));
-  if (payment.instructions) return toPayment(payment);
-
-  const instructions = await provider
-    .createPayment(bookingId, {
-      ref: payment.providerRef,
-      amountKobo: payment.amountKobo,
-      method,
-      customer: { name: tenant.displayName, email: tenant.email, phone: tenant.phone },
-    })
-    .catch(async (error: unknown) => {
-      logger.warn({ err: error }, `createPayment failed for paymentId ${payment.id}`);
-      // The tenant got no instructions and cannot pay this attempt, so another one is safe.
-      await markPaymentFailed(database, payment.id, 'provider_unavailable');
-      throw createPaymentsUnavailableError();
-    });
-  return toPayment(await updatePayment(database, payment.id, { instructions }));
+  return toPayment(
+    payment.instructions ? payment : await addInstructions(context, tenant, payment)
+  );
 }
 
 async function openAttempt(
@@ -89,6 +76,24 @@ async function openAttempt(
     createdAt: now,
     nextCheckAt: now,
   });
+}
+
+async function addInstructions(
+  context: ServerContext,
+  tenant: UserRow,
+  payment: PaymentRow
+): Promise<PaymentRow> {
+  const { id, bookingId, providerRef: ref, amountKobo, method } = payment;
+  const provider = getPaymentProvider(context);
+  const customer = { name: tenant.displayName, email: tenant.email, phone: tenant.phone };
+  const instructions = await callProvider(context, `createPayment for paymentId ${id}`, () =>
+    provider.createPayment(bookingId, { ref, amountKobo, method, customer })
+  );
+  if (instructions) return updatePayment(context.database, id, { instructions });
+
+  // The tenant got no instructions and cannot pay this attempt, so another one is safe.
+  await markPaymentFailed(context.database, id, 'provider_unavailable');
+  throw createPaymentsUnavailableError();
 }
 
 async function assertPayable(

@@ -2,8 +2,8 @@ import { addToInstant } from '@zaure/domain/calendarDates';
 import type { IncomingHttpHeaders } from 'node:http';
 import type { ServerContext } from '../../lib/context';
 import { HttpError } from '../../lib/httpError';
-import type { ProviderPayment } from '../../lib/paymentProvider';
 import { processRecords } from '../../lib/processRecords';
+import { callProvider } from '../../lib/providerCalls';
 import { recordPaymentFailure, recordPaymentSuccess } from './outcomes.service';
 import {
   findPayment,
@@ -24,8 +24,11 @@ export async function reconcilePayment(context: ServerContext, payment: PaymentR
   // A success is final. A failure is not: a transfer can arrive after it was reported failed.
   if (payment.paidAt) return;
 
-  const result = await fetchProviderPayment(context, payment);
-  if (result?.status === 'succeeded') await recordPaymentSuccess(context, payment, result.amountKobo);
+  const result = await callProvider(context, `getStatus for paymentId ${payment.id}`, () =>
+    getPaymentProvider(context).getStatus(payment.providerRef)
+  );
+  if (result?.status === 'succeeded')
+    await recordPaymentSuccess(context, payment, result.amountKobo);
   if (result?.status === 'failed') await recordPaymentFailure(context, payment);
 
   const isOutcomeUnknown = result === undefined;
@@ -66,17 +69,4 @@ function calculateNextCheckTime(payment: PaymentRow, now: Date): Date | null {
   if (payment.paidAt || (hasPeriodEnded && !payment.isOutcomeUnknown)) return null;
   const ageMs = now.getTime() - payment.createdAt.getTime();
   return new Date(now.getTime() + ageMs * CHECK_BACKOFF_FACTOR);
-}
-
-/** Returns undefined when the provider does not answer. */
-async function fetchProviderPayment(
-  context: ServerContext,
-  payment: PaymentRow
-): Promise<ProviderPayment | undefined> {
-  try {
-    return await getPaymentProvider(context).getStatus(payment.providerRef);
-  } catch (error) {
-    context.logger.warn({ err: error }, `getStatus failed for paymentId ${payment.id}`);
-    return undefined;
-  }
 }

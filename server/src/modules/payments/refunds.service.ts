@@ -4,6 +4,7 @@ import type { Transaction } from '../../lib/database';
 import { createNotFoundError, HttpError } from '../../lib/httpError';
 import { enqueueJob, type Job } from '../../lib/jobQueue';
 import { processRecords } from '../../lib/processRecords';
+import { callProvider } from '../../lib/providerCalls';
 import { lockBooking } from '../bookings/bookings.repository';
 import { notifyRefundFailed, notifyRefundSucceeded } from './paymentNotifications';
 import { getPayment, updatePayment, type PaymentRow } from './payments.repository';
@@ -53,11 +54,11 @@ async function sendRefund(context: ServerContext, refundId: string): Promise<voi
   if (refund?.status !== 'pending') return;
 
   const payment = await getPayment(context.database, { id: refund.paymentId });
-  // A call that throws leaves the refund pending, and the key makes the next call safe.
-  const status = await getPaymentProvider(context).refund(payment.providerRef, {
-    amountKobo: refund.amountKobo,
-    idempotencyKey: refund.id,
-  });
+  // With no answer the refund stays pending, and the key makes the next call safe.
+  const request = { amountKobo: refund.amountKobo, idempotencyKey: refund.id };
+  const status = await callProvider(context, `refund for refundId ${refundId}`, () =>
+    getPaymentProvider(context).refund(payment.providerRef, request)
+  );
   if (status === 'succeeded') await recordRefundSuccess(context, refund, payment);
   if (status === 'failed') await recordRefundFailure(context, refund);
 }
@@ -85,7 +86,9 @@ async function recordRefundSuccess(
 async function recordRefundFailure(context: ServerContext, refund: RefundRow): Promise<void> {
   await context.database.transaction().execute(async (transaction) => {
     const booking = await lockBooking(transaction, refund.bookingId);
-    const wasPending = await updateRefund(transaction, refund.id, ['pending'], { status: 'failed' });
+    const wasPending = await updateRefund(transaction, refund.id, ['pending'], {
+      status: 'failed',
+    });
     if (wasPending) await notifyRefundFailed(context, { transaction, booking }, refund.amountKobo);
   });
 }

@@ -55,12 +55,15 @@ export function createPayoutsRouter(context: ServerContext): Router {
     response.json({ account: await savePayoutAccount(context, owner, input) });
   });
 
-  router.post('/payout-account/resolve', async (request, response: Response<ResolvedAccountName>) => {
-    const owner = await authenticateRequest(context, request);
-    const input = await validateInput(bankAccountInputSchema, request.body);
-    const { accountName } = await resolveBankAccount(context, owner.id, input);
-    response.json({ accountName });
-  });
+  router.post(
+    '/payout-account/resolve',
+    async (request, response: Response<ResolvedAccountName>) => {
+      const owner = await authenticateRequest(context, request);
+      const input = await validateInput(bankAccountInputSchema, request.body);
+      const { accountName } = await resolveBankAccount(context, owner.id, input);
+      response.json({ accountName });
+    }
+  );
 
   return router;
 }

@@ -38,7 +38,11 @@ async function addShare(transaction: Transaction, booking: BookingRow): Promise<
   if (!booking.confirmedAt || amountKobo === 0) return null;
 
   const dueAt = calculatePayoutDueTime(booking.startDate, booking.confirmedAt);
-  const { id } = await addToOpenPayout(transaction, { ownerId: booking.ownerId, dueAt, amountKobo });
+  const { id } = await addToOpenPayout(transaction, {
+    ownerId: booking.ownerId,
+    dueAt,
+    amountKobo,
+  });
   return id;
 }
 

@@ -5,6 +5,7 @@ import { createNotFoundError, HttpError } from '../../lib/httpError';
 import { enqueueJob, type Job } from '../../lib/jobQueue';
 import type { TransferRequest } from '../../lib/payoutProvider';
 import { processRecords } from '../../lib/processRecords';
+import { callProvider } from '../../lib/providerCalls';
 import { findPayoutAccount } from './payoutAccounts.repository';
 import { notifyAccountRequired, notifyTransferOutcome } from './payoutNotifications';
 import { listDuePayouts, lockPayout, updatePayout, type PayoutRow } from './payouts.repository';
@@ -40,22 +41,13 @@ async function sendPayout(context: ServerContext, payoutId: string): Promise<voi
   });
   if (!transfer) return;
 
-  const status =
-    (await payoutProvider.getTransferStatus(transfer.ref)) ??
-    (await payoutProvider.createTransfer(transfer));
-  if (status === 'pending') return;
-
-  await database.transaction().execute(async (transaction) => {
-    const payout = await lockPayout(transaction, payoutId);
-    // Another worker can have recorded this outcome, and the payout can have been retried since.
-    if (payout?.status !== 'scheduled' || payout.transferRef !== transfer.ref) return;
-    const isPaid = status === 'succeeded';
-    const updatedPayout = await updatePayout(transaction, payoutId, {
-      status: isPaid ? 'paid' : 'failed',
-      paidAt: isPaid ? context.clock.getCurrentTime() : null,
-    });
-    await notifyTransferOutcome(context, transaction, updatedPayout, transfer.destination);
+  // With no answer the payout stays scheduled, and the next run asks about the same ref.
+  const status = await callProvider(context, `transfer for payoutId ${payoutId}`, async () => {
+    const knownStatus = await payoutProvider.getTransferStatus(transfer.ref);
+    return knownStatus ?? payoutProvider.createTransfer(transfer);
   });
+  if (status === 'succeeded') await recordTransferOutcome(context, payoutId, transfer, 'paid');
+  if (status === 'failed') await recordTransferOutcome(context, payoutId, transfer, 'failed');
 }
 
 function findTransfer(payout: PayoutRow): TransferRequest | undefined {
@@ -84,4 +76,21 @@ async function startTransfer(
     destination: { bankCode, bankName, accountNumber, accountName },
   });
   return findTransfer(startedPayout);
+}
+
+async function recordTransferOutcome(
+  context: ServerContext,
+  payoutId: string,
+  transfer: TransferRequest,
+  status: 'paid' | 'failed'
+): Promise<void> {
+  await context.database.transaction().execute(async (transaction) => {
+    const payout = await lockPayout(transaction, payoutId);
+    // Another worker may have recorded this outcome, and the payout may have been retried since.
+    if (payout?.status !== 'scheduled' || payout.transferRef !== transfer.ref) return;
+
+    const paidAt = status === 'paid' ? context.clock.getCurrentTime() : null;
+    const updatedPayout = await updatePayout(transaction, payoutId, { status, paidAt });
+    await notifyTransferOutcome(context, transaction, updatedPayout, transfer.destination);
+  });
 }
