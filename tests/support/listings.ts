@@ -84,3 +84,13 @@ export function rejectListing(listing, reason = 'The photos show another propert
 export async function createVerifiedListing(overrides = {}, owner?: TestUser) {
   return verifyListing(await createPendingListing(overrides, owner));
 }
+
+export async function createPausedListing(overrides = {}, owner?: TestUser) {
+  const listing = await createVerifiedListing(overrides, owner);
+  const request = listing.owner.post(`/listings/${listing.id}/pause`);
+  return { ...(await getSuccessBody(request)), owner: listing.owner };
+}
+
+export function editListing(listing, changes: object) {
+  return listing.owner.patch(`/listings/${listing.id}`, changes);
+}

@@ -4,9 +4,8 @@ import type { ReactElement } from 'react';
 import { Notice } from '../common/Notice';
 
 function formatDraftProgress(missingItems: MissingItem[]): string {
-  const [nextItem] = missingItems;
-  if (!nextItem) return 'Ready to submit for verification.';
-  return `${formatCount(missingItems.length, 'thing')} left. ${nextItem.message}`;
+  if (missingItems.length === 0) return 'Ready to submit for verification.';
+  return `${formatCount(missingItems.length, 'thing')} to add before you submit.`;
 }
 
 /** Says why tenants cannot find the listing. A verified listing has no notice. */

@@ -1,6 +1,7 @@
 import type { ListingFields } from '@zaure/domain/listingDrafts';
 import { formatNaira } from '@zaure/domain/money';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { AppText } from '../common/AppText';
 
 interface OwnerPriceProps {
@@ -11,9 +12,11 @@ interface OwnerPriceProps {
 export function OwnerPrice({ listing }: OwnerPriceProps): ReactElement | null {
   if (listing.priceKobo === null || listing.priceUnit === null) return null;
   return (
-    <AppText weight="extrabold" color="brand">
-      {formatNaira(listing.priceKobo)}
-      <AppText variant="small" color="textMuted">{` a ${listing.priceUnit}`}</AppText>
-    </AppText>
+    <View className="flex-row flex-wrap items-baseline gap-x-1">
+      <AppText weight="extrabold" color="brand">
+        {formatNaira(listing.priceKobo)}
+      </AppText>
+      <AppText variant="small" color="textMuted">{`a ${listing.priceUnit}`}</AppText>
+    </View>
   );
 }

@@ -1,3 +1,4 @@
+import { formatPhoneNumber } from '@zaure/domain/identifiers';
 import { formatCount } from '@zaure/domain/text';
 import { MAX_VERIFIED_LISTING_COUNT, type ListingVerification } from '@zaure/domain/verification';
 import type { ReactElement } from 'react';
@@ -24,7 +25,7 @@ export function VerificationSummary({
   verification: ListingVerification;
 }): ReactElement {
   const { listing, owner, verifiedListingCount, lastApproval, lastRejectionReason } = verification;
-  const contactText = owner.phone ?? owner.email;
+  const contactText = owner.phone ? formatPhoneNumber(owner.phone) : owner.email;
 
   return (
     <>

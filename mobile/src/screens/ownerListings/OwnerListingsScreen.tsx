@@ -6,11 +6,11 @@ import { useOwnerListingsQuery } from '../../api/ownerListings';
 import { EmptyView } from '../../components/common/EmptyView';
 import { PagedList } from '../../components/common/PagedList';
 import { PillButton } from '../../components/common/PillButton';
-import { CardListSkeleton } from '../../components/common/Skeletons';
 import { TabHeader } from '../../components/common/TabHeader';
 import { ListingActionsSheet } from '../../components/ownerListings/ListingActionsSheet';
 import { LISTING_STATUS_DISPLAY } from '../../components/ownerListings/ListingStatusBadge';
 import { OwnerListingCard } from '../../components/ownerListings/OwnerListingCard';
+import { PhotoCardsSkeleton } from '../../components/ownerListings/PhotoCardsSkeleton';
 import { StatusFilter } from '../../components/ownerListings/StatusFilter';
 
 export function OwnerListingsScreen(): ReactElement {
@@ -46,13 +46,13 @@ export function OwnerListingsScreen(): ReactElement {
     <>
       <TabHeader
         title="Listings"
-        action={<PillButton isCompact icon="add" label="Add listing" onPress={openNewListing} />}
+        action={<PillButton isCompact icon="add" label="Add" onPress={openNewListing} />}
       />
       <StatusFilter selectedStatus={status} onChange={setStatus} />
       <PagedList
         key={status}
         query={listingsQuery}
-        skeleton={<CardListSkeleton />}
+        skeleton={<PhotoCardsSkeleton />}
         emptyView={emptyView}
         renderItem={(listing) => (
           <OwnerListingCard listing={listing} onOpenActions={() => openActions(listing)} />

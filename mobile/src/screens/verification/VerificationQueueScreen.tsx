@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useVerificationQueueQuery } from '../../api/verification';
 import { EmptyView } from '../../components/common/EmptyView';
 import { PagedList } from '../../components/common/PagedList';
-import { CardListSkeleton } from '../../components/common/Skeletons';
 import { TabHeader } from '../../components/common/TabHeader';
+import { PhotoCardsSkeleton } from '../../components/ownerListings/PhotoCardsSkeleton';
 import { QueueListItem } from '../../components/verification/QueueListItem';
 
 export function VerificationQueueScreen(): ReactElement {
@@ -14,7 +14,7 @@ export function VerificationQueueScreen(): ReactElement {
       <TabHeader title="Verify" overline="Listings, oldest first" />
       <PagedList
         query={queueQuery}
-        skeleton={<CardListSkeleton />}
+        skeleton={<PhotoCardsSkeleton />}
         renderItem={(listing) => <QueueListItem listing={listing} />}
         emptyView={
           <EmptyView

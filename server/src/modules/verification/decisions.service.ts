@@ -1,7 +1,6 @@
 import type { OwnerListing } from '@zaure/domain/listingDrafts';
 import type { RejectionInput } from '@zaure/domain/verification';
 import type { ServerContext } from '../../lib/context';
-import type { Transaction } from '../../lib/database';
 import { HttpError } from '../../lib/httpError';
 import { enqueueJob } from '../../lib/jobQueue';
 import { toListingFields } from '../listings/listings.mapper';
