@@ -7,9 +7,6 @@ import { createBooleanSchema, createCalendarDateSchema, createUuidSchema } from 
 const MAX_AVAILABILITY_NIGHT_COUNT = 5 * 366;
 export const MAX_CALENDAR_NIGHT_COUNT = 366;
 
-/** `external` blocks come from another calendar, and the owner cannot remove them by date. */
-export type BlockReason = 'owner' | 'booking' | 'external';
-
 export interface Availability {
   /** The nights that cannot be booked, in ascending order. */
   unavailableDates: CalendarDate[];
@@ -18,6 +15,7 @@ export interface Availability {
 export interface CalendarDay {
   date: CalendarDate;
   hasOwnerBlock: boolean;
+  /** A block from another calendar, which the owner cannot remove by date. */
   hasExternalBlock: boolean;
   /** Rooms taken by paid bookings. */
   bookedRoomCount: number;

@@ -1,4 +1,4 @@
-import { object, type InferType } from 'yup';
+import { object } from 'yup';
 import { createEnumSchema } from './validation';
 
 export const PAYMENT_METHODS = ['card', 'bank_transfer', 'ussd'] as const;
@@ -75,4 +75,3 @@ export function isPaymentMethodAvailable(method: PaymentMethod, amountKobo: numb
 export const paymentInputSchema = object({
   method: createEnumSchema('a way to pay', PAYMENT_METHODS).required(),
 });
-export type PaymentInput = InferType<typeof paymentInputSchema>;

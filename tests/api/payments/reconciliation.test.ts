@@ -113,6 +113,18 @@ test('keeps checking a payment through a provider outage of four days', async ()
   expect(await reloadBooking(booking)).toMatchObject({ status: 'confirmed' });
 });
 
+test('checks an old payment again when its webhook meets a provider timeout', async () => {
+  await setClock('2027-02-05T08:00:00Z');
+  await runJobs();
+  await setPaymentOutcome(payment, 'timeout');
+  await postWebhook(createWebhook(payment.providerRef));
+
+  await setPaymentOutcome(payment, 'succeeded', WITHOUT_WEBHOOK);
+  await runJobs();
+
+  expect(await reloadBooking(booking)).toMatchObject({ status: 'confirmed' });
+});
+
 test.each([62_999_99, 70_000_00])(
   'refunds a wrong amount of %i kobo without confirming',
   async (amountKobo) => {

@@ -27,14 +27,12 @@ export async function reconcilePayment(context: ServerContext, payment: PaymentR
   const result = await callProvider(context, `getStatus for paymentId ${payment.id}`, () =>
     getPaymentProvider(context).getStatus(payment.providerRef)
   );
-  if (result?.status === 'succeeded')
+  if (result?.status === 'succeeded') {
     await recordPaymentSuccess(context, payment, result.amountKobo);
-  if (result?.status === 'failed') await recordPaymentFailure(context, payment);
-
-  const isOutcomeUnknown = result === undefined;
-  if (isOutcomeUnknown !== payment.isOutcomeUnknown) {
-    await updatePayment(context.database, payment.id, { isOutcomeUnknown });
+  } else if (result?.status === 'failed') {
+    await recordPaymentFailure(context, payment);
   }
+  await setOutcomeUnknown(context, payment, result === undefined);
 }
 
 /** The webhook only names a payment, so a duplicate or reordered one cannot change the result. */
@@ -53,6 +51,17 @@ export async function handlePaymentWebhook(
 export async function reconcileOpenPayments(context: ServerContext): Promise<void> {
   const payments = await listPaymentsDueForCheck(context.database, context.clock.getCurrentTime());
   await processRecords(context, payments, checkOpenPayment);
+}
+
+async function setOutcomeUnknown(
+  { database, clock }: ServerContext,
+  payment: PaymentRow,
+  isOutcomeUnknown: boolean
+): Promise<void> {
+  if (isOutcomeUnknown === payment.isOutcomeUnknown) return;
+  // A webhook is not sent again, so an unanswered query restarts checks that may have ended.
+  const nextCheckAt = isOutcomeUnknown ? clock.getCurrentTime() : undefined;
+  await updatePayment(database, payment.id, { isOutcomeUnknown, nextCheckAt });
 }
 
 async function checkOpenPayment(context: ServerContext, paymentId: string): Promise<void> {
