@@ -31,8 +31,9 @@ export const DEFAULT_CRITERIA: SearchCriteria = {
 
 const WIDER_RADIUS_KM = 30;
 
-export function createLocationArea({ id, name, state }: Location): SearchArea {
-  return { label: name === state ? name : `${name}, ${state}`, filters: { locationId: id } };
+export function createLocationArea({ id, name, kind, state }: Location): SearchArea {
+  const isStateOmitted = name === state || kind === 'city';
+  return { label: isStateOmitted ? name : `${name}, ${state}`, filters: { locationId: id } };
 }
 
 export function createTextArea(query: string): SearchArea {
@@ -82,7 +83,11 @@ function getSavedAreaLabel({ location, filters }: SavedSearch): string {
 }
 
 /** A recent or saved search can be older than its dates. */
+export function hasPastDates({ startDate }: ListingFilters, today: CalendarDate): boolean {
+  return startDate !== undefined && startDate < today;
+}
+
 export function removePastDates(filters: ListingFilters, today: CalendarDate): ListingFilters {
-  const hasPastDates = filters.startDate !== undefined && filters.startDate < today;
-  return hasPastDates ? { ...filters, startDate: undefined, endDate: undefined } : filters;
+  if (!hasPastDates(filters, today)) return filters;
+  return { ...filters, startDate: undefined, endDate: undefined };
 }

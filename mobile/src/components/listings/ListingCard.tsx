@@ -28,17 +28,22 @@ interface ListingCardProps {
 }
 
 export function ListingCardContent({ listing, stay, distanceKm }: ListingCardProps): ReactElement {
+  const isListed = listing.status === 'verified';
   const furnishing = listing.isFurnished ? 'furnished' : 'unfurnished';
 
   return (
     <>
       <ListingCardPhoto isLarge listing={listing} distanceKm={distanceKm} />
       <View className="gap-1 px-4 pb-3.5 pt-3">
-        <View className="flex-row items-center gap-3">
-          <AppText variant="subheading" numberOfLines={1} className="flex-1">
+        <View className="flex-row items-start gap-3">
+          <AppText variant="subheading" numberOfLines={2} className="flex-1">
             {listing.title}
           </AppText>
-          <RatingLabel listing={listing} />
+          {isListed && (
+            <View className="pt-0.5">
+              <RatingLabel listing={listing} />
+            </View>
+          )}
         </View>
         <AppText variant="small" color="textMuted" numberOfLines={1}>
           {LISTING_TYPE_DISPLAY[listing.type].label} · {listing.location.name}
@@ -52,7 +57,7 @@ export function ListingCardContent({ listing, stay, distanceKm }: ListingCardPro
             <FactLabel icon="cube-outline" text={FURNISHING_LABELS[furnishing]} />
           )}
         </View>
-        {listing.status === 'verified' ? (
+        {isListed ? (
           <ListingCardPrice isLarge listing={listing} dates={stay} />
         ) : (
           <AppText variant="small" weight="bold" color="textMuted">

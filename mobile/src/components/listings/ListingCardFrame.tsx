@@ -16,7 +16,7 @@ const LAYOUTS = {
   large: { frame: 'rounded-sheet', content: 'rounded-sheet', button: 'right-2.5 top-2.5' },
   compact: { frame: 'w-[220px] rounded-card', content: 'rounded-card', button: 'right-1 top-1' },
   horizontal: {
-    frame: 'rounded-card',
+    frame: 'rounded-card border border-border',
     content: 'flex-row rounded-card',
     button: 'left-0.5 top-0.5',
   },

@@ -25,7 +25,9 @@ const LOCATION_KIND_DISPLAY: Record<LocationKind, { label: string; icon: IconNam
 function describeLocation({ name, kind, lga, state }: Location): string {
   const { label } = LOCATION_KIND_DISPLAY[kind];
   if (lga === null) return label;
-  return lga === name ? `${label} in ${state}` : `${label} in ${lga}, ${state}`;
+  // A city spans several LGAs.
+  const isLgaOmitted = lga === name || kind === 'city';
+  return isLgaOmitted ? `${label} in ${state}` : `${label} in ${lga}, ${state}`;
 }
 
 interface LocationSuggestionsProps {

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useUpdateSavedSearchMutation } from '../../api/savedSearches';
 import { useOpenSearch } from '../../hooks/useOpenSearch';
-import { toSearchCriteria } from '../../lib/searchCriteria';
+import { getToday } from '../../lib/clock';
+import { hasPastDates, toSearchCriteria } from '../../lib/searchCriteria';
 import { useIsOnline } from '../../stores/connectionStore';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -36,8 +37,13 @@ export function SavedSearchCard({ savedSearch, onDelete }: SavedSearchCardProps)
         subtitle={summarizeSearch(search)}
         leading={<IconCircle icon={type ? LISTING_TYPE_DISPLAY[type].icon : 'search-outline'} />}
         onPress={() => openSearch(search)}
-        className="py-4"
-      />
+        className="py-4">
+        {hasPastDates(search.filters, getToday()) && (
+          <AppText variant="small" weight="bold" color="warning">
+            The start date has passed.
+          </AppText>
+        )}
+      </ListRow>
       <Divider />
       <View className="-mr-3 flex-row items-center gap-3 py-1">
         <Toggle

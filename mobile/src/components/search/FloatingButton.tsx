@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { SHADOWS } from '../../theme/shadows';
@@ -6,7 +7,12 @@ import { PillButton, type PillButtonProps } from '../common/PillButton';
 /** A compact button with a shadow, for use over a list or a map. */
 export function FloatingButton(props: PillButtonProps): ReactElement {
   return (
-    <View style={SHADOWS.floating} className="self-center rounded-full">
+    <View
+      style={SHADOWS.floating}
+      className={clsx(
+        'self-center rounded-full',
+        props.variant === 'secondary' && 'border border-border'
+      )}>
       <PillButton isCompact {...props} />
     </View>
   );

@@ -1,13 +1,12 @@
-import { AMENITIES, FURNISHING_OPTIONS } from '@zaure/domain/listings';
+import { FURNISHING_OPTIONS } from '@zaure/domain/listings';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
-import { Chip } from '../../common/Chip';
 import { FieldLayout } from '../../common/FieldLayout';
 import { SegmentedControl } from '../../common/SegmentedControl';
 import { StepperRow } from '../../common/StepperRow';
-import { AMENITY_DISPLAY, FURNISHING_LABELS } from '../../listings/listingLabels';
-import { invertAmenitySelection, type FilterFieldProps } from './filterForm';
+import { AmenitiesField } from '../../listings/AmenitiesField';
+import { FURNISHING_LABELS } from '../../listings/listingLabels';
+import type { FilterFieldProps } from './filterForm';
 
 const MAX_GUEST_COUNT = 20;
 const BEDROOM_LABELS: Record<string, string> = { 0: 'Any', 1: '1+', 2: '2+', 3: '3+', 4: '4+' };
@@ -62,18 +61,5 @@ export function GuestsFilter({ control }: FilterFieldProps): ReactElement {
 export function AmenitiesFilter({ control }: FilterFieldProps): ReactElement {
   const { field } = useController({ control, name: 'amenities' });
 
-  return (
-    <FieldLayout label="Amenities">
-      <View className="flex-row flex-wrap gap-2">
-        {AMENITIES.map((amenity) => (
-          <Chip
-            key={amenity}
-            {...AMENITY_DISPLAY[amenity]}
-            isSelected={field.value.includes(amenity)}
-            onPress={() => field.onChange(invertAmenitySelection(field.value, amenity))}
-          />
-        ))}
-      </View>
-    </FieldLayout>
-  );
+  return <AmenitiesField value={field.value} onChange={field.onChange} />;
 }

@@ -3,6 +3,7 @@ import { useState, type ComponentType, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { updateActiveSearch, useActiveSearch } from '../../../stores/searchStore';
 import { Chip } from '../../common/Chip';
+import { invertAmenitySelection } from '../../listings/AmenitiesField';
 import { AMENITY_DISPLAY } from '../../listings/listingLabels';
 import {
   findBedroomsLabel,
@@ -13,7 +14,7 @@ import {
 } from '../searchLabels';
 import { DatesFilter } from './DatesFilter';
 import { BedroomsFilter, GuestsFilter } from './FeatureFilters';
-import { invertAmenitySelection, type FilterFieldProps } from './filterForm';
+import type { FilterFieldProps } from './filterForm';
 import { FilterSheet } from './FilterSheet';
 import { PriceFilter } from './PriceFilter';
 import { SortChip } from './SortChip';

@@ -1,5 +1,5 @@
 import type { DateSelection } from '@zaure/domain/dateSelection';
-import { AMENITIES, type Amenity, type Furnishing, type ListingType } from '@zaure/domain/listings';
+import type { Amenity, Furnishing, ListingType } from '@zaure/domain/listings';
 import { INVALID_AMOUNT_MESSAGE, parseAmount } from '@zaure/domain/money';
 import type { PriceUnit } from '@zaure/domain/pricing';
 import { searchFiltersSchema } from '@zaure/domain/search';
@@ -31,12 +31,6 @@ export type PriceFieldName = keyof typeof PRICE_FILTER_NAMES;
 
 export function getDefaultPriceUnit(type: ListingType | null): PriceUnit {
   return type === 'apartment' ? 'year' : 'night';
-}
-
-/** Keeps the order of AMENITIES, so equal selections give equal query keys. */
-export function invertAmenitySelection(amenities: Amenity[], amenity: Amenity): Amenity[] {
-  if (amenities.includes(amenity)) return amenities.filter((selected) => selected !== amenity);
-  return AMENITIES.filter((candidate) => candidate === amenity || amenities.includes(candidate));
 }
 
 export function toFilterValues(filters: ListingFilters): FilterValues {

@@ -20,7 +20,7 @@ export function ListingTypeChips(): ReactElement {
           icon={LISTING_TYPE_DISPLAY[type].icon}
           label={`${LISTING_TYPE_DISPLAY[type].label}s`}
           onPress={() => openSearch({ filters: { type } })}
-          className="grow"
+          className="grow !px-2"
         />
       ))}
     </ScrollView>

@@ -28,7 +28,9 @@ export function MapSearchStatus(props: MapSearchStatusProps): ReactElement | nul
   if (!statusText) return null;
 
   return (
-    <View style={SHADOWS.card} className="mx-4 self-center rounded-card bg-surface px-4 py-2.5">
+    <View
+      style={SHADOWS.card}
+      className="mx-4 self-center rounded-card border border-border bg-surface px-4 py-2.5">
       <AppText aria-live="polite" variant="small" weight="bold" className="text-center">
         {statusText}
       </AppText>

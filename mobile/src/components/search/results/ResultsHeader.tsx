@@ -32,7 +32,7 @@ export function ResultsHeader({ search }: { search: SearchCriteria }): ReactElem
         aria-label={`Change area: ${search.area.label}, ${summary}`}
         onPress={() => navigation.navigate('LocationEntry')}
         style={SHADOWS.card}
-        className="min-h-[52px] flex-1 flex-row items-center gap-2 rounded-full bg-surface pl-5 pr-4 active:opacity-70">
+        className="min-h-[52px] flex-1 flex-row items-center gap-2 rounded-full border border-border bg-surface pl-5 pr-4 active:opacity-70">
         <View className="flex-1 py-1">
           <AppText variant="small" weight="extrabold" numberOfLines={1}>
             {search.area.label}

@@ -28,7 +28,7 @@ export function ResultsList({ search, query, onShowMap }: ResultsListProps): Rea
 
   const header = firstPage && (
     <View className="-mt-4 flex-row items-center gap-3 pb-1">
-      <View aria-live="polite" className="flex-1 py-1">
+      <View aria-live="polite" className="flex-1 py-1.5">
         <AppText weight="bold">{formatResultCount(firstPage)}</AppText>
         {firstPage.correctedQuery !== null && (
           <AppText variant="small" color="textMuted">
