@@ -12,6 +12,7 @@ const UNREAD_NOTIFICATION_DAYS = 2;
 
 interface CompletedBooking {
   id: string;
+  listingId: string;
   tenantId: string;
   closedAt: Date;
 }
@@ -23,13 +24,18 @@ function listCompletedBookings(
 ): Promise<CompletedBooking[]> {
   return database
     .selectFrom('bookings')
-    .select(['id', 'tenantId', 'closedAt'])
+    .select(['id', 'listingId', 'tenantId', 'closedAt'])
     .where('status', '=', 'completed')
     .where('closedAt', '<', closedBefore)
     .orderBy('closedAt')
     .orderBy('sequenceNumber')
     .$narrowType<{ closedAt: NotNull }>()
     .execute();
+}
+
+function groupByListing(bookings: CompletedBooking[]): CompletedBooking[] {
+  const listingIds = [...new Set(bookings.map((booking) => booking.listingId))];
+  return listingIds.flatMap((id) => bookings.filter((booking) => booking.listingId === id));
 }
 
 async function markReviewNotificationsRead(database: Database, createdBefore: Date): Promise<void> {
@@ -52,9 +58,11 @@ export async function seedReviews(
     addToInstant(now, -REVIEW_DELAY_HOURS, 'hour')
   );
   const unreviewedBooking = bookings.findLast((booking) => booking.tenantId === userIds.amaka);
+  // The bookings of one listing take consecutive samples, so no listing repeats a text.
+  const groupedBookings = groupByListing(bookings);
 
-  for (const [index, booking] of bookings.entries()) {
-    const input = SAMPLE_REVIEWS[index % SAMPLE_REVIEWS.length];
+  for (const booking of bookings) {
+    const input = SAMPLE_REVIEWS[groupedBookings.indexOf(booking) % SAMPLE_REVIEWS.length];
     if (!input || booking === unreviewedBooking) continue;
     fakes.clock.setTime(addToInstant(booking.closedAt, REVIEW_DELAY_HOURS, 'hour'));
     await createReview(

@@ -38,7 +38,7 @@ export const SAMPLE_REVIEWS: ReviewInput[] = [
   },
   {
     starCount: 5,
-    text: 'I felt safe as a woman travelling alone. Rides were easy to get, and there is good food a short walk away.',
+    text: 'I felt safe travelling alone. Rides were easy to get, and there is good food a short walk away.',
   },
   {
     starCount: 4,

@@ -19,7 +19,7 @@ export function AccountLayout({ avatar, children }: AccountLayoutProps): ReactEl
       <ScreenStatusBar backdrop="gradient" />
       <BrandGradient style={{ height: useSafeAreaInsets().top }} />
       <ScrollBody className="gap-2">
-        <View className="items-center pt-[60px]">
+        <View className="items-center pt-[72px]">
           {/* The gradient extends above the content, where iOS overscroll reveals it. */}
           <BrandGradient className="absolute inset-x-0 -top-96 bottom-11 overflow-hidden rounded-hero">
             <Skyline />

@@ -1,9 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useFormState, type Control, type FieldValues } from 'react-hook-form';
-import { FormErrorNotice } from './FormErrorNotice';
+import type { Control, FieldValues } from 'react-hook-form';
+import { FormSubmitButton } from './FormSubmitButton';
 import { ScrollBody } from './ScrollBody';
 import { StackHeader } from './StackHeader';
-import { SubmitButton } from './SubmitButton';
 import { UnsavedChangesGuard } from './UnsavedChangesGuard';
 
 interface FormScreenLayoutProps<Values extends FieldValues, Output> {
@@ -25,17 +24,13 @@ export function FormScreenLayout<Values extends FieldValues, Output>({
   onSubmit,
   children,
 }: FormScreenLayoutProps<Values, Output>): ReactElement {
-  const { isSubmitting } = useFormState({ control });
   const footer = (
-    <>
-      <FormErrorNotice control={control} />
-      <SubmitButton
-        label={submitLabel}
-        offlineAction={offlineAction}
-        isLoading={isSubmitting}
-        onPress={onSubmit}
-      />
-    </>
+    <FormSubmitButton
+      control={control}
+      label={submitLabel}
+      offlineAction={offlineAction}
+      onPress={onSubmit}
+    />
   );
 
   return (

@@ -35,7 +35,7 @@ export const INTRODUCTION_PAGES: IntroductionPageContent[] = [
   {
     icon: 'lock-closed',
     title: 'Your money is protected',
-    message: 'Pay in the app. The owner gets the money only a day after you check in.',
+    message: 'Pay in the app. We hold your money until a day after you check in.',
     highlights: [
       { icon: 'card', label: 'Card, transfer or USSD' },
       { icon: 'refresh-circle', label: 'Refunded if declined' },

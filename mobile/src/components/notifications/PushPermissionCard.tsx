@@ -15,8 +15,8 @@ export function PushPermissionCard(): ReactElement | null {
     <Card className="gap-3 p-4">
       <ListRow
         leading={<IconCircle icon="notifications-off-outline" tone="warning" />}
-        title="Notifications are off on this phone"
-        subtitle="You only see updates when you open Zaure."
+        title="Notifications are off"
+        subtitle="This phone shows you updates only when you open Zaure."
       />
       {permission === 'requestable' ? (
         <PillButton isCompact label="Turn on notifications" onPress={requestPermission} />

@@ -5,7 +5,7 @@ import { MAX_REVIEW_LENGTH, reviewInputSchema } from '@zaure/domain/reviews';
 import { groupDigits } from '@zaure/domain/text';
 import type { ReactElement } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useCreateReviewMutation } from '../../api/reviews';
 import { useFormCompletion } from '../../hooks/useFormCompletion';
 import { createSubmitHandler } from '../../lib/forms';
@@ -38,10 +38,16 @@ export function ReviewForm({ booking }: { booking: Booking }): ReactElement {
   const rating = useController({ control: form.control, name: 'starCount' });
   const text = useWatch({ control: form.control, name: 'text' }) ?? '';
 
-  const handleSubmit = createSubmitHandler(form, async (input) => {
+  const submitReview = createSubmitHandler(form, async (input) => {
     await createMutation.mutateAsync(input);
     completeForm('Thank you. Your review is posted.');
   });
+
+  function handleSubmit(): void {
+    // With the keyboard open, the stars and their error can be scrolled out of view.
+    Keyboard.dismiss();
+    void submitReview();
+  }
 
   return (
     <FormScreenLayout

@@ -1,11 +1,11 @@
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import LogoMark from '../../../assets/logo-mark.svg';
 import { AccountLayout } from '../../components/accounts/AccountLayout';
 import { AccountSummary } from '../../components/accounts/AccountSummary';
 import { ActivityMenu } from '../../components/accounts/ActivityMenu';
 import { AppearanceRow } from '../../components/accounts/AppearanceRow';
+import { LogoMark } from '../../components/accounts/LogoMark';
 import { SignInInvitation } from '../../components/accounts/SignInInvitation';
 import { SignOutRow } from '../../components/accounts/SignOutRow';
 import { AppText } from '../../components/common/AppText';
@@ -17,7 +17,7 @@ import { useCurrentUser } from '../../stores/sessionStore';
 function LogoAvatar(): ReactElement {
   return (
     <View className="rounded-full bg-brandTint p-5">
-      <LogoMark width={48} height={48} />
+      <LogoMark size={48} />
     </View>
   );
 }

@@ -13,8 +13,10 @@ import { FormTextField } from '../../components/common/FormTextField';
 import { Notice } from '../../components/common/Notice';
 import { useFormCompletion } from '../../hooks/useFormCompletion';
 import { createSubmitHandler } from '../../lib/forms';
+import { useCurrentUser } from '../../stores/sessionStore';
 
 export function PasswordFormScreen(): ReactElement {
+  const canResetByEmail = Boolean(useCurrentUser()?.email);
   const changeMutation = useChangePasswordMutation();
   const completeForm = useFormCompletion();
   const form = useForm({
@@ -40,7 +42,7 @@ export function PasswordFormScreen(): ReactElement {
         control={form.control}
         name="password"
         label="Current password"
-        hint="Forgotten it? Sign out, then tap “Forgot password?”"
+        hint={canResetByEmail ? 'Forgotten it? Sign out, then tap “Forgot password?”' : undefined}
         onSubmitEditing={() => form.setFocus('newPassword')}
       />
       <FormTextField

@@ -12,10 +12,9 @@ import { useResetPasswordMutation } from '../../api/accounts';
 import { NEW_PASSWORD_INPUT_PROPS } from '../../components/accounts/credentialInputProps';
 import { CredentialsLayout } from '../../components/accounts/CredentialsLayout';
 import { PromptLink } from '../../components/accounts/PromptLink';
-import { FormErrorNotice } from '../../components/common/FormErrorNotice';
+import { FormSubmitButton } from '../../components/common/FormSubmitButton';
 import { FormTextField } from '../../components/common/FormTextField';
 import { Notice } from '../../components/common/Notice';
-import { SubmitButton } from '../../components/common/SubmitButton';
 import { useSignInCompletion } from '../../hooks/useSignInCompletion';
 import { createSubmitHandler } from '../../lib/forms';
 import { showToast } from '../../lib/toasts';
@@ -67,11 +66,10 @@ export function PasswordResetScreen({ route }: PasswordResetScreenProps): ReactE
         label="New password"
         onSubmitEditing={handleSubmit}
       />
-      <FormErrorNotice control={form.control} />
-      <SubmitButton
+      <FormSubmitButton
+        control={form.control}
         label="Save and sign in"
         offlineAction="reset your password"
-        isLoading={form.formState.isSubmitting}
         onPress={handleSubmit}
       />
       <PromptLink

@@ -8,9 +8,8 @@ import { useRequestResetCodeMutation } from '../../api/accounts';
 import { IDENTIFIER_INPUT_PROPS } from '../../components/accounts/credentialInputProps';
 import { CredentialsLayout } from '../../components/accounts/CredentialsLayout';
 import { PromptLink } from '../../components/accounts/PromptLink';
-import { FormErrorNotice } from '../../components/common/FormErrorNotice';
+import { FormSubmitButton } from '../../components/common/FormSubmitButton';
 import { FormTextField } from '../../components/common/FormTextField';
-import { SubmitButton } from '../../components/common/SubmitButton';
 import { createSubmitHandler } from '../../lib/forms';
 
 export function ResetCodeRequestScreen({
@@ -41,11 +40,10 @@ export function ResetCodeRequestScreen({
         returnKeyType="send"
         onSubmitEditing={handleSubmit}
       />
-      <FormErrorNotice control={form.control} />
-      <SubmitButton
+      <FormSubmitButton
+        control={form.control}
         label="Send code"
         offlineAction="get a code"
-        isLoading={form.formState.isSubmitting}
         onPress={handleSubmit}
       />
       <View>

@@ -11,9 +11,8 @@ import {
 } from '../../components/accounts/credentialInputProps';
 import { CredentialsLayout } from '../../components/accounts/CredentialsLayout';
 import { PromptLink } from '../../components/accounts/PromptLink';
-import { FormErrorNotice } from '../../components/common/FormErrorNotice';
+import { FormSubmitButton } from '../../components/common/FormSubmitButton';
 import { FormTextField } from '../../components/common/FormTextField';
-import { SubmitButton } from '../../components/common/SubmitButton';
 import { TextButton } from '../../components/common/TextButton';
 import { useSignInCompletion } from '../../hooks/useSignInCompletion';
 import { createSubmitHandler } from '../../lib/forms';
@@ -63,11 +62,10 @@ export function SignInScreen(): ReactElement {
         onSubmitEditing={handleSubmit}
       />
       <TextButton label="Forgot password?" onPress={openPasswordReset} className="-my-3 self-end" />
-      <FormErrorNotice control={form.control} />
-      <SubmitButton
+      <FormSubmitButton
+        control={form.control}
         label="Sign in"
         offlineAction="sign in"
-        isLoading={form.formState.isSubmitting}
         onPress={handleSubmit}
       />
       <PromptLink

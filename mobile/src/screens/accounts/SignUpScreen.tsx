@@ -12,12 +12,12 @@ import {
 } from '../../components/accounts/credentialInputProps';
 import { CredentialsLayout } from '../../components/accounts/CredentialsLayout';
 import { PromptLink } from '../../components/accounts/PromptLink';
-import { FormErrorNotice } from '../../components/common/FormErrorNotice';
+import { FormSubmitButton } from '../../components/common/FormSubmitButton';
 import { FormTextField } from '../../components/common/FormTextField';
-import { SubmitButton } from '../../components/common/SubmitButton';
 import { LegalConsent } from '../../components/legal/LegalConsent';
 import { useSignInCompletion } from '../../hooks/useSignInCompletion';
 import { createSubmitHandler } from '../../lib/forms';
+import { showToast } from '../../lib/toasts';
 
 export function SignUpScreen(): ReactElement {
   const navigation = useNavigation();
@@ -29,7 +29,9 @@ export function SignUpScreen(): ReactElement {
   });
 
   const handleSubmit = createSubmitHandler(form, async (input) => {
-    await signUpMutation.mutateAsync(input);
+    const { user } = await signUpMutation.mutateAsync(input);
+    if (!user.email)
+      showToast('info', 'Add your email in Profile in case you forget your password.');
     completeSignIn();
   });
 
@@ -59,11 +61,10 @@ export function SignUpScreen(): ReactElement {
         onSubmitEditing={handleSubmit}
       />
       <LegalConsent />
-      <FormErrorNotice control={form.control} />
-      <SubmitButton
+      <FormSubmitButton
+        control={form.control}
         label="Create account"
         offlineAction="create an account"
-        isLoading={form.formState.isSubmitting}
         onPress={handleSubmit}
       />
       <PromptLink

@@ -14,7 +14,6 @@ import { Router, type Response } from 'express';
 import type { ServerContext } from '../../lib/context';
 import type { RateLimit } from '../../lib/rateLimiter';
 import { validateInput } from '../../lib/validation';
-import { authenticateRequest } from './authentication.service';
 import { signIn, signUp } from './credentials.service';
 import { resetPassword } from './passwords.service';
 import { createProfileRouter } from './profile.routes';

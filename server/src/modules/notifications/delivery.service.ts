@@ -17,6 +17,8 @@ import {
 
 const BATCH_SIZE = 1_000;
 const PUSH_CONCURRENCY = 25;
+// Runs after jobs of the default priority, so a mass alert cannot delay a refund.
+const BULK_JOB_PRIORITY = 1;
 
 export const DELIVER_NOTIFICATIONS_JOB: Job = { name: 'deliver_notifications', run: deliverBatch };
 
@@ -40,10 +42,11 @@ export async function notifyUsers(
   payload: NotificationPayload
 ): Promise<void> {
   const createdAt = context.clock.getCurrentTime();
+  const priority = userIds.length > 1 ? BULK_JOB_PRIORITY : undefined;
   for (let startIndex = 0; startIndex < userIds.length; startIndex += BATCH_SIZE) {
     const batch = { id: randomUUID(), userIds: userIds.slice(startIndex, startIndex + BATCH_SIZE) };
     await insertNotificationBatch(transaction, { ...batch, kind, payload, createdAt });
-    await enqueueJob(transaction, DELIVER_NOTIFICATIONS_JOB, batch.id);
+    await enqueueJob(transaction, DELIVER_NOTIFICATIONS_JOB, batch.id, priority);
   }
 }
 

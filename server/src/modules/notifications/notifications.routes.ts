@@ -8,12 +8,7 @@ import {
 import { pageQuerySchema, type Page } from '@zaure/domain/pagination';
 import { Router, type Response } from 'express';
 import type { ServerContext } from '../../lib/context';
-import {
-  createPage,
-  decodeCursor,
-  sequenceCursorSchema,
-  timeCursorSchema,
-} from '../../lib/pagination';
+import { createPage, decodeCursor, timeSequenceCursorSchema } from '../../lib/pagination';
 import { validateId, validateInput } from '../../lib/validation';
 import { authenticateRequest } from '../accounts/authentication.service';
 import { toNotification } from './notifications.mapper';
@@ -26,8 +21,6 @@ import {
 import { getPushPreferences, setPushPreference } from './push.repository';
 import { registerPushToken } from './pushTokens.service';
 
-const cursorSchema = timeCursorSchema.pick(['time']).concat(sequenceCursorSchema);
-
 export function createNotificationsRouter(context: ServerContext): Router {
   const { database, clock } = context;
   const router = Router();
@@ -35,7 +28,7 @@ export function createNotificationsRouter(context: ServerContext): Router {
   router.get('/notifications', async (request, response: Response<Page<Notification>>) => {
     const user = await authenticateRequest(context, request);
     const { cursor, limit } = await validateInput(pageQuerySchema, request.query);
-    const keyset = decodeCursor(cursorSchema, cursor);
+    const keyset = decodeCursor(timeSequenceCursorSchema, cursor);
     const rows = await listNotifications(database, user.id, limit + 1, keyset);
     response.json(
       createPage(rows, limit, toNotification, ({ createdAt, sequenceNumber }) => ({
