@@ -17,6 +17,8 @@ function createProject({ watchPlugins: _watchPlugins, ...preset }) {
     resolver: 'react-native-worklets/jest/resolver.js',
     moduleNameMapper: {
       ...preset.moduleNameMapper,
+      // Metro also takes the source. The worklets in the CommonJS build capture all of React Native.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
       '\\.svg$': '<rootDir>/tests/mobile/support/SvgMock.tsx',
     },
     transform: {

@@ -25,6 +25,7 @@ export function startConnectionMonitor(serverUrl: string): () => void {
   // NetInfo's own reachability check would call a third-party host.
   NetInfo.configure({ reachabilityShouldRun: () => false });
 
+  onlineManager.setOnline(selectIsOnline(useConnectionStore.getState()));
   const unsubscribeFromStore = useConnectionStore.subscribe((state) => {
     onlineManager.setOnline(selectIsOnline(state));
   });
