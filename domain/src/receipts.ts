@@ -2,8 +2,7 @@ import type { BookingStatus, Quote } from './bookings';
 import { formatDate, formatLagosTime } from './calendarDates';
 import { formatNaira } from './money';
 import type { PaymentMethod, Refund } from './payments';
-import { SERVICE_FEE_PERCENT } from './pricing';
-import { formatCount } from './text';
+import { listPriceLines, type ValueLine } from './priceLines';
 
 export const PAYMENT_METHOD_LABELS: Record<PaymentMethod, string> = {
   card: 'Card',
@@ -27,12 +26,6 @@ export interface Receipt extends Quote {
   refunds: Refund[];
 }
 
-export interface ReceiptLine {
-  label: string;
-  value: string;
-  isTotal?: boolean;
-}
-
 /** Keeps the receipt of a booking that is not in force from passing as proof of a stay. */
 export const RECEIPT_WARNINGS: Partial<Record<BookingStatus, string>> = {
   requested: 'The owner has not accepted this booking yet.',
@@ -46,7 +39,7 @@ export const RECEIPT_FOOTNOTE =
 const DATE_TEMPLATE = 'D MMM YYYY';
 
 /** The screen and the PDF both print these lines, so they cannot differ. */
-export function listReceiptDetails(receipt: Receipt): ReceiptLine[] {
+export function listReceiptDetails(receipt: Receipt): ValueLine[] {
   const startText = formatDate(receipt.startDate, DATE_TEMPLATE);
   return [
     { label: 'Tenant', value: receipt.tenantName },
@@ -59,7 +52,7 @@ export function listReceiptDetails(receipt: Receipt): ReceiptLine[] {
   ];
 }
 
-function toRefundLine({ amountKobo, refundedAt }: Refund): ReceiptLine {
+function toRefundLine({ amountKobo, refundedAt }: Refund): ValueLine {
   return {
     label: refundedAt
       ? `Refunded on ${formatLagosTime(refundedAt, DATE_TEMPLATE)}`
@@ -68,14 +61,9 @@ function toRefundLine({ amountKobo, refundedAt }: Refund): ReceiptLine {
   };
 }
 
-export function listReceiptAmounts(receipt: Receipt): ReceiptLine[] {
-  const periodText = formatCount(receipt.periodCount, receipt.priceUnit);
+export function listReceiptAmounts(receipt: Receipt): ValueLine[] {
   return [
-    {
-      label: `${formatNaira(receipt.priceKobo)} × ${periodText}`,
-      value: formatNaira(receipt.subtotalKobo),
-    },
-    { label: `Service fee (${SERVICE_FEE_PERCENT}%)`, value: formatNaira(receipt.serviceFeeKobo) },
+    ...listPriceLines(receipt),
     { label: 'Total paid', value: formatNaira(receipt.totalKobo), isTotal: true },
     ...receipt.refunds.map(toRefundLine),
   ];

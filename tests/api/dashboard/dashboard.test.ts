@@ -1,10 +1,21 @@
 import { describe, expect, test } from 'vitest';
 import { signUpOwner } from '../../support/accounts';
 import { getSuccessBody, signedOutClient } from '../../support/apiClient';
-import { createApartmentListing, createCompletedBooking, createConfirmedBooking, createPendingBooking, createRequestedBooking } from '../../support/bookings';
+import {
+  createApartmentListing,
+  createCompletedBooking,
+  createConfirmedBooking,
+  createPendingBooking,
+  createRequestedBooking,
+} from '../../support/bookings';
 import { setClock } from '../../support/control';
 import { createPayout } from '../../support/earnings';
-import { createDraftListing, createPendingListing, createVerifiedListing, rejectListing } from '../../support/listings';
+import {
+  createDraftListing,
+  createPendingListing,
+  createVerifiedListing,
+  rejectListing,
+} from '../../support/listings';
 import { addPayoutAccount } from '../../support/payouts';
 
 function getDashboard(owner) {
@@ -100,7 +111,11 @@ describe('bookings', () => {
 
     expect(requests).toMatchObject({
       count: 4,
-      bookings: [{ startDate: '2027-06-01' }, { startDate: '2027-05-01' }, { startDate: '2027-04-01' }],
+      bookings: [
+        { startDate: '2027-06-01' },
+        { startDate: '2027-05-01' },
+        { startDate: '2027-04-01' },
+      ],
     });
   });
 
@@ -147,7 +162,11 @@ describe('listings', () => {
 
     const { unverifiedListings } = await getDashboard(owner);
 
-    expect(unverifiedListings.map(({ status }) => status)).toEqual(['rejected', 'draft', 'pending']);
+    expect(unverifiedListings.map(({ status }) => status)).toEqual([
+      'rejected',
+      'draft',
+      'pending',
+    ]);
   });
 
   test('weights the rating of each listing by its review count', async () => {

@@ -2,7 +2,14 @@ import { parse } from 'csv-parse/sync';
 import { describe, expect, test } from 'vitest';
 import { signUpOwner, signUpTenant } from '../../support/accounts';
 import { getSuccessBody, signedOutClient } from '../../support/apiClient';
-import { createApartmentListing, createConfirmedBooking, createPendingBooking, createRequestedBooking, payBooking, requestCancellation } from '../../support/bookings';
+import {
+  createApartmentListing,
+  createConfirmedBooking,
+  createPendingBooking,
+  createRequestedBooking,
+  payBooking,
+  requestCancellation,
+} from '../../support/bookings';
 import { setClock } from '../../support/control';
 import { createPayout } from '../../support/earnings';
 import { createVerifiedListing } from '../../support/listings';
@@ -33,8 +40,20 @@ describe('monthly totals', () => {
     const months = await listMonths(listing.owner);
 
     expect(months).toEqual([
-      { month: '2027-03', paidKobo: 60_000_00, scheduledKobo: 40_000_00, failedKobo: 0, totalKobo: 100_000_00 },
-      { month: '2027-05', paidKobo: 0, scheduledKobo: 20_000_00, failedKobo: 0, totalKobo: 20_000_00 },
+      {
+        month: '2027-03',
+        paidKobo: 60_000_00,
+        scheduledKobo: 40_000_00,
+        failedKobo: 0,
+        totalKobo: 100_000_00,
+      },
+      {
+        month: '2027-05',
+        paidKobo: 0,
+        scheduledKobo: 20_000_00,
+        failedKobo: 0,
+        totalKobo: 20_000_00,
+      },
     ]);
   });
 
@@ -152,6 +171,8 @@ describe('CSV export', () => {
 
     const response = await owner.get('/earnings/export', { period });
 
-    expect(response.body.fieldErrors).toEqual({ period: 'Choose a year like 2027 or a month like 2027-03.' });
+    expect(response.body.fieldErrors).toEqual({
+      period: 'Choose a year like 2027 or a month like 2027-03.',
+    });
   });
 });

@@ -1,7 +1,11 @@
 import { expect, test } from 'vitest';
 import { signUpTenant } from '../../support/accounts';
 import { getSuccessBody, signedOutClient } from '../../support/apiClient';
-import { createConfirmedBooking, createPendingBooking, requestCancellation } from '../../support/bookings';
+import {
+  createConfirmedBooking,
+  createPendingBooking,
+  requestCancellation,
+} from '../../support/bookings';
 import { runJobs, setClock } from '../../support/control';
 import { createPayout } from '../../support/earnings';
 import { createVerifiedListing } from '../../support/listings';
@@ -75,7 +79,12 @@ test('lists a payout at the time that it was paid', async () => {
   const { items } = await getHistory(listing.owner);
 
   expect(items).toMatchObject([
-    { kind: 'payout', status: 'paid', amountKobo: 60_000_00, occurredAt: '2027-03-05T08:00:00.000Z' },
+    {
+      kind: 'payout',
+      status: 'paid',
+      amountKobo: 60_000_00,
+      occurredAt: '2027-03-05T08:00:00.000Z',
+    },
   ]);
 });
 

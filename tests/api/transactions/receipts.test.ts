@@ -2,7 +2,13 @@ import { extractText } from 'unpdf';
 import { describe, expect, test } from 'vitest';
 import { signUpTenant } from '../../support/accounts';
 import { getSuccessBody } from '../../support/apiClient';
-import { createApartmentListing, createConfirmedBooking, createPendingBooking, createRequestedBooking, requestCancellation } from '../../support/bookings';
+import {
+  createApartmentListing,
+  createConfirmedBooking,
+  createPendingBooking,
+  createRequestedBooking,
+  requestCancellation,
+} from '../../support/bookings';
 import { runJobs } from '../../support/control';
 import { createVerifiedListing } from '../../support/listings';
 import { startPayment } from '../../support/payments';
@@ -93,14 +99,17 @@ describe('PDF', () => {
     expect(lines).toContain(expectedLine);
   });
 
-  test.each(['This booking was cancelled.', 'Refunded on 1 Feb 2027 ₦31,500'])('prints "%s" after a cancellation', async (expectedLine) => {
-    const listing = await createVerifiedListing({ cancellationPolicy: 'moderate' });
-    const booking = await createConfirmedBooking(listing);
-    await requestCancellation(booking.tenant, booking);
-    await runJobs();
+  test.each(['This booking was cancelled.', 'Refunded on 1 Feb 2027 ₦31,500'])(
+    'prints "%s" after a cancellation',
+    async (expectedLine) => {
+      const listing = await createVerifiedListing({ cancellationPolicy: 'moderate' });
+      const booking = await createConfirmedBooking(listing);
+      await requestCancellation(booking.tenant, booking);
+      await runJobs();
 
-    const lines = await listPdfLines(booking);
+      const lines = await listPdfLines(booking);
 
-    expect(lines).toContain(expectedLine);
-  });
+      expect(lines).toContain(expectedLine);
+    }
+  );
 });

@@ -17,21 +17,15 @@ function LegendItem({ label, className }: { label: string; className: string }):
 
 export function CalendarLegend({ calendar }: { calendar: OwnerCalendar }): ReactElement {
   const hasSeveralRooms = calendar.roomCount > 1;
-  const hasHold = calendar.days.some((day) => day.heldRoomCount > 0);
   const hasExternalBlock = calendar.days.some((day) => day.hasExternalBlock);
 
   return (
     <View aria-hidden className="flex-row flex-wrap justify-center gap-x-4 gap-y-2">
       <LegendItem
-        label={hasSeveralRooms ? 'Full' : 'Booked'}
+        label={hasSeveralRooms ? `All ${calendar.roomCount} booked` : 'Booked'}
         className="border-brandSolid bg-brandSolid"
       />
-      {(hasSeveralRooms || hasHold) && (
-        <LegendItem
-          label={hasSeveralRooms ? 'Partly booked' : 'Being paid for'}
-          className="border-brand bg-brandTint"
-        />
-      )}
+      {hasSeveralRooms && <LegendItem label="Rooms left" className="border-brand bg-brandTint" />}
       <LegendItem label="Blocked by you" className="border-inputBorder bg-surfaceSubtle" />
       {hasExternalBlock && (
         <LegendItem label="Other calendar" className="border-warning bg-warningTint" />

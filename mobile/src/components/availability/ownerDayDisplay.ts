@@ -9,13 +9,14 @@ import {
 import { formatCount } from '@zaure/domain/text';
 import type { DayDisplay } from '../calendar/DayCell';
 
-/** The captions apply only to a listing with several rooms. */
-const UNAVAILABLE_DISPLAYS = {
-  booked: { variant: 'solid', statusLabel: 'booked', caption: 'Full' },
+const STATUS_DISPLAYS: Record<DayStatus, DayDisplay> = {
+  available: { variant: 'default' },
+  partly_booked: { variant: 'tint' },
+  booked: { variant: 'solid', statusLabel: 'booked' },
   held: { variant: 'tint', statusLabel: 'held while a tenant pays', caption: 'Held' },
-  blocked: { variant: 'blocked', statusLabel: 'blocked', caption: 'Off' },
-  external: { variant: 'warning', statusLabel: 'blocked by another calendar', caption: 'Off' },
-} satisfies Partial<Record<DayStatus, DayDisplay>>;
+  blocked: { variant: 'blocked', statusLabel: 'blocked' },
+  external: { variant: 'warning', statusLabel: 'blocked by another calendar' },
+};
 
 function getStatusDisplay(
   calendar: OwnerCalendar,
@@ -23,17 +24,12 @@ function getStatusDisplay(
   today: CalendarDate
 ): DayDisplay {
   const status = getDayStatus(calendar, date);
-  const hasSeveralRooms = calendar.roomCount > 1;
-  if (status !== 'available' && status !== 'partly_booked') {
-    const { caption, ...display } = UNAVAILABLE_DISPLAYS[status];
-    return hasSeveralRooms ? { ...display, caption } : display;
-  }
+  if (status === 'available' && date === today) return { variant: 'today' };
+  if (status !== 'partly_booked') return STATUS_DISPLAYS[status];
 
-  const availableVariant = date === today ? 'today' : 'default';
-  if (!hasSeveralRooms) return { variant: availableVariant };
   const { availableRoomCount } = getCalendarDay(calendar, date);
   return {
-    variant: status === 'partly_booked' ? 'tint' : availableVariant,
+    ...STATUS_DISPLAYS[status],
     statusLabel: `${formatCount(availableRoomCount, 'room')} left`,
     caption: `${availableRoomCount} left`,
   };
@@ -63,5 +59,6 @@ export function getOwnerDayDisplay(
     isJoinedToPrevious: date > today && getKey(addToDate(date, -1, 'day')) === getKey(date),
     isJoinedToNext: getKey(addToDate(date, 1, 'day')) === getKey(date),
   };
-  return isSelected(date) ? { ...display, variant: 'inverse', statusLabel: 'selected' } : display;
+  if (!isSelected(date) || getDayStatus(calendar, date) === 'booked') return display;
+  return { ...display, variant: 'inverse', statusLabel: 'selected' };
 }

@@ -29,7 +29,7 @@ export function EarningsHero({ dashboard }: { dashboard: Dashboard }): ReactElem
       onPress={() => navigation.navigate('Earnings')}
       className="active:opacity-80">
       <BrandGradient direction="diagonal" className="overflow-hidden rounded-sheet p-5">
-        <Skyline />
+        <Skyline className="opacity-60" />
         <View className="flex-row items-center justify-between">
           <AppText variant="small" weight="bold" color="navy">
             Earned in {formatDate(getToday(), 'MMMM')}

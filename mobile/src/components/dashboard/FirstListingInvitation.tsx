@@ -36,13 +36,15 @@ const BENEFITS: (IconCircleProps & { title: string; subtitle: string })[] = [
 /** The Dashboard of a user who has no listing. */
 export function FirstListingInvitation(): ReactElement {
   const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
 
   return (
     <>
       <ScreenStatusBar backdrop="gradient" />
-      <BrandGradient style={{ height: useSafeAreaInsets().top }} />
       <ScrollView bounces={false}>
-        <BrandGradient className="gap-1 overflow-hidden rounded-b-hero px-6 pb-20 pt-5">
+        <BrandGradient
+          style={{ paddingTop: insets.top + 32 }}
+          className="gap-1 overflow-hidden rounded-b-hero px-6 pb-28">
           <Skyline />
           <AppText role="heading" variant="display" color="navy">
             Earn from your place
@@ -58,6 +60,8 @@ export function FirstListingInvitation(): ReactElement {
           ))}
         </View>
       </ScrollView>
+      {/* Keeps scrolled content from showing behind the status bar. */}
+      <BrandGradient style={{ height: insets.top }} className="absolute inset-x-0 top-0" />
       <SubmitButton
         label="List your place"
         offlineAction="list your place"

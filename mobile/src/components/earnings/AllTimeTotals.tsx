@@ -6,13 +6,11 @@ import { AppText } from '../common/AppText';
 
 function TotalTile({ label, amountKobo }: { label: string; amountKobo: number }): ReactElement {
   return (
-    <View accessible className="flex-1 rounded-card bg-surfaceSubtle px-3.5 py-2.5">
+    <View accessible className="min-w-[45%] grow rounded-card bg-surfaceSubtle px-3.5 py-2.5">
       <AppText variant="caption" color="textMuted">
         {label}
       </AppText>
-      <AppText weight="extrabold" numberOfLines={1} adjustsFontSizeToFit>
-        {formatNaira(amountKobo)}
-      </AppText>
+      <AppText weight="extrabold">{formatNaira(amountKobo)}</AppText>
     </View>
   );
 }
@@ -21,7 +19,7 @@ export function AllTimeTotals({ earnings }: { earnings: Earnings }): ReactElemen
   const { paidKobo, totalKobo } = sumEarnings(earnings.months);
 
   return (
-    <View className="flex-row gap-3">
+    <View className="flex-row flex-wrap gap-3">
       <TotalTile label="Paid to you so far" amountKobo={paidKobo} />
       <TotalTile label="Still to come" amountKobo={totalKobo - paidKobo} />
     </View>

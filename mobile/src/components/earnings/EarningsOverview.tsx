@@ -35,7 +35,7 @@ export function EarningsOverview({
         <EmptyView
           icon="wallet"
           title="No earnings yet"
-          message="You get your whole price for each booking, a day after the tenant checks in."
+          message="You get your whole price for each booking, a day after check-in."
         />
       </ScrollBody>
     );

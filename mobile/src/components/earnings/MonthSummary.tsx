@@ -40,8 +40,8 @@ export function MonthSummary({
 
   return (
     <View>
-      <View className="flex-row items-center gap-2">
-        <View accessible aria-live="polite" className="flex-1">
+      <View className="flex-row flex-wrap-reverse items-center justify-end gap-x-2">
+        <View accessible aria-live="polite" className="shrink grow">
           <AppText variant="small" color="textMuted">
             {formatMonth(month)}
           </AppText>
@@ -49,18 +49,20 @@ export function MonthSummary({
             {formatNaira(earnings.totalKobo)}
           </AppText>
         </View>
-        <CircleButton
-          icon="chevron-back"
-          label="Previous month"
-          isDisabled={knownMonths.every((knownMonth) => knownMonth >= month)}
-          onPress={() => onMonthChange(addMonths(month, -1))}
-        />
-        <CircleButton
-          icon="chevron-forward"
-          label="Next month"
-          isDisabled={knownMonths.every((knownMonth) => knownMonth <= month)}
-          onPress={() => onMonthChange(addMonths(month, 1))}
-        />
+        <View className="flex-row gap-2">
+          <CircleButton
+            icon="chevron-back"
+            label="Previous month"
+            isDisabled={knownMonths.every((knownMonth) => knownMonth >= month)}
+            onPress={() => onMonthChange(addMonths(month, -1))}
+          />
+          <CircleButton
+            icon="chevron-forward"
+            label="Next month"
+            isDisabled={knownMonths.every((knownMonth) => knownMonth <= month)}
+            onPress={() => onMonthChange(addMonths(month, 1))}
+          />
+        </View>
       </View>
       <AppText variant="small" color="textMuted">
         {formatBreakdown(earnings)}

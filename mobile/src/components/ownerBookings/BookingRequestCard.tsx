@@ -8,7 +8,6 @@ import { formatStayDate } from '../checkout/stayLabels';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { Card } from '../common/Card';
-import { ListRow } from '../common/ListRow';
 import { BookingRequestActions } from './BookingRequestActions';
 import { ResponseDeadlineBadge } from './ResponseDeadlineBadge';
 
@@ -22,13 +21,20 @@ export function BookingRequestCard({ booking }: { booking: Booking }): ReactElem
         role="button"
         onPress={() => navigation.navigate('Booking', { bookingId: booking.id })}
         className="gap-3 active:opacity-70">
-        <ListRow
-          title={booking.tenant.displayName}
-          maxTitleLines={2}
-          subtitle={booking.listing.title}
-          leading={<Avatar user={booking.tenant} />}
-          trailing={<ResponseDeadlineBadge booking={booking} />}
-        />
+        <View className="flex-row items-center gap-3">
+          <Avatar user={booking.tenant} />
+          <View className="flex-1">
+            <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+              <AppText weight="bold" numberOfLines={2} className="shrink">
+                {booking.tenant.displayName}
+              </AppText>
+              <ResponseDeadlineBadge booking={booking} />
+            </View>
+            <AppText variant="small" color="textMuted" numberOfLines={1}>
+              {booking.listing.title}
+            </AppText>
+          </View>
+        </View>
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <AppText variant="small" color="textMuted">
             {periodText} from {formatStayDate(booking.startDate)} · paid

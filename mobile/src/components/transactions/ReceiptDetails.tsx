@@ -59,10 +59,7 @@ export function ReceiptDetails({ receipt }: { receipt: Receipt }): ReactElement 
           </Fragment>
         ))}
       </Card>
-      <AppText selectable variant="caption" color="textMuted" className="text-center">
-        {RECEIPT_FOOTNOTE}
-        {'\n'}Payment reference {receipt.providerRef}
-      </AppText>
+      {!warning && <Notice tone="success" message={RECEIPT_FOOTNOTE} />}
     </ScrollBody>
   );
 }

@@ -1,11 +1,11 @@
 import { formatNaira } from '@zaure/domain/money';
+import type { ValueLine } from '@zaure/domain/priceLines';
 import {
   listReceiptAmounts,
   listReceiptDetails,
   RECEIPT_FOOTNOTE,
   RECEIPT_WARNINGS,
   type Receipt,
-  type ReceiptLine,
 } from '@zaure/domain/receipts';
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
@@ -91,7 +91,7 @@ function drawDivider(document: PDFKit.PDFDocument): void {
   document.y += 3 * LINE_GAP;
 }
 
-function drawLine(document: PDFKit.PDFDocument, { label, value, isTotal }: ReceiptLine): void {
+function drawLine(document: PDFKit.PDFDocument, { label, value, isTotal }: ValueLine): void {
   const top = document.y;
   document.fontSize(isTotal ? 15 : 12);
   document.font(isTotal ? 'bold' : 'regular').fillColor(isTotal ? COLORS.text : COLORS.textMuted);

@@ -1,0 +1,62 @@
+import { addToDate, getLagosInstant } from '@zaure/domain/calendarDates';
+import { getButton, getVisibleText, openApp, pressButton } from '../../tests/e2e/support/app';
+import { signInSeedUser } from '../../tests/support/accounts';
+import { blockDates } from '../../tests/support/availability';
+import { createConfirmedBooking } from '../../tests/support/bookings';
+import { setClock } from '../../tests/support/control';
+import { captureLoadingAndError, captureScreen, scenario } from './capture';
+import { FREE_RANGE, getShowcaseListing } from './showcaseListings';
+
+const { startDate } = FREE_RANGE;
+
+/** Moves the clock to a month that has one booking and two blocked days, on any real date. */
+async function prepareListing(title: string) {
+  await setClock(getLagosInstant(addToDate(startDate, -6, 'day'), 9));
+  const listing = await getShowcaseListing(title);
+  await createConfirmedBooking(
+    listing,
+    { startDate, guestCount: 2 },
+    await signInSeedUser('amaka')
+  );
+  await blockDates(listing, [addToDate(startDate, 14, 'day'), addToDate(startDate, 15, 'day')]);
+  return listing;
+}
+
+function openCalendar(page, { id, owner }) {
+  return openApp(page, { user: owner, mode: 'owner', path: `owner/listings/${id}/calendar` });
+}
+
+scenario('availability', async ({ page, context }) => {
+  const listing = await prepareListing('2-bed near the lagoon');
+  await captureLoadingAndError(page, 'availability', /\/owner\/listings\//, () =>
+    openCalendar(page, listing)
+  );
+
+  await pressButton(page, 'Try again');
+  await page.getByText('Blocked by you').waitFor();
+  await captureScreen(page, 'availability');
+
+  await pressButton(page, /2-bed near the lagoon/);
+  await captureScreen(page, 'availability-listings');
+
+  await pressButton(page, 'Close');
+  await page.getByRole('radio', { name: 'Several days' }).click();
+  await pressButton(page, /^9 \w+ \d{4}$/);
+  await pressButton(page, /^19 \w+ \d{4}$/);
+  await page.getByText('will not change').waitFor();
+  await captureScreen(page, 'availability-range');
+
+  await context.setOffline(true);
+  await page.getByText('to change your calendar').waitFor();
+  await captureScreen(page, 'availability-offline');
+});
+
+scenario('hotel availability', async ({ page }) => {
+  await openCalendar(page, await prepareListing('Deluxe rooms at Palm Court'));
+  await getVisibleText(page, '5 left').waitFor();
+  await captureScreen(page, 'availability-hotel');
+
+  await pressButton(page, /5 rooms left/);
+  await getButton(page, 'Block 5 free rooms').waitFor();
+  await captureScreen(page, 'availability-hotel-day');
+});
