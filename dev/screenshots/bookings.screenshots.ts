@@ -1,4 +1,10 @@
-import { getButton, getVisibleText, openApp, openTab, pressButton } from '../../tests/e2e/support/app';
+import {
+  getButton,
+  getVisibleText,
+  openApp,
+  openTab,
+  pressButton,
+} from '../../tests/e2e/support/app';
 import { signInSeedUser, signUpTenant } from '../../tests/support/accounts';
 import { getSuccessBody } from '../../tests/support/apiClient';
 import { createConfirmedBooking } from '../../tests/support/bookings';
@@ -44,7 +50,9 @@ scenario('booking cancellation', async ({ page }) => {
   const user = await signInSeedUser('amaka');
   const booking = await createConfirmedBooking(listing, { startDate: FREE_RANGE.startDate }, user);
   await setRefundOutcome(booking.payment, 'pending');
-  await captureLoadingAndError(page, 'booking', /\/bookings\//, () => openApp(page, { user, path: `bookings/${booking.id}` }));
+  await captureLoadingAndError(page, 'booking', /\/bookings\//, () =>
+    openApp(page, { user, path: `bookings/${booking.id}` })
+  );
 
   await pressButton(page, 'Try again');
   await getButton(page, 'Cancel booking').scrollIntoViewIfNeeded();
@@ -60,7 +68,9 @@ scenario('booking cancellation', async ({ page }) => {
 
 scenario('booking request seen by the owner', async ({ page }) => {
   const user = await signInSeedUser('tunde');
-  const { items } = await getSuccessBody(user.get('/bookings', { role: 'owner', segment: 'pending' }));
+  const { items } = await getSuccessBody(
+    user.get('/bookings', { role: 'owner', segment: 'pending' })
+  );
   await openApp(page, { user, mode: 'owner', path: `bookings/${items[0].id}` });
   await page.getByText('Waiting for your answer').waitFor();
   await captureScreen(page, 'booking-owner-request');

@@ -99,7 +99,11 @@ scenario('checkout refusals', async ({ page, context }) => {
 });
 
 scenario('checkout for a year', async ({ page }) => {
-  const listing = await getFirstResult({ type: 'apartment', priceUnit: 'year', sort: 'price_desc' });
+  const listing = await getFirstResult({
+    type: 'apartment',
+    priceUnit: 'year',
+    sort: 'price_desc',
+  });
   await openApp(page, { path: `listings/${listing.id}` });
   await pressButton(page, 'Book');
   await page.getByText('Choose your dates').waitFor();

@@ -8,15 +8,21 @@ import { captureLoadingAndError, captureScreen, scenario } from './capture';
 import { FREE_RANGE, getShowcaseListing } from './showcaseListings';
 
 function scrollToHeading(page: Page, name: string | RegExp) {
-  return page.getByRole('heading', { name }).last().evaluate((heading: HTMLElement) => {
-    heading.style.scrollMarginTop = '124px';
-    heading.scrollIntoView();
-  });
+  return page
+    .getByRole('heading', { name })
+    .last()
+    .evaluate((heading: HTMLElement) => {
+      heading.style.scrollMarginTop = '124px';
+      heading.scrollIntoView();
+    });
 }
 
 scenario('listing detail', async ({ page, context }) => {
   const listing = await getShowcaseListing('2-bed near the lagoon');
-  await openApp(page, { user: await signInSeedUser('amaka'), path: getStayPath(listing, FREE_RANGE) });
+  await openApp(page, {
+    user: await signInSeedUser('amaka'),
+    path: getStayPath(listing, FREE_RANGE),
+  });
   await page.getByText('Listed by').waitFor();
   await captureScreen(page, 'listing');
 
@@ -74,5 +80,7 @@ scenario('listing no longer listed', async ({ page }) => {
 
 scenario('listing loading and error', async ({ page }) => {
   const { id } = await getShowcaseListing('2-bed near the lagoon');
-  await captureLoadingAndError(page, 'listing', new RegExp(`/listings/${id}$`), () => openApp(page, { path: `listings/${id}` }));
+  await captureLoadingAndError(page, 'listing', new RegExp(`/listings/${id}$`), () =>
+    openApp(page, { path: `listings/${id}` })
+  );
 });

@@ -15,7 +15,8 @@ export function canEndSelection(
   unavailableDates: CalendarDate[]
 ): boolean {
   if (startDate === undefined || endDate !== undefined) return false;
-  if (date <= startDate || date > addToDate(startDate, MAX_PERIOD_COUNTS.night, 'day')) return false;
+  if (date <= startDate || date > addToDate(startDate, MAX_PERIOD_COUNTS.night, 'day'))
+    return false;
   return isRangeAvailable({ startDate, endDate: date }, unavailableDates);
 }
 

@@ -22,6 +22,9 @@ test.each([
   { unavailableDates: ['2027-06-01'], expectedCount: 3 },
   { unavailableDates: ['2027-05-31'], expectedCount: 2 },
   { unavailableDates: ['2027-03-20'], expectedCount: 0 },
-])('fits $expectedCount months from 1 March before $unavailableDates', ({ unavailableDates, expectedCount }) => {
-  expect(getMaxPeriodCount('2027-03-01', 'month', unavailableDates)).toBe(expectedCount);
-});
+])(
+  'fits $expectedCount months from 1 March before $unavailableDates',
+  ({ unavailableDates, expectedCount }) => {
+    expect(getMaxPeriodCount('2027-03-01', 'month', unavailableDates)).toBe(expectedCount);
+  }
+);

@@ -16,21 +16,38 @@ export function toDateSelection(selection: StaySelection, priceUnit: PriceUnit):
 }
 
 /** A monthly or yearly stay takes only startDate, with one period. */
-export function toStaySelection({ startDate, endDate }: DateSelection, priceUnit: PriceUnit): StaySelection {
+export function toStaySelection(
+  { startDate, endDate }: DateSelection,
+  priceUnit: PriceUnit
+): StaySelection {
   if (priceUnit !== 'night') return { startDate, periodCount: 1 };
   if (!startDate || !endDate || endDate <= startDate) return { startDate };
-  return { startDate, periodCount: Math.min(countNights({ startDate, endDate }), MAX_PERIOD_COUNTS.night) };
+  return {
+    startDate,
+    periodCount: Math.min(countNights({ startDate, endDate }), MAX_PERIOD_COUNTS.night),
+  };
 }
 
-export function isStayAvailable(stay: Stay, priceUnit: PriceUnit, unavailableDates: CalendarDate[]): boolean {
+export function isStayAvailable(
+  stay: Stay,
+  priceUnit: PriceUnit,
+  unavailableDates: CalendarDate[]
+): boolean {
   const endDate = calculateEndDate(stay, priceUnit);
   return isRangeAvailable({ startDate: stay.startDate, endDate }, unavailableDates);
 }
 
 /** The longest available stay from startDate. Zero when one period does not fit. */
-export function getMaxPeriodCount(startDate: CalendarDate, priceUnit: PriceUnit, unavailableDates: CalendarDate[]): number {
+export function getMaxPeriodCount(
+  startDate: CalendarDate,
+  priceUnit: PriceUnit,
+  unavailableDates: CalendarDate[]
+): number {
   let periodCount = MAX_PERIOD_COUNTS[priceUnit];
-  while (periodCount > 0 && !isStayAvailable({ startDate, periodCount }, priceUnit, unavailableDates)) {
+  while (
+    periodCount > 0 &&
+    !isStayAvailable({ startDate, periodCount }, priceUnit, unavailableDates)
+  ) {
     periodCount -= 1;
   }
   return periodCount;

@@ -2,7 +2,12 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 import { Linking } from 'react-native';
 import { signUpTenant } from '../support/accounts';
-import { createApartmentListing, createCompletedBooking, createConfirmedBooking, createPendingBooking } from '../support/bookings';
+import {
+  createApartmentListing,
+  createCompletedBooking,
+  createConfirmedBooking,
+  createPendingBooking,
+} from '../support/bookings';
 import { setClock } from '../support/control';
 import { createVerifiedListing, verifyListing } from '../support/listings';
 import { setPaymentOutcome, startPayment } from '../support/payments';
@@ -81,7 +86,9 @@ describe('checkout', () => {
 
     await pressButton('Pay ₦63,000');
 
-    expect(await screen.findByText('The price has changed. The total is now ₦94,500.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('The price has changed. The total is now ₦94,500.')
+    ).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Pay ₦94,500' })).toBeEnabled();
   });
 
@@ -138,7 +145,9 @@ describe('payment sheet', () => {
 
     await setPaymentOutcome(payment, 'succeeded', { amountKobo: 60_000_00 });
 
-    expect(await screen.findByText(/₦60,000 instead of ₦63,000, so we are sending it back/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/₦60,000 instead of ₦63,000, so we are sending it back/)
+    ).toBeOnTheScreen();
   });
 
   test('copies the transfer amount as plain digits', async () => {
@@ -166,7 +175,9 @@ describe('payment sheet', () => {
 
 describe('booking', () => {
   test('shows the new refund when the deadline passes with the cancel sheet open', async () => {
-    const booking = await createConfirmedBooking(await createVerifiedListing(), { startDate: '2027-03-01' });
+    const booking = await createConfirmedBooking(await createVerifiedListing(), {
+      startDate: '2027-03-01',
+    });
     await setClock('2027-02-28T12:58:00Z');
     await openBooking(booking);
     await pressButton(/Cancel booking/);
@@ -175,11 +186,15 @@ describe('booking', () => {
     await pressButton('Yes, cancel it');
 
     expect(await screen.findByText(/^The refund has changed to ₦0\./)).toBeOnTheScreen();
-    expect(await screen.findByText(/^The time for a refund ended on 28 Feb, 2:00 pm/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/^The time for a refund ended on 28 Feb, 2:00 pm/)
+    ).toBeOnTheScreen();
   });
 
   test('has no cancel button after check-in', async () => {
-    const booking = await createConfirmedBooking(await createVerifiedListing(), { startDate: '2027-03-01' });
+    const booking = await createConfirmedBooking(await createVerifiedListing(), {
+      startDate: '2027-03-01',
+    });
     await setClock('2027-03-01T13:00:00Z');
 
     await openBooking(booking);

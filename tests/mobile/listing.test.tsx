@@ -53,7 +53,10 @@ describe('photo viewer', () => {
 
     await pressButton('Open photo 3 of 3');
 
-    expect(screen.getByTestId('image-viewing')).toHaveProp('images', photos.map(({ url }) => ({ uri: url })));
+    expect(screen.getByTestId('image-viewing')).toHaveProp(
+      'images',
+      photos.map(({ url }) => ({ uri: url }))
+    );
     expect(screen.getByText('3 of 3')).toBeOnTheScreen();
   });
 
@@ -100,7 +103,9 @@ test('shares the address of the listing’s public page', async () => {
 
   await pressButton('Share');
 
-  expect(share).toHaveBeenCalledWith({ message: `Garden short-let, Ikeja, on Zaure: ${getServerUrl()}/listings/${listing.id}` });
+  expect(share).toHaveBeenCalledWith({
+    message: `Garden short-let, Ikeja, on Zaure: ${getServerUrl()}/listings/${listing.id}`,
+  });
 });
 
 test('says that an unverified listing is not listed', async () => {

@@ -17,7 +17,8 @@ export function useAvailabilityQuery(listingId: string): UseQueryResult<Availabi
 
   return useQuery({
     queryKey: ['availability', listingId, 'unavailableDates', params],
-    queryFn: ({ signal }) => sendRequest<Availability>('GET', `/listings/${listingId}/availability`, { params, signal }),
+    queryFn: ({ signal }) =>
+      sendRequest<Availability>('GET', `/listings/${listingId}/availability`, { params, signal }),
     refetchInterval: AVAILABILITY_REFETCH_INTERVAL_MS,
     meta: { isSilent: true },
   });

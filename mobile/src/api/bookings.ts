@@ -1,5 +1,18 @@
-import { useMutation, useQuery, type InfiniteData, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
-import type { Booking, BookingInput, BookingRole, BookingSegment, CancellationInput, DeclineInput } from '@zaure/domain/bookings';
+import {
+  useMutation,
+  useQuery,
+  type InfiniteData,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type {
+  Booking,
+  BookingInput,
+  BookingRole,
+  BookingSegment,
+  CancellationInput,
+  DeclineInput,
+} from '@zaure/domain/bookings';
 import type { Page } from '@zaure/domain/pagination';
 import { useLayoutEffect } from 'react';
 import { hasErrorCode } from '../lib/errors';
@@ -13,11 +26,22 @@ const REFETCH_INTERVAL_MS = 30_000;
 
 /** Refetches everything that a change to a booking can affect. */
 export function invalidateBookingResources(): Promise<void> {
-  return invalidateResources('bookings', 'listings', 'availability', 'dashboard', 'earnings', 'payouts', 'transactions');
+  return invalidateResources(
+    'bookings',
+    'listings',
+    'availability',
+    'dashboard',
+    'earnings',
+    'payouts',
+    'transactions'
+  );
 }
 
 /** Disabled while signed out. */
-export function useBookingsQuery(role: BookingRole, segment: BookingSegment): PagedQuery<Page<Booking>> {
+export function useBookingsQuery(
+  role: BookingRole,
+  segment: BookingSegment
+): PagedQuery<Page<Booking>> {
   return usePagedQuery({
     queryKey: ['bookings', 'list', role, segment],
     url: '/bookings',
@@ -34,13 +58,16 @@ export function getBookingQueryKey(bookingId: string): string[] {
 /** Uses a list's copy of the booking when it is newer, so a booking that was never opened works offline. */
 function copyBookingFromLists(bookingId: string): void {
   const queryKey = getBookingQueryKey(bookingId);
-  const lists = queryClient.getQueriesData<InfiniteData<Page<Booking>>>({ queryKey: ['bookings', 'list'] });
+  const lists = queryClient.getQueriesData<InfiniteData<Page<Booking>>>({
+    queryKey: ['bookings', 'list'],
+  });
 
   for (const [listKey, list] of lists) {
     const booking = list?.pages.flatMap((page) => page.items).find(({ id }) => id === bookingId);
     const updatedAt = queryClient.getQueryState(listKey)?.dataUpdatedAt ?? 0;
     const detailUpdatedAt = queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
-    if (booking && updatedAt > detailUpdatedAt) queryClient.setQueryData(queryKey, booking, { updatedAt });
+    if (booking && updatedAt > detailUpdatedAt)
+      queryClient.setQueryData(queryKey, booking, { updatedAt });
   }
 }
 
@@ -76,14 +103,20 @@ export function useCreateBookingMutation(): UseMutationResult<Booking, Error, Bo
   return useBookingMutation('/bookings');
 }
 
-export function useAcceptBookingMutation(bookingId: string): UseMutationResult<Booking, Error, void> {
+export function useAcceptBookingMutation(
+  bookingId: string
+): UseMutationResult<Booking, Error, void> {
   return useBookingMutation(`/bookings/${bookingId}/accept`);
 }
 
-export function useDeclineBookingMutation(bookingId: string): UseMutationResult<Booking, Error, DeclineInput> {
+export function useDeclineBookingMutation(
+  bookingId: string
+): UseMutationResult<Booking, Error, DeclineInput> {
   return useBookingMutation(`/bookings/${bookingId}/decline`);
 }
 
-export function useCancelBookingMutation(bookingId: string): UseMutationResult<Booking, Error, CancellationInput> {
+export function useCancelBookingMutation(
+  bookingId: string
+): UseMutationResult<Booking, Error, CancellationInput> {
   return useBookingMutation(`/bookings/${bookingId}/cancel`);
 }

@@ -21,7 +21,8 @@ export function usePolledPayment({ payment }: Booking): Payment | null {
     queryFn: pendingPaymentId ? () => fetchPayment(pendingPaymentId) : skipToken,
     staleTime: 0,
     gcTime: 0,
-    refetchInterval: ({ state }) => (state.data && state.data.status !== 'pending' ? false : POLL_INTERVAL_MS),
+    refetchInterval: ({ state }) =>
+      state.data && state.data.status !== 'pending' ? false : POLL_INTERVAL_MS,
     meta: { isSilent: true },
   });
   return paymentQuery.data ?? payment;
@@ -44,13 +45,20 @@ function usePaymentMutation<Input>(
   });
 }
 
-export function useStartPaymentMutation(bookingId: string): UseMutationResult<Payment, Error, PaymentMethod> {
+export function useStartPaymentMutation(
+  bookingId: string
+): UseMutationResult<Payment, Error, PaymentMethod> {
   return usePaymentMutation(bookingId, (method: PaymentMethod) =>
     sendRequest<Payment>('POST', `/bookings/${bookingId}/payments`, { data: { method } })
   );
 }
 
 /** Ends a pending attempt so that another can start. The server refuses while its outcome is unknown. */
-export function useAbandonPaymentMutation({ id, bookingId }: Payment): UseMutationResult<Payment, Error, void> {
-  return usePaymentMutation<void>(bookingId, () => sendRequest<Payment>('POST', `/payments/${id}/abandon`));
+export function useAbandonPaymentMutation({
+  id,
+  bookingId,
+}: Payment): UseMutationResult<Payment, Error, void> {
+  return usePaymentMutation<void>(bookingId, () =>
+    sendRequest<Payment>('POST', `/payments/${id}/abandon`)
+  );
 }

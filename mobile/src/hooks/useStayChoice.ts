@@ -21,7 +21,10 @@ export interface StayChoice {
 }
 
 /** Holds the dates that a tenant is choosing, checked against the listing's live availability. */
-export function useStayChoice({ id, priceUnit }: Listing, initialSelection: StaySelection): StayChoice {
+export function useStayChoice(
+  { id, priceUnit }: Listing,
+  initialSelection: StaySelection
+): StayChoice {
   const [selection, setSelection] = useState(initialSelection);
   const availabilityQuery = useAvailabilityQuery(id);
   useAvailabilitySubscription(id);
@@ -30,7 +33,9 @@ export function useStayChoice({ id, priceUnit }: Listing, initialSelection: Stay
   const { data: availability, isError, isPaused } = availabilityQuery;
   const unavailableDates = availability?.unavailableDates ?? [];
   const { startDate, periodCount = 1 } = selection;
-  const isTaken = startDate !== undefined && !isStayAvailable({ startDate, periodCount }, priceUnit, unavailableDates);
+  const isTaken =
+    startDate !== undefined &&
+    !isStayAvailable({ startDate, periodCount }, priceUnit, unavailableDates);
 
   return {
     priceUnit,

@@ -22,7 +22,9 @@ export function getCardPage(page: Page) {
 /** Fills the fake provider's page with the test card that has `outcome`. */
 export async function submitCard(page: Page, outcome: 'succeeded' | 'failed' | 'timeout') {
   const cardPage = getCardPage(page);
-  await cardPage.getByLabel('Card number').fill(TEST_CARDS.find((card) => card.outcome === outcome).number);
+  await cardPage
+    .getByLabel('Card number')
+    .fill(TEST_CARDS.find((card) => card.outcome === outcome).number);
   await cardPage.getByLabel('Expiry').fill('12/30');
   await cardPage.getByLabel('CVV').fill('123');
   await cardPage.getByRole('button', { name: /^Pay/ }).click();

@@ -6,11 +6,11 @@ import { playSuccessHaptic } from '../../lib/haptics';
 import { offerPushPermission } from '../../stores/pushOfferStore';
 import { useCurrentUser } from '../../stores/sessionStore';
 import { PillButton } from '../common/PillButton';
-import { ScrollBody } from '../common/ScrollBody';
 import { BookingRequestActions } from '../ownerBookings/BookingRequestActions';
 import { PaymentSheet } from '../payments/PaymentSheet';
 import { BookingDetails } from './BookingDetails';
 import { BookingHero } from './BookingHero';
+import { BookingLayout, type ExitAction } from './BookingLayout';
 
 // The push offer's sheet must not cover the success animation.
 const PUSH_OFFER_DELAY_MS = 1_500;
@@ -27,6 +27,13 @@ export function BookingContent({ booking, onRefresh }: BookingContentProps): Rea
   const [wasOpenedUnpaid] = useState(viewerRole === 'tenant' && booking.paidAt === null);
   const [isPaymentSheetOpen, setIsPaymentSheetOpen] = useState(status === 'pending_payment');
   const isJustPaid = wasOpenedUnpaid && booking.paidAt !== null;
+  const exitAction: ExitAction = isJustPaid
+    ? {
+        icon: 'close',
+        label: 'Close booking',
+        onPress: () => navigation.dispatch(StackActions.popToTop()),
+      }
+    : { icon: 'chevron-back', label: 'Go back', onPress: navigation.goBack };
 
   useEffect(() => {
     if (!isJustPaid) return;
@@ -38,32 +45,37 @@ export function BookingContent({ booking, onRefresh }: BookingContentProps): Rea
   function reopenCheckout(): void {
     const { startDate, periodCount, guestCount } = booking;
     setIsPaymentSheetOpen(false);
-    navigation.dispatch(StackActions.replace('Checkout', { listingId, stay: { startDate, periodCount }, guestCount }));
+    navigation.dispatch(
+      StackActions.replace('Checkout', { listingId, stay: { startDate, periodCount }, guestCount })
+    );
   }
 
   function renderFooter(): ReactElement | undefined {
     if (viewerRole === 'owner') {
- return status === 'requested' ? <BookingRequestActions booking={booking} /> : undefined;
-}
+      return status === 'requested' ? <BookingRequestActions booking={booking} /> : undefined;
+    }
     if (status === 'pending_payment') {
       const label = `Finish paying ${formatNaira(booking.totalKobo)}`;
-      return <PillButton icon="lock-closed" label={label} onPress={() => setIsPaymentSheetOpen(true)} />;
+      return (
+        <PillButton icon="lock-closed" label={label} onPress={() => setIsPaymentSheetOpen(true)} />
+      );
     }
-    if (booking.cancellationReason === 'hold_expired') return <PillButton label="Book again" onPress={reopenCheckout} />;
+    if (booking.cancellationReason === 'hold_expired')
+      return <PillButton label="Book again" onPress={reopenCheckout} />;
     if (status === 'completed' && !booking.hasReview) {
       const openReviewForm = (): void => navigation.navigate('ReviewForm', { bookingId });
       return <PillButton icon="star-outline" label="Write a review" onPress={openReviewForm} />;
     }
-    if (isJustPaid) return <PillButton label="Done" onPress={() => navigation.dispatch(StackActions.popToTop())} />;
+    if (isJustPaid) return <PillButton label="Done" onPress={exitAction.onPress} />;
     return undefined;
   }
 
   return (
     <>
-      <ScrollBody footer={renderFooter()} onRefresh={onRefresh} className="gap-0">
+      <BookingLayout exitAction={exitAction} footer={renderFooter()} onRefresh={onRefresh}>
         <BookingHero booking={booking} viewerRole={viewerRole} />
         <BookingDetails booking={booking} viewerRole={viewerRole} />
-      </ScrollBody>
+      </BookingLayout>
       {wasOpenedUnpaid && (
         <PaymentSheet
           booking={booking}

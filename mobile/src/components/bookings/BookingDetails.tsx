@@ -31,18 +31,22 @@ export function BookingDetails({ booking, viewerRole }: BookingDetailsProps): Re
   const isPaid = booking.paidAt !== null;
   const canCancel = canTransition(booking, 'cancelled', viewerRole, now);
   const otherParty = isTenant ? booking.owner : booking.tenant;
+  const otherPartyRow = (
+    <ListRow
+      title={`${isTenant ? 'Listed' : 'Booked'} by ${otherParty.displayName}`}
+      subtitle={formatStaySize(booking)}
+      leading={<Avatar user={otherParty} />}
+      trailing={<ResponseDeadlineBadge booking={booking} />}
+    />
+  );
 
   return (
     <View className="-mt-8 gap-4 px-6">
       <StayCard booking={booking} />
+      {!isTenant && otherPartyRow}
       <BookingTimeline steps={listTimelineSteps(booking, viewerRole, now)} />
       <Divider />
-      <ListRow
-        title={`${isTenant ? 'Listed' : 'Booked'} by ${otherParty.displayName}`}
-        subtitle={formatStaySize(booking)}
-        leading={<Avatar user={otherParty} />}
-        trailing={<ResponseDeadlineBadge booking={booking} />}
-      />
+      {isTenant && otherPartyRow}
       {isTenant && canCancel && booking.status === 'confirmed' && (
         <CancellationPolicyRow policy={booking.cancellationPolicy} startDate={booking.startDate} />
       )}
@@ -50,10 +54,18 @@ export function BookingDetails({ booking, viewerRole }: BookingDetailsProps): Re
       {(isPaid || canCancel) && (
         <Menu>
           {isPaid && (
-            <MenuRow icon="receipt-outline" title="Receipt" onPress={() => navigation.navigate('Receipt', { bookingId })} />
+            <MenuRow
+              icon="receipt-outline"
+              title="Receipt"
+              onPress={() => navigation.navigate('Receipt', { bookingId })}
+            />
           )}
           {payoutId && (
-            <MenuRow icon="wallet-outline" title="Payout" onPress={() => navigation.navigate('Payout', { payoutId })} />
+            <MenuRow
+              icon="wallet-outline"
+              title="Payout"
+              onPress={() => navigation.navigate('Payout', { payoutId })}
+            />
           )}
           {canCancel && <CancellationRow booking={booking} viewerRole={viewerRole} />}
         </Menu>

@@ -17,7 +17,11 @@ interface BookingListItemProps {
   children?: ReactNode;
 }
 
-export function BookingListItem({ booking, viewerRole, children }: BookingListItemProps): ReactElement {
+export function BookingListItem({
+  booking,
+  viewerRole,
+  children,
+}: BookingListItemProps): ReactElement {
   const navigation = useNavigation();
   const { listing, tenant } = booking;
   const amountKobo = viewerRole === 'owner' ? booking.ownerAmountKobo : booking.totalKobo;
@@ -28,7 +32,11 @@ export function BookingListItem({ booking, viewerRole, children }: BookingListIt
         role="button"
         onPress={() => navigation.navigate('Booking', { bookingId: booking.id })}
         className="flex-row gap-3 active:opacity-70">
-        <PhotoImage photo={listing.coverPhoto} variant="thumbnail" className="min-h-24 w-[30%] rounded-field" />
+        <PhotoImage
+          photo={listing.coverPhoto}
+          variant="thumbnail"
+          className="min-h-24 w-[30%] rounded-field"
+        />
         <View className="flex-1">
           <AppText weight="bold" numberOfLines={2}>
             {listing.title}

@@ -16,6 +16,7 @@ interface BookingStatusBadgeProps {
 }
 
 export function BookingStatusBadge({ booking }: BookingStatusBadgeProps): ReactElement {
-  if (booking.cancellationReason === 'hold_expired') return <Badge label="Expired" tone="neutral" />;
+  if (booking.cancellationReason === 'hold_expired')
+    return <Badge label="Expired" tone="neutral" />;
   return <Badge {...STATUS_BADGES[booking.status]} />;
 }

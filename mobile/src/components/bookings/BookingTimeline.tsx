@@ -22,12 +22,20 @@ export function BookingTimeline({ steps }: { steps: TimelineStep[] }): ReactElem
         return (
           <View key={index} accessible role="listitem" className="flex-row gap-3">
             <View className="items-center">
-              <View className={clsx('h-6 w-6 items-center justify-center rounded-full', TONES[tone].backgroundClassName)}>
+              <View
+                className={clsx(
+                  'h-6 w-6 items-center justify-center rounded-full',
+                  TONES[tone].backgroundClassName
+                )}>
                 <Icon name={icon} size={15} color={TONES[tone].color} />
               </View>
               {!isLast && <View className="w-0.5 flex-1 bg-border" />}
             </View>
-            <ListRow title={title} subtitle={detail} className={clsx('flex-1', !isLast && 'pb-2.5')} />
+            <ListRow
+              title={title}
+              subtitle={detail}
+              className={clsx('flex-1', !isLast && 'pb-2.5')}
+            />
           </View>
         );
       })}

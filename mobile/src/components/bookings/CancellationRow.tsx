@@ -1,4 +1,8 @@
-import { MAX_CANCELLATION_NOTE_LENGTH, type Booking, type BookingRole } from '@zaure/domain/bookings';
+import {
+  MAX_CANCELLATION_NOTE_LENGTH,
+  type Booking,
+  type BookingRole,
+} from '@zaure/domain/bookings';
 import { calculateCancellation, getRefundDeadline } from '@zaure/domain/cancellation';
 import { formatNaira } from '@zaure/domain/money';
 import { getFirstName } from '@zaure/domain/text';
@@ -15,11 +19,13 @@ import { TextField } from '../common/TextField';
 import { ValueRow } from '../common/ValueRow';
 
 function getConsequence(booking: Booking, viewerRole: BookingRole, refundKobo: number): string {
-  if (!booking.paidAt) return 'The dates become free for others. Any money you already sent is refunded in full.';
+  if (!booking.paidAt)
+    return 'The dates become free for others. Any money you already sent is refunded in full.';
   if (viewerRole === 'owner') {
     return `${getFirstName(booking.tenant.displayName)} gets a full refund, and you are not paid for this stay.`;
   }
-  if (refundKobo > 0) return 'The refund goes back to the card or account you paid from. This cannot be undone.';
+  if (refundKobo > 0)
+    return 'The refund goes back to the card or account you paid from. This cannot be undone.';
   const deadline = getRefundDeadline(booking.cancellationPolicy, booking.startDate);
   return `The time for a refund ended on ${formatDateTime(deadline)}. This cannot be undone.`;
 }
@@ -56,7 +62,12 @@ export function CancellationRow({ booking, viewerRole }: CancellationRowProps): 
 
   return (
     <>
-      <MenuRow isDestructive icon="close-circle-outline" title="Cancel booking" onPress={openSheet} />
+      <MenuRow
+        isDestructive
+        icon="close-circle-outline"
+        title="Cancel booking"
+        onPress={openSheet}
+      />
       <ConfirmationSheet
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
@@ -71,12 +82,20 @@ export function CancellationRow({ booking, viewerRole }: CancellationRowProps): 
             <Card className="gap-2 p-4">
               <ValueRow label="Paid" value={formatNaira(booking.totalKobo)} />
               {refundKobo < booking.totalKobo && (
-                <ValueRow label="Not refunded" value={formatNaira(booking.totalKobo - refundKobo)} />
+                <ValueRow
+                  label="Not refunded"
+                  value={formatNaira(booking.totalKobo - refundKobo)}
+                />
               )}
               <Divider />
               <ValueRow isTotal label="Refund" value={formatNaira(refundKobo)} />
             </Card>
-            <TextField label="Reason (optional)" value={reason} maxLength={MAX_CANCELLATION_NOTE_LENGTH} onChangeText={setReason} />
+            <TextField
+              label="Reason (optional)"
+              value={reason}
+              maxLength={MAX_CANCELLATION_NOTE_LENGTH}
+              onChangeText={setReason}
+            />
           </>
         )}
       </ConfirmationSheet>

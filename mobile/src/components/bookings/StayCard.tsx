@@ -36,7 +36,10 @@ export function StayCard({ booking }: { booking: Booking }): ReactElement {
 
   return (
     <View style={SHADOWS.card} className="gap-3 rounded-card bg-surface p-4">
-      <ListingRow listing={listing} onPress={() => navigation.navigate('Listing', { listingId: listing.id })} />
+      <ListingRow
+        listing={listing}
+        onPress={() => navigation.navigate('Listing', { listingId: listing.id })}
+      />
       <Divider />
       <View className="flex-row gap-2">
         <StayTime label="Check in" instant={getCheckInTime(booking.startDate)} />
@@ -47,7 +50,9 @@ export function StayCard({ booking }: { booking: Booking }): ReactElement {
         title={address ?? locationText}
         subtitle={address ? locationText : addressHint}
         leading={<Icon name="location-outline" color="brand" />}
-        trailing={address ? <CopyButton name="address" text={`${address}, ${locationText}`} /> : undefined}
+        trailing={
+          address ? <CopyButton name="address" text={`${address}, ${locationText}`} /> : undefined
+        }
         className="-mr-2.5"
       />
     </View>

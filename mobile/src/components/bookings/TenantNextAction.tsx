@@ -18,7 +18,13 @@ export function TenantNextAction({ booking }: { booking: Booking }): ReactElemen
 
   if (status === 'pending_payment') {
     const label = `Finish paying by ${formatLagosTime(booking.holdExpiresAt, 'h:mm a')}`;
-    return <PillButton isCompact label={label} onPress={() => navigation.navigate('Booking', { bookingId })} />;
+    return (
+      <PillButton
+        isCompact
+        label={label}
+        onPress={() => navigation.navigate('Booking', { bookingId })}
+      />
+    );
   }
   if (status === 'requested' && responseDueAt) {
     const message = `${getFirstName(booking.owner.displayName)} answers by ${formatDateTime(responseDueAt)}`;
@@ -27,11 +33,24 @@ export function TenantNextAction({ booking }: { booking: Booking }): ReactElemen
   if (status === 'confirmed') {
     const hasCheckedIn = getCurrentTime() >= getCheckInTime(startDate);
     const dayText = formatDaysUntil(hasCheckedIn ? endDate : startDate).toLowerCase();
-    return <Notice icon="key-outline" message={`Your stay ${hasCheckedIn ? 'ends' : 'starts'} ${dayText}`} />;
+    return (
+      <Notice
+        icon="key-outline"
+        message={`Your stay ${hasCheckedIn ? 'ends' : 'starts'} ${dayText}`}
+      />
+    );
   }
   if (status === 'completed' && !booking.hasReview) {
     const openReviewForm = (): void => navigation.navigate('ReviewForm', { bookingId });
-    return <PillButton isCompact variant="tint" icon="star-outline" label="Write a review" onPress={openReviewForm} />;
+    return (
+      <PillButton
+        isCompact
+        variant="tint"
+        icon="star-outline"
+        label="Write a review"
+        onPress={openReviewForm}
+      />
+    );
   }
   if (!latestRefund) return null;
   return <Notice tone="neutral" icon="arrow-undo-outline" message={formatRefund(latestRefund)} />;

@@ -3,7 +3,7 @@ import { formatNaira } from '@zaure/domain/money';
 import type { Refund, RefundReason } from '@zaure/domain/payments';
 import { getCheckInTime } from '@zaure/domain/stays';
 import { getFirstName } from '@zaure/domain/text';
-import { formatDateTime, formatRelativeDay } from '../../lib/timeFormat';
+import { formatDateTime } from '../../lib/timeFormat';
 import { formatStayDate } from '../checkout/stayLabels';
 import { PAYMENT_METHOD_DISPLAY } from '../payments/paymentLabels';
 import { formatDaysUntil, formatRefund } from './bookingLabels';
@@ -25,13 +25,27 @@ function getPartyName(booking: Booking, party: BookingRole, viewerRole: BookingR
   return party === viewerRole ? 'You' : getFirstName(booking[party].displayName);
 }
 
-function findPaymentStep({ status, paidAt, payment, totalKobo, holdExpiresAt }: Booking): TimelineStep | undefined {
+function findPaymentStep({
+  status,
+  paidAt,
+  payment,
+  totalKobo,
+  holdExpiresAt,
+}: Booking): TimelineStep | undefined {
   if (status === 'pending_payment') {
-    return { state: 'waiting', title: 'Waiting for payment', detail: `Due by ${formatDateTime(holdExpiresAt)}` };
+    return {
+      state: 'waiting',
+      title: 'Waiting for payment',
+      detail: `Due by ${formatDateTime(holdExpiresAt)}`,
+    };
   }
   if (!paidAt) return undefined;
   const methodText = payment ? `, by ${PAYMENT_METHOD_DISPLAY[payment.method].name}` : '';
-  return { state: 'done', title: `Paid ${formatNaira(totalKobo)}`, detail: formatRelativeDay(paidAt) + methodText };
+  return {
+    state: 'done',
+    title: `Paid ${formatNaira(totalKobo)}`,
+    detail: formatDateTime(paidAt) + methodText,
+  };
 }
 
 function findConfirmationStep(booking: Booking, viewerRole: BookingRole): TimelineStep | undefined {
@@ -46,7 +60,7 @@ function findConfirmationStep(booking: Booking, viewerRole: BookingRole): Timeli
   return {
     state: 'waiting',
     title: viewerRole === 'owner' ? 'Waiting for your answer' : `Waiting for ${ownerName}`,
-    detail: `Refunded in full if not accepted by ${formatDateTime(responseDueAt)}`,
+    detail: `Full refund unless accepted by ${formatDateTime(responseDueAt)}`,
   };
 }
 
@@ -64,7 +78,11 @@ function findCancellationStep(booking: Booking, viewerRole: BookingRole): Timeli
     request_expired: `${ownerName} did not answer in time`,
   };
   const noteText = cancellationNote ? `\n“${cancellationNote}”` : '';
-  return { state: 'stopped', title: titles[cancellationReason], detail: formatDateTime(closedAt) + noteText };
+  return {
+    state: 'stopped',
+    title: titles[cancellationReason],
+    detail: formatDateTime(closedAt) + noteText,
+  };
 }
 
 function getRefundStep(refund: Refund): TimelineStep {
@@ -81,8 +99,12 @@ function getRefundStep(refund: Refund): TimelineStep {
   };
 }
 
-function findStayStep({ status, startDate, endDate }: Booking, now: Date): TimelineStep | undefined {
-  if (status === 'completed') return { state: 'done', title: 'Checked out', detail: formatStayDate(endDate) };
+function findStayStep(
+  { status, startDate, endDate }: Booking,
+  now: Date
+): TimelineStep | undefined {
+  if (status === 'completed')
+    return { state: 'done', title: 'Checked out', detail: formatStayDate(endDate) };
   if (status !== 'confirmed' && status !== 'requested') return undefined;
 
   const isInProgress = status === 'confirmed' && now >= getCheckInTime(startDate);
@@ -92,7 +114,11 @@ function findStayStep({ status, startDate, endDate }: Booking, now: Date): Timel
 }
 
 /** What has happened to a booking and what comes next. */
-export function listTimelineSteps(booking: Booking, viewerRole: BookingRole, now: Date): TimelineStep[] {
+export function listTimelineSteps(
+  booking: Booking,
+  viewerRole: BookingRole,
+  now: Date
+): TimelineStep[] {
   return [
     findPaymentStep(booking),
     findConfirmationStep(booking, viewerRole),

@@ -43,7 +43,9 @@ function CalendarDay({ date }: { date?: DateData }): ReactElement | null {
     playSelectionHaptic();
     callbacks.onDayPress(dateString);
   };
-  return <DayCell {...callbacks.getDayDisplay(dateString)} date={dateString} onPress={handlePress} />;
+  return (
+    <DayCell {...callbacks.getDayDisplay(dateString)} date={dateString} onPress={handlePress} />
+  );
 }
 
 function WeekdayRow(): ReactElement {
@@ -77,7 +79,11 @@ export function MonthCalendar({
           isDisabled={monthStart <= minDate}
           onPress={() => onMonthChange(addToDate(monthStart, -1, 'month'))}
         />
-        <AppText aria-live="polite" variant="subheading" weight="bold" className="flex-1 text-center">
+        <AppText
+          aria-live="polite"
+          variant="subheading"
+          weight="bold"
+          className="flex-1 text-center">
           {formatDate(monthStart, 'MMMM YYYY')}
         </AppText>
         <CircleButton

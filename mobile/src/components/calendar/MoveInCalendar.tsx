@@ -21,7 +21,11 @@ export function MoveInCalendar({ choice }: { choice: StayChoice }): ReactElement
     : MAX_PERIOD_COUNTS[priceUnit];
 
   function getDayDisplay(date: CalendarDate): DayDisplay {
-    const isAvailable = isStayAvailable({ startDate: date, periodCount: 1 }, priceUnit, unavailableDates);
+    const isAvailable = isStayAvailable(
+      { startDate: date, periodCount: 1 },
+      priceUnit,
+      unavailableDates
+    );
     const selectionDisplay = isAvailable ? findSelectionDisplay({ startDate }, date) : undefined;
     return selectionDisplay ?? getStartDateDisplay(date, today, isAvailable);
   }

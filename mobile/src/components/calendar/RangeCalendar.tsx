@@ -11,6 +11,8 @@ interface RangeCalendarProps {
   selection: DateSelection;
   onChange(selection: DateSelection): void;
   unavailableDates?: CalendarDate[];
+  /** Any date of the month to open on. */
+  initialMonth?: CalendarDate;
 }
 
 /** Chooses a check-in date and a check-out date within the booking window. */
@@ -18,16 +20,19 @@ export function RangeCalendar({
   selection,
   onChange,
   unavailableDates = [],
+  initialMonth = selection.startDate,
 }: RangeCalendarProps): ReactElement {
   const today = getToday();
-  const [month, setMonth] = useState(selection.startDate ?? today);
+  const [month, setMonth] = useState(initialMonth ?? today);
   // A check-out date can be later than the last check-in date.
   const maxDate = addToDate(getLatestStartDate(today), MAX_PERIOD_COUNTS.night, 'day');
 
   function getDayDisplay(date: CalendarDate): DayDisplay {
     const isAvailable = !unavailableDates.includes(date);
     if (canEndSelection(selection, date, unavailableDates)) {
-      return isAvailable ? { variant: 'default' } : { variant: 'muted', statusLabel: 'check-out only' };
+      return isAvailable
+        ? { variant: 'default' }
+        : { variant: 'muted', statusLabel: 'check-out only' };
     }
     return findSelectionDisplay(selection, date) ?? getStartDateDisplay(date, today, isAvailable);
   }

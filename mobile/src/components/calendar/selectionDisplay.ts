@@ -8,7 +8,8 @@ export function findSelectionDisplay(
   { startDate, endDate }: DateSelection,
   date: CalendarDate
 ): DayDisplay | undefined {
-  if (startDate === undefined || date < startDate || date > (endDate ?? startDate)) return undefined;
+  if (startDate === undefined || date < startDate || date > (endDate ?? startDate))
+    return undefined;
   return {
     variant: date === startDate || date === endDate ? 'solid' : 'tint',
     statusLabel: 'selected',

@@ -7,10 +7,11 @@ import { formatDateTime } from '../../lib/timeFormat';
 import { IconCircle } from '../common/IconCircle';
 import { ListRow } from '../common/ListRow';
 
-const POLICY_TEXTS: Record<CancellationPolicy, { title: string; refund: string; notice: string }> = {
-  flexible: { title: 'Flexible cancellation', refund: 'Full refund', notice: '24 hours' },
-  moderate: { title: 'Moderate cancellation', refund: '50% refund', notice: '5 days' },
-};
+const POLICY_TEXTS: Record<CancellationPolicy, { title: string; refund: string; notice: string }> =
+  {
+    flexible: { title: 'Flexible cancellation', refund: 'Full refund', notice: '24 hours' },
+    moderate: { title: 'Moderate cancellation', refund: '50% refund', notice: '5 days' },
+  };
 
 interface CancellationPolicyRowProps {
   policy: CancellationPolicy;
@@ -18,7 +19,10 @@ interface CancellationPolicyRowProps {
   startDate?: CalendarDate;
 }
 
-export function CancellationPolicyRow({ policy, startDate }: CancellationPolicyRowProps): ReactElement {
+export function CancellationPolicyRow({
+  policy,
+  startDate,
+}: CancellationPolicyRowProps): ReactElement {
   const now = useCurrentTime(30_000);
   const { title, refund, notice } = POLICY_TEXTS[policy];
   const deadline = startDate ? getRefundDeadline(policy, startDate) : undefined;
@@ -34,6 +38,10 @@ export function CancellationPolicyRow({ policy, startDate }: CancellationPolicyR
   }
   const deadlineText = deadline ? formatDateTime(deadline) : `${notice} before check-in`;
   return (
-    <ListRow title={title} subtitle={`${refund} until ${deadlineText}.`} leading={<IconCircle icon="refresh" tone="success" />} />
+    <ListRow
+      title={title}
+      subtitle={`${refund} until ${deadlineText}.`}
+      leading={<IconCircle icon="refresh" tone="success" />}
+    />
   );
 }

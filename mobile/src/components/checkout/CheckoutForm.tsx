@@ -32,7 +32,11 @@ interface CheckoutFormProps {
   initialGuestCount: number;
 }
 
-export function CheckoutForm({ listing, initialStay, initialGuestCount }: CheckoutFormProps): ReactElement {
+export function CheckoutForm({
+  listing,
+  initialStay,
+  initialGuestCount,
+}: CheckoutFormProps): ReactElement {
   const navigation = useNavigation();
   const runSignedIn = useSignInGuard();
   const createMutation = useCreateBookingMutation();
@@ -57,7 +61,10 @@ export function CheckoutForm({ listing, initialStay, initialGuestCount }: Checko
     createMutation.mutate(
       { listingId: listing.id, ...stay, guestCount, expectedTotalKobo: totalKobo },
       // An unpaid booking opens with its payment sheet.
-      { onSuccess: ({ id }) => navigation.dispatch(StackActions.replace('Booking', { bookingId: id })) }
+      {
+        onSuccess: ({ id }) =>
+          navigation.dispatch(StackActions.replace('Booking', { bookingId: id })),
+      }
     );
   }
 
@@ -90,7 +97,13 @@ export function CheckoutForm({ listing, initialStay, initialGuestCount }: Checko
           <ListRow
             title={formatStayDates(stay, listing.priceUnit)}
             subtitle={`${formatCount(stay.periodCount, listing.priceUnit)} · check in from ${formatCheckInHour(stay.startDate)}`}
-            trailing={<TextButton label="Change" accessibilityLabel="Change dates" onPress={openStaySheet} />}
+            trailing={
+              <TextButton
+                label="Change"
+                accessibilityLabel="Change dates"
+                onPress={openStaySheet}
+              />
+            }
             className="py-3.5"
           />
           <View className="py-3.5">

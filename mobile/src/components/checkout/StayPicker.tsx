@@ -10,9 +10,12 @@ import { Notice } from '../common/Notice';
 import { formatStayDates } from './stayLabels';
 
 function getPrompt({ stay, priceUnit, selection, isTaken }: StayChoice): string {
-  if (stay) return `${formatCount(stay.periodCount, priceUnit)} · ${formatStayDates(stay, priceUnit)}`;
+  if (stay)
+    return `${formatCount(stay.periodCount, priceUnit)} · ${formatStayDates(stay, priceUnit)}`;
   if (priceUnit !== 'night') return 'Choose the day you move in.';
-  return selection.startDate && !isTaken ? 'Now choose the day you check out.' : 'Choose the day you check in.';
+  return selection.startDate && !isTaken
+    ? 'Now choose the day you check out.'
+    : 'Choose the day you check in.';
 }
 
 /** The calendar that suits the listing's price unit, with what to choose next. */
@@ -25,13 +28,17 @@ export function StayPicker({ choice }: { choice: StayChoice }): ReactElement {
         {getPrompt(choice)}
       </AppText>
       {choice.isAvailabilityUnknown && (
-        <Notice tone="warning" message="We could not load which days are taken. We check your dates before you pay." />
+        <Notice
+          tone="warning"
+          message="We could not load which days are taken. We check your dates before you pay."
+        />
       )}
       {priceUnit === 'night' ? (
         <RangeCalendar
           selection={isTaken ? {} : toDateSelection(selection, priceUnit)}
           onChange={(dates) => setSelection(toStaySelection(dates, priceUnit))}
           unavailableDates={unavailableDates}
+          initialMonth={selection.startDate}
         />
       ) : (
         <MoveInCalendar choice={choice} />

@@ -14,7 +14,13 @@ interface StaySheetProps {
   onConfirm(stay: Stay): void;
 }
 
-export function StaySheet({ isOpen, onClose, choice, confirmLabel, onConfirm }: StaySheetProps): ReactElement {
+export function StaySheet({
+  isOpen,
+  onClose,
+  choice,
+  confirmLabel,
+  onConfirm,
+}: StaySheetProps): ReactElement {
   function confirmStay(): void {
     onClose();
     if (choice.stay) onConfirm(choice.stay);

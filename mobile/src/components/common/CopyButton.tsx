@@ -16,5 +16,13 @@ export function CopyButton({ name, text }: CopyButtonProps): ReactElement {
     setStringAsync(text).then(() => showToast('success', `Copied the ${name}.`), showErrorToast);
   }
 
-  return <CircleButton variant="plain" color="brand" icon="copy-outline" label={`Copy ${name}`} onPress={copyText} />;
+  return (
+    <CircleButton
+      variant="plain"
+      color="brand"
+      icon="copy-outline"
+      label={`Copy ${name}`}
+      onPress={copyText}
+    />
+  );
 }

@@ -39,12 +39,22 @@ export function EmbeddedPage({ url, title }: EmbeddedPageProps): ReactElement {
     <View className="flex-1">
       <View className="flex-row items-center justify-center gap-1.5 bg-surfaceSubtle px-6 py-2">
         <Icon name="globe-outline" size={14} color="textMuted" />
-        <AppText variant="caption" color="textMuted" numberOfLines={1} ellipsizeMode="head" className="shrink">
+        <AppText
+          variant="caption"
+          color="textMuted"
+          numberOfLines={1}
+          ellipsizeMode="head"
+          className="shrink">
           {hostname}
         </AppText>
       </View>
       <View className="flex-1">
-        <WebPage url={url} title={title} onLoad={() => setIsLoaded(true)} onError={() => setHasFailed(true)} />
+        <WebPage
+          url={url}
+          title={title}
+          onLoad={() => setIsLoaded(true)}
+          onError={() => setHasFailed(true)}
+        />
         {!isLoaded && (
           <View className="absolute inset-0 bg-surface">
             <SkeletonGroup>

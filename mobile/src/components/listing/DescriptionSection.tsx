@@ -11,7 +11,8 @@ const MAX_UNCOLLAPSED_LENGTH = 240;
 export function DescriptionSection({ description }: { description: string }): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   const isCollapsible =
-    description.length > MAX_UNCOLLAPSED_LENGTH || description.split('\n').length > COLLAPSED_LINE_COUNT;
+    description.length > MAX_UNCOLLAPSED_LENGTH ||
+    description.split('\n').length > COLLAPSED_LINE_COUNT;
 
   return (
     <Section title="About this place">

@@ -47,15 +47,22 @@ function StaySections({ listing, choice }: { listing: Listing; choice: StayChoic
       </Section>
       <Divider />
       <Section title="What you pay">
-        <PriceBreakdown rate={listing} periodCount={choice.selection.periodCount ?? 1} />
-        <Notice tone="success" message="No agency, legal or inspection fee. Nothing is added after checkout." />
+        <PriceBreakdown rate={listing} periodCount={choice.stay?.periodCount ?? 1} />
+        <Notice
+          tone="success"
+          message="No agency, legal or inspection fee. Nothing is added after checkout."
+        />
       </Section>
       <Divider />
     </>
   );
 }
 
-export function ListingContent({ listing, initialDates, guestCount }: ListingContentProps): ReactElement {
+export function ListingContent({
+  listing,
+  initialDates,
+  guestCount,
+}: ListingContentProps): ReactElement {
   const navigation = useNavigation();
   const choice = useStayChoice(listing, toStaySelection(initialDates, listing.priceUnit));
   const [isStaySheetOpen, setIsStaySheetOpen] = useState(false);

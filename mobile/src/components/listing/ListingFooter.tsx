@@ -27,14 +27,19 @@ interface ListingFooterProps {
 function getStayPrice(rate: Pick<Listing, 'priceKobo' | 'priceUnit'>, stay?: Stay): DisplayedPrice {
   if (!stay) return getDisplayedPrice(rate);
   const quote = calculateQuote(rate, stay);
-  const periodLabel = rate.priceUnit === 'night' ? formatDateRange(quote) : formatCount(stay.periodCount, rate.priceUnit);
+  const periodLabel =
+    rate.priceUnit === 'night'
+      ? formatDateRange(quote)
+      : formatCount(stay.periodCount, rate.priceUnit);
   return { totalKobo: quote.totalKobo, periodLabel };
 }
 
 /** The viewer's booking that makes the selection unavailable or, with no selection, their hold. */
 function useOwnBooking(listing: Listing, { selection, isTaken }: StayChoice): Booking | undefined {
   const pages = useBookingsQuery('tenant', 'upcoming').data?.pages ?? [];
-  const bookings = pages.flatMap((page) => page.items).filter(({ listingId }) => listingId === listing.id);
+  const bookings = pages
+    .flatMap((page) => page.items)
+    .filter(({ listingId }) => listingId === listing.id);
   const { startDate, periodCount = 1 } = selection;
   if (!startDate) return bookings.find(({ status }) => status === 'pending_payment');
   if (!isTaken) return undefined;
@@ -43,7 +48,13 @@ function useOwnBooking(listing: Listing, { selection, isTaken }: StayChoice): Bo
   return bookings.find((booking) => booking.startDate < endDate && startDate < booking.endDate);
 }
 
-function PriceBar({ price, action }: { price: DisplayedPrice; action: PillButtonProps }): ReactElement {
+function PriceBar({
+  price,
+  action,
+}: {
+  price: DisplayedPrice;
+  action: PillButtonProps;
+}): ReactElement {
   return (
     <View className="flex-row items-center gap-3">
       <View className="flex-1">
@@ -69,15 +80,27 @@ export function ListingFooter({ listing, choice, onBook }: ListingFooterProps): 
 
   if (isOwnListing) {
     const openEditor = (): void => navigation.navigate('ListingEditor', { listingId: listing.id });
-    return <PriceBar price={price} action={{ variant: 'tint', label: 'Edit your listing', onPress: openEditor }} />;
+    return (
+      <PriceBar
+        price={price}
+        action={{ variant: 'tint', label: 'Edit your listing', onPress: openEditor }}
+      />
+    );
   }
   if (listing.status !== 'verified') {
-    return <Notice tone="warning" message="This place is not listed now, so it cannot be booked." />;
+    return (
+      <Notice tone="warning" message="This place is not listed now, so it cannot be booked." />
+    );
   }
   if (ownBooking) {
     const label = ownBooking.paidAt ? 'Your booking' : 'Finish paying';
     const openBooking = (): void => navigation.navigate('Booking', { bookingId: ownBooking.id });
-    return <PriceBar price={getStayPrice(ownBooking, ownBooking)} action={{ label, onPress: openBooking }} />;
+    return (
+      <PriceBar
+        price={getStayPrice(ownBooking, ownBooking)}
+        action={{ label, onPress: openBooking }}
+      />
+    );
   }
   return (
     <>

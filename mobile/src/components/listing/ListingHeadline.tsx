@@ -44,7 +44,9 @@ export function ListingHeadline({ listing }: { listing: Listing }): ReactElement
     <View>
       <View className="flex-row flex-wrap items-center justify-between">
         <View className="min-h-11 flex-row items-center gap-2">
-          {listing.status === 'verified' && <Badge tone="success" icon="shield-checkmark" label="Verified" />}
+          {listing.status === 'verified' && (
+            <Badge tone="success" icon="shield-checkmark" label="Verified" />
+          )}
           <Badge tone="brand" label={LISTING_TYPE_DISPLAY[listing.type].label} />
         </View>
         <ReviewsLink listing={listing} />

@@ -14,7 +14,9 @@ export function LocationSection({ listing }: { listing: Listing }): ReactElement
       <PinMap coordinates={{ latitude, longitude }} isApproximate={address === null} />
       <ListRow
         title={address ?? locationText}
-        subtitle={address ? locationText : 'You get the full address once your booking is confirmed.'}
+        subtitle={
+          address ? locationText : 'You get the full address once your booking is confirmed.'
+        }
       />
     </Section>
   );

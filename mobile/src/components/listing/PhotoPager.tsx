@@ -6,12 +6,53 @@ import { useState, type ReactElement } from 'react';
 import { FlatList, Pressable, useWindowDimensions, View } from 'react-native';
 import { GRADIENTS } from '../../theme/colors';
 import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
+import { Icon, type IconName } from '../common/Icon';
 import { PhotoImage } from '../common/PhotoImage';
 import { PhotoViewerOverlay } from './PhotoViewerOverlay';
 
 export const PHOTO_PAGER_HEIGHT = 340;
-const PILL_CLASS_NAME = 'min-h-7 flex-row items-center gap-1 rounded-full px-2.5';
+
+const PILL_SIDES = {
+  left: { positionClassName: 'left-6', fillClassName: 'bg-photoControl', color: 'navy' },
+  right: { positionClassName: 'right-6', fillClassName: 'bg-scrim', color: 'white' },
+} as const;
+
+interface PagerPillProps {
+  side: keyof typeof PILL_SIDES;
+  icon: IconName;
+  text: string;
+  accessibilityLabel?: string;
+  onPress(): void;
+}
+
+function PagerPill({
+  side,
+  icon,
+  text,
+  accessibilityLabel = text,
+  onPress,
+}: PagerPillProps): ReactElement {
+  const { positionClassName, fillClassName, color } = PILL_SIDES[side];
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel}
+      onPress={onPress}
+      className={clsx(
+        'absolute bottom-7 min-h-11 justify-center active:opacity-70',
+        positionClassName
+      )}>
+      <View
+        className={clsx('min-h-7 flex-row items-center gap-1 rounded-full px-2.5', fillClassName)}>
+        <Icon name={icon} size={14} color={color} />
+        <AppText variant="caption" weight="extrabold" color={color}>
+          {text}
+        </AppText>
+      </View>
+    </Pressable>
+  );
+}
 
 export function PhotoPager({ listing }: { listing: Listing }): ReactElement {
   const navigation = useNavigation();
@@ -45,34 +86,27 @@ export function PhotoPager({ listing }: { listing: Listing }): ReactElement {
         <LinearGradient colors={GRADIENTS.photoShade} className="flex-1" />
       </View>
       {tourUrl && (
-        <Pressable
-          role="button"
-          aria-label="Virtual tour"
+        <PagerPill
+          side="left"
+          icon="cube-outline"
+          text="Virtual tour"
           onPress={() => navigation.navigate('VirtualTour', { tourUrl })}
-          className="absolute bottom-7 left-6 min-h-11 justify-center active:opacity-70">
-          <View className={clsx(PILL_CLASS_NAME, 'bg-photoControl')}>
-            <Icon name="cube-outline" size={15} color="navy" />
-            <AppText variant="caption" weight="extrabold" color="navy">
-              Virtual tour
-            </AppText>
-          </View>
-        </Pressable>
+        />
       )}
       {photos.length > 0 && (
-        <Pressable
-          role="button"
-          aria-label="Show all photos"
+        <PagerPill
+          side="right"
+          icon="grid-outline"
+          text={`${pageIndex + 1} / ${photos.length}`}
+          accessibilityLabel="Show all photos"
           onPress={() => navigation.navigate('ListingPhotos', { listingId })}
-          className="absolute bottom-7 right-6 min-h-11 justify-center active:opacity-70">
-          <View className={clsx(PILL_CLASS_NAME, 'bg-scrim')}>
-            <Icon name="grid-outline" size={13} color="white" />
-            <AppText variant="caption" weight="extrabold" color="white">
-              {`${pageIndex + 1} / ${photos.length}`}
-            </AppText>
-          </View>
-        </Pressable>
+        />
       )}
-      <PhotoViewerOverlay photos={photos} initialIndex={viewerIndex} onClose={() => setViewerIndex(undefined)} />
+      <PhotoViewerOverlay
+        photos={photos}
+        initialIndex={viewerIndex}
+        onClose={() => setViewerIndex(undefined)}
+      />
     </View>
   );
 }

@@ -29,7 +29,9 @@ export function PhotoViewerOverlay({
 
   function renderHeader(currentIndex: number): ReactElement {
     return (
-      <View style={{ paddingTop: topInset + 6 }} className="flex-row items-center justify-between px-4">
+      <View
+        style={{ paddingTop: topInset + 6 }}
+        className="flex-row items-center justify-between px-4">
         <CircleButton variant="onPhoto" icon="close" label="Close photos" onPress={onClose} />
         <View className="rounded-full bg-scrim px-3 py-1">
           <AppText aria-live="polite" variant="small" weight="extrabold" color="white">

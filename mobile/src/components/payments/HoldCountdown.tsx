@@ -12,6 +12,10 @@ export function HoldCountdown({ booking }: { booking: Booking }): ReactElement {
   const timeText = `${Math.floor(secondCount / 60)}:${String(secondCount % 60).padStart(2, '0')}`;
 
   return (
-    <Badge icon="time-outline" tone={secondCount < URGENT_SECOND_COUNT ? 'danger' : 'warning'} label={`Dates held for ${timeText}`} />
+    <Badge
+      icon="time-outline"
+      tone={secondCount < URGENT_SECOND_COUNT ? 'danger' : 'warning'}
+      label={`Dates held for ${timeText}`}
+    />
   );
 }

@@ -38,9 +38,15 @@ export function PaymentAttempt({ payment, instructions }: PaymentAttemptProps): 
   return (
     <>
       {instructions.method === 'card' && <CardPage url={instructions.checkoutUrl} />}
-      {instructions.method === 'bank_transfer' && <TransferDetails instructions={instructions} amountKobo={amountKobo} />}
-      {instructions.method === 'ussd' && <UssdDetails code={instructions.code} amountKobo={amountKobo} />}
-      {abandonMutation.error && <Notice tone="danger" message={getErrorMessage(abandonMutation.error)} />}
+      {instructions.method === 'bank_transfer' && (
+        <TransferDetails instructions={instructions} amountKobo={amountKobo} />
+      )}
+      {instructions.method === 'ussd' && (
+        <UssdDetails code={instructions.code} amountKobo={amountKobo} />
+      )}
+      {abandonMutation.error && (
+        <Notice tone="danger" message={getErrorMessage(abandonMutation.error)} />
+      )}
       <SubmitButton
         variant="secondary"
         label="Pay another way"

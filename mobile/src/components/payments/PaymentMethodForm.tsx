@@ -1,6 +1,12 @@
 import type { Booking } from '@zaure/domain/bookings';
 import { formatNaira } from '@zaure/domain/money';
-import { isPaymentMethodAvailable, MAX_USSD_AMOUNT_KOBO, PAYMENT_METHODS, type Payment, type PaymentMethod } from '@zaure/domain/payments';
+import {
+  isPaymentMethodAvailable,
+  MAX_USSD_AMOUNT_KOBO,
+  PAYMENT_METHODS,
+  type Payment,
+  type PaymentMethod,
+} from '@zaure/domain/payments';
 import { PAYMENT_METHOD_LABELS } from '@zaure/domain/receipts';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -21,8 +27,12 @@ interface PaymentMethodFormProps {
 
 export function PaymentMethodForm({ booking, lastPayment }: PaymentMethodFormProps): ReactElement {
   const startMutation = useStartPaymentMutation(booking.id);
-  const [selectedMethod, setSelectedMethod] = useState<PaymentMethod>(lastPayment?.method ?? 'card');
-  const failureMessage = startMutation.error ? getErrorMessage(startMutation.error) : findPaymentFailureMessage(lastPayment);
+  const [selectedMethod, setSelectedMethod] = useState<PaymentMethod>(
+    lastPayment?.method ?? 'card'
+  );
+  const failureMessage = startMutation.error
+    ? getErrorMessage(startMutation.error)
+    : findPaymentFailureMessage(lastPayment);
   const isRetry = failureMessage !== undefined && selectedMethod === lastPayment?.method;
 
   return (

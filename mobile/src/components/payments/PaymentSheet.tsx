@@ -32,7 +32,12 @@ interface PaymentSheetProps {
 }
 
 /** Polls a pending payment for as long as it is mounted, whether open or closed. */
-export function PaymentSheet({ booking, isOpen, onClose, onBookAgain }: PaymentSheetProps): ReactElement {
+export function PaymentSheet({
+  booking,
+  isOpen,
+  onClose,
+  onBookAgain,
+}: PaymentSheetProps): ReactElement {
   const payment = usePolledPayment(booking);
   const step = getPaymentStep(booking, payment, useCurrentTime(1_000));
 
@@ -44,7 +49,9 @@ export function PaymentSheet({ booking, isOpen, onClose, onBookAgain }: PaymentS
         </View>
       )}
       {step.name === 'choosing' && <PaymentMethodForm booking={booking} lastPayment={payment} />}
-      {step.name === 'paying' && <PaymentAttempt payment={step.payment} instructions={step.instructions} />}
+      {step.name === 'paying' && (
+        <PaymentAttempt payment={step.payment} instructions={step.instructions} />
+      )}
       {step.name === 'checking' && (
         <PaymentOutcome
           icon="shield-checkmark"

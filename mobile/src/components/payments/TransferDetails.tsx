@@ -41,9 +41,15 @@ export function TransferDetails({ instructions, amountKobo }: TransferDetailsPro
 
   return (
     <>
-      <AppText color="textMuted">Send the exact amount in one transfer. This account is for this booking only.</AppText>
+      <AppText color="textMuted">
+        Send the exact amount in one transfer. This account is for this booking only.
+      </AppText>
       <Menu>
-        <DetailRow label="Amount" value={amountText} clipboardText={amountText.replace(/[₦,]/g, '')} />
+        <DetailRow
+          label="Amount"
+          value={amountText}
+          clipboardText={amountText.replace(/[₦,]/g, '')}
+        />
         <DetailRow label="Account number" value={accountNumber} clipboardText={accountNumber} />
         <DetailRow label="Bank" value={bankName} />
         <DetailRow label="Account name" value={accountName} />

@@ -15,11 +15,18 @@ function dialCode(code: string): void {
   );
 }
 
-export function UssdDetails({ code, amountKobo }: { code: string; amountKobo: number }): ReactElement {
+export function UssdDetails({
+  code,
+  amountKobo,
+}: {
+  code: string;
+  amountKobo: number;
+}): ReactElement {
   return (
     <>
       <AppText color="textMuted">
-        To pay {formatNaira(amountKobo)}, dial this code from the number linked to your bank account.
+        To pay {formatNaira(amountKobo)}, dial this code from the number linked to your bank
+        account.
       </AppText>
       <Card className="flex-row items-center py-3 pl-4 pr-2">
         <AppText variant="title" numberOfLines={1} adjustsFontSizeToFit className="flex-1">

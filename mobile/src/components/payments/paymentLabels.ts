@@ -11,7 +11,11 @@ interface PaymentMethodDisplay {
 
 export const PAYMENT_METHOD_DISPLAY: Record<PaymentMethod, PaymentMethodDisplay> = {
   card: { subtitle: 'Verve, Mastercard or Visa', icon: 'card-outline', name: 'card' },
-  bank_transfer: { subtitle: 'From your bank’s app', icon: 'swap-horizontal-outline', name: 'bank transfer' },
+  bank_transfer: {
+    subtitle: 'From your bank’s app',
+    icon: 'swap-horizontal-outline',
+    name: 'bank transfer',
+  },
   ussd: { subtitle: 'Dial a code on your phone', icon: 'keypad-outline', name: 'USSD' },
 };
 

@@ -12,10 +12,13 @@ export type PaymentStep =
 export function getPaymentStep(booking: Booking, payment: Payment | null, now: Date): PaymentStep {
   const isPending = payment?.status === 'pending';
   const isAwaitingBooking =
-    booking.status === 'pending_payment' && payment?.status === 'succeeded' && payment.receivedKobo === payment.amountKobo;
+    booking.status === 'pending_payment' &&
+    payment?.status === 'succeeded' &&
+    payment.receivedKobo === payment.amountKobo;
 
   // No retry is offered while money may have been taken.
-  if (booking.paidAt || isAwaitingBooking || (isPending && payment.isOutcomeUnknown)) return { name: 'checking' };
+  if (booking.paidAt || isAwaitingBooking || (isPending && payment.isOutcomeUnknown))
+    return { name: 'checking' };
   if (!isHoldLive(booking, now)) return { name: 'expired' };
   if (!isPending || !payment.instructions) return { name: 'choosing' };
   return { name: 'paying', payment, instructions: payment.instructions };

@@ -20,19 +20,22 @@ function BookingSkeleton(): ReactElement {
 }
 
 /** Serves the tenant and the owner. An unpaid booking opens with its payment sheet. */
-export function BookingOverviewScreen({ route }: StaticScreenProps<{ bookingId: string }>): ReactElement {
+export function BookingOverviewScreen({
+  route,
+}: StaticScreenProps<{ bookingId: string }>): ReactElement {
   const { bookingId } = route.params;
   const bookingQuery = useBookingQuery(bookingId);
   useRefetchOnFocus(bookingQuery);
 
-  return (
-    <>
-      <StackHeader title="Booking" />
-      {bookingQuery.data ? (
-        <BookingContent key={bookingId} booking={bookingQuery.data} onRefresh={bookingQuery.refetch} />
-      ) : (
+  if (bookingQuery.data === undefined) {
+    return (
+      <>
+        <StackHeader title="Booking" />
         <QueryFallback query={bookingQuery} skeleton={<BookingSkeleton />} />
-      )}
-    </>
+      </>
+    );
+  }
+  return (
+    <BookingContent key={bookingId} booking={bookingQuery.data} onRefresh={bookingQuery.refetch} />
   );
 }

@@ -17,8 +17,16 @@ type TenantSegment = (typeof SEGMENTS)[number];
 
 const SEGMENT_LABELS: Record<TenantSegment, string> = { upcoming: 'Upcoming', past: 'Past' };
 const EMPTY_STATES: Record<TenantSegment, EmptyViewProps> = {
-  upcoming: { icon: 'calendar', title: 'No upcoming bookings', message: 'When you book a place, its dates and address show here.' },
-  past: { icon: 'time', title: 'No past bookings', message: 'Finished and cancelled stays show here.' },
+  upcoming: {
+    icon: 'calendar',
+    title: 'No upcoming bookings',
+    message: 'When you book a place, its dates and address show here.',
+  },
+  past: {
+    icon: 'time',
+    title: 'No past bookings',
+    message: 'Finished and cancelled stays show here.',
+  },
 };
 
 function TenantBookingList(): ReactElement {
@@ -30,13 +38,24 @@ function TenantBookingList(): ReactElement {
   return (
     <>
       <View className="px-6 pb-1">
-        <SegmentedControl label="Bookings to show" options={SEGMENTS} optionLabels={SEGMENT_LABELS} value={segment} onChange={setSegment} />
+        <SegmentedControl
+          label="Bookings to show"
+          options={SEGMENTS}
+          optionLabels={SEGMENT_LABELS}
+          value={segment}
+          onChange={setSegment}
+        />
       </View>
       <PagedList
         key={segment}
         query={bookingsQuery}
         skeleton={<CardListSkeleton />}
-        emptyView={<EmptyView {...EMPTY_STATES[segment]} action={{ label: 'Find a place', onPress: openSearch }} />}
+        emptyView={
+          <EmptyView
+            {...EMPTY_STATES[segment]}
+            action={{ label: 'Find a place', onPress: openSearch }}
+          />
+        }
         renderItem={(booking) => (
           <BookingListItem booking={booking} viewerRole="tenant">
             <TenantNextAction booking={booking} />
@@ -56,7 +75,11 @@ export function TenantBookingsScreen(): ReactElement {
       {isSignedIn ? (
         <TenantBookingList />
       ) : (
-        <SignedOutView icon="calendar" title="Your stays, in one place" message="Sign in to see your dates, addresses and receipts." />
+        <SignedOutView
+          icon="calendar"
+          title="Your stays, in one place"
+          message="Sign in to see your dates, addresses and receipts."
+        />
       )}
     </>
   );

@@ -7,7 +7,11 @@ import { QueryFallback } from '../../components/common/QueryFallback';
 import { CardListSkeleton } from '../../components/common/Skeletons';
 import { StackHeader } from '../../components/common/StackHeader';
 
-type CheckoutScreenProps = StaticScreenProps<{ listingId: string; stay: Stay; guestCount?: number }>;
+type CheckoutScreenProps = StaticScreenProps<{
+  listingId: string;
+  stay: Stay;
+  guestCount?: number;
+}>;
 
 /** Only quotes. The booking and its hold are created by Pay. */
 export function CheckoutScreen({ route }: CheckoutScreenProps): ReactElement {
@@ -18,7 +22,11 @@ export function CheckoutScreen({ route }: CheckoutScreenProps): ReactElement {
     <>
       <StackHeader title="Confirm and pay" />
       {listingQuery.data ? (
-        <CheckoutForm listing={listingQuery.data} initialStay={stay} initialGuestCount={guestCount} />
+        <CheckoutForm
+          listing={listingQuery.data}
+          initialStay={stay}
+          initialGuestCount={guestCount}
+        />
       ) : (
         <QueryFallback query={listingQuery} skeleton={<CardListSkeleton />} />
       )}

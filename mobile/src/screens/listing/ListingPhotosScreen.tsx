@@ -20,7 +20,9 @@ function PhotoGridSkeleton(): ReactElement {
   );
 }
 
-export function ListingPhotosScreen({ route }: StaticScreenProps<{ listingId: string }>): ReactElement {
+export function ListingPhotosScreen({
+  route,
+}: StaticScreenProps<{ listingId: string }>): ReactElement {
   const listingQuery = useListingQuery(route.params.listingId);
   const [viewerIndex, setViewerIndex] = useState<number>();
 
@@ -59,7 +61,11 @@ export function ListingPhotosScreen({ route }: StaticScreenProps<{ listingId: st
           })}
         </View>
       </ScrollBody>
-      <PhotoViewerOverlay photos={photos} initialIndex={viewerIndex} onClose={() => setViewerIndex(undefined)} />
+      <PhotoViewerOverlay
+        photos={photos}
+        initialIndex={viewerIndex}
+        onClose={() => setViewerIndex(undefined)}
+      />
     </>
   );
 }
