@@ -19,9 +19,20 @@ export async function waitForJobs(context: ServerContext): Promise<void> {
   while (await hasActiveJob(context)) await setTimeout(POLL_INTERVAL_MS);
 }
 
-/** Runs every periodic task once, then waits for the jobs that they enqueued. */
+/** Makes every job that is waiting out its delaySeconds ready. A retry keeps its backoff. */
+async function skipJobDelays({ database }: ServerContext): Promise<void> {
+  await sql`
+    SELECT 1 FROM graphile_worker.reschedule_jobs(
+      ARRAY(SELECT id FROM graphile_worker.jobs WHERE attempts = 0 AND run_at > now()),
+      run_at => now()
+    )
+  `.execute(database);
+}
+
+/** Runs every periodic task once, then waits for all jobs, including delayed ones. */
 export async function runJobs(context: ServerContext): Promise<void> {
   await waitForJobs(context);
   for (const task of PERIODIC_TASKS) await task.run(context);
+  await skipJobDelays(context);
   await waitForJobs(context);
 }

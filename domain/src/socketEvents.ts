@@ -1,4 +1,5 @@
 import type { ErrorBody } from './errors';
+import type { Message, MessageInput, ReadReceipt } from './messages';
 import type { NotificationContent } from './notifications';
 
 export type Acknowledge<Result = object> = (response: Result | { error: ErrorBody }) => void;
@@ -9,10 +10,13 @@ export interface ListingEvent {
 
 export interface ServerEvents {
   'availability:changed': (event: ListingEvent) => void;
+  'message:created': (message: Message) => void;
+  'conversation:read': (receipt: ReadReceipt) => void;
   'notification:created': (content: NotificationContent) => void;
 }
 
 export interface ClientEvents {
   'listing:subscribe': (event: ListingEvent, acknowledge: Acknowledge) => void;
   'listing:unsubscribe': (event: ListingEvent, acknowledge: Acknowledge) => void;
+  'message:send': (input: MessageInput, acknowledge: Acknowledge<{ message: Message }>) => void;
 }

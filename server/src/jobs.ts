@@ -1,6 +1,7 @@
 import type { Job, PeriodicTask } from './lib/jobQueue';
 import { ACCOUNT_JOBS, ACCOUNT_TASKS } from './modules/accounts/accounts.jobs';
 import { BOOKING_TASKS } from './modules/bookings/bookings.jobs';
+import { NOTIFY_UNREAD_MESSAGE_JOB } from './modules/messages/messageNotifications.service';
 import { NOTIFICATION_JOBS } from './modules/notifications/notifications.jobs';
 import { PAYMENT_JOBS, PAYMENT_TASKS } from './modules/payments/payments.jobs';
 import { PAYOUT_JOBS, PAYOUT_TASKS } from './modules/payouts/payouts.jobs';
@@ -12,6 +13,7 @@ export const JOBS: Job[] = [
   ...PAYMENT_JOBS,
   ...PAYOUT_JOBS,
   SEND_SEARCH_ALERTS_JOB,
+  NOTIFY_UNREAD_MESSAGE_JOB,
 ];
 
 export const PERIODIC_TASKS: PeriodicTask[] = [

@@ -6,11 +6,12 @@ import { createBookingsRouter } from './modules/bookings/bookings.routes';
 import { createDashboardRouter } from './modules/dashboard/dashboard.routes';
 import { createEarningsRouter } from './modules/earnings/earnings.routes';
 import { createListingsRouter } from './modules/listings/listings.routes';
-import { createNotificationsRouter } from './modules/notifications/notifications.routes';
-import { createPaymentWebhookRouter } from './modules/payments/webhook.routes';
 import { createSharePageRouter } from './modules/listings/sharePage.routes';
 import { createLocationsRouter } from './modules/locations/locations.routes';
+import { createMessagesRouter } from './modules/messages/messages.routes';
+import { createNotificationsRouter } from './modules/notifications/notifications.routes';
 import { createPaymentsRouter } from './modules/payments/payments.routes';
+import { createPaymentWebhookRouter } from './modules/payments/webhook.routes';
 import { createPayoutsRouter } from './modules/payouts/payouts.routes';
 import { createPhotosRouter } from './modules/photos/photos.routes';
 import { createReviewsRouter } from './modules/reviews/reviews.routes';
@@ -39,6 +40,7 @@ export function createApiRouter(context: ServerContext): Router {
     createEarningsRouter(context),
     createTransactionsRouter(context),
     createReviewsRouter(context),
+    createMessagesRouter(context),
     createNotificationsRouter(context)
   );
 }

@@ -8,6 +8,8 @@ import type { Database } from './database';
 /** Background work on one row. A job that throws is retried with backoff, so it is idempotent. */
 export interface Job {
   name: string;
+  /** The time from enqueueJob to the first attempt. Defaults to 0. */
+  delaySeconds?: number;
   run(context: ServerContext, recordId: string): Promise<void>;
 }
 
@@ -33,7 +35,12 @@ export async function enqueueJob(
 ): Promise<void> {
   const payload = JSON.stringify({ recordId });
   await sql`
-    SELECT 1 FROM graphile_worker.add_job(${job.name}, ${payload}::json, priority => ${priority})
+    SELECT 1 FROM graphile_worker.add_job(
+      ${job.name},
+      ${payload}::json,
+      run_at => now() + make_interval(secs => ${job.delaySeconds ?? 0}),
+      priority => ${priority}
+    )
   `.execute(database);
 }
 
