@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut, ZoomIn } from 'react-native-reanimated';
@@ -19,17 +20,23 @@ const MODE_DISPLAY: Record<AppMode, { icon: IconName; title: string; message: st
 
 /** Covers the app while the tabs of one mode are replaced by those of another. */
 export function ModeTransition(): ReactElement | null {
+  const navigation = useNavigation();
   const targetMode = useModeTransitionStore((state) => state.targetMode);
 
   useEffect(() => {
     if (!targetMode) return;
     AccessibilityInfo.announceForAccessibility(MODE_DISPLAY[targetMode].title);
+    const applyMode = (): void => {
+      updatePreferences({ mode: targetMode });
+      // Every mode has a Profile tab, which would otherwise stay selected.
+      navigation.reset({ routes: [{ name: 'Tabs' }] });
+    };
     const timers = [
-      setTimeout(() => updatePreferences({ mode: targetMode }), FADE_DURATION_MS),
+      setTimeout(applyMode, FADE_DURATION_MS),
       setTimeout(() => setTargetMode(undefined), DISPLAY_DURATION_MS),
     ];
     return () => timers.forEach(clearTimeout);
-  }, [targetMode]);
+  }, [navigation, targetMode]);
 
   if (!targetMode) return null;
   const { icon, title, message } = MODE_DISPLAY[targetMode];
