@@ -71,7 +71,3 @@ export const readReceiptInputSchema = object({
     Number.MAX_SAFE_INTEGER
   ).required(),
 });
-
-export function getOtherParticipant({ tenant, owner }: Conversation, viewerId: string): PublicUser {
-  return tenant.id === viewerId ? owner : tenant;
-}

@@ -6,6 +6,8 @@ import { setServerUrl } from '../api/httpClient';
 import { restoreQueryCache, startQueryCache } from '../api/queryClient';
 import { startSocket } from '../api/socket';
 import type { Device } from '../lib/device';
+import { useMessageDraftsStore } from '../stores/messageDraftsStore';
+import { restoreOutbox } from '../stores/outboxStore';
 import { usePreferencesStore } from '../stores/preferencesStore';
 import { restoreSession } from '../stores/sessionStore';
 import { FONT_SOURCES } from '../theme/typography';
@@ -13,7 +15,12 @@ import { FONT_SOURCES } from '../theme/typography';
 async function restoreStoredState(device: Device): Promise<void> {
   await restoreSession(device.tokenStorage);
   // An unreadable cache is discarded and must not keep the app from opening.
-  await Promise.allSettled([usePreferencesStore.persist.rehydrate(), restoreQueryCache()]);
+  await Promise.allSettled([
+    usePreferencesStore.persist.rehydrate(),
+    restoreQueryCache(),
+    restoreOutbox(),
+    useMessageDraftsStore.persist.rehydrate(),
+  ]);
 }
 
 /** Loads fonts and stored state, then connects to the server. Returns true when screens can render. */

@@ -1,6 +1,8 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
+import { useMessageSubscription } from '../api/messages';
 import { useNotificationSubscription } from '../api/notifications';
+import { useOutboxDelivery } from '../api/outboxDelivery';
 import { useCurrentUserSync } from '../api/profile';
 import { useSessionRevocation } from '../api/signOut';
 import { ModeTransition } from '../components/accounts/ModeTransition';
@@ -13,6 +15,8 @@ export function RootLayout({ children }: { children: ReactNode }): ReactElement 
   useCurrentUserSync();
   useSessionRevocation();
   useNotificationSubscription();
+  useMessageSubscription();
+  useOutboxDelivery();
   usePushNotifications();
   usePaymentResumption();
 

@@ -2,6 +2,7 @@ import type { PublicUser } from '@zaure/domain/accounts';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import type { TextVariant } from '../../theme/typography';
 import { AppText } from './AppText';
 
 interface AvatarProps {
@@ -15,6 +16,11 @@ function getInitials(displayName: string): string {
   return initials.slice(0, 2).join('').toUpperCase();
 }
 
+function getInitialsVariant(size: number): TextVariant {
+  if (size > 64) return 'display';
+  return size < 36 ? 'caption' : 'body';
+}
+
 export function Avatar({ user, size = 44 }: AvatarProps): ReactElement {
   return (
     <View
@@ -22,7 +28,7 @@ export function Avatar({ user, size = 44 }: AvatarProps): ReactElement {
       style={{ width: size, height: size }}
       className="items-center justify-center overflow-hidden rounded-full bg-brandTint">
       <AppText
-        variant={size > 64 ? 'display' : 'body'}
+        variant={getInitialsVariant(size)}
         weight="extrabold"
         color="brand"
         allowFontScaling={false}>

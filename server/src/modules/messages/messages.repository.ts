@@ -28,7 +28,7 @@ export function insertMessage(
 
 export function findMessage(
   database: Database,
-  key: { id: string } | { senderId: string; clientId: string }
+  key: Pick<MessageRow, 'id'> | Pick<MessageRow, 'conversationId' | 'senderId' | 'clientId'>
 ): Promise<MessageRow | undefined> {
   return database
     .selectFrom('messages')

@@ -1,0 +1,100 @@
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
+import { isFirstOfDay, isLastOfGroup, type ChatMessage } from '../../lib/chatMessages';
+import { formatRelativeDay } from '../../lib/timeFormat';
+import { AppText } from '../common/AppText';
+import { CircleButton } from '../common/CircleButton';
+import { Bubble } from './Bubble';
+
+/** Within this distance of the newest message, the list scrolls to each one that arrives. */
+const AUTOSCROLL_DISTANCE = 160;
+const SCROLL_ANCHORING = { minIndexForVisible: 0, autoscrollToTopThreshold: AUTOSCROLL_DISTANCE };
+
+interface BubbleListProps {
+  /** Newest first. */
+  messages: ChatMessage[];
+  otherPartyName: string;
+  /** Shown above the oldest message. */
+  header?: ReactElement;
+  /** Shown under a message whose status is 'failed'. */
+  failureActions?: ReactElement;
+  onOldestReached?(): void;
+}
+
+/** Inverted, so the newest message stays in view when the keyboard or the composer takes room. */
+export function BubbleList({
+  messages,
+  otherPartyName,
+  header,
+  failureActions,
+  onOldestReached,
+}: BubbleListProps): ReactElement {
+  const listRef = useRef<FlatList<ChatMessage>>(null);
+  const [isScrolledUp, setIsScrolledUp] = useState(false);
+  const newestOwnKey = messages[0]?.isOwn ? messages[0].key : undefined;
+
+  useEffect(() => {
+    if (newestOwnKey) listRef.current?.scrollToOffset({ offset: 0 });
+  }, [newestOwnKey]);
+
+  function renderMessage({ item, index }: ListRenderItemInfo<ChatMessage>): ReactElement {
+    return (
+      <View>
+        {isFirstOfDay(item, messages[index + 1]) && (
+          <AppText
+            role="heading"
+            variant="caption"
+            color="textMuted"
+            className="pb-3 pt-1 text-center">
+            {formatRelativeDay(item.sentAt)}
+          </AppText>
+        )}
+        <Bubble
+          body={item.body}
+          sentAt={item.sentAt}
+          isOwn={item.isOwn}
+          status={item.status}
+          senderName={item.isOwn ? 'You' : otherPartyName}
+          hasCaption={isLastOfGroup(item, messages[index - 1])}
+        />
+        {item.status === 'failed' && failureActions}
+      </View>
+    );
+  }
+
+  return (
+    <View className="flex-1">
+      <FlatList
+        ref={listRef}
+        inverted
+        aria-label="Messages"
+        data={messages}
+        renderItem={renderMessage}
+        ListFooterComponent={header}
+        onEndReached={onOldestReached}
+        initialNumToRender={16}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        onScroll={(event) =>
+          setIsScrolledUp(event.nativeEvent.contentOffset.y > AUTOSCROLL_DISTANCE)
+        }
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+      {isScrolledUp && (
+        <View className="absolute bottom-3 self-center">
+          <CircleButton
+            variant="floating"
+            icon="arrow-down"
+            label="Go to the latest message"
+            onPress={() => listRef.current?.scrollToOffset({ offset: 0 })}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The end of an inverted list is the top of the screen, where a short conversation starts.
+  content: { flexGrow: 1, justifyContent: 'flex-end', paddingHorizontal: 16, paddingBottom: 12 },
+});

@@ -1,0 +1,34 @@
+import type { Conversation } from '@zaure/domain/messages';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useOtherParticipant } from '../../hooks/useOtherParticipant';
+import { AppText } from '../common/AppText';
+import { Avatar } from '../common/Avatar';
+import { ChatHeaderBar } from './ChatHeaderBar';
+import { ConversationMenu } from './ConversationMenu';
+import { SubjectCard } from './SubjectCard';
+
+export function ConversationHeader({ conversation }: { conversation: Conversation }): ReactElement {
+  const otherParticipant = useOtherParticipant(conversation);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+
+  return (
+    <>
+      <ChatHeaderBar>
+        <Avatar user={otherParticipant} />
+        <View className="flex-1">
+          <AppText role="heading" weight="bold" numberOfLines={1}>
+            {otherParticipant.displayName}
+          </AppText>
+          <AppText variant="small" color="textMuted">
+            {otherParticipant.id === conversation.owner.id ? 'Owner' : 'Tenant'}
+          </AppText>
+        </View>
+        <ConversationMenu conversation={conversation} />
+      </ChatHeaderBar>
+      {/* On a small phone, the card and the keyboard together leave no room for messages. */}
+      {!isKeyboardVisible && <SubjectCard conversation={conversation} />}
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import type { Conversation, Message } from '@zaure/domain/messages';
+import type { Page } from '@zaure/domain/pagination';
+import { useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useMessagesQuery } from '../../api/messages';
+import { useChatMessages } from '../../hooks/useChatMessages';
+import { useOtherParticipant } from '../../hooks/useOtherParticipant';
+import { useReadReceipts } from '../../hooks/useReadReceipts';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { Notice } from '../common/Notice';
+import { BubbleList } from './BubbleList';
+import { BubblesSkeleton } from './BubblesSkeleton';
+import { FailureActions } from './FailureActions';
+import { OlderMessagesStatus } from './OlderMessagesStatus';
+import { SuggestedQuestions } from './SuggestedQuestions';
+
+const SAFETY_NOTE = 'Stay safe: pay only in Zaure, and never pay for an inspection.';
+
+/** Without pages, the message from the inbox still lets the user read and reply offline. */
+function listStoredMessages(
+  pages: Page<Message>[] | undefined,
+  lastMessage: Message | null
+): Message[] {
+  if (pages) return pages.flatMap((page) => page.items);
+  return lastMessage ? [lastMessage] : [];
+}
+
+export function ConversationHistory({
+  conversation,
+}: {
+  conversation: Conversation;
+}): ReactElement {
+  const { id: conversationId, lastMessage } = conversation;
+  const otherParticipant = useOtherParticipant(conversation);
+  const messagesQuery = useMessagesQuery(conversationId);
+  const pages = messagesQuery.data?.pages;
+  const storedMessages = useMemo(
+    () => listStoredMessages(pages, lastMessage),
+    [pages, lastMessage]
+  );
+  const messages = useChatMessages(conversationId, storedMessages);
+  const hasOlderMessages = pages ? messagesQuery.hasNextPage : lastMessage !== null;
+  const hasQueuedMessages = messages.length > storedMessages.length;
+
+  useRefetchOnFocus(messagesQuery);
+  useReadReceipts(messagesQuery);
+
+  function loadOlderMessages(): void {
+    if (messagesQuery.hasNextPage && !messagesQuery.isFetchingNextPage && !messagesQuery.isError) {
+      void messagesQuery.fetchNextPage();
+    }
+  }
+
+  if (messagesQuery.isLoading && hasOlderMessages && !hasQueuedMessages) return <BubblesSkeleton />;
+  return (
+    <BubbleList
+      messages={messages}
+      otherPartyName={otherParticipant.displayName}
+      onOldestReached={loadOlderMessages}
+      failureActions={<FailureActions conversationId={conversationId} />}
+      header={
+        <View className="pb-3">
+          {hasOlderMessages ? (
+            <OlderMessagesStatus query={messagesQuery} />
+          ) : (
+            <Notice icon="shield-checkmark-outline" message={SAFETY_NOTE} />
+          )}
+          {messages.length === 0 && <SuggestedQuestions conversation={conversation} />}
+        </View>
+      }
+    />
+  );
+}

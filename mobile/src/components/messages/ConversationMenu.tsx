@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatDateRange } from '@zaure/domain/calendarDates';
+import type { Conversation } from '@zaure/domain/messages';
+import { useEffect, useState, type ReactElement } from 'react';
+import { CircleButton } from '../common/CircleButton';
+import { Menu, MenuRow } from '../common/Menu';
+import { Sheet } from '../common/Sheet';
+
+export function ConversationMenu({ conversation }: { conversation: Conversation }): ReactElement {
+  const navigation = useNavigation();
+  const [isOpen, setIsOpen] = useState(false);
+  const { listing, booking } = conversation;
+
+  // The sheet is drawn above the navigator, so it would cover the screen that a row opens.
+  useEffect(() => navigation.addListener('blur', () => setIsOpen(false)), [navigation]);
+
+  return (
+    <>
+      <CircleButton
+        variant="plain"
+        icon="ellipsis-horizontal"
+        label="More options"
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title="This conversation">
+        <Menu>
+          {listing && (
+            <MenuRow
+              icon="home-outline"
+              title="View listing"
+              subtitle={listing.title}
+              onPress={() => navigation.navigate('Listing', { listingId: listing.id })}
+            />
+          )}
+          {booking && (
+            <MenuRow
+              icon="calendar-outline"
+              title="View booking"
+              subtitle={formatDateRange(booking)}
+              onPress={() => navigation.navigate('Booking', { bookingId: booking.id })}
+            />
+          )}
+        </Menu>
+      </Sheet>
+    </>
+  );
+}

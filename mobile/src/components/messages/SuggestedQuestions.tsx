@@ -1,0 +1,50 @@
+import type { Conversation } from '@zaure/domain/messages';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { setMessageDraft, useMessageDraft } from '../../stores/messageDraftsStore';
+import { useCurrentUser } from '../../stores/sessionStore';
+import { AppText } from '../common/AppText';
+import { PillButton } from '../common/PillButton';
+
+const ENQUIRY_QUESTIONS = [
+  'Is this place still available?',
+  'How steady is the power supply?',
+  'Is there parking?',
+];
+const GUEST_QUESTIONS = [
+  'How do I check in?',
+  'What is the nearest landmark?',
+  'Is there parking?',
+];
+const OWNER_QUESTIONS = ['What time will you arrive?', 'Do you need directions?'];
+
+/** Fills the draft of an empty conversation. Hidden once there is text that it would replace. */
+export function SuggestedQuestions({
+  conversation,
+}: {
+  conversation: Conversation;
+}): ReactElement | null {
+  const isOwner = useCurrentUser()?.id === conversation.owner.id;
+  const hasDraft = useMessageDraft(conversation.id) !== '';
+  if (hasDraft) return null;
+
+  const tenantQuestions =
+    conversation.booking?.status === 'confirmed' ? GUEST_QUESTIONS : ENQUIRY_QUESTIONS;
+  return (
+    <View className="items-center gap-2 pt-8">
+      <AppText variant="small" weight="bold" color="textMuted" className="pb-1">
+        Start with a question
+      </AppText>
+      {(isOwner ? OWNER_QUESTIONS : tenantQuestions).map((question) => (
+        <PillButton
+          key={question}
+          isCompact
+          variant="secondary"
+          label={question}
+          onPress={() => setMessageDraft(conversation.id, question)}
+          className="max-w-full"
+        />
+      ))}
+    </View>
+  );
+}
