@@ -2,6 +2,7 @@ import type { DevServer } from '../server/devServer';
 import { runJobs } from '../server/runJobs';
 import { seedAccounts } from './accounts';
 import { seedBookings } from './bookings';
+import { seedConversations } from './conversations';
 import { seedListings } from './listings';
 import { seedReviews } from './reviews';
 import { seedSavedItems } from './savedItems';
@@ -13,5 +14,6 @@ export async function seedDatabase(server: DevServer): Promise<void> {
   await seedBookings(server, userIds);
   await seedReviews(server, userIds);
   await seedSavedItems(server, userIds);
+  await seedConversations(server, userIds);
   await runJobs(server.context);
 }
