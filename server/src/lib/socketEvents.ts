@@ -10,12 +10,12 @@ export function handleSocketEvent(
   event: keyof ClientEvents,
   handler: (payload: unknown) => Promise<object>
 ): void {
-  socket.on(event, async (payload, acknowledge) => {
-    const response = await handler(payload).catch((error: unknown) => ({
+  socket.on(event, async (...eventArguments) => {
+    const response = await handler(eventArguments[0]).catch((error: unknown) => ({
       error: toHttpError(error, context.logger).toBody(),
     }));
-    // An event sent with no payload has its callback as the first argument.
-    const callback = acknowledge ?? payload;
+    // The callback follows the arguments that the client sent, however many there are.
+    const callback = eventArguments.at(-1);
     if (typeof callback === 'function') callback(response);
   });
 }
