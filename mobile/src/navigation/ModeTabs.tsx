@@ -118,7 +118,6 @@ export function ModeTabs(
   const mode = useActiveMode();
   const unreadMessageCount = useUnreadMessageCount();
 
-  // navigationKey drops the shared tabs on a mode change, so the new mode opens on its first tab.
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       {TAB_NAMES_BY_MODE[mode].map((name) => {
@@ -126,7 +125,6 @@ export function ModeTabs(
         return (
           <Tab.Screen
             key={name}
-            navigationKey={mode}
             name={name}
             component={component}
             options={{
