@@ -48,25 +48,30 @@ scenario('checkout and payment', async ({ page }) => {
   await captureScreen(page, 'payment-checking');
 
   await setPaymentOutcome(payment, 'succeeded');
-  await getButton(page, 'Done').waitFor();
+  await getButton(page, 'Close booking').waitFor();
   await captureScreen(page, 'booking-paid');
 });
 
-scenario('checkout by USSD until the hold expires', async ({ page }) => {
+scenario('checkout by USSD', async ({ page }) => {
   const listing = await getFirstResult({ type: 'shortlet', priceUnit: 'night', sort: 'price_asc' });
   await openCheckout(page, listing, await signInSeedUser('amaka'), FREE_RANGE);
   await pressButton(page, /^Pay ₦/);
   await pressButton(page, 'Close');
   await captureScreen(page, 'booking-unpaid');
 
-  await pressButton(page, /^Finish paying ₦/);
+  await pressButton(page, /^Pay ₦/);
   await page.getByRole('radio', { name: 'USSD' }).click();
   await pressButton(page, 'Pay by USSD');
   await getButton(page, 'Dial the code').waitFor();
   await captureScreen(page, 'payment-ussd');
+});
 
-  await pressButton(page, 'Pay another way');
-  await getButton(page, 'Pay by USSD').waitFor();
+scenario('checkout until the hold expires', async ({ page }) => {
+  const listing = await getShowcaseListing('Deluxe rooms at Palm Court');
+  await openCheckout(page, listing, await signInSeedUser('amaka'), FREE_RANGE);
+  await pressButton(page, /^Pay ₦/);
+  await getButton(page, 'Pay by card').waitFor();
+
   await setClock(addToInstant(new Date(), 16, 'minute'));
   await runJobs();
   await page.getByText('Your time ran out').waitFor();

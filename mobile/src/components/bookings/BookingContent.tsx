@@ -2,10 +2,12 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { Booking } from '@zaure/domain/bookings';
 import { formatNaira } from '@zaure/domain/money';
 import { useEffect, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { playSuccessHaptic } from '../../lib/haptics';
 import { offerPushPermission } from '../../stores/pushOfferStore';
 import { useCurrentUser } from '../../stores/sessionStore';
 import { PillButton } from '../common/PillButton';
+import { BookingMessageButton } from '../messages/MessageButtons';
 import { BookingRequestActions } from '../ownerBookings/BookingRequestActions';
 import { PaymentSheet } from '../payments/PaymentSheet';
 import { BookingDetails } from './BookingDetails';
@@ -50,12 +52,12 @@ export function BookingContent({ booking, onRefresh }: BookingContentProps): Rea
     );
   }
 
-  function renderFooter(): ReactElement | undefined {
+  function renderNextAction(): ReactElement | undefined {
     if (viewerRole === 'owner') {
       return status === 'requested' ? <BookingRequestActions booking={booking} /> : undefined;
     }
     if (status === 'pending_payment') {
-      const label = `Finish paying ${formatNaira(booking.totalKobo)}`;
+      const label = `Pay ${formatNaira(booking.totalKobo)}`;
       return (
         <PillButton icon="lock-closed" label={label} onPress={() => setIsPaymentSheetOpen(true)} />
       );
@@ -66,13 +68,22 @@ export function BookingContent({ booking, onRefresh }: BookingContentProps): Rea
       const openReviewForm = (): void => navigation.navigate('ReviewForm', { bookingId });
       return <PillButton icon="star-outline" label="Write a review" onPress={openReviewForm} />;
     }
-    if (isJustPaid) return <PillButton label="Done" onPress={exitAction.onPress} />;
     return undefined;
   }
 
+  const nextAction = renderNextAction();
+  const footer = nextAction ? (
+    <View className="flex-row items-center gap-3">
+      <BookingMessageButton booking={booking} isIconOnly />
+      <View className="flex-1">{nextAction}</View>
+    </View>
+  ) : (
+    <BookingMessageButton booking={booking} />
+  );
+
   return (
     <>
-      <BookingLayout exitAction={exitAction} footer={renderFooter()} onRefresh={onRefresh}>
+      <BookingLayout exitAction={exitAction} footer={footer} onRefresh={onRefresh}>
         <BookingHero booking={booking} viewerRole={viewerRole} />
         <BookingDetails booking={booking} viewerRole={viewerRole} />
       </BookingLayout>

@@ -1,6 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { AppText } from '../common/AppText';
 import { BrandGradient } from '../common/BrandGradient';
@@ -20,7 +19,7 @@ export interface ExitAction {
 
 interface BookingLayoutProps {
   exitAction: ExitAction;
-  footer?: ReactNode;
+  footer: ReactNode;
   onRefresh(): Promise<unknown>;
   /** Starts with BookingHero, which extends under the header. */
   children: ReactNode;
@@ -32,7 +31,6 @@ export function BookingLayout({
   onRefresh,
   children,
 }: BookingLayoutProps): ReactElement {
-  const paddingBottom = useBottomPadding(Boolean(footer));
   const refreshControl = useRefreshControl(onRefresh);
   const [isHeaderSolid, setIsHeaderSolid] = useState(false);
 
@@ -51,14 +49,14 @@ export function BookingLayout({
       </OverlayHeader>
       <ScrollView
         refreshControl={refreshControl}
-        contentContainerStyle={{ paddingBottom }}
+        contentContainerClassName="pb-6"
         scrollEventThrottle={32}
         onScroll={(event) =>
           setIsHeaderSolid(event.nativeEvent.contentOffset.y > SOLID_HEADER_OFFSET)
         }>
         {children}
       </ScrollView>
-      {footer && <ScreenFooter>{footer}</ScreenFooter>}
+      <ScreenFooter>{footer}</ScreenFooter>
     </View>
   );
 }

@@ -17,6 +17,7 @@ import { AppText } from '../common/AppText';
 import { Notice } from '../common/Notice';
 import { OfflineHint } from '../common/OfflineHint';
 import { PillButton, type PillButtonProps } from '../common/PillButton';
+import { ListingMessageButton } from '../messages/MessageButtons';
 
 interface ListingFooterProps {
   listing: Listing;
@@ -48,15 +49,15 @@ function useOwnBooking(listing: Listing, { selection, isTaken }: StayChoice): Bo
   return bookings.find((booking) => booking.startDate < endDate && startDate < booking.endDate);
 }
 
-function PriceBar({
-  price,
-  action,
-}: {
+interface PriceBarProps {
   price: DisplayedPrice;
   action: PillButtonProps;
-}): ReactElement {
+  secondaryAction?: ReactElement;
+}
+
+function PriceBar({ price, action, secondaryAction }: PriceBarProps): ReactElement {
   return (
-    <View className="flex-row items-center gap-3">
+    <View className="flex-row items-center gap-2">
       <View className="flex-1">
         <AppText variant="heading" color="brand" numberOfLines={1} adjustsFontSizeToFit>
           {formatNaira(price.totalKobo)}
@@ -65,7 +66,8 @@ function PriceBar({
           {price.periodLabel}, with fees
         </AppText>
       </View>
-      <PillButton {...action} className="min-w-[42%]" />
+      {secondaryAction}
+      <PillButton {...action} className="min-w-[34%]" />
     </View>
   );
 }
@@ -105,7 +107,11 @@ export function ListingFooter({ listing, choice, onBook }: ListingFooterProps): 
   return (
     <>
       {choice.isTaken && <DatesTakenNotice />}
-      <PriceBar price={price} action={{ label: 'Book', isDisabled: !isOnline, onPress: onBook }} />
+      <PriceBar
+        price={price}
+        action={{ label: 'Book', isDisabled: !isOnline, onPress: onBook }}
+        secondaryAction={<ListingMessageButton listingId={listing.id} />}
+      />
       <OfflineHint action="book" />
     </>
   );
