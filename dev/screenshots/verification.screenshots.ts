@@ -22,8 +22,15 @@ scenario('verification', async ({ page }) => {
   await pressButton(page, 'Verify');
   await getVisibleText(page, 'Go through the checklist again').scrollIntoViewIfNeeded();
   await captureScreen(page, 'verification-conflict');
+});
 
+scenario('rejection', async ({ page }) => {
+  await openApp(page, { user: await getAdmin(), mode: 'admin' });
+  await pressButton(page, /3-bed duplex in Gwarinpa/);
   await pressButton(page, 'Reject');
+  await getButton(page, 'Reject listing').waitFor();
+  await captureScreen(page, 'verification-reject-empty');
+
   await pressButton(page, 'Address');
   await captureScreen(page, 'verification-reject');
 });
