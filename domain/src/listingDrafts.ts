@@ -31,7 +31,7 @@ export const MAX_DESCRIPTION_LENGTH = 5000;
 export const MAX_GUEST_COUNT = 50;
 export const MAX_BEDROOM_COUNT = 20;
 export const MAX_BATHROOM_COUNT = 20;
-export const MAX_ROOM_COUNT = 500;
+const MAX_ROOM_COUNT = 500;
 
 /** What an owner edits. Except for tourUrl, a field is null only in a draft. */
 export interface ListingFields {
