@@ -44,7 +44,13 @@ export function createTextSchema(label: string, maxLength: number): yup.StringSc
 }
 
 export function createNumberSchema(label: string, min: number, max: number): yup.NumberSchema {
-  return yup.number().label(label).min(min).max(max);
+  // yup would read the array [5, 2] as 5.
+  return yup
+    .number()
+    .label(label)
+    .transform((value: number, input: unknown) => (Array.isArray(input) ? NaN : value))
+    .min(min)
+    .max(max);
 }
 
 export function createIntegerSchema(label: string, min: number, max: number): yup.NumberSchema {
