@@ -27,7 +27,12 @@ const SAVED_SEARCHES: SavedSearchInput[] = [
     maxPriceKobo: 6_000_000_00,
     isAlertEnabled: true,
   },
-  { locationId: LEKKI_LOCATION_ID, type: 'shortlet', furnishing: 'furnished', isAlertEnabled: true },
+  {
+    locationId: LEKKI_LOCATION_ID,
+    type: 'shortlet',
+    furnishing: 'furnished',
+    isAlertEnabled: true,
+  },
 ];
 
 /** Only a verified listing can be saved, so the paused one is resumed for that step. */

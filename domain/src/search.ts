@@ -178,7 +178,7 @@ export interface PopularArea {
 export interface HomeFeed {
   /** Empty without a position. */
   nearby: SearchResult[];
-  /** Only listings that have a review. */
+  /** Only listings that average four stars or more. */
   topRated: SearchResult[];
   newest: SearchResult[];
   popularAreas: PopularArea[];

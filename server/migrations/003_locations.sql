@@ -62,7 +62,11 @@ SELECT DISTINCT
   -- Without spaces, 'V.I.' equals 'VI' and 'Portharcourt' equals 'Port Harcourt'.
   replace(normalized_name, ' ', '') COLLATE "C" AS compact_name,
   normalized_name <> normalize_search_text(name) AS is_alias,
-  bool_or(kind IN ('city', 'neighbourhood')) OVER (PARTITION BY name, lga, state) AS is_urban
+  (
+    SELECT coalesce(max(area.population), 0)
+    FROM location_areas JOIN locations area ON area.id = area_id
+    WHERE location_id = locations.id AND area.kind = 'city'
+  ) AS city_population
 FROM locations,
   unnest(name || alternate_names) spelling,
   normalize_search_text(spelling) normalized_name
@@ -71,7 +75,6 @@ WINDOW duplicates AS (
   ORDER BY kind = 'city' AND name IN (SELECT city FROM locations WHERE city IS NOT NULL) DESC, kind
 );
 CREATE INDEX ON location_names (compact_name);
-CREATE INDEX ON location_names USING gin (name gin_trgm_ops);
 
 -- The number of verified listings that belong to a location. The search triggers maintain it.
 CREATE TABLE location_listing_counts (

@@ -10,10 +10,17 @@ CREATE FUNCTION is_similar_street(street_text text, street_name text) RETURNS bo
 LANGUAGE sql IMMUTABLE
 RETURN strict_word_similarity(street_text, street_name) >= 0.3;
 
--- The indexed form of is_similar_street. The two thresholds must be equal.
+-- The <<% operator is the indexed form of is_similar_street, so the two thresholds must be equal.
+-- A close match suppresses distant ones: 'adeola odeku' does not also return 'adeola hopewell'.
 CREATE FUNCTION list_similar_street_ids(street_text text) RETURNS integer[]
-LANGUAGE sql STABLE SET pg_trgm.strict_word_similarity_threshold = 0.3
-RETURN ARRAY(SELECT id FROM streets WHERE street_text <<% name);
+LANGUAGE sql STABLE COST 10000 SET pg_trgm.strict_word_similarity_threshold = 0.3
+RETURN ARRAY(
+  WITH candidates AS (
+    SELECT id, strict_word_similarity(street_text, name) AS similarity
+    FROM streets WHERE street_text <<% name
+  )
+  SELECT id FROM candidates WHERE similarity >= 0.6 * (SELECT max(similarity) FROM candidates)
+);
 
 -- One bit for each name in a JSON array of amenities. Append new amenities to the end of the list.
 CREATE FUNCTION get_amenity_mask(amenities jsonb) RETURNS integer
@@ -68,7 +75,7 @@ CREATE TABLE search_entries (
 ALTER TABLE search_entries ALTER scope_id SET (n_distinct = 10);
 
 CREATE INDEX ON search_entries (listing_id);
--- A new filter column belongs in the INCLUDE list of each index below.
+-- A new filter column belongs in the INCLUDE list of each of the next five indexes.
 CREATE INDEX search_entries_rating_index ON search_entries (scope_id, rating_score, sequence_number)
   INCLUDE (listing_id, comparable_price_kobo, latitude, longitude, type, price_unit, amenity_mask,
     max_guests, bedroom_count, is_furnished);
@@ -76,8 +83,8 @@ CREATE INDEX search_entries_newest_index ON search_entries (scope_id, verified_a
   INCLUDE (listing_id, comparable_price_kobo, latitude, longitude, type, price_unit, amenity_mask,
     max_guests, bedroom_count, is_furnished);
 CREATE INDEX search_entries_price_index
-  ON search_entries (scope_id, comparable_price_kobo, sequence_number)
-  INCLUDE (listing_id, latitude, longitude, type, price_unit, amenity_mask,
+  ON search_entries (scope_id, type, price_unit, comparable_price_kobo, sequence_number)
+  INCLUDE (listing_id, rating_score, verified_at_ms, latitude, longitude, amenity_mask,
     max_guests, bedroom_count, is_furnished);
 CREATE INDEX search_entries_position_index
   ON search_entries USING gist (project_coordinates(latitude, longitude))
@@ -88,6 +95,11 @@ CREATE INDEX search_entries_map_index ON search_entries (latitude, longitude)
   INCLUDE (listing_id, sequence_number, verified_at_ms, comparable_price_kobo, rating_score, type,
     price_unit, amenity_mask, max_guests, bedroom_count, is_furnished)
   WHERE scope_id = 0;
+
+-- These find the few matches of an extreme filter value without a scan of the whole scope.
+CREATE INDEX ON search_entries (scope_id, amenity_mask);
+CREATE INDEX ON search_entries (scope_id, max_guests);
+CREATE INDEX ON search_entries (scope_id, bedroom_count);
 
 CREATE FUNCTION list_listing_scope_ids(listing_location_id integer, address text)
 RETURNS SETOF integer

@@ -17,14 +17,14 @@ CREATE TABLE saved_searches (
   filters jsonb NOT NULL,
   location_id integer GENERATED ALWAYS AS ((filters -> 'locationId')::integer) STORED REFERENCES locations,
   -- The scopes and the street that the query or locationId in filters resolves to.
-  scope_ids integer[] NOT NULL,
+  area_scope_ids integer[] NOT NULL,
   street_text text,
   is_alert_enabled boolean NOT NULL,
   created_at timestamptz(3) NOT NULL
 );
 COMMENT ON COLUMN saved_searches.filters IS '@type import("@zaure/domain/search").SearchFilters';
 CREATE UNIQUE INDEX ON saved_searches (user_id, lower(filters::text));
-CREATE INDEX ON saved_searches USING gin (scope_ids) WHERE is_alert_enabled;
+CREATE INDEX ON saved_searches USING gin (area_scope_ids) WHERE is_alert_enabled;
 CREATE INDEX ON saved_searches (street_text) WHERE is_alert_enabled AND street_text IS NOT NULL;
 
 -- The primary key makes an alert once only, across saved searches and verifications.

@@ -28,3 +28,8 @@ export async function createListingIn(locationName: string, overrides = {}, owne
 export function saveSearch(user: TestUser, input = {}) {
   return getSuccessBody(user.post('/saved-searches', input));
 }
+
+export async function isListingFound(listing, query = {}) {
+  const { items } = await searchListings({ ...query, sort: 'newest', limit: 50 });
+  return items.some((item) => item.id === listing.id);
+}

@@ -1,6 +1,11 @@
 import type { LocationSuggestion } from '@zaure/domain/search';
 import type { ServerContext } from '../../lib/context';
-import { listLocationMatches, listPrefixMatches, type LocationMatch } from './matches.repository';
+import {
+  listLocationMatches,
+  listPrefixMatches,
+  selectPopularLocations,
+  type LocationMatch,
+} from './matches.repository';
 
 export interface LocationResolution {
   /** Equally good matches, those with the most listings first. */
@@ -61,6 +66,11 @@ export async function suggestLocations(
   context: ServerContext,
   text: string
 ): Promise<LocationSuggestion[]> {
+  if (text === '') {
+    const { rows } = await selectPopularLocations(MAX_SUGGESTION_COUNT).execute(context.database);
+    return rows;
+  }
+
   const prefixMatches = await listPrefixMatches(context.database, text, MAX_SUGGESTION_COUNT);
   if (prefixMatches.some(hasListings)) return prefixMatches;
 

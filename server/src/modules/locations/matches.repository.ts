@@ -1,5 +1,5 @@
 import type { LocationSuggestion } from '@zaure/domain/search';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../lib/database';
 
 export interface LocationMatch {
@@ -19,6 +19,18 @@ const SUGGESTION_COLUMNS = sql`
     AS listing_count
 `;
 
+/** A query for the neighbourhoods and towns that have the most listings. */
+export function selectPopularLocations(limit: number): RawBuilder<LocationSuggestion> {
+  return sql`
+    SELECT id, name, kind, lga, state, latitude, longitude, listing_count
+    FROM location_listing_counts JOIN local_areas USING (location_id)
+    JOIN locations ON id = location_id
+    WHERE listing_count > 0
+    ORDER BY listing_count DESC, location_id
+    LIMIT ${limit}
+  `;
+}
+
 /** Lists the locations that have a word starting with `text`, an exact name first. */
 export async function listPrefixMatches(
   database: Database,
@@ -30,16 +42,18 @@ export async function listPrefixMatches(
   const { rows } = await sql<LocationSuggestion>`
     SELECT ${SUGGESTION_COLUMNS}
     FROM location_names JOIN locations ON locations.id = location_id
-    WHERE compact_name LIKE ${compactText} || '%'
+    WHERE ${normalizedText} <> '' AND (
+      compact_name LIKE ${compactText} || '%'
       OR location_names.name LIKE '% ' || ${normalizedText} || '%'
+    )
     GROUP BY locations.id
     ORDER BY
       bool_or(compact_name = ${compactText}) DESC,
       listing_count DESC,
       bool_and(is_alias),
-      bool_or(is_urban) DESC,
+      kind = 'city' DESC,
+      max(city_population) DESC,
       length(locations.name),
-      kind = 'state',
       locations.id
     LIMIT ${limit}
   `.execute(database);

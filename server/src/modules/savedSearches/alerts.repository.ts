@@ -12,27 +12,33 @@ export async function insertSearchAlerts(
   listingId: string,
   now: Date
 ): Promise<string[]> {
-  // street_text also matches a street that had no listing, and so no scope, when it was saved.
+  // is_similar_street spares most saved searches the slower list_similar_street_ids.
   const { rows } = await sql<{ userId: string }>`
     WITH scopes AS (
       SELECT scope_id, streets.name AS street_name
       FROM search_entries LEFT JOIN streets ON streets.id = scope_id
       WHERE listing_id = ${listingId}
+    ), searches_in_scope AS MATERIALIZED (
+      SELECT user_id, filters FROM saved_searches
+      WHERE is_alert_enabled AND (
+        area_scope_ids && ARRAY(SELECT scope_id FROM scopes)
+        OR street_text IS NOT NULL AND EXISTS (
+          SELECT FROM scopes
+          WHERE is_similar_street(street_text, street_name)
+            AND scope_id = ANY (list_similar_street_ids(street_text))
+        )
+      )
     )
     INSERT INTO search_alerts (user_id, listing_id)
     SELECT DISTINCT saved.user_id, entry.listing_id
-    FROM saved_searches saved
+    FROM searches_in_scope saved
     JOIN users ON users.id = saved.user_id
     JOIN search_entries entry
       ON entry.listing_id = ${listingId} AND entry.scope_id = ${ALL_LISTINGS_SCOPE_ID}
-    WHERE saved.is_alert_enabled
-      AND users.id <> (SELECT owner_id FROM listings WHERE id = ${listingId})
-      AND num_nonnulls(users.suspended_at, users.deletion_requested_at, users.erased_at) = 0
-      AND (
-        saved.scope_ids && ARRAY(SELECT scope_id FROM scopes)
-        OR saved.street_text IS NOT NULL
-          AND EXISTS (SELECT FROM scopes WHERE is_similar_street(saved.street_text, street_name))
-      )
+    WHERE users.id <> (SELECT owner_id FROM listings WHERE id = ${listingId})
+      AND users.suspended_at IS NULL
+      AND users.deletion_requested_at IS NULL
+      AND users.erased_at IS NULL
       AND ${matchesStoredFilters('saved.filters', now)}
     ORDER BY saved.user_id
     ON CONFLICT DO NOTHING

@@ -20,8 +20,9 @@ export async function saveSearch(
   userId: string,
   { isAlertEnabled, ...input }: SavedSearchInput
 ): Promise<SavedSearch> {
-  const { filters, scopeIds, streetText, now } = await resolveSearch(context, input);
-  const values = { userId, filters, scopeIds, streetText, isAlertEnabled, createdAt: now };
+  const { filters, areaScopeIds, streetMatch, now } = await resolveSearch(context, input);
+  const streetText = streetMatch?.streetText;
+  const values = { userId, filters, areaScopeIds, streetText, isAlertEnabled, createdAt: now };
 
   return context.database.transaction().execute(async (transaction) => {
     // The row lock keeps concurrent requests from exceeding MAX_SAVED_SEARCH_COUNT.

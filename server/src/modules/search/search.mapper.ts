@@ -2,11 +2,11 @@ import { calculateDistanceKm } from '@zaure/domain/locations';
 import type { SearchFilters, SearchResult } from '@zaure/domain/search';
 import type { ServerContext } from '../../lib/context';
 import { toListingSummary } from '../listings/listings.mapper';
-import type { SearchResultRow } from './search.repository';
+import type { ListingSummaryRow } from '../listings/summaries.repository';
 
 export function toSearchResult(
   context: ServerContext,
-  { listing }: SearchResultRow,
+  listing: ListingSummaryRow,
   { latitude, longitude }: SearchFilters
 ): SearchResult {
   const hasPosition = latitude !== undefined && longitude !== undefined;

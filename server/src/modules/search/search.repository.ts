@@ -48,8 +48,10 @@ export async function countSearchResults(
   criteria: SearchCriteria,
   limit: number
 ): Promise<number> {
+  // Any order gives the same count. In price order, an empty price range ends the scan at once.
+  const sort = criteria.filters.priceUnit ? 'price_desc' : 'recommended';
   const { rows } = await sql<{ count: number }>`
-    SELECT count(*) FROM ${selectMatches(criteria, { sort: 'recommended', limit })} matches
+    SELECT count(*) FROM ${selectMatches(criteria, { sort, limit })} matches
   `.execute(database);
   return rows[0]?.count ?? 0;
 }

@@ -42,7 +42,7 @@ export async function searchListings(
     ...createPage(
       rows,
       limit,
-      (row) => toSearchResult(context, row, filters),
+      ({ listing }) => toSearchResult(context, listing, filters),
       ({ sortValue, sequenceNumber }) => ({ sortValue, sequenceNumber })
     ),
     ...toSearchCount(matchCount),

@@ -21,11 +21,27 @@ function selectPriceBound(read: FilterReader, name: FilterName): RawBuilder<numb
   return sql`get_comparable_price(${read(name)}::bigint, ${read('priceUnit')}::price_unit)`;
 }
 
+function hasComparableUnit(read: FilterReader): RawBuilder<boolean> {
+  const isNightly = sql`${read('priceUnit')} = 'night'`;
+  // An ordered index scan can use a range of the enum, but not a list of its values.
+  return sql`entry.price_unit
+    BETWEEN CASE WHEN ${isNightly} THEN 'night'::price_unit ELSE 'month' END
+    AND CASE WHEN ${isNightly} THEN 'night'::price_unit ELSE 'year' END`;
+}
+
+function hasAmenities(read: FilterReader): RawBuilder<boolean> {
+  const mask = sql`get_amenity_mask(${read('amenities')}::jsonb)`;
+  // The first comparison follows from the second, and lets an index narrow the scan. The second
+  // is an equality, but for `=` the planner would assume that only 0.5% of rows match.
+  return sql`entry.amenity_mask >= ${mask} AND (entry.amenity_mask & ${mask}) >= ${mask}`;
+}
+
 function isWithinRadius(read: FilterReader): RawBuilder<boolean> {
   const latitude = sql`${read('latitude')}::float8`;
   const longitude = sql`${read('longitude')}::float8`;
   const radius = sql`${read('radiusKm')}::float8 / cos(radians(${latitude}))`;
   const degrees = sql`${radius} / ${sql.lit(KM_PER_DEGREE)}`;
+  // The planner can estimate the enclosing square, but not the distance.
   return sql`
     entry.latitude BETWEEN ${latitude} - ${degrees} AND ${latitude} + ${degrees}
     AND entry.longitude BETWEEN ${longitude} - ${degrees} AND ${longitude} + ${degrees}
@@ -57,12 +73,7 @@ function isAvailableForDates(read: FilterReader, now: Date): RawBuilder<boolean>
 
 const FILTER_CONDITIONS: FilterCondition[] = [
   { filterName: 'type', build: (read) => sql`entry.type = ${read('type')}::listing_type` },
-  {
-    filterName: 'priceUnit',
-    build: (read) => sql`entry.price_unit = ANY (
-      CASE ${read('priceUnit')}::price_unit WHEN 'night' THEN '{night}'::price_unit[] ELSE '{month,year}' END
-    )`,
-  },
+  { filterName: 'priceUnit', build: hasComparableUnit },
   {
     filterName: 'minPriceKobo',
     build: (read) => sql`entry.comparable_price_kobo >= ${selectPriceBound(read, 'minPriceKobo')}`,
@@ -71,11 +82,7 @@ const FILTER_CONDITIONS: FilterCondition[] = [
     filterName: 'maxPriceKobo',
     build: (read) => sql`entry.comparable_price_kobo <= ${selectPriceBound(read, 'maxPriceKobo')}`,
   },
-  {
-    filterName: 'amenities',
-    // No selected bit may be missing. For `= 0`, the planner would assume that 0.5% of rows match.
-    build: (read) => sql`get_amenity_mask(${read('amenities')}::jsonb) & ~entry.amenity_mask < 1`,
-  },
+  { filterName: 'amenities', build: hasAmenities },
   {
     filterName: 'furnishing',
     build: (read) => sql`entry.is_furnished = (${read('furnishing')} = 'furnished')`,

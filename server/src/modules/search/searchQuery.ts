@@ -1,3 +1,4 @@
+import { LISTING_TYPES } from '@zaure/domain/listings';
 import type { SearchFilters, SearchSort } from '@zaure/domain/search';
 import { sql, type RawBuilder } from 'kysely';
 import { matchesFilters } from './searchPredicate';
@@ -28,8 +29,8 @@ interface SearchOrder {
   direction: 'ASC' | 'DESC';
   /** FROM items that split a scope into index ranges, each of which is read in order. */
   partitions?: RawBuilder<unknown>;
-  /** A condition that selects the range of the order's index. */
-  indexCondition?: RawBuilder<boolean>;
+  /** Selects an index range without changing the set of matches. */
+  indexCondition: RawBuilder<boolean>;
 }
 
 // Nightly prices are lower than rents, so in one range the cheapest apartment would follow every
@@ -44,9 +45,16 @@ const PRICE_ORDER: Omit<SearchOrder, 'direction'> = {
   indexCondition: sql`entry.type = partition_type AND entry.price_unit = partition_unit`,
 };
 
+const DESCENDING_ORDER: Omit<SearchOrder, 'sortValue'> = {
+  sortValueType: 'bigint',
+  direction: 'DESC',
+  // Always true. It lets the planner use the price index for a narrow price range.
+  indexCondition: sql`entry.type = ANY (${LISTING_TYPES})`,
+};
+
 const ORDERS: Record<SearchSort, SearchOrder> = {
-  recommended: { sortValue: sql`entry.rating_score`, sortValueType: 'bigint', direction: 'DESC' },
-  newest: { sortValue: sql`entry.verified_at_ms`, sortValueType: 'bigint', direction: 'DESC' },
+  recommended: { ...DESCENDING_ORDER, sortValue: sql`entry.rating_score` },
+  newest: { ...DESCENDING_ORDER, sortValue: sql`entry.verified_at_ms` },
   price_asc: { ...PRICE_ORDER, direction: 'ASC' },
   price_desc: { ...PRICE_ORDER, direction: 'DESC' },
 };
@@ -95,7 +103,7 @@ export function selectMatches(
       SELECT entry.listing_id, ${order.sortValue} AS sort_value, entry.sequence_number
       FROM search_entries entry
       WHERE entry.scope_id = ${scopeId}
-        AND ${order.indexCondition ?? true}
+        AND ${order.indexCondition}
         AND ${keyset ? followsKeyset(order, keyset) : true}
         AND ${matchesFilters(filters, now)}
       ORDER BY ${indexOrder} FETCH FIRST ${sql.lit(limit)} ROWS WITH TIES
