@@ -37,6 +37,8 @@ export function useIsInWishlist(listingId: string): boolean {
   const { data: isSaved = false } = useQuery({
     ...wishlistIdsOptions,
     enabled: useCurrentUser() !== undefined,
+    // Without it, every unsaved card would re-render when its data changes from undefined to false.
+    placeholderData: { listingIds: [] },
     select: ({ listingIds }) => listingIds.includes(listingId),
   });
   return isSaved;

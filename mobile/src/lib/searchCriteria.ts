@@ -7,7 +7,7 @@ import type { MapArea } from '@zaure/domain/searchMap';
 type AreaFilterName = 'query' | 'locationId' | 'radiusKm' | keyof Coordinates | keyof MapArea;
 
 /** Where to search. */
-export interface SearchArea {
+interface SearchArea {
   label: string;
   filters: Pick<SearchFilters, AreaFilterName>;
 }

@@ -9,7 +9,7 @@ import { formatAmountText } from '../../../lib/amountText';
 import type { ListingFilters } from '../../../lib/searchCriteria';
 
 /** ListingFilters as the controls edit them. A form value cannot be undefined. */
-export interface FilterValues {
+interface FilterValues {
   type: ListingType | null;
   /** Null until the user chooses a unit. */
   priceUnit: PriceUnit | null;

@@ -1,0 +1,179 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as Location from 'expo-location';
+import { AppState } from 'react-native';
+import { createListingIn } from '../support/search';
+import { fillField, pressButton, pressControl, renderApp } from './support/app';
+
+const IKEJA_POSITION = { latitude: 6.5965, longitude: 3.342 };
+
+function setLocationPermission(status, statusAfterPrompt = status) {
+  jest
+    .spyOn(Location, 'getForegroundPermissionsAsync')
+    .mockResolvedValue({ status, granted: status === 'granted' });
+  return jest
+    .spyOn(Location, 'requestForegroundPermissionsAsync')
+    .mockClear()
+    .mockResolvedValue({ status: statusAfterPrompt, granted: statusAfterPrompt === 'granted' });
+}
+
+async function enterSearchText(text) {
+  await pressButton('Search by area, LGA or city');
+  await fillField('Area, LGA or city', text);
+}
+
+async function submitSearchText(text) {
+  await enterSearchText(text);
+  await act(async () => fireEvent(screen.getByLabelText('Area, LGA or city'), 'submitEditing'));
+}
+
+async function emitForegroundEvent() {
+  const subscriptions = jest.mocked(AppState.addEventListener).mock.calls;
+  await act(async () => subscriptions.forEach(([, listener]) => listener('active')));
+}
+
+function listResultTitles() {
+  return screen
+    .getAllByText(/^(Ikeja short-let|Yaba apartment)$/)
+    .map((title) => title.props.children);
+}
+
+jest.mock('expo-location', () => ({
+  ...jest.requireActual('expo-location'),
+  __esModule: true,
+  getLastKnownPositionAsync: async () => null,
+  getCurrentPositionAsync: jest.fn(),
+}));
+
+beforeAll(async () => {
+  await createListingIn('Ikeja', { title: 'Ikeja short-let', ...IKEJA_POSITION });
+  await createListingIn('Yaba', {
+    title: 'Yaba apartment',
+    type: 'apartment',
+    priceKobo: 2_000_000_00,
+    priceUnit: 'year',
+  });
+});
+
+beforeEach(() => {
+  setLocationPermission('undetermined');
+  jest.mocked(Location.getCurrentPositionAsync).mockResolvedValue({ coords: IKEJA_POSITION });
+});
+
+test('names the corrected area of a misspelt search', async () => {
+  await renderApp();
+
+  await submitSearchText('Ikja');
+
+  expect(await screen.findByText('Showing results for Ikeja')).toBeOnTheScreen();
+});
+
+test('searches the suggested area that is pressed', async () => {
+  await renderApp();
+  await enterSearchText('Yabba');
+
+  await pressButton('Yaba');
+
+  await waitFor(() => expect(listResultTitles()).toEqual(['Yaba apartment']));
+});
+
+test('lists a search on Home under its corrected spelling', async () => {
+  await renderApp();
+  await submitSearchText('Ikja');
+  await screen.findByText('Showing results for Ikeja');
+
+  await pressButton('Go back');
+
+  const recentSearch = await screen.findByRole('button', { name: 'Any type · Any dates' });
+  expect(recentSearch).toHaveTextContent(/Ikeja/);
+});
+
+test('widens a search that has no results', async () => {
+  await renderApp();
+  await submitSearchText('Ikotun');
+
+  await pressButton('Search within 30 km');
+
+  expect(await screen.findByText('2 places')).toBeOnTheScreen();
+});
+
+test('counts the matches before the filters are applied', async () => {
+  await renderApp({ path: 'search' });
+  await pressButton('Filters');
+
+  await pressControl('checkbox', 'Apartment');
+
+  expect(await screen.findByText('Show 1 place')).toBeOnTheScreen();
+});
+
+test('filters by an abbreviated yearly price', async () => {
+  await renderApp({ path: 'search' });
+  await pressButton('Budget');
+  await pressControl('radio', 'A year');
+  await fillField('Maximum', '2.1m');
+
+  await pressButton(/^Show/);
+
+  await waitFor(() => expect(listResultTitles()).toEqual(['Yaba apartment']));
+});
+
+test.each([
+  ['1,5m', 'Enter one amount in naira, like 500,000 or 1.5m.'],
+  ['10k', 'The maximum price cannot be lower than the minimum.'],
+])('explains why a maximum price of %s is refused', async (maxPriceText, expectedMessage) => {
+  await renderApp({ path: 'search' });
+  await pressButton('Budget');
+  await fillField('Minimum', '20k');
+  await fillField('Maximum', maxPriceText);
+
+  await pressButton(/^Show/);
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+test('does not prompt for the location permission before "Near me" is pressed', async () => {
+  const requestPermission = setLocationPermission('undetermined');
+
+  await renderApp();
+  await screen.findByText('Near me');
+
+  expect(requestPermission).not.toHaveBeenCalled();
+});
+
+test('shows the distance of each nearby listing', async () => {
+  setLocationPermission('undetermined', 'granted');
+  await renderApp();
+
+  await pressButton('Near me');
+
+  expect(await screen.findByText('Under 1 km away')).toBeOnTheScreen();
+});
+
+test('hides "Near me" when the prompt is denied', async () => {
+  setLocationPermission('undetermined', 'denied');
+  await renderApp();
+
+  await pressButton('Near me');
+
+  await waitFor(() => expect(screen.queryByText('Near me')).not.toBeOnTheScreen());
+});
+
+test('restores "Near me" when the permission is granted in the system settings', async () => {
+  setLocationPermission('denied');
+  await renderApp();
+  await screen.findByText('Newly listed');
+
+  setLocationPermission('granted');
+  await emitForegroundEvent();
+
+  expect(await screen.findByText('Near me')).toBeOnTheScreen();
+});
+
+test('reports a position that cannot be measured', async () => {
+  setLocationPermission('granted');
+  jest.mocked(Location.getCurrentPositionAsync).mockRejectedValue(new Error('Services disabled'));
+  await renderApp();
+
+  await pressButton('Near me');
+
+  expect(await screen.findByText(/We could not find where you are/)).toBeOnTheScreen();
+});
