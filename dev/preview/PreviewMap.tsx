@@ -5,7 +5,12 @@ import {
   toCoordinates,
   toLngLat,
 } from '@zaure/mobile/src/lib/mapCamera';
-import type { MapAnnotation, MapCamera, MapProps, MapViewport } from '@zaure/mobile/src/lib/mapTypes';
+import type {
+  MapAnnotation,
+  MapCamera,
+  MapProps,
+  MapViewport,
+} from '@zaure/mobile/src/lib/mapTypes';
 import { Map as MapLibreMap, type MapMouseEvent } from 'maplibre-gl';
 import {
   useEffect,

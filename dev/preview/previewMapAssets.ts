@@ -1,4 +1,5 @@
-import { ARCHIVE_ASSET, GLYPH_ASSETS, type MapAssetUrls } from '@zaure/mobile/src/lib/mapAssets';
+import { ARCHIVE_ASSET, type MapAssetUrls } from '@zaure/mobile/src/lib/mapAssets';
+import { GLYPH_ASSETS } from '@zaure/mobile/src/lib/mapGlyphs';
 import { Asset } from 'expo-asset';
 import { addProtocol } from 'maplibre-gl';
 import { PMTiles, Protocol, type Source } from 'pmtiles';

@@ -10,6 +10,7 @@ import {
 import { chooseArea, confirmAndSubmit, pickPhotos } from '../../tests/e2e/support/editor';
 import { signInSeedUser, type TestUser } from '../../tests/support/accounts';
 import { getSuccessBody } from '../../tests/support/apiClient';
+import { createDraftListing } from '../../tests/support/listings';
 import { captureLoadingAndError, captureScreen, scenario } from './capture';
 
 const UPLOAD_URL_PATTERN = '**/listings/*/photos';
@@ -126,4 +127,20 @@ scenario('editor: submitted listings', async ({ page }) => {
   await pressButton(page, 'Keep editing');
   await pressButton(page, 'Back');
   await captureScreen(page, 'editor-review-unsaved');
+});
+
+scenario('editor: hotel with a map failure and a distant pin', async ({ page }) => {
+  const listing = await createDraftListing({ type: 'hotel', roomCount: 12, latitude: 7.38 });
+  await page.route(/\.pmtiles/, (route) => route.abort());
+  await openApp(page, { user: listing.owner, mode: 'owner', path: `owner/listings/${listing.id}` });
+
+  await pressButton(page, /^Location/);
+  await getButton(page, 'Reload map').waitFor();
+  await getVisibleText(page, 'km from Ikeja').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'editor-map-error');
+
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Details/);
+  await getVisibleText(page, 'on the same night').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'editor-details-hotel');
 });

@@ -82,7 +82,9 @@ test('applies a camera move that was requested before the map loaded', async () 
   act(() => ref.current.moveCamera({ center: { latitude: 9, longitude: 7.5 }, zoom: 10 }));
 
   await waitFor(() =>
-    expect(setCameraStop).toHaveBeenCalledWith(expect.objectContaining({ center: [7.5, 9], zoom: 10 }))
+    expect(setCameraStop).toHaveBeenCalledWith(
+      expect.objectContaining({ center: [7.5, 9], zoom: 10 })
+    )
   );
 });
 
@@ -139,5 +141,7 @@ test('opens the full credit from the attribution', async () => {
 
   fireEvent.press(screen.getByRole('button', { name: 'Map data credits' }));
 
-  expect(await screen.findByText(/GeoNames \(CC BY 4\.0\).*GSHHG.*Natural Earth/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/GeoNames \(CC BY 4\.0\).*GSHHG.*Natural Earth/)
+  ).toBeOnTheScreen();
 });

@@ -61,7 +61,11 @@ export function useListingForm(listing: OwnerListing): ListingForm {
 
   const values = { ...toEditorValues(listing), ...edits };
   const submissionErrors = listSubmissionErrors(listing, edits);
-  const editedListing = { ...listing, ...parseEdits(listing, edits).input, location: values.location };
+  const editedListing = {
+    ...listing,
+    ...parseEdits(listing, edits).input,
+    location: values.location,
+  };
 
   function hasChanges(step: EditorStep): boolean {
     const { input, errors } = parseEdits(listing, edits, step);

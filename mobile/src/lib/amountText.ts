@@ -17,7 +17,9 @@ function regroupLeadingDigits(text: string): string {
 function isSingleCharacterEdit(firstText: string, secondText: string): boolean {
   const [shorter, longer] =
     firstText.length < secondText.length ? [firstText, secondText] : [secondText, firstText];
-  return [...longer].some((_, index) => longer.slice(0, index) + longer.slice(index + 1) === shorter);
+  return [...longer].some(
+    (_, index) => longer.slice(0, index) + longer.slice(index + 1) === shorter
+  );
 }
 
 /**

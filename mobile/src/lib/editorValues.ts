@@ -4,12 +4,7 @@ import type { Coordinates, Location } from '@zaure/domain/locations';
 import { formatAmountText } from './amountText';
 
 export type EditorTextName =
-  | 'title'
-  | 'description'
-  | 'address'
-  | 'tourUrl'
-  | 'priceText'
-  | 'roomCountText';
+  'title' | 'description' | 'address' | 'tourUrl' | 'priceText' | 'roomCountText';
 
 type ChoiceFields = Pick<
   ListingFields,

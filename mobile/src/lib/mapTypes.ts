@@ -6,8 +6,7 @@ import type { ColorScheme } from '../theme/colors';
 export type MapBounds = [west: number, south: number, east: number, north: number];
 
 export type MapCamera =
-  | { center: Coordinates; zoom: number }
-  | { bounds: MapBounds; padding: EdgeInsets };
+  { center: Coordinates; zoom: number } | { bounds: MapBounds; padding: EdgeInsets };
 
 export interface MapViewport {
   center: Coordinates;

@@ -1,6 +1,7 @@
 import { Asset } from 'expo-asset';
 import { Directory, File, Paths } from 'expo-file-system';
-import { ARCHIVE_ASSET, GLYPH_ASSETS, type MapAssetUrls } from '../lib/mapAssets';
+import { ARCHIVE_ASSET, type MapAssetUrls } from '../lib/mapAssets';
+import { GLYPH_ASSETS } from '../lib/mapGlyphs';
 
 let pendingUrls: Promise<MapAssetUrls> | undefined;
 

@@ -10,5 +10,3 @@ Asset.prototype.downloadAsync = async function downloadAsync() {
   this.downloaded = true;
   return this;
 };
-
-

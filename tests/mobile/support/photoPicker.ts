@@ -9,7 +9,11 @@ export const resizeImage = jest.fn();
 /** Every image decodes at 3,024 × 4,032 px and is saved as its own unchanged file. */
 function createManipulatorContext(uri: string) {
   const image = { width: 3024, height: 4032, saveAsync: async () => ({ uri }), release: jest.fn() };
-  return { resize: resizeImage.mockReturnThis(), renderAsync: async () => image, release: jest.fn() };
+  return {
+    resize: resizeImage.mockReturnThis(),
+    renderAsync: async () => image,
+    release: jest.fn(),
+  };
 }
 
 /** Picks files of dev/seed/images from the photo library, on the editor's photo step. */

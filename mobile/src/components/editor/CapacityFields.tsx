@@ -1,4 +1,8 @@
-import { MAX_BATHROOM_COUNT, MAX_BEDROOM_COUNT, MAX_GUEST_COUNT } from '@zaure/domain/listingDrafts';
+import {
+  MAX_BATHROOM_COUNT,
+  MAX_BEDROOM_COUNT,
+  MAX_GUEST_COUNT,
+} from '@zaure/domain/listingDrafts';
 import type { ReactElement } from 'react';
 import type { ListingForm } from '../../hooks/useListingForm';
 import { Card } from '../common/Card';

@@ -1,6 +1,7 @@
 import type { ListingType } from '@zaure/domain/listings';
 import { useState, type ReactElement } from 'react';
 import { useCreateListingMutation } from '../../api/ownerListings';
+import { useSignInGuard } from '../../hooks/useSignInGuard';
 import { getTypeDefaults } from '../../lib/editorValues';
 import { getErrorMessage } from '../../lib/errors';
 import { SubmitButton } from '../common/SubmitButton';
@@ -10,6 +11,7 @@ import { TypeOptions } from './TypeOptions';
 /** The first step of a new listing. No draft exists until the owner moves on from it. */
 export function DraftCreator({ onCreate }: { onCreate(listingId: string): void }): ReactElement {
   const createMutation = useCreateListingMutation();
+  const runSignedIn = useSignInGuard();
   const [type, setType] = useState<ListingType>('shortlet');
 
   function createDraft(): void {
@@ -21,7 +23,7 @@ export function DraftCreator({ onCreate }: { onCreate(listingId: string): void }
       label="Next"
       offlineAction="start a listing"
       isLoading={createMutation.isPending}
-      onPress={createDraft}
+      onPress={() => runSignedIn(createDraft)}
     />
   );
   return (

@@ -11,7 +11,10 @@ interface EarningsPreviewProps {
 }
 
 /** What the owner gets and what a tenant pays for one period. */
-export function EarningsPreview({ priceKobo, priceUnit }: EarningsPreviewProps): ReactElement | null {
+export function EarningsPreview({
+  priceKobo,
+  priceUnit,
+}: EarningsPreviewProps): ReactElement | null {
   if (priceKobo === null || priceUnit === null) return null;
   const { subtotalKobo, serviceFeeKobo, totalKobo } = calculatePrice(priceKobo, 1);
 

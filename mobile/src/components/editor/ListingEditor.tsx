@@ -57,10 +57,20 @@ export function ListingEditor({ title, listing, isNew }: ListingEditorProps): Re
     <>
       <StackHeader
         title={title}
-        action={listing.status === 'draft' && <SaveAndExitButton form={form} onExit={closeEditor} />}
+        action={
+          listing.status === 'draft' && <SaveAndExitButton form={form} onExit={closeEditor} />
+        }
       />
-      <StepLayout step={step} title={step === 'review' && !isNew ? form.editedListing.title : undefined} isProgressShown={isNew} footer={footer}>
-        {Step ? <Step form={form} /> : <ReviewStep form={form} isPreviewFirst={isNew} onOpenStep={openStep} />}
+      <StepLayout
+        step={step}
+        title={step === 'review' && !isNew ? form.editedListing.title : undefined}
+        isProgressShown={isNew}
+        footer={footer}>
+        {Step ? (
+          <Step form={form} />
+        ) : (
+          <ReviewStep form={form} isPreviewFirst={isNew} onOpenStep={openStep} />
+        )}
       </StepLayout>
       <MissingItemsSheet
         form={form}

@@ -10,7 +10,7 @@ import { TenantCardPreview } from './TenantCardPreview';
 
 interface ReviewStepProps {
   form: ListingForm;
-  /** True after the last step, when the owner wants the result more than a way back into the steps. */
+  /** Orders the tenant preview before the step menu. */
   isPreviewFirst: boolean;
   onOpenStep(step: InputStep): void;
 }
@@ -21,7 +21,11 @@ export function ReviewStep({ form, isPreviewFirst, onOpenStep }: ReviewStepProps
   const preview = (
     <>
       <FieldLayout
-        label={listing.status === 'verified' ? 'What tenants see' : 'What tenants will see once it is live'}>
+        label={
+          listing.status === 'verified'
+            ? 'What tenants see'
+            : 'What tenants will see once it is live'
+        }>
         <TenantCardPreview listing={editedListing} />
       </FieldLayout>
       <EarningsPreview priceKobo={editedListing.priceKobo} priceUnit={editedListing.priceUnit} />

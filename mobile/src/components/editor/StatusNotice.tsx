@@ -5,7 +5,13 @@ import { Notice } from '../common/Notice';
 export function StatusNotice({ listing }: { listing: OwnerListing }): ReactElement {
   switch (listing.status) {
     case 'draft':
-      return <Notice tone="neutral" icon="create-outline" message="Draft. Only you can see it for now." />;
+      return (
+        <Notice
+          tone="neutral"
+          icon="create-outline"
+          message="Draft. Only you can see it for now."
+        />
+      );
     case 'pending':
       return (
         <Notice
@@ -16,7 +22,11 @@ export function StatusNotice({ listing }: { listing: OwnerListing }): ReactEleme
       );
     case 'verified':
       return (
-        <Notice tone="success" icon="shield-checkmark" message="Verified. Tenants can find and book it." />
+        <Notice
+          tone="success"
+          icon="shield-checkmark"
+          message="Verified. Tenants can find and book it."
+        />
       );
     case 'paused':
       return (
@@ -27,11 +37,6 @@ export function StatusNotice({ listing }: { listing: OwnerListing }): ReactEleme
         />
       );
     case 'rejected':
-      return (
-        <Notice
-          tone="danger"
-          message={`Rejected: ${listing.rejectionReason}`}
-        />
-      );
+      return <Notice tone="danger" message={`Rejected: ${listing.rejectionReason}`} />;
   }
 }

@@ -33,7 +33,10 @@ function StepProgress({ step }: { step: EditorStep }): ReactElement {
       {EDITOR_STEPS.map((name, index) => (
         <View
           key={name}
-          className={clsx('h-[5px] flex-1 rounded-full', index < stepNumber ? 'bg-azure' : 'bg-border')}
+          className={clsx(
+            'h-[5px] flex-1 rounded-full',
+            index < stepNumber ? 'bg-azure' : 'bg-border'
+          )}
         />
       ))}
     </View>

@@ -1,5 +1,5 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { yupResolver } from '@hookform/resolvers/yup';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { submissionInputSchema } from '@zaure/domain/listingDrafts';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';

@@ -10,7 +10,9 @@ import { ListingCardContent } from '../listings/ListingCard';
 export function TenantCardPreview({ listing }: { listing: OwnerListing }): ReactElement {
   const { title, type, location, priceKobo, priceUnit } = listing;
   if (!title || !type || !location || !priceKobo || !priceUnit) {
-    return <Notice icon="eye-outline" message="Add the area, a title and a price to see a preview." />;
+    return (
+      <Notice icon="eye-outline" message="Add the area, a title and a price to see a preview." />
+    );
   }
 
   const summary: ListingSummary = {

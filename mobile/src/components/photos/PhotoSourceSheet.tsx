@@ -67,11 +67,19 @@ export function PhotoSourceSheet({
           title="Choose from your photos"
           onPress={() => selectSource('library')}
         />
-        <MenuRow icon="camera-outline" title="Take a photo" onPress={() => selectSource('camera')} />
+        <MenuRow
+          icon="camera-outline"
+          title="Take a photo"
+          onPress={() => selectSource('camera')}
+        />
       </Menu>
       {deniedSource && (
         <>
-          <Notice tone="warning" icon="lock-closed-outline" message={DENIAL_MESSAGES[deniedSource]} />
+          <Notice
+            tone="warning"
+            icon="lock-closed-outline"
+            message={DENIAL_MESSAGES[deniedSource]}
+          />
           <PillButton label="Open Settings" onPress={handleOpenSettings} />
         </>
       )}

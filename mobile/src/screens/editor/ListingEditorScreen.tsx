@@ -17,7 +17,9 @@ export function ListingEditorScreen({ route }: ListingEditorScreenProps): ReactE
   const title = isNew ? 'New listing' : 'Edit listing';
 
   if (listingQuery.data) {
-    return <ListingEditor key={listingId} title={title} listing={listingQuery.data} isNew={isNew} />;
+    return (
+      <ListingEditor key={listingId} title={title} listing={listingQuery.data} isNew={isNew} />
+    );
   }
   return (
     <>

@@ -22,6 +22,10 @@ export function Camera({ ref, ...props }) {
 
 export function Marker({ onPress, ...props }) {
   return (
-    <View testID="map-marker" {...props} onPress={(event = { stopPropagation: jest.fn() }) => onPress(event)} />
+    <View
+      testID="map-marker"
+      {...props}
+      onPress={(event = { stopPropagation: jest.fn() }) => onPress(event)}
+    />
   );
 }
