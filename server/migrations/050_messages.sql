@@ -4,7 +4,7 @@ CREATE TABLE conversations (
   owner_id uuid NOT NULL REFERENCES users CHECK (owner_id <> tenant_id),
   listing_id uuid REFERENCES listings,
   -- The latest rental request that the owner responded to in this conversation.
-  rental_request_id uuid,
+  rental_request_id uuid REFERENCES rental_requests ON DELETE SET NULL,
   -- The sequence_number of the latest message. While it is null, no inbox lists the conversation.
   last_sequence_number bigint,
   created_at timestamptz(3) NOT NULL
@@ -14,6 +14,7 @@ CREATE UNIQUE INDEX ON conversations (tenant_id, coalesce(listing_id, owner_id))
 CREATE INDEX ON conversations (tenant_id, last_sequence_number);
 CREATE INDEX ON conversations (owner_id, last_sequence_number);
 CREATE INDEX ON conversations (listing_id);
+CREATE INDEX ON conversations (rental_request_id) WHERE rental_request_id IS NOT NULL;
 
 CREATE TABLE messages (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
