@@ -57,6 +57,7 @@ scenario('checkout by USSD', async ({ page }) => {
   await openCheckout(page, listing, await signInSeedUser('amaka'), FREE_RANGE);
   await pressButton(page, /^Pay ₦/);
   await pressButton(page, 'Close');
+  await getButton(page, 'Close').waitFor({ state: 'detached' });
   await captureScreen(page, 'booking-unpaid');
 
   await pressButton(page, /^Pay ₦/);
