@@ -5,6 +5,11 @@ import type { PriceUnit } from './pricing';
 export const LISTING_TYPES = ['shortlet', 'apartment', 'hotel'] as const;
 export type ListingType = (typeof LISTING_TYPES)[number];
 
+/** The unit in which most listings of `type` are priced. */
+export function getDefaultPriceUnit(type: ListingType | null | undefined): PriceUnit {
+  return type === 'apartment' ? 'year' : 'night';
+}
+
 export const LISTING_STATUSES = ['draft', 'pending', 'verified', 'rejected', 'paused'] as const;
 export type ListingStatus = (typeof LISTING_STATUSES)[number];
 

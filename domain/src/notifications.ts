@@ -32,6 +32,7 @@ export const CATEGORY_BY_NOTIFICATION_KIND = {
   payout_account_required: 'payments',
   message_received: 'messages',
   rental_request_response: 'messages',
+  rental_request_expired: 'messages',
   listing_verified: 'listings',
   listing_rejected: 'listings',
   review_received: 'listings',

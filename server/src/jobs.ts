@@ -5,6 +5,7 @@ import { NOTIFY_UNREAD_MESSAGE_JOB } from './modules/messages/messageNotificatio
 import { NOTIFICATION_JOBS } from './modules/notifications/notifications.jobs';
 import { PAYMENT_JOBS, PAYMENT_TASKS } from './modules/payments/payments.jobs';
 import { PAYOUT_JOBS, PAYOUT_TASKS } from './modules/payouts/payouts.jobs';
+import { EXPIRE_RENTAL_REQUESTS_TASK } from './modules/rentalRequests/expiry.service';
 import { SEND_SEARCH_ALERTS_JOB } from './modules/savedSearches/alerts.service';
 
 export const JOBS: Job[] = [
@@ -21,4 +22,5 @@ export const PERIODIC_TASKS: PeriodicTask[] = [
   ...BOOKING_TASKS,
   ...PAYOUT_TASKS,
   ...ACCOUNT_TASKS,
+  EXPIRE_RENTAL_REQUESTS_TASK,
 ];

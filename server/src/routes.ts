@@ -14,6 +14,7 @@ import { createPaymentsRouter } from './modules/payments/payments.routes';
 import { createPaymentWebhookRouter } from './modules/payments/webhook.routes';
 import { createPayoutsRouter } from './modules/payouts/payouts.routes';
 import { createPhotosRouter } from './modules/photos/photos.routes';
+import { createRentalRequestsRouter } from './modules/rentalRequests/rentalRequests.routes';
 import { createReviewsRouter } from './modules/reviews/reviews.routes';
 import { createSavedSearchesRouter } from './modules/savedSearches/savedSearches.routes';
 import { createSearchRouter } from './modules/search/search.routes';
@@ -41,6 +42,7 @@ export function createApiRouter(context: ServerContext): Router {
     createTransactionsRouter(context),
     createReviewsRouter(context),
     createMessagesRouter(context),
+    createRentalRequestsRouter(context),
     createNotificationsRouter(context)
   );
 }

@@ -1,5 +1,5 @@
 import { getLagosDate } from '@zaure/domain/calendarDates';
-import { AMENITIES } from '@zaure/domain/listings';
+import { AMENITIES, getDefaultPriceUnit } from '@zaure/domain/listings';
 import type { Location } from '@zaure/domain/locations';
 import {
   DEFAULT_RADIUS_KM,
@@ -28,12 +28,11 @@ export type ResolvedSearch = SearchArea & SearchCriteria;
 function normalizeFilters(filters: SearchFilters): SearchFilters {
   const amenities = AMENITIES.filter((amenity) => filters.amenities?.includes(amenity));
   const hasPriceBound = (filters.minPriceKobo ?? filters.maxPriceKobo) !== undefined;
-  const defaultPriceUnit = filters.type === 'apartment' ? 'year' : 'night';
   return {
     ...filters,
     query: filters.query && !filters.locationId ? filters.query : undefined,
     radiusKm: filters.latitude === undefined ? undefined : (filters.radiusKm ?? DEFAULT_RADIUS_KM),
-    priceUnit: filters.priceUnit ?? (hasPriceBound ? defaultPriceUnit : undefined),
+    priceUnit: filters.priceUnit ?? (hasPriceBound ? getDefaultPriceUnit(filters.type) : undefined),
     amenities: amenities.length > 0 ? amenities : undefined,
     furnishing: filters.furnishing === 'any' ? undefined : filters.furnishing,
   };

@@ -1,0 +1,30 @@
+import { RENTAL_REQUEST_LIFETIME_DAYS } from '@zaure/domain/rentalRequests';
+import type { ServerContext } from '../../lib/context';
+import type { PeriodicTask } from '../../lib/jobQueue';
+import { processRecords } from '../../lib/processRecords';
+import { notifyUser } from '../notifications/delivery.service';
+import { listExpiredRentalRequests, markRentalRequestExpired } from './expiry.repository';
+
+export const EXPIRE_RENTAL_REQUESTS_TASK: PeriodicTask = {
+  name: 'expire_rental_requests',
+  run: expireRentalRequests,
+};
+
+async function expireRentalRequests(context: ServerContext): Promise<void> {
+  const rows = await listExpiredRentalRequests(context.database, context.clock.getCurrentTime());
+  await processRecords(context, rows, expireRentalRequest);
+}
+
+function expireRentalRequest(context: ServerContext, rentalRequestId: string): Promise<void> {
+  return context.database.transaction().execute(async (transaction) => {
+    const row = await markRentalRequestExpired(transaction, rentalRequestId);
+    if (!row?.isTenantVisible) return;
+
+    await notifyUser(context, transaction, row.tenantId, 'rental_request_expired', {
+      title: `Your request for ${row.location.name} has closed`,
+      body: `Requests stay open for ${RENTAL_REQUEST_LIFETIME_DAYS} days. Post it again if you are still looking.`,
+      path: `rental-requests/${rentalRequestId}`,
+      mode: 'tenant',
+    });
+  });
+}
