@@ -14,7 +14,10 @@ export interface ValueLine {
 export function listPriceLines(price: Omit<Quote, keyof DateRange>): ValueLine[] {
   const periodText = formatCount(price.periodCount, price.priceUnit);
   return [
-    { label: `${formatNaira(price.priceKobo)} × ${periodText}`, value: formatNaira(price.subtotalKobo) },
+    {
+      label: `${formatNaira(price.priceKobo)} × ${periodText}`,
+      value: formatNaira(price.subtotalKobo),
+    },
     { label: `Service fee (${SERVICE_FEE_PERCENT}%)`, value: formatNaira(price.serviceFeeKobo) },
   ];
 }

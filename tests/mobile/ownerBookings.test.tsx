@@ -92,7 +92,7 @@ describe('Availability', () => {
     const path = `owner/listings/${listing.id}/calendar`;
     await renderApp({ user: listing.owner, mode: 'owner', path });
     await pressButton('Next month');
-    await screen.findByText('Blocked by you');
+    await screen.findByText(/^Tap a day/);
   }
 
   function waitForUnavailableDates(listing, expectedDates) {
