@@ -1,6 +1,9 @@
 import { Router } from 'express';
 import type { ServerContext } from './lib/context';
 import { createAccountsRouter } from './modules/accounts/accounts.routes';
+import { createAdminAccountsRouter } from './modules/admin/accounts.routes';
+import { createAdminPaymentsRouter } from './modules/admin/payments.routes';
+import { createAuditRouter } from './modules/audit/audit.routes';
 import { createAvailabilityRouter } from './modules/availability/availability.routes';
 import { createBookingsRouter } from './modules/bookings/bookings.routes';
 import { createDashboardRouter } from './modules/dashboard/dashboard.routes';
@@ -18,6 +21,7 @@ import { createRentalRequestsRouter } from './modules/rentalRequests/rentalReque
 import { createReviewsRouter } from './modules/reviews/reviews.routes';
 import { createSavedSearchesRouter } from './modules/savedSearches/savedSearches.routes';
 import { createSearchRouter } from './modules/search/search.routes';
+import { createSupportRouter } from './modules/support/support.routes';
 import { createTransactionsRouter } from './modules/transactions/transactions.routes';
 import { createVerificationRouter } from './modules/verification/verification.routes';
 import { createWishlistRouter } from './modules/wishlist/wishlist.routes';
@@ -43,6 +47,10 @@ export function createApiRouter(context: ServerContext): Router {
     createReviewsRouter(context),
     createMessagesRouter(context),
     createRentalRequestsRouter(context),
+    createSupportRouter(context),
+    createAdminAccountsRouter(context),
+    createAdminPaymentsRouter(context),
+    createAuditRouter(context),
     createNotificationsRouter(context)
   );
 }

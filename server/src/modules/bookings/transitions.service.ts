@@ -1,5 +1,5 @@
-// Transactions lock rows in one order, which prevents deadlocks: user, listing, booking, payout.
-// A booking's lock also covers its payments and refunds.
+// Transactions lock rows in one order, which prevents deadlocks: user, listing, booking, payout,
+// ticket. A booking's lock also covers its payments and refunds.
 import type { BookingStatus } from '@zaure/domain/bookings';
 import { canTransition, type BookingActor } from '@zaure/domain/bookingTransitions';
 import type { ServerContext } from '../../lib/context';
@@ -26,21 +26,22 @@ export interface LockedBooking extends LockedListing {
 }
 
 /** Runs `callback` with the booking and its listing locked, then tells the listing's viewers. */
-export async function runWithLockedBooking(
+export async function runWithLockedBooking<Result>(
   context: ServerContext,
   bookingId: string,
-  callback: (locked: LockedBooking) => Promise<void>
-): Promise<void> {
+  callback: (locked: LockedBooking) => Promise<Result>
+): Promise<Result> {
   const unlockedBooking = await findBooking(context.database, bookingId);
   if (!unlockedBooking) throw createNotFoundError('booking');
   const { listingId } = unlockedBooking;
 
-  await context.database.transaction().execute(async (transaction) => {
+  const result = await context.database.transaction().execute(async (transaction) => {
     const listing = await lockListing(transaction, listingId);
     const booking = await lockBooking(transaction, bookingId);
-    await callback({ transaction, listing, booking, now: context.clock.getCurrentTime() });
+    return callback({ transaction, listing, booking, now: context.clock.getCurrentTime() });
   });
   context.realtime.publishAvailabilityChange(listingId);
+  return result;
 }
 
 /** The only way in which a booking's status changes. Returns `locked` with the updated booking. */

@@ -12,6 +12,7 @@ import { SEND_SEARCH_ALERTS_JOB } from '../savedSearches/alerts.service';
 import { updateListing } from './listings.repository';
 import { runWithOwnListing } from './ownership.service';
 import { getOwnerListing } from './viewing.service';
+import { assertOwnerActive } from './visibility.service';
 
 // Each function accepts a listing that already has its target status, so a retry is harmless.
 
@@ -72,6 +73,7 @@ export async function resumeListing(
     if (listing.status !== 'paused') {
       throw new HttpError(409, 'not_paused', 'Only a paused listing can be resumed.');
     }
+    await assertOwnerActive(transaction, listing);
     await updateListing(transaction, listingId, { status: 'verified' });
     await enqueueJob(transaction, SEND_SEARCH_ALERTS_JOB, listingId);
   });

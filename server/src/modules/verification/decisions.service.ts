@@ -3,9 +3,11 @@ import type { RejectionInput } from '@zaure/domain/verification';
 import type { ServerContext } from '../../lib/context';
 import { HttpError } from '../../lib/httpError';
 import { enqueueJob } from '../../lib/jobQueue';
+import { recordAuditEntry } from '../audit/audit.service';
 import { toListingFields } from '../listings/listings.mapper';
 import { lockListing, updateListing, type ListingRow } from '../listings/listings.repository';
 import { getOwnerListing } from '../listings/viewing.service';
+import { assertOwnerActive } from '../listings/visibility.service';
 import { notifyUser } from '../notifications/delivery.service';
 import { listPhotos } from '../photos/photos.repository';
 import { SEND_SEARCH_ALERTS_JOB } from '../savedSearches/alerts.service';
@@ -34,6 +36,7 @@ export async function verifyListing(
   const ownerId = await context.database.transaction().execute(async (transaction) => {
     const listing = await lockListing(transaction, listingId);
     assertDecidable(listing, adminId, revision);
+    await assertOwnerActive(transaction, listing);
 
     await updateListing(transaction, listingId, {
       status: 'verified',
@@ -48,6 +51,12 @@ export async function verifyListing(
       photoIds: (await listPhotos(transaction, listingId)).map(({ id }) => id),
     });
     await enqueueJob(transaction, SEND_SEARCH_ALERTS_JOB, listingId);
+    await recordAuditEntry(context, transaction, {
+      adminId,
+      action: 'listing_verified',
+      userId: listing.ownerId,
+      recordId: listingId,
+    });
     await notifyUser(context, transaction, listing.ownerId, 'listing_verified', {
       title: 'Your listing is live',
       body: `${listing.title} is verified. Tenants can now find and book it.`,
@@ -71,6 +80,12 @@ export async function rejectListing(
     assertDecidable(listing, adminId, revision ?? listing.revision);
 
     await updateListing(transaction, listingId, { status: 'rejected', rejectionReason: reason });
+    await recordAuditEntry(context, transaction, {
+      adminId,
+      action: 'listing_rejected',
+      userId: listing.ownerId,
+      recordId: listingId,
+    });
     await notifyUser(context, transaction, listing.ownerId, 'listing_rejected', {
       title: 'Your listing needs changes',
       body: `${listing.title}: ${reason}`,

@@ -18,7 +18,7 @@ export interface QueueRow {
   owner: PublicUserRow;
 }
 
-/** Oldest first. */
+/** Oldest first. Leaves out the listings of inactive owners, which cannot be verified. */
 export function listPendingListings(
   database: Database,
   after: QueueKeyset | undefined,
@@ -34,6 +34,12 @@ export function listPendingListings(
       selectPublicUser('listings.ownerId').as('owner'),
     ])
     .where('status', '=', 'pending')
+    .where(
+      sql<boolean>`(
+        SELECT num_nonnulls(suspended_at, deletion_requested_at, erased_at) = 0
+        FROM users WHERE users.id = listings.owner_id
+      )`
+    )
     .$narrowType<{ submittedAt: NotNull }>();
   if (after) {
     query = query.where(

@@ -1,0 +1,10 @@
+-- Listings that were verified until their owner's account became inactive. They are paused, and
+-- are verified again when the account is active.
+CREATE TABLE hidden_listings (
+  listing_id uuid PRIMARY KEY REFERENCES listings ON DELETE CASCADE,
+  owner_id uuid NOT NULL REFERENCES users
+);
+CREATE INDEX ON hidden_listings (owner_id);
+
+-- GiST returns the closest names first, so a common name needs no sort of all its matches.
+CREATE INDEX users_name_index ON users USING gist (normalize_search_text(display_name) gist_trgm_ops);

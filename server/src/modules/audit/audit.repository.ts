@@ -1,0 +1,39 @@
+import type { Insertable, Selectable } from 'kysely';
+import type { Database, Transaction } from '../../lib/database';
+import type { AuditEntries } from '../../lib/database.generated';
+import { selectPublicUser, type PublicUserRow } from '../accounts/users.repository';
+
+export interface AuditEntryRow extends Selectable<AuditEntries> {
+  admin: PublicUserRow;
+  user: PublicUserRow;
+}
+
+interface AuditListOptions {
+  userId: string | undefined;
+  beforeSequenceNumber: number | undefined;
+  rowCount: number;
+}
+
+export async function insertAuditEntry(
+  transaction: Transaction,
+  entry: Insertable<AuditEntries>
+): Promise<void> {
+  await transaction.insertInto('auditEntries').values(entry).execute();
+}
+
+/** Newest first. */
+export function listAuditRows(
+  database: Database,
+  { userId, beforeSequenceNumber, rowCount }: AuditListOptions
+): Promise<AuditEntryRow[]> {
+  let query = database
+    .selectFrom('auditEntries')
+    .selectAll()
+    .select([
+      selectPublicUser('auditEntries.adminId').as('admin'),
+      selectPublicUser('auditEntries.userId').as('user'),
+    ]);
+  if (userId) query = query.where('userId', '=', userId);
+  if (beforeSequenceNumber) query = query.where('sequenceNumber', '<', beforeSequenceNumber);
+  return query.orderBy('sequenceNumber', 'desc').limit(rowCount).execute();
+}
