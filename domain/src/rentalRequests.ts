@@ -51,6 +51,8 @@ export interface RentalRequest {
   moveInDate: CalendarDate | null;
   furnishing: Furnishing;
   note: string;
+  /** Why an admin removed the request. Only its tenant can read a removed request. */
+  takedownReason: string | null;
   responseCount: number;
   /** The response of the user who asked for this record. */
   viewerResponse: RentalResponse | null;

@@ -17,7 +17,9 @@ CREATE TABLE rental_requests (
   created_at timestamptz(3) NOT NULL,
   -- The request is closed from this instant, also before the periodic task sets closed_at.
   expires_at timestamptz(3) NOT NULL CHECK (expires_at > created_at),
-  closed_at timestamptz(3) CHECK (closed_at <= expires_at)
+  closed_at timestamptz(3) CHECK (closed_at <= expires_at),
+  -- Set when an admin removes the request, which only its tenant can then see.
+  takedown_reason text CHECK (takedown_reason IS NULL OR closed_at IS NOT NULL)
 );
 CREATE INDEX ON rental_requests (tenant_id, sequence_number);
 CREATE INDEX ON rental_requests (sequence_number) WHERE closed_at IS NULL;

@@ -30,6 +30,7 @@ export function toRentalRequest(context: ServerContext, row: RequestDetailRow): 
     moveInDate: row.moveInDate,
     furnishing: row.furnishing,
     note: row.note,
+    takedownReason: row.takedownReason,
     responseCount: row.responseCount,
     viewerResponse: row.viewerResponse && toRentalResponse(context, row.viewerResponse),
     createdAt: row.createdAt.toISOString(),

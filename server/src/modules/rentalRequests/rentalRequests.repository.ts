@@ -2,6 +2,7 @@ import { sql, type Insertable, type RawBuilder, type Selectable } from 'kysely';
 import type { Database, Transaction } from '../../lib/database';
 import type { RentalRequests } from '../../lib/database.generated';
 import { createNotFoundError } from '../../lib/httpError';
+import { hasBlockBetween } from '../moderation/blocks.repository';
 
 export type RentalRequestRow = Selectable<RentalRequests>;
 
@@ -15,7 +16,11 @@ export function isAuthorVisible(authorIdColumn: string): RawBuilder<boolean> {
 
 /** A tenant always sees their own requests. */
 export function isRequestVisible(viewerId: string): RawBuilder<boolean> {
-  return sql`(rental_requests.tenant_id = ${viewerId} OR ${isAuthorVisible('rentalRequests.tenantId')})`;
+  return sql`(rental_requests.tenant_id = ${viewerId} OR (
+    rental_requests.takedown_reason IS NULL
+    AND ${isAuthorVisible('rentalRequests.tenantId')}
+    AND NOT ${hasBlockBetween(viewerId, 'rentalRequests.tenantId')}
+  ))`;
 }
 
 export function isRequestOpen(now: Date): RawBuilder<boolean> {
