@@ -1,5 +1,5 @@
 import type { ListingFields, OwnerListing } from '@zaure/domain/listingDrafts';
-import type { ListingType } from '@zaure/domain/listings';
+import { getDefaultPriceUnit, type ListingType } from '@zaure/domain/listings';
 import type { Coordinates, Location } from '@zaure/domain/locations';
 import { formatAmountText } from './amountText';
 
@@ -46,6 +46,5 @@ export function toEditorValues(listing: OwnerListing): EditorValues {
 export function getTypeDefaults(
   type: ListingType
 ): Pick<EditorValues, 'type' | 'priceUnit' | 'isFurnished'> {
-  const isApartment = type === 'apartment';
-  return { type, priceUnit: isApartment ? 'year' : 'night', isFurnished: !isApartment };
+  return { type, priceUnit: getDefaultPriceUnit(type), isFurnished: type !== 'apartment' };
 }

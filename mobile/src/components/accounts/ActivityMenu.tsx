@@ -15,6 +15,20 @@ export function ActivityMenu(): ReactElement {
     <Menu>
       {mode === 'tenant' && (
         <MenuRow
+          icon="megaphone-outline"
+          title="My rental requests"
+          onPress={() => navigation.navigate('TenantRentalRequests')}
+        />
+      )}
+      {mode === 'owner' && (
+        <MenuRow
+          icon="megaphone-outline"
+          title="Rental requests"
+          onPress={() => navigation.navigate('OpenRentalRequests')}
+        />
+      )}
+      {mode === 'tenant' && (
+        <MenuRow
           icon="bookmark-outline"
           title="Saved searches"
           onPress={() => navigation.navigate('SavedSearches')}

@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import type { Control, FieldValues } from 'react-hook-form';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { FormSubmitButton } from './FormSubmitButton';
 import { ScrollBody } from './ScrollBody';
 import { StackHeader } from './StackHeader';
@@ -12,6 +13,7 @@ interface FormScreenLayoutProps<Values extends FieldValues, Output> {
   /** Completes "Connect to the internet to …". */
   offlineAction: string;
   onSubmit(): void;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
 }
 
@@ -22,6 +24,7 @@ export function FormScreenLayout<Values extends FieldValues, Output>({
   submitLabel,
   offlineAction,
   onSubmit,
+  scrollRef,
   children,
 }: FormScreenLayoutProps<Values, Output>): ReactElement {
   const footer = (
@@ -36,7 +39,7 @@ export function FormScreenLayout<Values extends FieldValues, Output>({
   return (
     <>
       <StackHeader title={title} />
-      <ScrollBody footer={footer} className="gap-5 px-6 pt-5">
+      <ScrollBody footer={footer} scrollRef={scrollRef} className="gap-5 px-6 pt-5">
         {children}
       </ScrollBody>
       <UnsavedChangesGuard control={control} />

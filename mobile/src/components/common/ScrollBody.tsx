@@ -1,6 +1,10 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
@@ -14,6 +18,7 @@ interface ScrollBodyProps {
   /** Pinned to the bottom, and above the keyboard when it is open. */
   footer?: ReactNode;
   onRefresh?(): Promise<unknown>;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   /** Replaces the default gutters and gap. */
   className?: string;
 }
@@ -23,6 +28,7 @@ export function ScrollBody({
   children,
   footer,
   onRefresh,
+  scrollRef,
   className = 'gap-4 px-6 pt-5',
 }: ScrollBodyProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -33,6 +39,7 @@ export function ScrollBody({
   return (
     <>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={FIELD_CLEARANCE + (footer ? footerHeight - insets.bottom : 0)}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}

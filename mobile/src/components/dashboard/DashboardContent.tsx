@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { setOwnerSegment, type OwnerSegment } from '../../stores/ownerSegmentStore';
 import { IconCard } from '../common/IconCard';
+import { RentalDemandCard } from '../rentalRequests/RentalDemandCard';
 import { EarningsHero } from './EarningsHero';
 import { GuestCountTile } from './GuestCountTile';
 import { PayoutAlert } from './PayoutAlert';
@@ -46,6 +47,7 @@ export function DashboardContent({ dashboard }: { dashboard: Dashboard }): React
           onSeeAll={() => openBookings('confirmed')}
         />
       </View>
+      <RentalDemandCard />
       <IconCard
         icon="star-outline"
         tone="warning"

@@ -10,6 +10,7 @@ import { ListRow } from '../common/ListRow';
 import { ScreenStatusBar } from '../common/ScreenStatusBar';
 import { Skyline } from '../common/Skyline';
 import { SubmitButton } from '../common/SubmitButton';
+import { RentalDemandCard } from '../rentalRequests/RentalDemandCard';
 import { EarningsEstimator } from './EarningsEstimator';
 
 const BENEFITS: (IconCircleProps & { title: string; subtitle: string })[] = [
@@ -58,6 +59,7 @@ export function FirstListingInvitation(): ReactElement {
           {BENEFITS.map(({ icon, tone, ...rowProps }) => (
             <ListRow key={icon} {...rowProps} leading={<IconCircle icon={icon} tone={tone} />} />
           ))}
+          <RentalDemandCard />
         </View>
       </ScrollView>
       {/* Keeps scrolled content from showing behind the status bar. */}

@@ -3,23 +3,12 @@ import { formatCount } from '@zaure/domain/text';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../common/AppText';
-import { Icon, type IconName } from '../common/Icon';
+import { FactLabel } from '../common/FactLabel';
 import { ListingCardFrame, type RequestedStay } from './ListingCardFrame';
 import { ListingCardPhoto } from './ListingCardPhoto';
 import { ListingCardPrice } from './ListingCardPrice';
 import { formatBedroomCount, FURNISHING_LABELS, LISTING_TYPE_DISPLAY } from './listingLabels';
 import { RatingLabel } from './RatingLabel';
-
-function FactLabel({ icon, text }: { icon: IconName; text: string }): ReactElement {
-  return (
-    <View className="flex-row items-center gap-1">
-      <Icon name={icon} size={16} color="textMuted" />
-      <AppText variant="small" color="textMuted">
-        {text}
-      </AppText>
-    </View>
-  );
-}
 
 interface ListingCardProps {
   listing: ListingSummary;

@@ -32,6 +32,8 @@ const KIND_ICONS: Partial<Record<NotificationKind, IconCircleProps>> = {
   payout_frozen: { icon: 'pause-circle-outline', tone: 'warning' },
   payout_account_required: { icon: 'business-outline', tone: 'warning' },
   payout_account_changed: { icon: 'business-outline', tone: 'warning' },
+  rental_request_response: { icon: 'megaphone-outline', tone: 'brand' },
+  rental_request_expired: { icon: 'megaphone-outline', tone: 'neutral' },
   listing_verified: { icon: 'shield-checkmark-outline', tone: 'success' },
   listing_rejected: { icon: 'alert-circle-outline', tone: 'danger' },
   review_received: { icon: 'star-outline', tone: 'warning' },

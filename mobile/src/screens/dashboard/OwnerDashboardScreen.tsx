@@ -2,6 +2,7 @@ import { formatDate } from '@zaure/domain/calendarDates';
 import { getFirstName } from '@zaure/domain/text';
 import type { ReactElement } from 'react';
 import { useDashboardQuery } from '../../api/dashboard';
+import { invalidateResources } from '../../api/queryClient';
 import { QueryFallback } from '../../components/common/QueryFallback';
 import { ScrollBody } from '../../components/common/ScrollBody';
 import { SkeletonBlock, SkeletonGroup } from '../../components/common/Skeletons';
@@ -39,7 +40,9 @@ export function OwnerDashboardScreen(): ReactElement {
         action={<NotificationBell />}
       />
       {dashboard ? (
-        <ScrollBody onRefresh={dashboardQuery.refetch} className="gap-4 px-6 pt-4">
+        <ScrollBody
+          onRefresh={() => invalidateResources('dashboard', 'rentalRequests')}
+          className="gap-4 px-6 pt-4">
           <DashboardContent dashboard={dashboard} />
         </ScrollBody>
       ) : (

@@ -1,11 +1,10 @@
-import { FURNISHING_OPTIONS } from '@zaure/domain/listings';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { FieldLayout } from '../../common/FieldLayout';
 import { SegmentedControl } from '../../common/SegmentedControl';
 import { StepperRow } from '../../common/StepperRow';
 import { AmenitiesField } from '../../listings/AmenitiesField';
-import { FURNISHING_LABELS } from '../../listings/listingLabels';
+import { FurnishingField } from '../../listings/FurnishingField';
 import type { FilterFieldProps } from './filterForm';
 
 const MAX_GUEST_COUNT = 20;
@@ -14,17 +13,7 @@ const BEDROOM_LABELS: Record<string, string> = { 0: 'Any', 1: '1+', 2: '2+', 3: 
 export function FurnishingFilter({ control }: FilterFieldProps): ReactElement {
   const { field } = useController({ control, name: 'furnishing' });
 
-  return (
-    <FieldLayout label="Furnishing">
-      <SegmentedControl
-        label="Furnishing"
-        options={FURNISHING_OPTIONS}
-        optionLabels={FURNISHING_LABELS}
-        value={field.value}
-        onChange={field.onChange}
-      />
-    </FieldLayout>
-  );
+  return <FurnishingField value={field.value} onChange={field.onChange} />;
 }
 
 export function BedroomsFilter({ control }: FilterFieldProps): ReactElement {

@@ -1,3 +1,4 @@
+import { getDefaultPriceUnit } from '@zaure/domain/listings';
 import { PRICE_UNITS } from '@zaure/domain/pricing';
 import type { ReactElement } from 'react';
 import { Controller, useController, useWatch } from 'react-hook-form';
@@ -6,12 +7,7 @@ import { AmountField } from '../../common/AmountField';
 import { FieldLayout } from '../../common/FieldLayout';
 import { SegmentedControl } from '../../common/SegmentedControl';
 import { PRICE_UNIT_LABELS } from '../../listings/listingLabels';
-import {
-  findPriceError,
-  getDefaultPriceUnit,
-  type FilterFieldProps,
-  type PriceFieldName,
-} from './filterForm';
+import { findPriceError, type FilterFieldProps, type PriceFieldName } from './filterForm';
 
 interface PriceBoundFieldProps extends FilterFieldProps {
   name: PriceFieldName;

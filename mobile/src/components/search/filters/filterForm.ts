@@ -1,5 +1,10 @@
 import type { DateSelection } from '@zaure/domain/dateSelection';
-import type { Amenity, Furnishing, ListingType } from '@zaure/domain/listings';
+import {
+  getDefaultPriceUnit,
+  type Amenity,
+  type Furnishing,
+  type ListingType,
+} from '@zaure/domain/listings';
 import { INVALID_AMOUNT_MESSAGE, parseAmount } from '@zaure/domain/money';
 import type { PriceUnit } from '@zaure/domain/pricing';
 import { searchFiltersSchema } from '@zaure/domain/search';
@@ -28,10 +33,6 @@ export interface FilterFieldProps {
 
 const PRICE_FILTER_NAMES = { minPriceText: 'minPriceKobo', maxPriceText: 'maxPriceKobo' };
 export type PriceFieldName = keyof typeof PRICE_FILTER_NAMES;
-
-export function getDefaultPriceUnit(type: ListingType | null): PriceUnit {
-  return type === 'apartment' ? 'year' : 'night';
-}
 
 export function toFilterValues(filters: ListingFilters): FilterValues {
   return {

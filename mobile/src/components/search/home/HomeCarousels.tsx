@@ -11,6 +11,7 @@ import {
 import { EmptyView } from '../../common/EmptyView';
 import { SkeletonBlock, SkeletonGroup } from '../../common/Skeletons';
 import { ListingCardCompact } from '../../listings/ListingCardCompact';
+import { RequestInvitationCard } from '../../rentalRequests/RequestInvitationCard';
 import { Carousel } from './Carousel';
 import { PopularAreaTile } from './PopularAreaTile';
 
@@ -37,17 +38,26 @@ function ListingCarousel({ title, listings, search }: ListingCarouselProps): Rea
   );
 }
 
+const REQUEST_INVITATION = (
+  <View className="px-6 pb-3 pt-1">
+    <RequestInvitationCard />
+  </View>
+);
+
 export function HomeCarousels({ content }: { content: HomeContent }): ReactElement {
   const openSearch = useOpenSearch();
   const { position, nearby, topRated, newest, popularAreas } = content;
 
   if (newest.length === 0) {
     return (
-      <EmptyView
-        icon="home"
-        title="No places yet"
-        message="Search for your area and save the search. We will tell you when a place is listed."
-      />
+      <>
+        {REQUEST_INVITATION}
+        <EmptyView
+          icon="home"
+          title="No places yet"
+          message="Search for your area and save the search. We will tell you when a place is listed."
+        />
+      </>
     );
   }
   return (
@@ -60,6 +70,7 @@ export function HomeCarousels({ content }: { content: HomeContent }): ReactEleme
         />
       )}
       <ListingCarousel title="Top rated" listings={topRated} search={{ sort: 'recommended' }} />
+      {REQUEST_INVITATION}
       <Carousel
         title="Popular areas"
         items={popularAreas}

@@ -1,13 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
 import type { Location } from '@zaure/domain/locations';
 import type { ReactElement } from 'react';
+import { useSignInGuard } from '../../../hooks/useSignInGuard';
+import { toRentalRequestTemplate } from '../../../lib/rentalRequestForm';
 import { findWiderArea, NATIONWIDE_AREA } from '../../../lib/searchCriteria';
 import { updateActiveSearch, useActiveSearch } from '../../../stores/searchStore';
 import { EmptyView } from '../../common/EmptyView';
+import { PillButton } from '../../common/PillButton';
 import { TextButton } from '../../common/TextButton';
 import { listFilterLabels } from '../searchLabels';
 
-/** Offers each way to widen the active search. `location` is the one that the search resolved to. */
+/** Offers to widen the active search or post it as a request. The search resolved to `location`. */
 export function NoResultsView({ location }: { location: Location | null }): ReactElement {
+  const navigation = useNavigation();
+  const runSignedIn = useSignInGuard();
   const { area, filters } = useActiveSearch();
   const widerArea = findWiderArea(area, location);
   const hasFilters = listFilterLabels(filters).length > 0;
@@ -25,6 +31,11 @@ export function NoResultsView({ location }: { location: Location | null }): Reac
     },
   ].filter((action) => action !== false);
 
+  function openRequestForm(): void {
+    const template = toRentalRequestTemplate(filters, location);
+    runSignedIn(() => navigation.navigate('RentalRequestForm', { template }));
+  }
+
   return (
     <EmptyView
       icon="search"
@@ -32,12 +43,19 @@ export function NoResultsView({ location }: { location: Location | null }): Reac
       message={
         isUnknownArea
           ? 'Check the spelling, or try the name of the LGA or city.'
-          : 'Widen your search, or save it and we will tell you when one is listed.'
+          : 'Widen your search, save it for an alert, or post a request for owners to answer.'
       }
       action={mainAction}>
       {otherActions.map((action) => (
         <TextButton key={action.label} {...action} />
       ))}
+      <PillButton
+        isCompact
+        variant="tint"
+        icon="megaphone-outline"
+        label="Post a request"
+        onPress={openRequestForm}
+      />
     </EmptyView>
   );
 }

@@ -1,0 +1,55 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { rentalResponseInputSchema, type RentalRequest } from '@zaure/domain/rentalRequests';
+import { getFirstName } from '@zaure/domain/text';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useCreateRentalResponseMutation } from '../../api/rentalRequests';
+import { useFormCompletion } from '../../hooks/useFormCompletion';
+import { createSubmitHandler } from '../../lib/forms';
+import { Card } from '../common/Card';
+import { FormScreenLayout } from '../common/FormScreenLayout';
+import { FormTextField } from '../common/FormTextField';
+import { LinkedListingField } from './LinkedListingField';
+import { RequestSummary } from './RequestSummary';
+
+export function ResponseForm({ rentalRequest }: { rentalRequest: RentalRequest }): ReactElement {
+  const createMutation = useCreateRentalResponseMutation(rentalRequest.id);
+  const completeForm = useFormCompletion();
+  const form = useForm({
+    resolver: yupResolver(rentalResponseInputSchema),
+    defaultValues: { message: '', listingId: null },
+  });
+  const listing = useController({ control: form.control, name: 'listingId' });
+  const tenantName = getFirstName(rentalRequest.tenant.displayName);
+
+  const submitResponse = createSubmitHandler(form, async (input) => {
+    await createMutation.mutateAsync(input);
+    completeForm(`Sent. ${tenantName}’s reply will come to your Inbox.`);
+  });
+
+  return (
+    <FormScreenLayout
+      title={`Respond to ${tenantName}`}
+      control={form.control}
+      submitLabel="Send response"
+      offlineAction="send your response"
+      onSubmit={submitResponse}>
+      <Card className="p-4">
+        <RequestSummary isTenantShown rentalRequest={rentalRequest} />
+      </Card>
+      <LinkedListingField
+        listingId={listing.field.value}
+        error={listing.fieldState.error?.message}
+        onChange={listing.field.onChange}
+      />
+      <FormTextField
+        control={form.control}
+        name="message"
+        label="Your message"
+        placeholder="Say what you have, why it fits and when it is free."
+        hint="You respond once. After that, you can chat."
+        multiline
+      />
+    </FormScreenLayout>
+  );
+}

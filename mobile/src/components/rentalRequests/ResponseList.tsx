@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import type { RentalRequest } from '@zaure/domain/rentalRequests';
+import { getFirstName } from '@zaure/domain/text';
+import type { ReactElement } from 'react';
+import { useRentalResponsesQuery } from '../../api/rentalRequests';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { IconCard } from '../common/IconCard';
+import { PillButton } from '../common/PillButton';
+import { QueryFallback } from '../common/QueryFallback';
+import { ShowMoreButton } from '../common/ShowMoreButton';
+import { SkeletonGroup, SkeletonRow } from '../common/Skeletons';
+import { ResponseCard } from './ResponseCard';
+
+const SKELETON = (
+  <SkeletonGroup className="gap-4 rounded-card border border-border p-4">
+    <SkeletonRow />
+    <SkeletonRow />
+  </SkeletonGroup>
+);
+
+function NoResponsesCard({ isOpen }: { isOpen: boolean }): ReactElement {
+  if (!isOpen) return <IconCard icon="chatbox-outline" tone="neutral" title="No owner responded" />;
+  return (
+    <IconCard
+      icon="hourglass-outline"
+      title="Waiting for owners"
+      subtitle="We will tell you as soon as one responds."
+    />
+  );
+}
+
+export function ResponseList({ rentalRequest }: { rentalRequest: RentalRequest }): ReactElement {
+  const navigation = useNavigation();
+  const responsesQuery = useRentalResponsesQuery(rentalRequest.id);
+  useRefetchOnFocus(responsesQuery);
+  const responses = responsesQuery.data?.pages.flatMap((page) => page.items);
+
+  function openConversation(conversationId: string): void {
+    navigation.navigate('Conversation', { conversationId }, { pop: true });
+  }
+
+  if ((responses?.length ?? rentalRequest.responseCount) === 0) {
+    return <NoResponsesCard isOpen={rentalRequest.status === 'open'} />;
+  }
+  if (!responses) return <QueryFallback query={responsesQuery} skeleton={SKELETON} />;
+  return (
+    <>
+      {responses.map((response) => (
+        <ResponseCard key={response.id} response={response}>
+          <PillButton
+            isCompact
+            variant="tint"
+            icon="chatbox-outline"
+            label={`Reply to ${getFirstName(response.owner.displayName)}`}
+            onPress={() => openConversation(response.conversationId)}
+          />
+        </ResponseCard>
+      ))}
+      <ShowMoreButton query={responsesQuery} />
+    </>
+  );
+}
