@@ -28,8 +28,8 @@ export const SAMPLE_CONVERSATIONS: SampleConversation[] = [
     tenant: 'amaka',
     startedHoursAgo: 49,
     messages: [
-      ['tenant', 'Ẹ káàárọ̀ ma. I think I left my charger in room 4.'],
-      ['owner', 'Ẹ káàárọ̀! We found it. I can send it to Lagos by courier tomorrow.'],
+      ['tenant', 'Ẹ ǹlẹ́ ma. I think I left my charger in room 4.'],
+      ['owner', 'Ẹ ǹlẹ́ o! We found it. I can send it to Lagos by courier tomorrow.'],
       ['tenant', 'Ẹ ṣé gan-an. We loved the garden.'],
     ],
   },
@@ -76,9 +76,9 @@ export const SAMPLE_CONVERSATIONS: SampleConversation[] = [
     tenant: 'amaka',
     startedHoursAgo: 1,
     messages: [
-      ['tenant', 'Good morning. Does the inverter carry the ACs at night?'],
-      ['owner', 'Morning Amaka. Yes, both bedrooms. The estate generator covers the rest.'],
-      ['owner', 'I’ll send your gate code on Friday.'],
+      ['tenant', 'Hello Tunde. Does the inverter carry the ACs at night?'],
+      ['owner', 'Hello Amaka. Yes, both bedrooms. The estate generator covers the rest.'],
+      ['owner', 'I’ll send your gate code next week.'],
     ],
   },
 ];

@@ -28,6 +28,7 @@ export function useInboxQuery(): PagedQuery<Page<Conversation>> {
   return usePagedQuery({
     queryKey: INBOX_LIST_KEY,
     url: '/conversations',
+    enabled: useCurrentUser() !== undefined,
     meta: { persist: true },
   });
 }

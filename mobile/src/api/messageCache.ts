@@ -27,8 +27,11 @@ function updatePages(
   }
 
   applyUpdate();
-  // The response to a fetch in progress can predate the update, and it replaces the cached pages.
-  if (queryClient.isFetching({ queryKey }) > 0) {
+
+  // The response to a fetch in progress can predate the update, and a failed load leaves no page
+  // to update. In both cases the update is repeated after the next response.
+  const state = queryClient.getQueryState(queryKey);
+  if (state?.fetchStatus === 'fetching' || state?.status === 'error') {
     void queryClient.refetchQueries({ queryKey }, { cancelRefetch: false }).then(applyUpdate);
   }
 }

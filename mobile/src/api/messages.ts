@@ -2,7 +2,7 @@ import type { Message, ReadReceipt } from '@zaure/domain/messages';
 import type { Page } from '@zaure/domain/pagination';
 import { useEffect } from 'react';
 import { getSession } from '../stores/sessionStore';
-import { CHAT_REFETCH_INTERVAL_MS, invalidateInbox } from './conversations';
+import { CHAT_REFETCH_INTERVAL_MS, invalidateInbox, useInboxQuery } from './conversations';
 import { sendRequest } from './httpClient';
 import { cacheMessage, cacheReadReceipt, evictOlderMessages, getMessagesKey } from './messageCache';
 import { usePagedQuery, type PagedQuery } from './pagination';
@@ -47,6 +47,8 @@ export async function sendReadReceipt(
 /** Keeps the inbox, its unread count and every cached chat current. */
 export function useMessageSubscription(): void {
   const socket = useConnectedSocket();
+  // Keeps the inbox in the offline cache even when its tab is never opened.
+  useInboxQuery();
 
   useEffect(() => {
     if (!socket) return;

@@ -35,7 +35,7 @@ const MONEY_RESOURCES = [
 
 /** The resources that the event behind a notification can have changed. */
 const RESOURCES_BY_CATEGORY: Record<NotificationCategory, string[]> = {
-  bookings: [...MONEY_RESOURCES, 'availability', 'listings'],
+  bookings: [...MONEY_RESOURCES, 'availability', 'listings', 'conversations'],
   payments: MONEY_RESOURCES,
   messages: ['conversations', 'rentalRequests'],
   listings: ['ownerListings', 'listings', 'reviews', 'availability', 'dashboard'],

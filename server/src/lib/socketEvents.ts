@@ -11,11 +11,13 @@ export function handleSocketEvent(
   handler: (payload: unknown) => Promise<object>
 ): void {
   socket.on(event, async (...eventArguments) => {
-    const response = await handler(eventArguments[0]).catch((error: unknown) => ({
+    // A client can send any number of values before the callback, including none.
+    const payload = eventArguments.find((argument) => typeof argument !== 'function');
+    const acknowledge = eventArguments.at(-1);
+
+    const response = await handler(payload).catch((error: unknown) => ({
       error: toHttpError(error, context.logger).toBody(),
     }));
-    // The callback follows the arguments that the client sent, however many there are.
-    const callback = eventArguments.at(-1);
-    if (typeof callback === 'function') callback(response);
+    if (typeof acknowledge === 'function') acknowledge(response);
   });
 }

@@ -77,11 +77,13 @@ export function BubbleList({
         onScroll={(event) =>
           setIsScrolledUp(event.nativeEvent.contentOffset.y > AUTOSCROLL_DISTANCE)
         }
+        // Android clips by default, which can blank the transformed rows of an inverted list.
+        removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
       {isScrolledUp && (
-        <View className="absolute bottom-3 self-center">
+        <View className="absolute bottom-3 right-[18px]">
           <CircleButton
             variant="floating"
             icon="arrow-down"

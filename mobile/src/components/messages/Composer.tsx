@@ -52,7 +52,7 @@ export function Composer({
 }: ComposerProps): ReactElement {
   const palette = usePalette();
   const body = value.trim();
-  const canSend = body !== '' && body.length <= maxLength && !isSendDisabled;
+  const isBlocked = isSendDisabled || body.length > maxLength;
 
   function handleSend(): void {
     playSelectionHaptic();
@@ -78,9 +78,9 @@ export function Composer({
           role="button"
           aria-label="Send"
           aria-busy={isSending}
-          disabled={!canSend || isSending}
+          disabled={body === '' || isBlocked || isSending}
           onPress={handleSend}
-          className={clsx('active:opacity-70', !canSend && 'opacity-50')}>
+          className={clsx('active:opacity-70', isBlocked && 'opacity-40')}>
           <BrandGradient className="h-12 w-12 items-center justify-center rounded-full">
             {isSending ? (
               <ActivityIndicator color={palette.navy} />

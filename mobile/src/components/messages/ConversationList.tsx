@@ -7,8 +7,8 @@ import { useActiveMode } from '../../stores/preferencesStore';
 import { Divider } from '../common/Divider';
 import { EmptyView } from '../common/EmptyView';
 import { PagedList } from '../common/PagedList';
-import { RowListSkeleton } from '../common/Skeletons';
 import { ConversationRow } from './ConversationRow';
+import { InboxSkeleton } from './InboxSkeleton';
 
 const EMPTY_STATES = {
   tenant: {
@@ -57,7 +57,7 @@ export function ConversationList(): ReactElement {
       }
       renderItem={(conversation) => <ConversationRow conversation={conversation} />}
       separator="divider"
-      skeleton={<RowListSkeleton />}
+      skeleton={<InboxSkeleton />}
       emptyView={unsentConversations.length > 0 ? <View /> : <EmptyInboxView />}
     />
   );

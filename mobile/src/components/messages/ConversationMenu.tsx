@@ -9,7 +9,7 @@ import { Sheet } from '../common/Sheet';
 export function ConversationMenu({ conversation }: { conversation: Conversation }): ReactElement {
   const navigation = useNavigation();
   const [isOpen, setIsOpen] = useState(false);
-  const { listing, booking } = conversation;
+  const { listing, booking, rentalRequestId } = conversation;
 
   // The sheet is drawn above the navigator, so it would cover the screen that a row opens.
   useEffect(() => navigation.addListener('blur', () => setIsOpen(false)), [navigation]);
@@ -38,6 +38,13 @@ export function ConversationMenu({ conversation }: { conversation: Conversation 
               title="View booking"
               subtitle={formatDateRange(booking)}
               onPress={() => navigation.navigate('Booking', { bookingId: booking.id })}
+            />
+          )}
+          {rentalRequestId && (
+            <MenuRow
+              icon="megaphone-outline"
+              title="View rental request"
+              onPress={() => navigation.navigate('RentalRequest', { rentalRequestId })}
             />
           )}
         </Menu>

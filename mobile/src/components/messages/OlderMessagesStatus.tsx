@@ -6,12 +6,22 @@ import { usePalette } from '../../theme/PaletteProvider';
 import { AppText } from '../common/AppText';
 import { TextButton } from '../common/TextButton';
 
-/** Shown in place of the messages that are not loaded yet. */
+function StatusText({ children }: { children: string }): ReactElement {
+  return (
+    <AppText variant="small" color="textMuted" className="pt-2 text-center">
+      {children}
+    </AppText>
+  );
+}
+
+/** Shown above the oldest loaded message while the conversation has earlier ones. */
 export function OlderMessagesStatus({ query }: { query: PagedQuery<unknown> }): ReactElement {
   const palette = usePalette();
   const isOnline = useIsOnline();
 
-  if (isOnline && (query.isFetching || !query.isError)) {
+  if (!isOnline)
+    return <StatusText>Earlier messages will load when you are back online.</StatusText>;
+  if (query.isFetching) {
     return (
       <ActivityIndicator
         aria-label="Loading earlier messages"
@@ -22,18 +32,12 @@ export function OlderMessagesStatus({ query }: { query: PagedQuery<unknown> }): 
   }
   return (
     <>
-      <AppText variant="small" color="textMuted" className="pt-2 text-center">
-        {isOnline
-          ? 'Earlier messages did not load.'
-          : 'Earlier messages will load when you are back online.'}
-      </AppText>
-      {isOnline && (
-        <TextButton
-          icon="refresh"
-          label="Try again"
-          onPress={query.data ? query.fetchNextPage : query.refetch}
-        />
-      )}
+      {query.isError && <StatusText>Earlier messages did not load.</StatusText>}
+      <TextButton
+        icon="refresh"
+        label={query.isError ? 'Try again' : 'Load earlier messages'}
+        onPress={query.data ? query.fetchNextPage : query.refetch}
+      />
     </>
   );
 }

@@ -1,49 +1,105 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ListingSummary } from '@zaure/domain/listings';
 import type { Conversation } from '@zaure/domain/messages';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useRentalRequestQuery } from '../../api/rentalRequests';
 import { BookingStatusBadge } from '../bookings/BookingStatusBadge';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
+import { IconCircle } from '../common/IconCircle';
+import type { ListRowProps } from '../common/ListRow';
 import { PhotoImage } from '../common/PhotoImage';
 import { LISTING_TYPE_DISPLAY } from '../listings/listingLabels';
+import { formatRequestTitle } from '../rentalRequests/rentalRequestLabels';
 
-function SubjectStatus({ conversation }: { conversation: Conversation }): ReactElement {
-  if (conversation.booking) return <BookingStatusBadge booking={conversation.booking} />;
-  if (conversation.listing?.status !== 'verified')
-    return <Badge tone="neutral" label="Not listed" />;
-  return <Icon name="chevron-forward" size={18} color="textMuted" />;
+type SubjectLayoutProps = Pick<
+  ListRowProps,
+  'title' | 'subtitle' | 'leading' | 'trailing' | 'onPress'
+>;
+
+interface ListingSubjectProps {
+  listing: ListingSummary;
+  booking: Conversation['booking'];
 }
 
-/** The listing that the conversation is about. Opens the booking when there is one. */
-export function SubjectCard({ conversation }: { conversation: Conversation }): ReactElement | null {
-  const navigation = useNavigation();
-  const { listing, booking } = conversation;
-  if (!listing) return null;
-
-  const openSubject = (): void =>
-    booking
-      ? navigation.navigate('Booking', { bookingId: booking.id })
-      : navigation.navigate('Listing', { listingId: listing.id });
-
+/** Unlike ListRow it never wraps, since it is pinned above the messages. */
+function SubjectLayout({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  onPress,
+}: SubjectLayoutProps): ReactElement {
   return (
-    <Card onPress={openSubject} className="mx-4 mb-1 mt-3 flex-row items-center gap-3 p-2.5">
-      <PhotoImage
-        photo={listing.coverPhoto}
-        variant="thumbnail"
-        className="h-12 w-12 rounded-field"
-      />
+    <Card onPress={onPress} className="mx-4 mb-1 mt-3 flex-row items-center gap-3 p-2.5">
+      {leading}
       <View className="flex-1">
         <AppText weight="bold" numberOfLines={1}>
-          {listing.title}
+          {title}
         </AppText>
         <AppText variant="small" color="textMuted" numberOfLines={1}>
-          {LISTING_TYPE_DISPLAY[listing.type].label} · {listing.location.name}
+          {subtitle}
         </AppText>
       </View>
-      <SubjectStatus conversation={conversation} />
+      {trailing || <Icon name="chevron-forward" size={18} color="textMuted" />}
     </Card>
   );
+}
+
+function ListingSubject({ listing, booking }: ListingSubjectProps): ReactElement {
+  const navigation = useNavigation();
+  const unlistedBadge = listing.status !== 'verified' && (
+    <Badge tone="neutral" label="Not listed" />
+  );
+
+  function openSubject(): void {
+    if (booking) navigation.navigate('Booking', { bookingId: booking.id });
+    else navigation.navigate('Listing', { listingId: listing.id });
+  }
+
+  return (
+    <SubjectLayout
+      title={listing.title}
+      subtitle={`${LISTING_TYPE_DISPLAY[listing.type].label} · ${listing.location.name}`}
+      leading={
+        <PhotoImage
+          photo={listing.coverPhoto}
+          variant="thumbnail"
+          className="h-12 w-12 rounded-field"
+        />
+      }
+      trailing={booking ? <BookingStatusBadge booking={booking} /> : unlistedBadge}
+      onPress={openSubject}
+    />
+  );
+}
+
+function RentalRequestSubject({
+  rentalRequestId,
+}: {
+  rentalRequestId: string;
+}): ReactElement | null {
+  const navigation = useNavigation();
+  const rentalRequest = useRentalRequestQuery(rentalRequestId).data;
+  if (!rentalRequest) return null;
+
+  return (
+    <SubjectLayout
+      title={formatRequestTitle(rentalRequest)}
+      subtitle="Rental request"
+      leading={<IconCircle icon="megaphone-outline" />}
+      trailing={rentalRequest.status === 'closed' && <Badge tone="neutral" label="Closed" />}
+      onPress={() => navigation.navigate('RentalRequest', { rentalRequestId })}
+    />
+  );
+}
+
+/** What the conversation is about: its listing with any booking, or else its rental request. */
+export function SubjectCard({ conversation }: { conversation: Conversation }): ReactElement | null {
+  const { listing, booking, rentalRequestId } = conversation;
+  if (listing) return <ListingSubject listing={listing} booking={booking} />;
+  return rentalRequestId ? <RentalRequestSubject rentalRequestId={rentalRequestId} /> : null;
 }

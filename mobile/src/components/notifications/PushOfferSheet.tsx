@@ -18,6 +18,10 @@ const OFFERS: Record<PushOfferReason, { title: string; message: string }> = {
     title: 'Keep up with your booking',
     message: 'We can tell you when the owner replies or anything about your stay changes.',
   },
+  message: {
+    title: 'Never miss a reply',
+    message: 'We can tell you as soon as someone answers your message.',
+  },
   listing: {
     title: 'Never miss a booking',
     message: 'We can tell you when your listing is verified and when a tenant books it.',
