@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
 import { App } from './src/App';
+import { startCrashReporting } from './src/native/nativeCrashReports';
 import { nativeDevice } from './src/native/nativeDevice';
 
 function getServerUrl(): string {
@@ -13,4 +14,5 @@ function PhoneApp(): ReactElement {
   return <App device={nativeDevice} serverUrl={getServerUrl()} />;
 }
 
+startCrashReporting(process.env.EXPO_PUBLIC_SENTRY_DSN);
 registerRootComponent(PhoneApp);

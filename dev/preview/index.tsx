@@ -8,6 +8,10 @@ import { previewDevice } from './previewDevice';
 // @gorhom/bottom-sheet calls this React Native function, which react-native-web lacks.
 Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
 
+// React Navigation writes the route name, such as /Checkout, for a screen that has no link.
+// A reload there starts on Home, as a restart on the phone does.
+if (/^\/[A-Z]/.test(location.pathname)) history.replaceState(null, '', '/');
+
 // End-to-end tests and screenshots store the address of their own server.
 const serverUrl = localStorage.getItem('serverUrl') ?? process.env.EXPO_PUBLIC_SERVER_URL ?? '';
 

@@ -23,6 +23,7 @@ export const previewDevice: Device = {
   tokenStorage: localStorage,
   shareFile: downloadPreviewFile,
   createPhotoForm: createPreviewPhotoForm,
+  reportRenderError: console.error,
   Map: PreviewMap,
   push: previewPush,
   SafeAreaProvider: PreviewSafeAreaProvider,

@@ -1,7 +1,6 @@
 import { useLinkTo } from '@react-navigation/native';
 import type { PushData } from '@zaure/domain/notifications';
 import { useMarkNotificationReadMutation } from '../api/notifications';
-import { showToast } from '../lib/toasts';
 import { updatePreferences } from '../stores/preferencesStore';
 import { getSession } from '../stores/sessionStore';
 
@@ -15,11 +14,6 @@ export function useOpenNotification(): (data: PushData) => void {
       markReadMutation.mutate(notificationId);
       if (mode) updatePreferences({ mode });
     }
-    try {
-      openLink(`/${path}`);
-    } catch {
-      // A newer server can send a path that this version of the app has no screen for.
-      showToast('info', 'Update Zaure to open this notification.');
-    }
+    openLink(`/${path}`);
   };
 }

@@ -42,6 +42,8 @@ export interface Device {
   shareFile(file: SharedFile): Promise<void>;
   /** Returns a multipart body with the local JPEG in its `photo` field. */
   createPhotoForm(jpegUri: string): Promise<FormData>;
+  /** For an error that an error boundary caught, which no global handler sees. */
+  reportRenderError(error: unknown, componentStack: string): void;
   Map: ComponentType<MapProps>;
   push: PushService;
   SafeAreaProvider: ComponentType<PropsWithChildren>;

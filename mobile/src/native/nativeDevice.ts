@@ -2,6 +2,7 @@ import * as SecureStore from 'expo-secure-store';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Device } from '../lib/device';
 import { createNativePhotoForm } from './createNativePhotoForm';
+import { reportNativeRenderError } from './nativeCrashReports';
 import { NativeDatePickerDialog } from './NativeDatePickerDialog';
 import { NativeMap } from './NativeMap';
 import { NativePhotoViewer } from './NativePhotoViewer';
@@ -17,6 +18,7 @@ export const nativeDevice: Device = {
   },
   shareFile: shareNativeFile,
   createPhotoForm: createNativePhotoForm,
+  reportRenderError: reportNativeRenderError,
   Map: NativeMap,
   push: nativePush,
   SafeAreaProvider,

@@ -1,5 +1,7 @@
 import { createStackNavigator } from '@react-navigation/stack';
+import { CrashBoundary } from '../components/errors/CrashBoundary';
 import { IntroductionLayout } from '../components/introduction/IntroductionLayout';
+import { UnknownLinkScreen } from '../screens/errors/UnknownLinkScreen';
 import { ModeTabs } from './ModeTabs';
 import { RootLayout } from './RootLayout';
 import { ACCOUNT_ROUTES } from './routes/accountRoutes';
@@ -16,7 +18,12 @@ import { SUPPORT_ROUTES } from './routes/supportRoutes';
 import { VERIFICATION_ROUTES } from './routes/verificationRoutes';
 
 export const RootStack = createStackNavigator({
-  layout: ({ children }) => <RootLayout>{children}</RootLayout>,
+  // CrashBoundary is inside the navigator, because a remounted one would reopen the launch link.
+  layout: ({ children }) => (
+    <CrashBoundary>
+      <RootLayout>{children}</RootLayout>
+    </CrashBoundary>
+  ),
   screenOptions: { headerShown: false, cardStyle: { flex: 1 } },
   screens: {
     Tabs: {
@@ -35,6 +42,7 @@ export const RootStack = createStackNavigator({
     ...SEARCH_ROUTES,
     ...SUPPORT_ROUTES,
     ...VERIFICATION_ROUTES,
+    UnknownLink: { screen: UnknownLinkScreen, linking: '*' },
   },
 });
 

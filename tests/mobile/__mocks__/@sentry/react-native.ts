@@ -1,0 +1,2 @@
+export const init = jest.fn();
+export const captureException = jest.fn();
