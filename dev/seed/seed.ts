@@ -4,6 +4,7 @@ import { seedAccounts } from './accounts';
 import { seedBookings } from './bookings';
 import { seedConversations } from './conversations';
 import { seedListings } from './listings';
+import { seedRentalRequests } from './rentalRequests';
 import { seedReviews } from './reviews';
 import { seedSavedItems } from './savedItems';
 
@@ -14,6 +15,7 @@ export async function seedDatabase(server: DevServer): Promise<void> {
   await seedBookings(server, userIds);
   await seedReviews(server, userIds);
   await seedSavedItems(server, userIds);
+  await seedRentalRequests(server, userIds);
   await seedConversations(server, userIds);
   await runJobs(server.context);
 }

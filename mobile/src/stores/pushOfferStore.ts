@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 /** What the user just did that a push would follow up. */
-export type PushOfferReason = 'savedSearch' | 'booking' | 'listing' | 'message';
+export type PushOfferReason = 'savedSearch' | 'booking' | 'listing' | 'message' | 'rentalRequest';
 
 interface PushOfferState {
   activeReason?: PushOfferReason;

@@ -22,6 +22,10 @@ const OFFERS: Record<PushOfferReason, { title: string; message: string }> = {
     title: 'Never miss a reply',
     message: 'We can tell you as soon as someone answers your message.',
   },
+  rentalRequest: {
+    title: 'Hear from owners first',
+    message: 'We can tell you as soon as an owner responds to your request.',
+  },
   listing: {
     title: 'Never miss a booking',
     message: 'We can tell you when your listing is verified and when a tenant books it.',

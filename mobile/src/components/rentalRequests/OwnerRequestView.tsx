@@ -7,6 +7,7 @@ import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
 import { ScrollBody } from '../common/ScrollBody';
 import { Section } from '../common/Section';
+import { ReportButton } from '../moderation/ReportButton';
 import { RequestFacts, RequestHeadline } from './RequestDetails';
 import { RespondButton } from './RespondButton';
 import { ResponseCard } from './ResponseCard';
@@ -40,6 +41,7 @@ export function OwnerRequestView({
           <ResponseCard response={viewerResponse} />
         </Section>
       )}
+      <ReportButton target={{ type: 'rental_request', id: rentalRequest.id }} />
     </ScrollBody>
   );
 }

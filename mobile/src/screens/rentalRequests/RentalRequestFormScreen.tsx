@@ -24,9 +24,11 @@ import {
   rentalRequestFormSchema,
   toRentalRequestFormValues,
   toRentalRequestInput,
+  type RentalRequestFormValues,
   type RentalRequestTemplate,
 } from '../../lib/rentalRequestForm';
 import { showToast } from '../../lib/toasts';
+import { offerPushPermission } from '../../stores/pushOfferStore';
 
 export function RentalRequestFormScreen({
   route,
@@ -34,7 +36,7 @@ export function RentalRequestFormScreen({
   const navigation = useNavigation();
   const createMutation = useCreateRentalRequestMutation();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const form = useForm({
+  const form = useForm<RentalRequestFormValues>({
     resolver: yupResolver(rentalRequestFormSchema),
     defaultValues: toRentalRequestFormValues(route.params?.template),
   });
@@ -57,6 +59,7 @@ export function RentalRequestFormScreen({
     const { id } = await createMutation.mutateAsync(toRentalRequestInput(values));
     playSuccessHaptic();
     showToast('success', 'Your request is posted.');
+    offerPushPermission('rentalRequest');
     if (navigation.isFocused()) {
       navigation.dispatch(StackActions.replace('RentalRequest', { rentalRequestId: id }));
     }
