@@ -1,5 +1,6 @@
 import { array, object, type InferType, type NumberSchema, type StringSchema } from 'yup';
 import type { PublicUser } from './accounts';
+import type { CalendarDate } from './calendarDates';
 import {
   AMENITIES,
   CANCELLATION_POLICIES,
@@ -11,10 +12,16 @@ import {
   type ListingType,
   type Photo,
 } from './listings';
+import {
+  livingConditionsSchema,
+  type LivingConditions,
+  type PowerReports,
+} from './livingConditions';
 import { createLocationIdSchema, type Location } from './locations';
 import { formatNaira } from './money';
 import { pageQuerySchema } from './pagination';
 import { MAX_PRICE_KOBO, MIN_PRICE_KOBO, PRICE_UNITS, type PriceUnit } from './pricing';
+import { MAX_PERIOD_COUNTS } from './stays';
 import {
   createBooleanSchema,
   createEnumSchema,
@@ -33,8 +40,8 @@ export const MAX_BEDROOM_COUNT = 20;
 export const MAX_BATHROOM_COUNT = 20;
 const MAX_ROOM_COUNT = 500;
 
-/** What an owner edits. Except for tourUrl, a field is null only in a draft. */
-export interface ListingFields {
+/** What an owner edits. Outside a draft, only tourUrl and the living conditions can be null. */
+export interface ListingFields extends LivingConditions {
   title: string | null;
   type: ListingType | null;
   description: string | null;
@@ -44,6 +51,7 @@ export interface ListingFields {
   longitude: number | null;
   priceKobo: number | null;
   priceUnit: PriceUnit | null;
+  minPeriodCount: number;
   amenities: Amenity[];
   isFurnished: boolean;
   maxGuests: number;
@@ -73,7 +81,8 @@ export interface OwnerListingSummary extends Pick<
 }
 
 /** The owner's and admins' view, with the exact pin. Once submitted it is also a valid Listing. */
-export interface OwnerListing extends OwnerListingSummary, ListingFields {
+export interface OwnerListing extends OwnerListingSummary, ListingFields, PowerReports {
+  availableFromDate: CalendarDate | null;
   revision: number;
   owner: PublicUser;
   photos: Photo[];
@@ -119,6 +128,7 @@ export const listingInputSchema = object({
     .integer()
     .nullable(),
   priceUnit: createEnumSchema('the price period', PRICE_UNITS).nullable(),
+  minPeriodCount: createIntegerSchema('the minimum stay', 1, MAX_PERIOD_COUNTS.night),
   amenities: array(createEnumSchema('the amenities', AMENITIES).required())
     .label('the amenities')
     .max(AMENITIES.length),
@@ -131,7 +141,7 @@ export const listingInputSchema = object({
   tourUrl: createDraftTextSchema('the tour link', 500)
     .transform(normalizeTourUrl)
     .matches(HTTPS_URL_PATTERN, 'Enter a tour link that starts with https://'),
-});
+}).concat(livingConditionsSchema);
 export type ListingInput = InferType<typeof listingInputSchema>;
 
 const NO_EXTRA_FEES_MESSAGE =
@@ -190,6 +200,7 @@ export const LISTING_FIELD_NAMES = [
   'longitude',
   'priceKobo',
   'priceUnit',
+  'minPeriodCount',
   'amenities',
   'isFurnished',
   'maxGuests',
@@ -198,6 +209,12 @@ export const LISTING_FIELD_NAMES = [
   'roomCount',
   'cancellationPolicy',
   'tourUrl',
+  'gridPowerHours',
+  'backupPowerSource',
+  'backupPowerHours',
+  'meterType',
+  'waterSource',
+  'floodFrequency',
 ] as const satisfies ListingFieldName[];
 
 /** Amenities are a set, so their order is not a change. */

@@ -1,4 +1,6 @@
 import type { PublicUser } from './accounts';
+import type { CalendarDate } from './calendarDates';
+import type { LivingConditions, PowerReports, PowerSupply } from './livingConditions';
 import type { Coordinates, Location } from './locations';
 import type { PriceUnit } from './pricing';
 
@@ -54,7 +56,7 @@ export interface Photo {
 }
 
 /** What a card shows. The coordinates are the approximate pin. */
-export interface ListingSummary extends Coordinates {
+export interface ListingSummary extends Coordinates, PowerSupply {
   id: string;
   status: ListingStatus;
   title: string;
@@ -63,6 +65,9 @@ export interface ListingSummary extends Coordinates {
   /** The owner's price for one priceUnit, without the service fee. */
   priceKobo: number;
   priceUnit: PriceUnit;
+  minPeriodCount: number;
+  /** The first date that fits the minimum stay of a long let. Null when that is today. */
+  availableFromDate: CalendarDate | null;
   bedroomCount: number;
   bathroomCount: number;
   maxGuests: number;
@@ -75,7 +80,7 @@ export interface ListingSummary extends Coordinates {
 }
 
 /** A submitted listing. The coordinates are exact only when address is not null. */
-export interface Listing extends ListingSummary {
+export interface Listing extends ListingSummary, LivingConditions, PowerReports {
   revision: number;
   owner: PublicUser;
   description: string;

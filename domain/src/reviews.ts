@@ -1,5 +1,6 @@
 import { object, type InferType } from 'yup';
 import type { PublicUser } from './accounts';
+import { createPowerHoursSchema } from './livingConditions';
 import type { Page } from './pagination';
 import { createIntegerSchema, createTextSchema } from './validation';
 
@@ -14,6 +15,8 @@ export interface Review {
   starCount: number;
   /** Empty when the author gave only stars. */
   text: string;
+  /** The hours of power a day that the author had. Null is unanswered. */
+  powerHours: number | null;
   createdAt: string;
 }
 
@@ -43,6 +46,7 @@ export const reviewInputSchema = object({
     .max(5, INVALID_STAR_COUNT_MESSAGE)
     .required(INVALID_STAR_COUNT_MESSAGE),
   text: createTextSchema('your review', MAX_REVIEW_LENGTH).default(''),
+  powerHours: createPowerHoursSchema('the hours of power'),
 });
 export type ReviewInput = InferType<typeof reviewInputSchema>;
 

@@ -12,6 +12,7 @@ import { pageQuerySchema, type Page } from './pagination';
 import { MAX_PRICE_KOBO, PRICE_UNITS } from './pricing';
 import { MAX_PERIOD_COUNTS } from './stays';
 import {
+  createBooleanSchema,
   createCalendarDateSchema,
   createEnumSchema,
   createIntegerSchema,
@@ -65,7 +66,9 @@ const filterFieldsSchema = object({
     .max(AMENITIES.length)
     .transform((value: unknown) => (typeof value === 'string' ? [value] : value)),
   furnishing: createEnumSchema('the furnishing', FURNISHING_OPTIONS),
-  /** Without endDate, a listing must be free for one night, month or year from startDate. */
+  /** True selects listings whose stated grid and backup hours total 24. False selects all. */
+  hasConstantPower: createBooleanSchema('the power filter'),
+  /** Without endDate, a listing must be free for its minimum stay from startDate. */
   startDate: createCalendarDateSchema('the start date'),
   endDate: createCalendarDateSchema('the end date'),
   guestCount: createIntegerSchema('the number of guests', 1, 100),

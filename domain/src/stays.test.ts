@@ -24,7 +24,9 @@ test.each([
 ] as const)(
   'on 1 February 2027, a stay from %s of %i × %s has the error %s',
   (startDate, periodCount, priceUnit, expectedMessage) => {
-    const error = findStayError({ startDate, periodCount }, priceUnit, '2027-02-01');
+    const rules = { priceUnit, minPeriodCount: 1 };
+
+    const error = findStayError({ startDate, periodCount }, rules, '2027-02-01');
 
     expect(error?.message).toBe(expectedMessage);
   }

@@ -10,6 +10,13 @@ export interface Stay {
   periodCount: number;
 }
 
+/** The lengths of stay that a listing accepts. */
+export interface StayRules {
+  priceUnit: PriceUnit;
+  /** The minimum stay, in units of priceUnit. */
+  minPeriodCount: number;
+}
+
 export const MAX_PERIOD_COUNTS: Record<PriceUnit, number> = { night: 90, month: 24, year: 3 };
 export const BOOKING_WINDOW_MONTHS = 18;
 const CHECK_IN_HOUR = 14;
@@ -51,7 +58,7 @@ export interface StayError {
 /** Checks the limits that staySchema cannot, because they depend on the listing and the date. */
 export function findStayError(
   stay: Stay,
-  priceUnit: PriceUnit,
+  { priceUnit, minPeriodCount }: StayRules,
   today: CalendarDate
 ): StayError | undefined {
   if (stay.startDate < today) {
@@ -60,6 +67,10 @@ export function findStayError(
   if (stay.startDate > getLatestStartDate(today)) {
     const message = `Choose a start date within the next ${BOOKING_WINDOW_MONTHS} months.`;
     return { field: 'startDate', message };
+  }
+  if (stay.periodCount < minPeriodCount) {
+    const message = `The minimum stay here is ${formatCount(minPeriodCount, priceUnit)}.`;
+    return { field: 'periodCount', message };
   }
   if (stay.periodCount > MAX_PERIOD_COUNTS[priceUnit]) {
     const message = `You can book up to ${formatCount(MAX_PERIOD_COUNTS[priceUnit], priceUnit)}.`;

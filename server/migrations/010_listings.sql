@@ -2,6 +2,12 @@ CREATE TYPE listing_type AS ENUM ('shortlet', 'apartment', 'hotel');
 CREATE TYPE listing_status AS ENUM ('draft', 'pending', 'verified', 'rejected', 'paused');
 CREATE TYPE price_unit AS ENUM ('night', 'month', 'year');
 CREATE TYPE cancellation_policy AS ENUM ('flexible', 'moderate');
+CREATE TYPE backup_power_source AS ENUM (
+  'none', 'generator', 'inverter', 'solar', 'generator_and_inverter'
+);
+CREATE TYPE meter_type AS ENUM ('prepaid', 'postpaid', 'shared', 'estimated', 'included');
+CREATE TYPE water_source AS ENUM ('borehole', 'treated_borehole', 'mains', 'tanker', 'well');
+CREATE TYPE flood_frequency AS ENUM ('never', 'after_heavy_rain', 'often');
 
 CREATE TABLE listings (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -23,6 +29,7 @@ CREATE TABLE listings (
   approximate_longitude double precision,
   price_kobo bigint CHECK (price_kobo BETWEEN 100000 AND 100000000000),
   price_unit price_unit,
+  min_period_count integer NOT NULL DEFAULT 1,
   amenities text[] NOT NULL DEFAULT '{}',
   is_furnished boolean NOT NULL DEFAULT false,
   max_guests integer NOT NULL DEFAULT 2 CHECK (max_guests >= 1),
@@ -31,9 +38,19 @@ CREATE TABLE listings (
   room_count integer NOT NULL DEFAULT 1 CHECK (room_count >= 1),
   cancellation_policy cancellation_policy NOT NULL DEFAULT 'flexible',
   tour_url text,
+  -- The living conditions that the owner states. Null is unanswered.
+  grid_power_hours integer CHECK (grid_power_hours BETWEEN 0 AND 24),
+  backup_power_source backup_power_source,
+  backup_power_hours integer CHECK (backup_power_hours BETWEEN 0 AND 24),
+  meter_type meter_type,
+  water_source water_source,
+  flood_frequency flood_frequency,
   rejection_reason text,
   rating_average double precision NOT NULL DEFAULT 0 CHECK (rating_average BETWEEN 0 AND 5),
   rating_count integer NOT NULL DEFAULT 0 CHECK (rating_count >= 0),
+  -- Aggregates of reviews.power_hours, recomputed with the rating.
+  reported_power_hours integer CHECK (reported_power_hours BETWEEN 0 AND 24),
+  power_report_count integer NOT NULL DEFAULT 0 CHECK (power_report_count >= 0),
   created_at timestamptz(3) NOT NULL,
   -- When the listing last entered the verification queue.
   submitted_at timestamptz(3),
@@ -43,6 +60,12 @@ CREATE TABLE listings (
     num_nulls(latitude, longitude, approximate_latitude, approximate_longitude) IN (0, 4)
   ),
   CONSTRAINT listings_hotel_rooms_check CHECK (room_count = 1 OR type IS NULL OR type = 'hotel'),
+  CONSTRAINT listings_minimum_stay_check CHECK (
+    min_period_count BETWEEN 1 AND CASE price_unit WHEN 'year' THEN 3 WHEN 'month' THEN 24 ELSE 90 END
+  ),
+  CONSTRAINT listings_backup_power_check CHECK (
+    backup_power_hours IS NULL OR coalesce(backup_power_source, 'none') <> 'none'
+  ),
   CONSTRAINT listings_submitted_check CHECK (
     status = 'draft'
     OR num_nulls(

@@ -68,7 +68,9 @@ CREATE TABLE search_entries (
   amenity_mask integer NOT NULL,
   max_guests integer NOT NULL,
   bedroom_count integer NOT NULL,
+  min_period_count smallint NOT NULL,
   is_furnished boolean NOT NULL,
+  has_constant_power boolean NOT NULL,
   scope_id integer NOT NULL
 );
 -- One plan serves all the scopes of a search, so the planner must assume a large scope.
@@ -78,28 +80,30 @@ CREATE INDEX ON search_entries (listing_id);
 -- A new filter column belongs in the INCLUDE list of each of the next five indexes.
 CREATE INDEX search_entries_rating_index ON search_entries (scope_id, rating_score, sequence_number)
   INCLUDE (listing_id, comparable_price_kobo, latitude, longitude, type, price_unit, amenity_mask,
-    max_guests, bedroom_count, is_furnished);
+    max_guests, bedroom_count, min_period_count, is_furnished, has_constant_power);
 CREATE INDEX search_entries_newest_index ON search_entries (scope_id, verified_at_ms, sequence_number)
   INCLUDE (listing_id, comparable_price_kobo, latitude, longitude, type, price_unit, amenity_mask,
-    max_guests, bedroom_count, is_furnished);
+    max_guests, bedroom_count, min_period_count, is_furnished, has_constant_power);
 CREATE INDEX search_entries_price_index
   ON search_entries (scope_id, type, price_unit, comparable_price_kobo, sequence_number)
   INCLUDE (listing_id, rating_score, verified_at_ms, latitude, longitude, amenity_mask,
-    max_guests, bedroom_count, is_furnished);
+    max_guests, bedroom_count, min_period_count, is_furnished, has_constant_power);
 CREATE INDEX search_entries_position_index
   ON search_entries USING gist (project_coordinates(latitude, longitude))
   INCLUDE (listing_id, sequence_number, comparable_price_kobo, latitude, longitude, type, price_unit,
-    amenity_mask, max_guests, bedroom_count, is_furnished)
+    amenity_mask, max_guests, bedroom_count, min_period_count, is_furnished, has_constant_power)
   WHERE scope_id = 0;
 CREATE INDEX search_entries_map_index ON search_entries (latitude, longitude)
   INCLUDE (listing_id, sequence_number, verified_at_ms, comparable_price_kobo, rating_score, type,
-    price_unit, amenity_mask, max_guests, bedroom_count, is_furnished)
+    price_unit, amenity_mask, max_guests, bedroom_count, min_period_count, is_furnished,
+    has_constant_power)
   WHERE scope_id = 0;
 
 -- These find the few matches of an extreme filter value without a scan of the whole scope.
 CREATE INDEX ON search_entries (scope_id, amenity_mask);
 CREATE INDEX ON search_entries (scope_id, max_guests);
 CREATE INDEX ON search_entries (scope_id, bedroom_count);
+CREATE INDEX ON search_entries (scope_id) WHERE has_constant_power;
 
 CREATE FUNCTION list_listing_scope_ids(listing_location_id integer, address text)
 RETURNS SETOF integer
@@ -150,7 +154,10 @@ BEGIN
       approximate_latitude,
       approximate_longitude,
       1000 * (rating_average - 4) * rating_count / (rating_count + 2),
-      type, price_unit, amenity_mask, max_guests, bedroom_count, is_furnished, scope_id
+      type, price_unit, amenity_mask, max_guests, bedroom_count, min_period_count, is_furnished,
+      -- The hours of findStatedPower.
+      coalesce(grid_power_hours, 0) + coalesce(backup_power_hours, 0) >= 24,
+      scope_id
     FROM verified_listings, list_listing_scope_ids(location_id, address) scope_id
     RETURNING scope_id, 1 AS delta
   )

@@ -64,6 +64,11 @@ export function reloadListing(listing) {
   return getSuccessBody(listing.owner.get(`/owner/listings/${listing.id}`));
 }
 
+/** Returns a signed-out user's current view of `listing`. */
+export function getPublicListing(listing) {
+  return getSuccessBody(signedOutClient.get(`/listings/${listing.id}`));
+}
+
 async function decideListing(listing, decision: 'verify' | 'reject', reason?: string) {
   const admin = await getAdmin();
   const { revision } = await reloadListing(listing);

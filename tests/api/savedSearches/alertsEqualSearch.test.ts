@@ -34,7 +34,7 @@ const filtersArbitrary = fc
     ),
     createFilterArbitrary({ amenities: ['wifi'] }, { amenities: ['wifi', 'pool'] }),
     createFilterArbitrary({ furnishing: 'furnished' }, { furnishing: 'unfurnished' }),
-    createFilterArbitrary({ guestCount: 3 }, { minBedroomCount: 2 }),
+    createFilterArbitrary({ guestCount: 3 }, { minBedroomCount: 2 }, { hasConstantPower: true }),
     createFilterArbitrary(
       { startDate: '2027-03-01' },
       { startDate: '2027-03-01', endDate: '2027-03-04' }
@@ -54,6 +54,8 @@ const listingArbitrary = fc.record({
   address: fc.constantFrom('12 Admiralty Way', '4 Unity Close', '6 Kusenla Road, Lekki'),
   amenities: fc.subarray(['wifi', 'pool', 'gym'], { minLength: 1 }),
   isFurnished: fc.boolean(),
+  gridPowerHours: fc.constantFrom(null, 12, 24),
+  minPeriodCount: fc.constantFrom(1, 2),
   maxGuests: fc.integer({ min: 1, max: 5 }),
   bedroomCount: fc.integer({ min: 0, max: 3 }),
 });

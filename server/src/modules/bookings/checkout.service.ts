@@ -129,7 +129,7 @@ function assertGuestCount({ maxGuests }: ListingRow, guestCount: number): void {
 }
 
 function quoteStay(listing: SubmittedListingRow, stay: Stay, now: Date): Quote {
-  const stayError = findStayError(stay, listing.priceUnit, getLagosDate(now));
+  const stayError = findStayError(stay, listing, getLagosDate(now));
   if (stayError) throw createFieldError(stayError.field, stayError.message);
   return calculateQuote(listing, stay);
 }

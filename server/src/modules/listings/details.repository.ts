@@ -1,3 +1,4 @@
+import type { DateRange } from '@zaure/domain/calendarDates';
 import type { ListingStatus } from '@zaure/domain/listings';
 import type { Location } from '@zaure/domain/locations';
 import type { SelectQueryBuilder } from 'kysely';
@@ -5,6 +6,7 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../lib/database';
 import type { BookingStatus, DB } from '../../lib/database.generated';
 import { selectPublicUser, type PublicUserRow } from '../accounts/users.repository';
+import { selectLongLetBlockedRanges } from '../availability/blockedRanges.repository';
 import { selectLocation } from '../locations/locations.repository';
 import { selectPhotos, type PhotoRow } from '../photos/photos.repository';
 import type { ListingRow } from './listings.repository';
@@ -13,6 +15,7 @@ export interface ListingDetailRow extends ListingRow {
   owner: PublicUserRow;
   location: Location | null;
   photos: PhotoRow[];
+  blockedRanges: DateRange[];
 }
 
 interface ViewedListingRow extends ListingDetailRow {
@@ -36,6 +39,7 @@ function buildDetailQuery(
       selectPublicUser('listings.ownerId').as('owner'),
       selectLocation('listings.locationId').as('location'),
       selectPhotos('listings.id').as('photos'),
+      selectLongLetBlockedRanges('listings').as('blockedRanges'),
     ]);
 }
 

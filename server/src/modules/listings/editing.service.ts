@@ -13,6 +13,11 @@ import { createFieldError, HttpError } from '../../lib/httpError';
 import { getMaxBookedRoomCount } from '../availability/availability.repository';
 import { findLocation } from '../locations/locations.repository';
 import { generateApproximatePin } from './approximatePin';
+import {
+  resolveBackupPowerHours,
+  resolveMinPeriodCount,
+  resolveRoomCount,
+} from './dependentFields';
 import { toListingFields } from './listings.mapper';
 import { updateListing, type ListingChanges, type ListingRow } from './listings.repository';
 import { runWithOwnListing } from './ownership.service';
@@ -62,14 +67,12 @@ export async function applyListingInput(
 
 function mergeFields(listing: ListingRow, input: ListingInput): ListingFields {
   const fields = { ...toListingFields(listing), ...input };
-  const isSingleUnit = fields.type !== null && fields.type !== 'hotel';
-  if (isSingleUnit && (input.roomCount ?? 1) > 1) {
-    throw createFieldError('roomCount', 'Only a hotel can list more than one room.');
-  }
   return {
     ...fields,
     amenities: [...new Set(fields.amenities)],
-    roomCount: isSingleUnit ? 1 : fields.roomCount,
+    roomCount: resolveRoomCount(fields, input),
+    minPeriodCount: resolveMinPeriodCount(fields, input, listing.priceUnit),
+    backupPowerHours: resolveBackupPowerHours(fields, input),
   };
 }
 

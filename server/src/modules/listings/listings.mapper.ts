@@ -1,3 +1,4 @@
+import { getLagosDate, type CalendarDate } from '@zaure/domain/calendarDates';
 import {
   listMissingItems,
   type ListingFields,
@@ -5,6 +6,8 @@ import {
   type OwnerListingSummary,
 } from '@zaure/domain/listingDrafts';
 import type { Listing, ListingSummary } from '@zaure/domain/listings';
+import type { LivingConditions } from '@zaure/domain/livingConditions';
+import { findAvailableFromDate } from '@zaure/domain/minimumStay';
 import type { ServerContext } from '../../lib/context';
 import { toPublicUser } from '../accounts/users.mapper';
 import { toPhoto } from '../photos/photos.mapper';
@@ -13,6 +16,27 @@ import type { ListingRow, SubmittedListingRow } from './listings.repository';
 import type { ListingSummaryRow } from './summaries.repository';
 
 type SubmittedDetailRow = ListingDetailRow & SubmittedListingRow;
+
+function toAvailableFromDate(
+  { clock }: ServerContext,
+  row: Pick<ListingDetailRow, 'priceUnit' | 'minPeriodCount' | 'blockedRanges'>
+): CalendarDate | null {
+  const { priceUnit, minPeriodCount, blockedRanges } = row;
+  if (priceUnit === null || blockedRanges.length === 0) return null;
+  const today = getLagosDate(clock.getCurrentTime());
+  return findAvailableFromDate({ priceUnit, minPeriodCount }, blockedRanges, today) ?? null;
+}
+
+function toLivingConditions(row: ListingRow): LivingConditions {
+  return {
+    gridPowerHours: row.gridPowerHours,
+    backupPowerSource: row.backupPowerSource,
+    backupPowerHours: row.backupPowerHours,
+    meterType: row.meterType,
+    waterSource: row.waterSource,
+    floodFrequency: row.floodFrequency,
+  };
+}
 
 export function toListingSummary(context: ServerContext, row: ListingSummaryRow): ListingSummary {
   return {
@@ -25,10 +49,15 @@ export function toListingSummary(context: ServerContext, row: ListingSummaryRow)
     longitude: row.longitude,
     priceKobo: row.priceKobo,
     priceUnit: row.priceUnit,
+    minPeriodCount: row.minPeriodCount,
+    availableFromDate: toAvailableFromDate(context, row),
     bedroomCount: row.bedroomCount,
     bathroomCount: row.bathroomCount,
     maxGuests: row.maxGuests,
     isFurnished: row.isFurnished,
+    gridPowerHours: row.gridPowerHours,
+    backupPowerSource: row.backupPowerSource,
+    backupPowerHours: row.backupPowerHours,
     ratingAverage: row.ratingAverage,
     ratingCount: row.ratingCount,
     coverPhoto: row.coverPhoto && toPhoto(context, row.coverPhoto),
@@ -46,6 +75,9 @@ export function toPublicListing(context: ServerContext, row: SubmittedDetailRow)
       longitude: row.approximateLongitude,
       coverPhoto: row.photos[0] ?? null,
     }),
+    ...toLivingConditions(row),
+    reportedPowerHours: row.reportedPowerHours,
+    powerReportCount: row.powerReportCount,
     revision: row.revision,
     owner: toPublicUser(context, row.owner),
     description: row.description,
@@ -65,6 +97,7 @@ export function toListingWithAddress(context: ServerContext, row: SubmittedDetai
 
 export function toListingFields(row: ListingRow): ListingFields {
   return {
+    ...toLivingConditions(row),
     title: row.title,
     type: row.type,
     description: row.description,
@@ -74,6 +107,7 @@ export function toListingFields(row: ListingRow): ListingFields {
     longitude: row.longitude,
     priceKobo: row.priceKobo,
     priceUnit: row.priceUnit,
+    minPeriodCount: row.minPeriodCount,
     amenities: row.amenities,
     isFurnished: row.isFurnished,
     maxGuests: row.maxGuests,
@@ -111,6 +145,9 @@ export function toOwnerListing(context: ServerContext, row: ListingDetailRow): O
   return {
     ...toOwnerListingSummary(context, row),
     ...toListingFields(row),
+    availableFromDate: toAvailableFromDate(context, row),
+    reportedPowerHours: row.reportedPowerHours,
+    powerReportCount: row.powerReportCount,
     revision: row.revision,
     owner: toPublicUser(context, row.owner),
     photos: row.photos.map((photo) => toPhoto(context, photo)),

@@ -1,12 +1,18 @@
+import type { DateRange } from '@zaure/domain/calendarDates';
 import type { ListingSummary } from '@zaure/domain/listings';
 import { expressionBuilder, sql, type NotNull, type RawBuilder } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { DB } from '../../lib/database.generated';
+import { selectLongLetBlockedRanges } from '../availability/blockedRanges.repository';
 import { selectLocation } from '../locations/locations.repository';
 import { selectCoverPhoto, type PhotoRow } from '../photos/photos.repository';
 
-export interface ListingSummaryRow extends Omit<ListingSummary, 'coverPhoto'> {
+export interface ListingSummaryRow extends Omit<
+  ListingSummary,
+  'coverPhoto' | 'availableFromDate'
+> {
   coverPhoto: PhotoRow | null;
+  blockedRanges: DateRange[];
 }
 
 /**
@@ -24,16 +30,21 @@ export function selectListingSummary(listingIdColumn: string): RawBuilder<Listin
         'summary.type',
         'summary.priceKobo',
         'summary.priceUnit',
+        'summary.minPeriodCount',
         'summary.bedroomCount',
         'summary.bathroomCount',
         'summary.maxGuests',
         'summary.isFurnished',
+        'summary.gridPowerHours',
+        'summary.backupPowerSource',
+        'summary.backupPowerHours',
         'summary.ratingAverage',
         'summary.ratingCount',
         'summary.approximateLatitude as latitude',
         'summary.approximateLongitude as longitude',
         selectLocation('summary.locationId').$notNull().as('location'),
         selectCoverPhoto('summary.id').as('coverPhoto'),
+        selectLongLetBlockedRanges('summary').as('blockedRanges'),
       ])
       .where('summary.id', '=', sql.ref<string>(listingIdColumn))
       .$narrowType<

@@ -11,6 +11,7 @@ export function toReview(context: ServerContext, row: ReviewDetailsRow): Review 
     author: toPublicUser(context, row.author),
     starCount: row.starCount,
     text: row.text,
+    powerHours: row.powerHours,
     createdAt: row.createdAt.toISOString(),
   };
 }

@@ -1,5 +1,11 @@
 import type { RatingFrequency } from '@zaure/domain/reviews';
-import type { Insertable, NotNull, Selectable, SelectQueryBuilder } from 'kysely';
+import {
+  sql,
+  type Insertable,
+  type NotNull,
+  type Selectable,
+  type SelectQueryBuilder,
+} from 'kysely';
 import type { Database } from '../../lib/database';
 import type { DB, Reviews } from '../../lib/database.generated';
 import { selectPublicUser, type PublicUserRow } from '../accounts/users.repository';
@@ -63,4 +69,18 @@ export function listRatingFrequencies(
     .select((builder) => ['starCount', builder.fn.countAll<number>().as('reviewCount')])
     .groupBy('starCount')
     .execute();
+}
+
+/** Both aggregates skip the reviews whose powerHours is null. */
+export function getPowerReportStatistics(
+  database: Database,
+  listingId: string
+): Promise<{ medianHours: number | null; reportCount: number }> {
+  const medianHours = sql<number | null>`percentile_cont(0.5) WITHIN GROUP (ORDER BY power_hours)`;
+  return selectVisibleReviews(database, { listingId })
+    .select((builder) => [
+      medianHours.as('medianHours'),
+      builder.fn.count<number>('powerHours').as('reportCount'),
+    ])
+    .executeTakeFirstOrThrow();
 }

@@ -1,3 +1,4 @@
+import { toPowerReports } from '@zaure/domain/livingConditions';
 import type { PageQuery } from '@zaure/domain/pagination';
 import {
   summarizeRatings,
@@ -21,13 +22,17 @@ import {
 import { notifyUser } from '../notifications/delivery.service';
 import { toReview } from './reviews.mapper';
 import {
+  getPowerReportStatistics,
   insertReview,
   listRatingFrequencies,
   listReviews,
   type ReviewScope,
 } from './reviews.repository';
 
-/** Call it in the transaction that adds, hides or restores a review of listingId. */
+/**
+ * Updates the star rating and the reported power hours. Call it in the transaction that adds, hides
+ * or restores a review of listingId.
+ */
 export async function recomputeListingRating(
   transaction: Transaction,
   listingId: string
@@ -36,7 +41,9 @@ export async function recomputeListingRating(
   await lockListing(transaction, listingId);
   const frequencies = await listRatingFrequencies(transaction, { listingId });
   const { ratingAverage, ratingCount } = summarizeRatings(frequencies);
-  await updateListing(transaction, listingId, { ratingAverage, ratingCount });
+  const { medianHours, reportCount } = await getPowerReportStatistics(transaction, listingId);
+  const powerReports = toPowerReports(medianHours, reportCount);
+  await updateListing(transaction, listingId, { ratingAverage, ratingCount, ...powerReports });
 }
 
 export async function createReview(

@@ -35,6 +35,7 @@ function normalizeFilters(filters: SearchFilters): SearchFilters {
     priceUnit: filters.priceUnit ?? (hasPriceBound ? getDefaultPriceUnit(filters.type) : undefined),
     amenities: amenities.length > 0 ? amenities : undefined,
     furnishing: filters.furnishing === 'any' ? undefined : filters.furnishing,
+    hasConstantPower: filters.hasConstantPower ? true : undefined,
   };
 }
 

@@ -53,18 +53,23 @@ function isWithinRadius(read: FilterReader): RawBuilder<boolean> {
 function isAvailableForDates(read: FilterReader, now: Date): RawBuilder<boolean> {
   // The startDate of a saved search can be in the past.
   const startDate = sql<string>`greatest(${read('startDate')}::date, ${getLagosDate(now)}::date)`;
-  const requestedEndDate = sql`coalesce(${read('endDate')}::date, ${startDate} + 1)`;
-  const shortestStay = sql`CASE entry.price_unit
+  const period = sql`CASE entry.price_unit
     WHEN 'night' THEN interval '1 day' WHEN 'month' THEN interval '1 month' ELSE interval '1 year'
   END`;
+  const earliestEndDate = sql`(${startDate} + entry.min_period_count * ${period})::date`;
+  const requestedEndDate = sql`coalesce(${read('endDate')}::date, ${earliestEndDate})`;
+  // A part of a month or a year is booked as a whole one, so it counts toward the minimum.
+  const meetsMinimumStay = sql`
+    ${requestedEndDate} > ${startDate} + (entry.min_period_count - 1) * ${period}
+  `;
   const stay = {
     listingId: sql<string>`entry.listing_id`,
     roomCount: sql<number>`(SELECT room_count FROM listings WHERE id = entry.listing_id)`,
     startDate,
-    endDate: sql<string>`greatest(${requestedEndDate}, (${startDate} + ${shortestStay})::date)`,
+    endDate: sql<string>`greatest(${requestedEndDate}, ${earliestEndDate})`,
   };
   return sql`
-    ${requestedEndDate} > ${startDate}
+    ${meetsMinimumStay}
     AND (entry.price_unit <> 'night'
       OR ${requestedEndDate} - ${startDate} <= ${MAX_PERIOD_COUNTS.night})
     AND ${isListingAvailable(stay, now)}
@@ -87,6 +92,7 @@ const FILTER_CONDITIONS: FilterCondition[] = [
     filterName: 'furnishing',
     build: (read) => sql`entry.is_furnished = (${read('furnishing')} = 'furnished')`,
   },
+  { filterName: 'hasConstantPower', build: () => sql`entry.has_constant_power` },
   {
     filterName: 'guestCount',
     build: (read) => sql`entry.max_guests >= ${read('guestCount')}::integer`,
