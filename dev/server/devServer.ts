@@ -1,4 +1,5 @@
 import type { ServerConfig } from '@zaure/server/config';
+import { createPublicCalendarFetcher } from '@zaure/server/lib/calendarFetcher';
 import { startServer, type RunningServer } from '@zaure/server/server';
 import { Router } from 'express';
 import { createControlRouter } from './control.routes';
@@ -27,9 +28,13 @@ const DEFAULT_CONFIG = {
 };
 
 /** Starts the real server with the fakes and the control routes. */
-export async function startDevServer(config: DevServerConfig): Promise<DevServer> {
+export async function startDevServer(
+  config: DevServerConfig,
+  calendarFetcher = createPublicCalendarFetcher()
+): Promise<DevServer> {
   const fakes = createFakeAdapters(await openProviderDatabase(config.databaseUrl));
-  const server = await startServer({ ...DEFAULT_CONFIG, ...config }, fakes, (context) => {
+  const adapters = { ...fakes, calendarFetcher };
+  const server = await startServer({ ...DEFAULT_CONFIG, ...config }, adapters, (context) => {
     // This callback runs once the port is known and before the first request is handled.
     fakes.paymentProvider.publicUrl = context.publicUrl;
     return Router()

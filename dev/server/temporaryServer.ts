@@ -1,3 +1,4 @@
+import type { CalendarFetcher } from '@zaure/server/lib/calendarFetcher';
 import { migrateDatabase } from '@zaure/server/migrations';
 import { cp, mkdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
@@ -14,12 +15,16 @@ function getPhotoDirectory(databaseUrl: string): string {
   return path.join(tmpdir(), getDatabaseName(databaseUrl));
 }
 
-function startServerOnDatabase(databaseUrl: string): Promise<DevServer> {
-  return startDevServer({
+function startServerOnDatabase(
+  databaseUrl: string,
+  calendarFetcher?: CalendarFetcher
+): Promise<DevServer> {
+  const config = {
     databaseUrl,
     photoDirectory: getPhotoDirectory(databaseUrl),
     periodicTaskSchedule: DISABLED_SCHEDULE,
-  });
+  };
+  return startDevServer(config, calendarFetcher);
 }
 
 /** Drops a temporary database or template, with its photos. */
@@ -46,10 +51,13 @@ export async function createTemplateDatabase(
 }
 
 /** Starts a dev server on its own copy of templateUrl. Closing the server deletes the copy. */
-export async function startTemporaryServer(templateUrl: string): Promise<DevServer> {
+export async function startTemporaryServer(
+  templateUrl: string,
+  calendarFetcher?: CalendarFetcher
+): Promise<DevServer> {
   const databaseUrl = await createTemporaryDatabase(templateUrl);
   await cp(getPhotoDirectory(templateUrl), getPhotoDirectory(databaseUrl), { recursive: true });
-  const server = await startServerOnDatabase(databaseUrl);
+  const server = await startServerOnDatabase(databaseUrl, calendarFetcher);
   return {
     ...server,
     async close() {

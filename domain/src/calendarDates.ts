@@ -69,6 +69,22 @@ export function listNights(range: DateRange): CalendarDate[] {
   );
 }
 
+export function includesNight({ startDate, endDate }: DateRange, date: CalendarDate): boolean {
+  return startDate <= date && date < endDate;
+}
+
+/** Joins consecutive nights into ranges. `dates` must be distinct and in ascending order. */
+export function groupConsecutiveNights(dates: CalendarDate[]): DateRange[] {
+  const ranges: DateRange[] = [];
+  for (const date of dates) {
+    const endDate = addToDate(date, 1, 'day');
+    const lastRange = ranges.at(-1);
+    if (lastRange?.endDate === date) lastRange.endDate = endDate;
+    else ranges.push({ startDate: date, endDate });
+  }
+  return ranges;
+}
+
 /** "12 – 15 Mar", "28 Feb – 2 Mar" or, across years, "1 Apr 2027 – 1 Apr 2028". */
 export function formatDateRange({ startDate, endDate }: DateRange): string {
   const start = dayjs.utc(startDate);

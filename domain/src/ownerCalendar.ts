@@ -8,6 +8,7 @@ import type { BookingSummary } from './bookings';
 import {
   addToDate,
   countNights,
+  includesNight,
   listNights,
   type CalendarDate,
   type DateRange,
@@ -38,7 +39,7 @@ export function getDayStatus(calendar: OwnerCalendar, date: CalendarDate): DaySt
 }
 
 export function listNightBookings(calendar: OwnerCalendar, date: CalendarDate): BookingSummary[] {
-  return calendar.bookings.filter(({ startDate, endDate }) => startDate <= date && date < endDate);
+  return calendar.bookings.filter((booking) => includesNight(booking, date));
 }
 
 /** Whether a booking, a hold or another calendar takes at least one room on `day`. */

@@ -1,4 +1,5 @@
 import { readProductionConfig } from './config';
+import { createPublicCalendarFetcher } from './lib/calendarFetcher';
 import { systemClock } from './lib/clock';
 import { createSmtpMailer } from './lib/mailer';
 import { closeOnSignals, startServer } from './server';
@@ -9,5 +10,6 @@ const config = readProductionConfig();
 const server = await startServer(config, {
   clock: systemClock,
   mailer: createSmtpMailer(config.smtpUrl, config.mailFrom),
+  calendarFetcher: createPublicCalendarFetcher(),
 });
 closeOnSignals(server);

@@ -6,6 +6,10 @@ import { createAdminPaymentsRouter } from './modules/admin/payments.routes';
 import { createAuditRouter } from './modules/audit/audit.routes';
 import { createAvailabilityRouter } from './modules/availability/availability.routes';
 import { createBookingsRouter } from './modules/bookings/bookings.routes';
+import {
+  createCalendarFileRouter,
+  createCalendarSyncRouter,
+} from './modules/calendarSync/calendarSync.routes';
 import { createDashboardRouter } from './modules/dashboard/dashboard.routes';
 import { createEarningsRouter } from './modules/earnings/earnings.routes';
 import { createListingsRouter } from './modules/listings/listings.routes';
@@ -38,6 +42,7 @@ export function createApiRouter(context: ServerContext): Router {
     createWishlistRouter(context),
     createSavedSearchesRouter(context),
     createAvailabilityRouter(context),
+    createCalendarSyncRouter(context),
     createBookingsRouter(context),
     createPaymentsRouter(context),
     createPayoutsRouter(context),
@@ -57,5 +62,9 @@ export function createApiRouter(context: ServerContext): Router {
 
 /** Web pages and webhooks, which stand outside the base path and parse their own bodies. */
 export function createSiteRouter(context: ServerContext): Router {
-  return Router().use(createPaymentWebhookRouter(context), createSharePageRouter(context));
+  return Router().use(
+    createPaymentWebhookRouter(context),
+    createSharePageRouter(context),
+    createCalendarFileRouter(context)
+  );
 }

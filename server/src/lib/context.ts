@@ -1,5 +1,6 @@
 import type { Logger } from 'pino';
 import type { ServerConfig } from '../config';
+import type { CalendarFetcher } from './calendarFetcher';
 import type { Clock } from './clock';
 import type { Database } from './database';
 import type { Mailer } from './mailer';
@@ -14,6 +15,7 @@ import type { Realtime } from './realtime';
 export interface ServerAdapters {
   clock: Clock;
   mailer: Mailer;
+  calendarFetcher: CalendarFetcher;
   paymentProvider?: PaymentProvider;
   payoutProvider?: PayoutProvider;
   pushSender?: PushSender;

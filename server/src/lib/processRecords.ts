@@ -8,9 +8,10 @@ const RECORD_CONCURRENCY = 2;
 export async function processRecords(
   context: ServerContext,
   records: { id: string }[],
-  processRecord: (context: ServerContext, recordId: string) => Promise<void>
+  processRecord: (context: ServerContext, recordId: string) => Promise<void>,
+  concurrency = RECORD_CONCURRENCY
 ): Promise<void> {
-  await pLimit(RECORD_CONCURRENCY).map(records, ({ id }) =>
+  await pLimit(concurrency).map(records, ({ id }) =>
     processRecord(context, id).catch((error: unknown) => {
       context.logger.error({ err: error }, `${processRecord.name} failed for recordId ${id}`);
     })

@@ -1,8 +1,10 @@
 import { test as baseTest, expect } from '@playwright/test';
 import type { DevServer } from '@zaure/dev/server/devServer';
 import { startTemporaryServer } from '@zaure/dev/server/temporaryServer';
+import { createCalendarFetcher } from '@zaure/server/lib/calendarFetcher';
 import { setServerUrl } from '../../support/apiClient';
 import { setClock, TEST_START_TIME } from '../../support/control';
+import { createLoopbackAgent } from '../../support/feedServer';
 import { closeSockets } from '../../support/sockets';
 
 /** Each test has its own server and database, and fails on an uncaught error in the app. */
@@ -14,7 +16,10 @@ export const test = baseTest.extend<{
   startTime: TEST_START_TIME,
   server: [
     async ({ startTime }, runTest) => {
-      const server = await startTemporaryServer(process.env.TEMPLATE_DATABASE_URL);
+      const server = await startTemporaryServer(
+        process.env.TEMPLATE_DATABASE_URL,
+        createCalendarFetcher(createLoopbackAgent())
+      );
       setServerUrl(server.url);
       await setClock(startTime);
       await runTest(server);

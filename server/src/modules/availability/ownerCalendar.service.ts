@@ -8,12 +8,11 @@ import {
 } from '@zaure/domain/calendarDates';
 import { getBookableRange } from '@zaure/domain/stays';
 import type { ServerContext } from '../../lib/context';
-import { createFieldError, createNotFoundError, HttpError } from '../../lib/httpError';
+import { createFieldError, HttpError } from '../../lib/httpError';
 import { toBookingSummary } from '../bookings/bookings.mapper';
 import { listCalendarBookings } from '../bookings/bookingSummaries.repository';
 import { releaseExpiredHolds } from '../bookings/deadlines.service';
-import { findListing } from '../listings/listings.repository';
-import { runWithOwnListing } from '../listings/ownership.service';
+import { getOwnListing, runWithOwnListing } from '../listings/ownership.service';
 import { listOccupiedDays, type OccupiedDayRow } from './availability.repository';
 import { deleteOwnerBlocks, insertOwnerBlocks } from './blocks.repository';
 
@@ -24,8 +23,7 @@ export async function getOwnerCalendar(
   range: DateRange
 ): Promise<OwnerCalendar> {
   const { database, clock } = context;
-  const listing = await findListing(database, listingId);
-  if (listing?.ownerId !== ownerId) throw createNotFoundError('listing');
+  const listing = await getOwnListing(database, ownerId, listingId);
 
   const [days, bookings] = await Promise.all([
     listOccupiedDays(database, listingId, range, clock.getCurrentTime()),

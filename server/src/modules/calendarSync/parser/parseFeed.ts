@@ -1,0 +1,93 @@
+import {
+  addToDate,
+  includesNight,
+  listNights,
+  type CalendarDate,
+  type DateRange,
+} from '@zaure/domain/calendarDates';
+import type { FeedFailure } from '@zaure/domain/calendarSync';
+import ICAL from 'ical.js';
+import { iterateOccurrences, type Occurrence } from './occurrences';
+import { registerTimeZones, toLagosDate } from './timeZones';
+
+export interface ParseRequest {
+  text: string;
+  /** Nights outside this range are dropped. */
+  range: DateRange;
+  /** An event whose UID contains this text is dropped. */
+  ignoredUidText: string;
+}
+
+export interface FeedEvent extends DateRange {
+  /** The summary marks a guest of the other site, as opposed to dates that are only closed. */
+  isReservation: boolean;
+}
+
+export interface FeedContent {
+  events: FeedEvent[];
+  /** The distinct nights of `events`, in ascending order. */
+  dates: CalendarDate[];
+}
+
+export type FeedResult = FeedContent | { failure: FeedFailure };
+
+// A daily rule that starts in 1970 has about 23,000 occurrences.
+const MAX_OCCURRENCE_COUNT = 50_000;
+
+// Accepts a date that lacks VALUE=DATE, as in DTSTART:20270810.
+ICAL.design.strict = false;
+
+/** Some recurrence rules make ical.js loop forever, so call this through parseFeedInWorker. */
+export function parseFeed(request: ParseRequest): FeedResult {
+  // trim() also removes a byte-order mark.
+  const text = request.text.trim();
+  if (!/^BEGIN:VCALENDAR/i.test(text)) return { failure: 'not_a_calendar' };
+
+  try {
+    const components = parseEventComponents(text).filter(
+      (event) => !String(event.getFirstPropertyValue('uid')).includes(request.ignoredUidText)
+    );
+    registerTimeZones(components);
+    return collectEvents(components, request.range);
+  } catch {
+    // Skipping only the event that cannot be read would free nights that may be taken.
+    return { failure: 'malformed' };
+  }
+}
+
+function parseEventComponents(text: string): ICAL.Component[] {
+  // ical.js would keep trailing whitespace in a component's name, and so miss that VEVENT.
+  const lines = text.split('\n').map((line) => line.trimEnd());
+  const jCal = ICAL.parse(lines.join('\n'));
+  // ICAL.parse returns one component, or an array of them when text has several VCALENDARs.
+  const calendars: unknown[][] = Array.isArray(jCal[0]) ? jCal : [jCal];
+  return calendars.flatMap((calendar) =>
+    new ICAL.Component(calendar).getAllSubcomponents('vevent')
+  );
+}
+
+function collectEvents(components: ICAL.Component[], range: DateRange): FeedResult {
+  const events: FeedEvent[] = [];
+  let occurrenceCount = 0;
+  for (const occurrence of iterateOccurrences(components, range.endDate)) {
+    occurrenceCount += 1;
+    if (occurrenceCount > MAX_OCCURRENCE_COUNT) return { failure: 'too_complex' };
+    const event = toFeedEvent(occurrence);
+    if (event.endDate > range.startDate && event.startDate < range.endDate) events.push(event);
+  }
+  const dates = listNights(range).filter((date) =>
+    events.some((event) => includesNight(event, date))
+  );
+  return { events, dates };
+}
+
+/** An occurrence that ends on its start date takes that one night. */
+function toFeedEvent({ event, start, end }: Occurrence): FeedEvent {
+  const startDate = toLagosDate(start);
+  const endDate = toLagosDate(end);
+  return {
+    startDate,
+    endDate: endDate > startDate ? endDate : addToDate(startDate, 1, 'day'),
+    isReservation: /^reserved\b/i.test(event.summary ?? ''),
+  };
+}

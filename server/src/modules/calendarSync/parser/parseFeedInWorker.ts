@@ -1,0 +1,40 @@
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
+import pLimit from 'p-limit';
+import type { FeedResult, ParseRequest } from './parseFeed';
+
+const PARSE_TIMEOUT_MS = 5_000;
+const MAX_WORKER_HEAP_MEGABYTES = 256;
+
+// One request at a time, so the worker's next message is the result of that request.
+const runExclusively = pLimit(1);
+let worker: Worker | undefined;
+
+/** Runs parseFeed on a thread that can be terminated, so no feed can stall the server. */
+export function parseFeedInWorker(request: ParseRequest): Promise<FeedResult> {
+  return runExclusively(async (): Promise<FeedResult> => {
+    worker ??= await startWorker();
+    worker.postMessage(request);
+    try {
+      const signal = AbortSignal.timeout(PARSE_TIMEOUT_MS);
+      const [result] = await once(worker, 'message', { signal });
+      return result;
+    } catch {
+      // The worker exceeded PARSE_TIMEOUT_MS or MAX_WORKER_HEAP_MEGABYTES.
+      await worker.terminate();
+      worker = undefined;
+      return { failure: 'too_complex' };
+    }
+  });
+}
+
+async function startWorker(): Promise<Worker> {
+  const newWorker = new Worker(new URL('./workerEntry.js', import.meta.url), {
+    execArgv: [],
+    resourceLimits: { maxOldGenerationSizeMb: MAX_WORKER_HEAP_MEGABYTES },
+  });
+  await once(newWorker, 'message');
+  // An idle worker must not keep the process alive.
+  newWorker.unref();
+  return newWorker;
+}
