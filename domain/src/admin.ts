@@ -24,7 +24,6 @@ export type ShareStatus = 'none' | 'frozen' | 'scheduled' | 'in_progress' | 'pai
 /** The tenant's view of a booking, with what support also needs. */
 export interface AdminBooking extends Booking {
   shareStatus: ShareStatus;
-  problemTicketId: string | null;
 }
 
 export interface LookupResult {

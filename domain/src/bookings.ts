@@ -35,9 +35,13 @@ export type CancellationReason =
 const BOOKING_ROLES = ['tenant', 'owner'] as const;
 export type BookingRole = (typeof BOOKING_ROLES)[number];
 
-/** Tenants list upcoming and past bookings; owners list pending, confirmed and past ones. */
 const BOOKING_SEGMENTS = ['upcoming', 'pending', 'confirmed', 'past'] as const;
 export type BookingSegment = (typeof BOOKING_SEGMENTS)[number];
+
+export const SEGMENTS_BY_BOOKING_ROLE: Record<BookingRole, BookingSegment[]> = {
+  tenant: ['upcoming', 'past'],
+  owner: ['pending', 'confirmed', 'past'],
+};
 
 interface UnitPrice {
   priceKobo: number;
@@ -87,6 +91,8 @@ export interface Booking extends BookingSummary, Quote {
   /** Null for the tenant. */
   payoutId: string | null;
   isPayoutFrozen: boolean;
+  /** The ticket of the problem that the tenant reported. Null for the owner. */
+  problemTicketId: string | null;
   hasReview: boolean;
 }
 

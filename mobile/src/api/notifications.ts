@@ -40,7 +40,7 @@ const RESOURCES_BY_CATEGORY: Record<NotificationCategory, string[]> = {
   messages: ['conversations', 'rentalRequests'],
   listings: ['ownerListings', 'listings', 'reviews', 'availability', 'dashboard'],
   saved_searches: ['savedSearches', 'home'],
-  account: ['me', 'payouts', 'earnings', 'reviews'],
+  account: ['me', 'tickets', 'payouts', 'earnings', 'reviews'],
 };
 
 export function useNotificationsQuery(): PagedQuery<Page<Notification>> {

@@ -5,6 +5,7 @@ import { useNotificationSubscription } from '../api/notifications';
 import { useOutboxDelivery } from '../api/outboxDelivery';
 import { useCurrentUserSync } from '../api/profile';
 import { useSessionRevocation } from '../api/signOut';
+import { useSupportContactQuery } from '../api/tickets';
 import { ModeTransition } from '../components/accounts/ModeTransition';
 import { PushOfferSheet } from '../components/notifications/PushOfferSheet';
 import { usePaymentResumption } from '../hooks/usePaymentResumption';
@@ -19,6 +20,7 @@ export function RootLayout({ children }: { children: ReactNode }): ReactElement 
   useOutboxDelivery();
   usePushNotifications();
   usePaymentResumption();
+  useSupportContactQuery();
 
   return (
     <BottomSheetModalProvider>

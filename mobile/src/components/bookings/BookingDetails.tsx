@@ -10,6 +10,7 @@ import { Divider } from '../common/Divider';
 import { ListRow } from '../common/ListRow';
 import { Menu, MenuRow } from '../common/Menu';
 import { ResponseDeadlineBadge } from '../ownerBookings/ResponseDeadlineBadge';
+import { BookingSupportMenu, PayoutHoldNotice } from '../support/BookingSupport';
 import { BookingAmounts } from './BookingAmounts';
 import { formatStaySize } from './bookingLabels';
 import { BookingTimeline } from './BookingTimeline';
@@ -43,6 +44,7 @@ export function BookingDetails({ booking, viewerRole }: BookingDetailsProps): Re
   return (
     <View className="-mt-8 gap-4 px-6">
       <StayCard booking={booking} />
+      <PayoutHoldNotice booking={booking} viewerRole={viewerRole} />
       {!isTenant && otherPartyRow}
       <BookingTimeline steps={listTimelineSteps(booking, viewerRole, now)} />
       <Divider />
@@ -70,6 +72,7 @@ export function BookingDetails({ booking, viewerRole }: BookingDetailsProps): Re
           {canCancel && <CancellationRow booking={booking} viewerRole={viewerRole} />}
         </Menu>
       )}
+      <BookingSupportMenu booking={booking} viewerRole={viewerRole} />
     </View>
   );
 }

@@ -15,6 +15,7 @@ import { Card } from '../common/Card';
 import { ConfirmationSheet } from '../common/ConfirmationSheet';
 import { Divider } from '../common/Divider';
 import { MenuRow } from '../common/Menu';
+import { Notice } from '../common/Notice';
 import { TextField } from '../common/TextField';
 import { ValueRow } from '../common/ValueRow';
 
@@ -77,6 +78,12 @@ export function CancellationRow({ booking, viewerRole }: CancellationRowProps): 
         cancelLabel="Keep booking"
         onConfirm={cancelBooking}
         mutation={cancelMutation}>
+        {booking.isPayoutFrozen && refundKobo < booking.totalKobo && (
+          <Notice
+            tone="warning"
+            message="We are still looking into your report. If you cancel now, we cannot refund you any more than this."
+          />
+        )}
         {booking.paidAt && (
           <>
             <Card className="gap-2 p-4">

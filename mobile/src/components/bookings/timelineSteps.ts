@@ -8,6 +8,8 @@ import { formatStayDate } from '../checkout/stayLabels';
 import { PAYMENT_METHOD_DISPLAY } from '../payments/paymentLabels';
 import { formatDaysUntil, formatRefund } from './bookingLabels';
 
+type ViewerRole = BookingRole | 'support';
+
 export interface TimelineStep {
   state: 'done' | 'waiting' | 'upcoming' | 'stopped';
   title: string;
@@ -21,7 +23,7 @@ const REFUND_CAUSES: Record<RefundReason, string> = {
   duplicate_payment: 'This booking was paid twice.',
 };
 
-function getPartyName(booking: Booking, party: BookingRole, viewerRole: BookingRole): string {
+function getPartyName(booking: Booking, party: BookingRole, viewerRole: ViewerRole): string {
   return party === viewerRole ? 'You' : getFirstName(booking[party].displayName);
 }
 
@@ -48,7 +50,7 @@ function findPaymentStep({
   };
 }
 
-function findConfirmationStep(booking: Booking, viewerRole: BookingRole): TimelineStep | undefined {
+function findConfirmationStep(booking: Booking, viewerRole: ViewerRole): TimelineStep | undefined {
   const { status, confirmedAt, responseDueAt, requiresApproval } = booking;
   const ownerName = getPartyName(booking, 'owner', viewerRole);
 
@@ -64,7 +66,7 @@ function findConfirmationStep(booking: Booking, viewerRole: BookingRole): Timeli
   };
 }
 
-function findCancellationStep(booking: Booking, viewerRole: BookingRole): TimelineStep | undefined {
+function findCancellationStep(booking: Booking, viewerRole: ViewerRole): TimelineStep | undefined {
   const { cancellationReason, cancellationNote, closedAt } = booking;
   if (!cancellationReason || !closedAt) return undefined;
 
@@ -116,7 +118,7 @@ function findStayStep(
 /** What has happened to a booking and what comes next. */
 export function listTimelineSteps(
   booking: Booking,
-  viewerRole: BookingRole,
+  viewerRole: ViewerRole,
   now: Date
 ): TimelineStep[] {
   return [

@@ -14,6 +14,8 @@ export interface TextFieldProps
   leading?: ReactNode;
   inputRef?(input: TextInput | null | undefined): void;
   onBlur?(): void;
+  /** Adds a clear button while the field has text. */
+  onClear?(): void;
 }
 
 export function TextField({
@@ -24,6 +26,7 @@ export function TextField({
   leading,
   inputRef,
   onBlur,
+  onClear,
   secureTextEntry,
   ...inputProps
 }: TextFieldProps): ReactElement {
@@ -64,6 +67,15 @@ export function TextField({
             { color: palette.text },
           ]}
         />
+        {onClear && inputProps.value !== '' && (
+          <CircleButton
+            variant="plain"
+            color="textMuted"
+            icon="close-circle"
+            label="Clear text"
+            onPress={onClear}
+          />
+        )}
         {secureTextEntry && (
           <CircleButton
             variant="plain"

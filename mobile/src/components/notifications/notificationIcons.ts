@@ -36,6 +36,7 @@ const KIND_ICONS: Partial<Record<NotificationKind, IconCircleProps>> = {
   rental_request_expired: { icon: 'megaphone-outline', tone: 'neutral' },
   listing_verified: { icon: 'shield-checkmark-outline', tone: 'success' },
   listing_rejected: { icon: 'alert-circle-outline', tone: 'danger' },
+  support_reply: { icon: 'help-buoy-outline', tone: 'brand' },
   review_received: { icon: 'star-outline', tone: 'warning' },
   calendar_sync_failed: { icon: 'sync-outline', tone: 'danger' },
   calendar_conflict: { icon: 'calendar-outline', tone: 'danger' },

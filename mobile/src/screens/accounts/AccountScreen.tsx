@@ -12,6 +12,7 @@ import { AppText } from '../../components/common/AppText';
 import { Avatar } from '../../components/common/Avatar';
 import { Menu } from '../../components/common/Menu';
 import { LegalMenu } from '../../components/legal/LegalMenu';
+import { HelpRow } from '../../components/support/HelpRow';
 import { useCurrentUser } from '../../stores/sessionStore';
 
 function LogoAvatar(): ReactElement {
@@ -30,6 +31,7 @@ export function AccountScreen(): ReactElement {
       {user ? <AccountSummary user={user} /> : <SignInInvitation />}
       {user && <ActivityMenu />}
       <Menu>
+        <HelpRow />
         <AppearanceRow />
         {user && <SignOutRow />}
       </Menu>

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { signInInputSchema } from '@zaure/domain/accounts';
 import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
 import { useSignInMutation } from '../../api/accounts';
 import {
   CURRENT_PASSWORD_INPUT_PROPS,
@@ -68,11 +69,18 @@ export function SignInScreen(): ReactElement {
         offlineAction="sign in"
         onPress={handleSubmit}
       />
-      <PromptLink
-        prompt="New to Zaure?"
-        label="Create an account"
-        onPress={() => navigation.navigate('SignUp')}
-      />
+      <View>
+        <PromptLink
+          prompt="New to Zaure?"
+          label="Create an account"
+          onPress={() => navigation.navigate('SignUp')}
+        />
+        <PromptLink
+          prompt="Cannot sign in?"
+          label="Get help"
+          onPress={() => navigation.navigate('HelpArticle', { slug: 'sign-in' })}
+        />
+      </View>
     </CredentialsLayout>
   );
 }

@@ -27,7 +27,6 @@ export function toAdminBooking(context: ServerContext, row: AdminBookingRow): Ad
     ...toBooking(context, row, 'tenant'),
     address: row.privateLocation.address,
     shareStatus: getShareStatus(row),
-    problemTicketId: row.problemTicketId,
   };
 }
 

@@ -5,7 +5,6 @@ import { selectBookingDetails, type BookingDetailRow } from '../bookings/booking
 
 export interface AdminBookingRow extends BookingDetailRow {
   payout: { status: PayoutStatus; transferStartedAt: string | null } | null;
-  problemTicketId: string | null;
 }
 
 export function findAdminBooking(
@@ -14,20 +13,14 @@ export function findAdminBooking(
   value: string
 ): Promise<AdminBookingRow | undefined> {
   return selectBookingDetails(database)
-    .select((builder) => [
+    .select((builder) =>
       jsonObjectFrom(
         builder
           .selectFrom('payouts')
           .select(['payouts.status', 'transferStartedAt'])
           .whereRef('payouts.id', '=', 'bookings.payoutId')
-      ).as('payout'),
-      builder
-        .selectFrom('tickets')
-        .select('tickets.id')
-        .whereRef('tickets.bookingId', '=', 'bookings.id')
-        .where('problemKind', 'is not', null)
-        .as('problemTicketId'),
-    ])
+      ).as('payout')
+    )
     .where(column, '=', value)
     .executeTakeFirst();
 }

@@ -18,6 +18,7 @@ export interface BookingDetailRow extends BookingRow {
   payment: NestedPaymentRow | null;
   refunds: NestedRefundRow[];
   hasReview: boolean;
+  problemTicketId: string | null;
 }
 
 /** A query on `bookings` whose rows toBooking accepts. */
@@ -43,6 +44,12 @@ export function selectBookingDetails(
       selectCurrentPayment('bookings.id').as('payment'),
       selectRefunds('bookings.id').as('refunds'),
       sql<boolean>`EXISTS (SELECT 1 FROM reviews WHERE booking_id = bookings.id)`.as('hasReview'),
+      builder
+        .selectFrom('tickets')
+        .select('tickets.id')
+        .whereRef('tickets.bookingId', '=', 'bookings.id')
+        .where('problemKind', 'is not', null)
+        .as('problemTicketId'),
     ]);
 }
 

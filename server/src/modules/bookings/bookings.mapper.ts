@@ -57,6 +57,7 @@ export function toBooking(
     refunds: refunds.map(toRefund),
     payoutId: isOwner ? row.payoutId : null,
     isPayoutFrozen: row.payoutFrozenAt !== null,
+    problemTicketId: isOwner ? null : row.problemTicketId,
     hasReview: row.hasReview,
   };
 }

@@ -1,0 +1,88 @@
+import { CONTACT_NOUNS, type ContactKind, type Role } from '@zaure/domain/accounts';
+import type { AdminAccount } from '@zaure/domain/admin';
+import { formatLagosTime } from '@zaure/domain/calendarDates';
+import { formatPhoneNumber } from '@zaure/domain/identifiers';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { formatDateTime } from '../../lib/timeFormat';
+import { AppText } from '../common/AppText';
+import { Avatar } from '../common/Avatar';
+import { Badge } from '../common/Badge';
+import { CopyButton } from '../common/CopyButton';
+import { Icon } from '../common/Icon';
+import { ListRow } from '../common/ListRow';
+import { Menu } from '../common/Menu';
+import { Notice } from '../common/Notice';
+import { SUSPENSION_REASON_LABELS } from './suspensionLabels';
+
+const ROLE_LABELS: Record<Role, string> = { tenant: 'Tenant', owner: 'Owner', admin: 'Admin' };
+
+function AccountNotices({ account }: { account: AdminAccount }): ReactElement {
+  const { erasedAt, suspendedAt, suspensionReason, deletionRequestedAt } = account;
+  const reasonText = suspensionReason ? ` ${SUSPENSION_REASON_LABELS[suspensionReason]}.` : '';
+
+  if (erasedAt) {
+    const message = `This person’s data was erased on ${formatDateTime(erasedAt)}.`;
+    return <Notice tone="neutral" icon="trash-outline" message={message} />;
+  }
+  return (
+    <>
+      {suspendedAt && (
+        <Notice
+          tone="danger"
+          icon="ban"
+          message={`Suspended on ${formatDateTime(suspendedAt)}.${reasonText}`}
+        />
+      )}
+      {deletionRequestedAt && (
+        <Notice
+          tone="warning"
+          icon="trash-outline"
+          message={`Asked for their data to be deleted on ${formatDateTime(deletionRequestedAt)}.`}
+        />
+      )}
+    </>
+  );
+}
+
+function ContactRow({ kind, text }: { kind: ContactKind; text: string }): ReactElement {
+  return (
+    <ListRow
+      title={text}
+      leading={<Icon name={kind === 'email' ? 'mail-outline' : 'call-outline'} color="brand" />}
+      trailing={<CopyButton name={CONTACT_NOUNS[kind]} text={text} />}
+      className="-mr-3 py-1.5"
+    />
+  );
+}
+
+/** Who an account belongs to, its state, and how to reach them. */
+export function AccountHeadline({ account }: { account: AdminAccount }): ReactElement {
+  const { email, phone } = account;
+
+  return (
+    <>
+      <View className="items-center gap-1 pb-1">
+        <Avatar user={account} size={80} />
+        <AppText role="heading" variant="title" className="pt-1 text-center">
+          {account.displayName}
+        </AppText>
+        <AppText variant="small" color="textMuted">
+          Joined {formatLagosTime(account.createdAt, 'D MMMM YYYY')}
+        </AppText>
+        <View className="flex-row gap-2 pt-1">
+          {account.roles.map((role) => (
+            <Badge key={role} tone="brand" label={ROLE_LABELS[role]} />
+          ))}
+        </View>
+      </View>
+      <AccountNotices account={account} />
+      {!account.erasedAt && (
+        <Menu>
+          {email && <ContactRow kind="email" text={email} />}
+          {phone && <ContactRow kind="phone" text={formatPhoneNumber(phone)} />}
+        </Menu>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,20 @@
+import type { AuditAction } from '@zaure/domain/audit';
+import type { IconCircleProps } from '../common/IconCircle';
+
+export const AUDIT_ACTION_DISPLAY: Record<AuditAction, IconCircleProps & { label: string }> = {
+  listing_verified: {
+    label: 'Listing verified',
+    icon: 'shield-checkmark-outline',
+    tone: 'success',
+  },
+  listing_rejected: { label: 'Listing rejected', icon: 'close-circle-outline', tone: 'danger' },
+  ticket_answered: { label: 'Ticket answered', icon: 'chatbubbles-outline' },
+  ticket_resolved: { label: 'Ticket resolved', icon: 'checkmark-done', tone: 'success' },
+  payout_released: { label: 'Payout released', icon: 'wallet-outline', tone: 'success' },
+  booking_refunded: { label: 'Booking refunded', icon: 'return-down-back', tone: 'warning' },
+  refund_retried: { label: 'Refund retried', icon: 'refresh-outline' },
+  payout_retried: { label: 'Payout retried', icon: 'refresh-outline' },
+  account_suspended: { label: 'Account suspended', icon: 'ban-outline', tone: 'danger' },
+  account_restored: { label: 'Account restored', icon: 'person-outline', tone: 'success' },
+  reset_code_issued: { label: 'Reset code issued', icon: 'key-outline', tone: 'warning' },
+};

@@ -1,0 +1,9 @@
+import type { SuspensionReason } from '@zaure/domain/admin';
+
+export const SUSPENSION_REASON_LABELS: Record<SuspensionReason, string> = {
+  fraud: 'Fraud or a fake listing',
+  extra_fees: 'Asking for extra fees',
+  abuse: 'Abuse or harassment',
+  compromised: 'Someone else got in',
+  other: 'Another breach of the terms',
+};
