@@ -6,6 +6,7 @@ import { ModeTabs } from './ModeTabs';
 import { RootLayout } from './RootLayout';
 import { ACCOUNT_ROUTES } from './routes/accountRoutes';
 import { BOOKING_ROUTES } from './routes/bookingRoutes';
+import { CALENDAR_ROUTES } from './routes/calendarRoutes';
 import { EDITOR_ROUTES } from './routes/editorRoutes';
 import { LISTING_ROUTES } from './routes/listingRoutes';
 import { MESSAGE_ROUTES } from './routes/messageRoutes';
@@ -32,6 +33,7 @@ export const RootStack = createStackNavigator({
     },
     ...ACCOUNT_ROUTES,
     ...BOOKING_ROUTES,
+    ...CALENDAR_ROUTES,
     ...EDITOR_ROUTES,
     ...LISTING_ROUTES,
     ...MESSAGE_ROUTES,

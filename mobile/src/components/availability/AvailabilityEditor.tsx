@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { AvailabilityInput, CalendarDay } from '@zaure/domain/availability';
 import { addToDate, type CalendarDate, type DateRange } from '@zaure/domain/calendarDates';
+import { canSyncCalendar } from '@zaure/domain/calendarSync';
 import { getCalendarDay, isDayOccupied, selectNight } from '@zaure/domain/ownerCalendar';
 import { getLatestStartDate } from '@zaure/domain/stays';
 import { useState, type ReactElement } from 'react';
@@ -11,6 +12,7 @@ import { getToday } from '../../lib/clock';
 import { useIsOnline } from '../../stores/connectionStore';
 import type { DayDisplay } from '../calendar/DayCell';
 import { getMonthStart, MonthCalendar } from '../calendar/MonthCalendar';
+import { CalendarSyncRows } from '../calendarSync/CalendarSyncRows';
 import { QueryFallback } from '../common/QueryFallback';
 import { ScrollBody } from '../common/ScrollBody';
 import { SkeletonBlock, SkeletonGroup, SkeletonRow } from '../common/Skeletons';
@@ -111,8 +113,10 @@ export function AvailabilityEditor({ listingId, header }: AvailabilityEditorProp
             bookings={calendar.bookings.filter((booking) => booking.endDate >= today)}
             onOpenBooking={openBooking}
           />
+          {canSyncCalendar(calendar) && <CalendarSyncRows listingId={listingId} />}
           <OccupiedDaySheet
             {...daySheet}
+            listingId={listingId}
             calendar={calendar}
             onClose={closeDaySheet}
             onToggleDay={toggleDay}

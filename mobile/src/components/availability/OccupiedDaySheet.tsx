@@ -4,6 +4,7 @@ import { formatDate, type CalendarDate } from '@zaure/domain/calendarDates';
 import { getCalendarDay, listNightBookings } from '@zaure/domain/ownerCalendar';
 import { formatCount } from '@zaure/domain/text';
 import type { ReactElement } from 'react';
+import { ExternalBlockNotice } from '../calendarSync/ExternalBlockNotice';
 import { AppText } from '../common/AppText';
 import { Notice } from '../common/Notice';
 import { Sheet } from '../common/Sheet';
@@ -13,6 +14,7 @@ import { GuestList } from './GuestList';
 interface OccupiedDaySheetProps {
   isOpen: boolean;
   onClose(): void;
+  listingId: string;
   calendar: OwnerCalendar;
   date: CalendarDate;
   onToggleDay(day: CalendarDay): void;
@@ -21,6 +23,7 @@ interface OccupiedDaySheetProps {
 
 /** Shows who takes the rooms on one night, and lets a hotel block the rooms that are left. */
 export function OccupiedDaySheet({
+  listingId,
   calendar,
   date,
   onToggleDay,
@@ -45,9 +48,7 @@ export function OccupiedDaySheet({
           message={`A tenant is paying for this night. It is released if they do not pay within ${HOLD_DURATION_MINUTES} minutes.`}
         />
       )}
-      {day.hasExternalBlock && (
-        <Notice tone="warning" message="Another calendar blocks this night. Change it there." />
-      )}
+      {day.hasExternalBlock && <ExternalBlockNotice listingId={listingId} date={date} />}
       {(day.hasOwnerBlock || day.availableRoomCount > 0) && (
         <SubmitButton
           variant="secondary"

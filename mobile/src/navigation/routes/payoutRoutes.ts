@@ -1,4 +1,3 @@
-import { AvailabilityScreen } from '../../screens/availability/AvailabilityScreen';
 import { EarningsScreen } from '../../screens/earnings/EarningsScreen';
 import { PayoutAccountScreen } from '../../screens/earnings/PayoutAccountScreen';
 import { PayoutScreen } from '../../screens/earnings/PayoutScreen';
@@ -6,7 +5,6 @@ import { ReceiptScreen } from '../../screens/transactions/ReceiptScreen';
 import { TransactionsScreen } from '../../screens/transactions/TransactionsScreen';
 
 export const PAYOUT_ROUTES = {
-  Availability: { screen: AvailabilityScreen, linking: 'owner/listings/:listingId/calendar' },
   Earnings: { screen: EarningsScreen, linking: 'owner/earnings' },
   Payout: { screen: PayoutScreen, linking: 'owner/payouts/:payoutId' },
   PayoutAccount: { screen: PayoutAccountScreen, linking: 'owner/bank-account' },

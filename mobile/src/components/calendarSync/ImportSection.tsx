@@ -1,0 +1,61 @@
+import { SYNC_INTERVAL_MINUTES, type CalendarFeed } from '@zaure/domain/calendarSync';
+import { useState, type ReactElement } from 'react';
+import { useRemoveFeedMutation } from '../../api/calendarSync';
+import { AppText } from '../common/AppText';
+import { ConfirmationSheet } from '../common/ConfirmationSheet';
+import { IconCard } from '../common/IconCard';
+import { Section } from '../common/Section';
+import { FeedCard } from './FeedCard';
+
+interface ImportSectionProps {
+  listingId: string;
+  feeds: CalendarFeed[];
+}
+
+export function ImportSection({ listingId, feeds }: ImportSectionProps): ReactElement {
+  const removeMutation = useRemoveFeedMutation(listingId);
+  // selectedFeed outlives isSheetOpen, so the sheet keeps its text while it closes.
+  const [selectedFeed, setSelectedFeed] = useState<CalendarFeed>();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const closeSheet = (): void => setIsSheetOpen(false);
+
+  function openSheet(feed: CalendarFeed): void {
+    removeMutation.reset();
+    setSelectedFeed(feed);
+    setIsSheetOpen(true);
+  }
+
+  return (
+    <Section title="Other calendars">
+      <AppText variant="small" color="textMuted" className="-mt-2">
+        Nights taken there are blocked on Zaure. We check every {SYNC_INTERVAL_MINUTES} minutes.
+      </AppText>
+      {feeds.map((feed) => (
+        <FeedCard
+          key={feed.id}
+          listingId={listingId}
+          feed={feed}
+          onRemove={() => openSheet(feed)}
+        />
+      ))}
+      {feeds.length === 0 && (
+        <IconCard
+          icon="calendar-outline"
+          title="No calendars yet"
+          subtitle="Add Airbnb, Booking.com, Google or any calendar with an iCal link."
+        />
+      )}
+      {selectedFeed && (
+        <ConfirmationSheet
+          isOpen={isSheetOpen}
+          onClose={closeSheet}
+          title={`Remove ${selectedFeed.name}?`}
+          message="Its nights will open for booking on Zaure, and we will stop checking it. Nothing changes in the calendar itself."
+          confirmLabel="Remove calendar"
+          mutation={removeMutation}
+          onConfirm={() => removeMutation.mutate(selectedFeed.id, { onSuccess: closeSheet })}
+        />
+      )}
+    </Section>
+  );
+}
