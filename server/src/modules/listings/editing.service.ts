@@ -11,6 +11,7 @@ import type { ServerContext } from '../../lib/context';
 import type { Transaction } from '../../lib/database';
 import { createFieldError, HttpError } from '../../lib/httpError';
 import { getMaxBookedRoomCount } from '../availability/availability.repository';
+import { assertNoFeeds } from '../calendarSync/eligibility';
 import { findLocation } from '../locations/locations.repository';
 import { generateApproximatePin } from './approximatePin';
 import {
@@ -54,6 +55,7 @@ export async function applyListingInput(
   if (fields.roomCount < listing.roomCount) {
     await assertBookedRoomsFit(transaction, listing.id, fields.roomCount, now);
   }
+  if (fields.roomCount > listing.roomCount) await assertNoFeeds(transaction, listing.id);
 
   const isPinMoved = changedFields.includes('latitude') || changedFields.includes('longitude');
   await updateListing(transaction, listing.id, {
