@@ -7,7 +7,7 @@ export const DEV_DATABASE_URL =
 const CONNECTION_TIMEOUT_MS = 5_000;
 
 /** Returns the URL of another database on the server that DEV_DATABASE_URL names. */
-function getDatabaseUrl(databaseName: string): string {
+export function getDatabaseUrl(databaseName: string): string {
   const url = new URL(DEV_DATABASE_URL);
   url.pathname = databaseName;
   return url.href;
@@ -15,6 +15,10 @@ function getDatabaseUrl(databaseName: string): string {
 
 export function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+}
+
+function quoteDatabaseName(databaseUrl: string): string {
+  return escapeIdentifier(getDatabaseName(databaseUrl));
 }
 
 /** Runs a statement on the server's maintenance database and returns its row count. */
@@ -47,14 +51,23 @@ export async function checkDatabaseServer(): Promise<void> {
   }
 }
 
-export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
-  const databaseName = getDatabaseName(databaseUrl);
+export async function hasDatabase(databaseUrl: string): Promise<boolean> {
   const rowCount = await runMaintenanceQuery('SELECT 1 FROM pg_database WHERE datname = $1', [
-    databaseName,
+    getDatabaseName(databaseUrl),
   ]);
-  if (rowCount > 0) return;
+  return rowCount > 0;
+}
+
+export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
+  if (await hasDatabase(databaseUrl)) return;
   await runMaintenanceQuery(
-    `CREATE DATABASE ${escapeIdentifier(databaseName)} TEMPLATE template0 ENCODING UTF8`
+    `CREATE DATABASE ${quoteDatabaseName(databaseUrl)} TEMPLATE template0 ENCODING UTF8`
+  );
+}
+
+export async function renameDatabase(databaseUrl: string, newUrl: string): Promise<void> {
+  await runMaintenanceQuery(
+    `ALTER DATABASE ${quoteDatabaseName(databaseUrl)} RENAME TO ${quoteDatabaseName(newUrl)}`
   );
 }
 
@@ -69,7 +82,5 @@ export async function createTemporaryDatabase(templateUrl?: string): Promise<str
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {
-  await runMaintenanceQuery(
-    `DROP DATABASE ${escapeIdentifier(getDatabaseName(databaseUrl))} WITH (FORCE)`
-  );
+  await runMaintenanceQuery(`DROP DATABASE ${quoteDatabaseName(databaseUrl)} WITH (FORCE)`);
 }

@@ -1,11 +1,12 @@
 import { PERIODIC_TASKS } from '@zaure/server/jobs';
 import type { ServerContext } from '@zaure/server/lib/context';
+import type { Database } from '@zaure/server/lib/database';
 import { sql } from 'kysely';
 import { setTimeout } from 'node:timers/promises';
 
 const POLL_INTERVAL_MS = 15;
 
-async function hasActiveJob({ database }: ServerContext): Promise<boolean> {
+async function hasActiveJob(database: Database): Promise<boolean> {
   const { rows } = await sql`
     SELECT 1 FROM graphile_worker.jobs
     WHERE locked_at IS NOT NULL OR (run_at <= now() AND attempts < max_attempts)
@@ -15,8 +16,8 @@ async function hasActiveJob({ database }: ServerContext): Promise<boolean> {
 }
 
 /** Resolves when no job is running or ready. A job that waits for its retry is not ready. */
-export async function waitForJobs(context: ServerContext): Promise<void> {
-  while (await hasActiveJob(context)) await setTimeout(POLL_INTERVAL_MS);
+export async function waitForJobs({ database }: Pick<ServerContext, 'database'>): Promise<void> {
+  while (await hasActiveJob(database)) await setTimeout(POLL_INTERVAL_MS);
 }
 
 /** Makes every job that is waiting out its delaySeconds ready. A retry keeps its backoff. */
