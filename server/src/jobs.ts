@@ -2,6 +2,7 @@ import type { Job, PeriodicTask } from './lib/jobQueue';
 import { ACCOUNT_JOBS, ACCOUNT_TASKS } from './modules/accounts/accounts.jobs';
 import { BOOKING_TASKS } from './modules/bookings/bookings.jobs';
 import { CALENDAR_SYNC_TASKS } from './modules/calendarSync/calendarSync.jobs';
+import { INSPECTION_TASKS } from './modules/inspections/inspections.jobs';
 import { NOTIFY_UNREAD_MESSAGE_JOB } from './modules/messages/messageNotifications.service';
 import { NOTIFICATION_JOBS } from './modules/notifications/notifications.jobs';
 import { PAYMENT_JOBS, PAYMENT_TASKS } from './modules/payments/payments.jobs';
@@ -23,6 +24,7 @@ export const PERIODIC_TASKS: PeriodicTask[] = [
   ...BOOKING_TASKS,
   ...PAYOUT_TASKS,
   ...ACCOUNT_TASKS,
+  ...INSPECTION_TASKS,
   ...CALENDAR_SYNC_TASKS,
   EXPIRE_RENTAL_REQUESTS_TASK,
 ];

@@ -12,6 +12,7 @@ import {
 } from './modules/calendarSync/calendarSync.routes';
 import { createDashboardRouter } from './modules/dashboard/dashboard.routes';
 import { createEarningsRouter } from './modules/earnings/earnings.routes';
+import { createInspectionsRouter } from './modules/inspections/inspections.routes';
 import { createListingsRouter } from './modules/listings/listings.routes';
 import { createSharePageRouter } from './modules/listings/sharePage.routes';
 import { createLocationsRouter } from './modules/locations/locations.routes';
@@ -51,6 +52,7 @@ export function createApiRouter(context: ServerContext): Router {
     createTransactionsRouter(context),
     createReviewsRouter(context),
     createMessagesRouter(context),
+    createInspectionsRouter(context),
     createRentalRequestsRouter(context),
     createSupportRouter(context),
     createAdminAccountsRouter(context),
