@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { addToDate } from './calendarDates';
-import { applyMinimumStay, findAvailableFromDate } from './minimumStay';
+import { applyMinimumStay, canMeetMinimumStay, findAvailableFromDate } from './minimumStay';
 import { isStayAvailable } from './staySelection';
 
 const TODAY = '2027-02-01';
@@ -67,5 +67,17 @@ describe('applyMinimumStay', () => {
     const selection = applyMinimumStay(SELECTION, { priceUnit: 'month', minPeriodCount: 6 });
 
     expect(selection).toEqual({ startDate: '2027-03-12', periodCount: 6 });
+  });
+});
+
+describe('canMeetMinimumStay', () => {
+  test.each([
+    [{}, true],
+    [{ startDate: '2027-03-16' }, true],
+    [{ startDate: '2027-03-17' }, false],
+    [{ startDate: '2027-03-12', endDate: '2027-03-14' }, false],
+    [{ startDate: '2027-03-12', endDate: '2027-03-15' }, true],
+  ])('with 19 March unavailable, %o can have 3 nights: %s', (selection, isExpected) => {
+    expect(canMeetMinimumStay(selection, 3, ['2027-03-19'])).toBe(isExpected);
   });
 });

@@ -1,4 +1,5 @@
-import type { CalendarDate, DateRange } from './calendarDates';
+import { addToDate, type CalendarDate, type DateRange } from './calendarDates';
+import { isRangeAvailable, type DateSelection } from './dateSelection';
 import { calculateEndDate, type StayRules } from './stays';
 import type { StaySelection } from './staySelection';
 
@@ -28,4 +29,16 @@ export function applyMinimumStay(
   const { startDate, periodCount = 0 } = selection;
   if (periodCount >= minPeriodCount) return selection;
   return priceUnit === 'night' ? { startDate } : { startDate, periodCount: minPeriodCount };
+}
+
+/** False for a range of fewer than minNightCount nights, or a start date with fewer available. */
+export function canMeetMinimumStay(
+  { startDate, endDate }: DateSelection,
+  minNightCount: number,
+  unavailableDates: CalendarDate[]
+): boolean {
+  if (startDate === undefined) return true;
+  const earliestEndDate = addToDate(startDate, minNightCount, 'day');
+  if (endDate !== undefined) return endDate >= earliestEndDate;
+  return isRangeAvailable({ startDate, endDate: earliestEndDate }, unavailableDates);
 }

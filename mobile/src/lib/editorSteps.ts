@@ -18,11 +18,17 @@ const STEP_FIELDS: Record<InputStep, EditorFieldName[]> = {
     'maxGuests',
     'roomCountText',
     'isFurnished',
+    'gridPowerHours',
+    'backupPowerSource',
+    'backupPowerHours',
+    'meterType',
+    'waterSource',
+    'floodFrequency',
     'amenities',
     'tourUrl',
   ],
   photos: [],
-  price: ['priceText', 'priceUnit', 'cancellationPolicy'],
+  price: ['priceText', 'priceUnit', 'minPeriodCount', 'cancellationPolicy'],
 };
 
 /** The review step covers every field. */

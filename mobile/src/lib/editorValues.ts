@@ -1,5 +1,6 @@
 import type { ListingFields, OwnerListing } from '@zaure/domain/listingDrafts';
 import { getDefaultPriceUnit, type ListingType } from '@zaure/domain/listings';
+import type { LivingConditions } from '@zaure/domain/livingConditions';
 import type { Coordinates, Location } from '@zaure/domain/locations';
 import { formatAmountText } from './amountText';
 
@@ -10,6 +11,7 @@ type ChoiceFields = Pick<
   ListingFields,
   | 'type'
   | 'priceUnit'
+  | 'minPeriodCount'
   | 'amenities'
   | 'isFurnished'
   | 'maxGuests'
@@ -19,7 +21,8 @@ type ChoiceFields = Pick<
 >;
 
 /** A listing as the editor's controls hold it. Text is as typed, so it can be invalid. */
-export interface EditorValues extends ChoiceFields, Record<EditorTextName, string> {
+export interface EditorValues
+  extends ChoiceFields, LivingConditions, Record<EditorTextName, string> {
   location: Location | null;
   pin: Coordinates | null;
 }
@@ -45,6 +48,11 @@ export function toEditorValues(listing: OwnerListing): EditorValues {
 /** The type with the values that most listings of that type have. */
 export function getTypeDefaults(
   type: ListingType
-): Pick<EditorValues, 'type' | 'priceUnit' | 'isFurnished'> {
-  return { type, priceUnit: getDefaultPriceUnit(type), isFurnished: type !== 'apartment' };
+): Pick<EditorValues, 'type' | 'priceUnit' | 'minPeriodCount' | 'isFurnished'> {
+  return {
+    type,
+    priceUnit: getDefaultPriceUnit(type),
+    minPeriodCount: 1,
+    isFurnished: type !== 'apartment',
+  };
 }

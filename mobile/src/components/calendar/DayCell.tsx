@@ -9,6 +9,7 @@ const VARIANTS = {
   default: { className: 'bg-transparent', color: 'text' },
   today: { className: 'bg-transparent', color: 'brand' },
   muted: { className: 'bg-transparent', color: 'textMuted' },
+  disabled: { className: 'bg-transparent', color: 'inputBorder' },
   unavailable: { className: 'bg-transparent', color: 'inputBorder' },
   blocked: { className: 'bg-surfaceSubtle', color: 'textMuted' },
   solid: { className: 'bg-brandSolid', color: 'white' },
@@ -47,6 +48,7 @@ export function DayCell({
   const { className, color } = VARIANTS[variant];
   const dateLabel = formatDate(date, 'D MMMM YYYY');
   const isStruckThrough = variant === 'unavailable' || variant === 'blocked';
+  const isDimmed = isStruckThrough || variant === 'muted' || variant === 'disabled';
 
   return (
     <Pressable
@@ -65,7 +67,7 @@ export function DayCell({
         )}
       />
       <AppText
-        weight={isStruckThrough || variant === 'muted' ? 'medium' : 'bold'}
+        weight={isDimmed ? 'medium' : 'bold'}
         color={color}
         className={isStruckThrough ? 'line-through' : 'no-underline'}>
         {formatDate(date, 'D')}

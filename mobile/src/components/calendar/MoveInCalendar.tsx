@@ -6,23 +6,30 @@ import { useState, type ReactElement } from 'react';
 import type { StayChoice } from '../../hooks/useStayChoice';
 import { getToday } from '../../lib/clock';
 import { StepperRow } from '../common/StepperRow';
+import { PERIOD_COUNT_LABELS } from '../listings/listingLabels';
 import type { DayDisplay } from './DayCell';
 import { MonthCalendar } from './MonthCalendar';
 import { findSelectionDisplay, getStartDateDisplay } from './selectionDisplay';
 
+interface MoveInCalendarProps {
+  choice: StayChoice;
+  /** Any date of the month to open on. */
+  initialMonth: CalendarDate;
+}
+
 /** Chooses a start date and a number of months or years. */
-export function MoveInCalendar({ choice }: { choice: StayChoice }): ReactElement {
-  const { priceUnit, selection, setSelection, unavailableDates } = choice;
-  const { startDate, periodCount = 1 } = selection;
+export function MoveInCalendar({ choice, initialMonth }: MoveInCalendarProps): ReactElement {
+  const { priceUnit, minPeriodCount, selection, setSelection, unavailableDates } = choice;
+  const { startDate, periodCount = minPeriodCount } = selection;
   const today = getToday();
-  const [month, setMonth] = useState(startDate ?? today);
+  const [month, setMonth] = useState(initialMonth);
   const maxPeriodCount = startDate
-    ? Math.max(getMaxPeriodCount(startDate, priceUnit, unavailableDates), 1)
+    ? Math.max(getMaxPeriodCount(startDate, priceUnit, unavailableDates), minPeriodCount)
     : MAX_PERIOD_COUNTS[priceUnit];
 
   function getDayDisplay(date: CalendarDate): DayDisplay {
     const isAvailable = isStayAvailable(
-      { startDate: date, periodCount: 1 },
+      { startDate: date, periodCount: minPeriodCount },
       priceUnit,
       unavailableDates
     );
@@ -46,10 +53,10 @@ export function MoveInCalendar({ choice }: { choice: StayChoice }): ReactElement
         onDayPress={selectStartDate}
       />
       <StepperRow
-        title={priceUnit === 'year' ? 'Years' : 'Months'}
+        title={PERIOD_COUNT_LABELS[priceUnit]}
         subtitle={`Up to ${formatCount(maxPeriodCount, priceUnit)}`}
         value={periodCount}
-        min={1}
+        min={minPeriodCount}
         max={maxPeriodCount}
         onChange={(count) => setSelection({ startDate, periodCount: count })}
       />

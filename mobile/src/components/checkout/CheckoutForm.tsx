@@ -2,13 +2,14 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { Listing } from '@zaure/domain/listings';
 import { formatNaira } from '@zaure/domain/money';
 import { calculatePrice } from '@zaure/domain/pricing';
-import type { Stay } from '@zaure/domain/stays';
+import { findStayError, type Stay } from '@zaure/domain/stays';
 import { formatCount } from '@zaure/domain/text';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useCreateBookingMutation } from '../../api/bookings';
 import { useSignInGuard } from '../../hooks/useSignInGuard';
 import { useStayChoice } from '../../hooks/useStayChoice';
+import { getToday } from '../../lib/clock';
 import { getErrorMessage, hasErrorCode } from '../../lib/errors';
 import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
@@ -46,6 +47,9 @@ export function CheckoutForm({
   const stayChoice = useStayChoice(listing, initialStay);
   const { totalKobo } = calculatePrice(listing.priceKobo, stay.periodCount);
   const { error } = createMutation;
+  // The owner can raise minPeriodCount while this screen is open.
+  const stayError = findStayError(stay, listing, getToday());
+  const errorMessage = error ? getErrorMessage(error) : stayError?.message;
 
   function openStaySheet(): void {
     stayChoice.setSelection(stay);
@@ -70,8 +74,8 @@ export function CheckoutForm({
 
   const footer = (
     <>
-      {error && <Notice tone="danger" message={getErrorMessage(error)} />}
-      {hasErrorCode(error, 'date_conflict') ? (
+      {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
+      {stayError || hasErrorCode(error, 'date_conflict') ? (
         <PillButton icon="calendar-outline" label="Choose other dates" onPress={openStaySheet} />
       ) : (
         <SubmitButton

@@ -8,6 +8,8 @@ import { Icon, type IconName } from './Icon';
 interface ChipProps {
   label: string;
   onPress(): void;
+  /** For a label such as "12" that is ambiguous without its surroundings. */
+  accessibilityLabel?: string;
   icon?: IconName;
   /** Makes the chip a checkbox. Without it the chip is a button. */
   isSelected?: boolean;
@@ -19,6 +21,7 @@ interface ChipProps {
 export function Chip({
   label,
   onPress,
+  accessibilityLabel = label,
   icon,
   isSelected,
   isHighlighted = isSelected,
@@ -34,7 +37,7 @@ export function Chip({
   return (
     <Pressable
       role={isSelected === undefined ? 'button' : 'checkbox'}
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-checked={isSelected}
       hitSlop={2}
       onPress={handlePress}

@@ -7,6 +7,7 @@ import { SegmentedControl } from '../common/SegmentedControl';
 import { TextField } from '../common/TextField';
 import { AmenitiesField } from '../listings/AmenitiesField';
 import { FURNISHING_LABELS } from '../listings/listingLabels';
+import { LivingConditionsField } from '../livingConditions/LivingConditionsField';
 import { CapacityFields } from './CapacityFields';
 
 const TITLE_EXAMPLES: Record<ListingType, string> = {
@@ -44,6 +45,7 @@ export function DetailsStep({ form }: { form: ListingForm }): ReactElement {
           onChange={(furnishing) => changeValues({ isFurnished: furnishing === 'furnished' })}
         />
       </FieldLayout>
+      <LivingConditionsField conditions={values} onChange={changeValues} />
       <AmenitiesField
         value={values.amenities}
         onChange={(amenities) => changeValues({ amenities })}

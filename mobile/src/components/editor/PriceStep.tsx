@@ -1,5 +1,5 @@
 import { CANCELLATION_POLICIES } from '@zaure/domain/listings';
-import { PRICE_UNITS } from '@zaure/domain/pricing';
+import { PRICE_UNITS, type PriceUnit } from '@zaure/domain/pricing';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ListingForm } from '../../hooks/useListingForm';
@@ -8,12 +8,20 @@ import { FieldLayout } from '../common/FieldLayout';
 import { OptionRow } from '../common/OptionRow';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { PRICE_UNIT_LABELS } from '../listings/listingLabels';
+import { MinimumStayField } from '../minimumStay/MinimumStayField';
 import { EarningsPreview } from './EarningsPreview';
 import { POLICY_DISPLAY } from './stepDisplay';
 
 export function PriceStep({ form }: { form: ListingForm }): ReactElement {
-  const { values, editedListing, changeValues } = form;
+  const { listing, values, editedListing, changeValues } = form;
   const isPriceValid = form.submissionErrors.every(({ field }) => field !== 'priceText');
+
+  function changePriceUnit(priceUnit: PriceUnit): void {
+    if (priceUnit === values.priceUnit) return;
+    // minPeriodCount is in units of priceUnit, and 3 nights must not become 3 years.
+    const minPeriodCount = priceUnit === listing.priceUnit ? listing.minPeriodCount : 1;
+    changeValues({ priceUnit, minPeriodCount });
+  }
 
   return (
     <>
@@ -23,7 +31,7 @@ export function PriceStep({ form }: { form: ListingForm }): ReactElement {
           options={PRICE_UNITS}
           optionLabels={PRICE_UNIT_LABELS}
           value={values.priceUnit ?? undefined}
-          onChange={(priceUnit) => changeValues({ priceUnit })}
+          onChange={changePriceUnit}
         />
       </FieldLayout>
       <AmountField
@@ -35,6 +43,14 @@ export function PriceStep({ form }: { form: ListingForm }): ReactElement {
       />
       {isPriceValid && (
         <EarningsPreview priceKobo={editedListing.priceKobo} priceUnit={editedListing.priceUnit} />
+      )}
+      {values.priceUnit && (
+        <MinimumStayField
+          priceUnit={values.priceUnit}
+          minPeriodCount={values.minPeriodCount}
+          error={form.findError('minPeriodCount')}
+          onChange={(minPeriodCount) => changeValues({ minPeriodCount })}
+        />
       )}
       <FieldLayout
         label="Cancellation policy"

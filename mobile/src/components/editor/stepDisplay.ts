@@ -6,6 +6,8 @@ import type { InputStep } from '../../lib/editorSteps';
 import type { PhotoUpload } from '../../stores/photoUploadsStore';
 import type { IconName } from '../common/Icon';
 import { formatBedroomCount, LISTING_TYPE_DISPLAY } from '../listings/listingLabels';
+import { findPowerLabel } from '../livingConditions/powerLabels';
+import { findMinimumStayLabel } from '../minimumStay/stayRuleLabels';
 
 export const STEP_DISPLAY: Record<InputStep, { title: string; icon: IconName }> = {
   type: { title: 'Property type', icon: 'home-outline' },
@@ -29,6 +31,7 @@ export function getStepSummaries(
   listing: OwnerListing,
   uploads: PhotoUpload[]
 ): Record<InputStep, string> {
+  const { priceUnit, minPeriodCount } = listing;
   const pendingCount = uploads.filter(({ status }) => status === 'pending').length;
   const failedCount = uploads.length - pendingCount;
 
@@ -41,6 +44,7 @@ export function getStepSummaries(
         : formatBedroomCount(listing.bedroomCount),
       formatCount(listing.maxGuests, 'guest'),
       formatCount(listing.bathroomCount, 'bath'),
+      findPowerLabel(listing),
     ]),
     photos: joinPresentParts([
       formatCount(listing.photos.length, 'photo'),
@@ -48,7 +52,8 @@ export function getStepSummaries(
       failedCount > 0 && `${failedCount} did not upload`,
     ]),
     price: joinPresentParts([
-      listing.priceKobo !== null && `${formatNaira(listing.priceKobo)} a ${listing.priceUnit}`,
+      listing.priceKobo !== null && `${formatNaira(listing.priceKobo)} a ${priceUnit}`,
+      priceUnit && findMinimumStayLabel({ priceUnit, minPeriodCount }),
       POLICY_DISPLAY[listing.cancellationPolicy].title,
     ]),
   };

@@ -17,6 +17,7 @@ import { Notice } from '../common/Notice';
 import { ScreenFooter } from '../common/ScreenFooter';
 import { Section } from '../common/Section';
 import { TextButton } from '../common/TextButton';
+import { LivingConditionsSection } from '../livingConditions/LivingConditionsSection';
 import { ListingReviewsSection } from '../reviews/ListingReviewsSection';
 import { AmenitiesSection } from './AmenitiesSection';
 import { DescriptionSection } from './DescriptionSection';
@@ -47,7 +48,10 @@ function StaySections({ listing, choice }: { listing: Listing; choice: StayChoic
       </Section>
       <Divider />
       <Section title="What you pay">
-        <PriceBreakdown rate={listing} periodCount={choice.stay?.periodCount ?? 1} />
+        <PriceBreakdown
+          rate={listing}
+          periodCount={choice.stay?.periodCount ?? listing.minPeriodCount}
+        />
         <Notice
           tone="success"
           message="No agency, legal or inspection fee. Nothing is added after checkout."
@@ -87,6 +91,7 @@ export function ListingContent({
           leading={<Avatar user={owner} />}
         />
         <Divider />
+        <LivingConditionsSection listing={listing} />
         <BookingTerms listing={listing} startDate={choice.stay?.startDate} />
         <Divider />
         <DescriptionSection description={listing.description} />

@@ -41,7 +41,7 @@ function useOwnBooking(listing: Listing, { selection, isTaken }: StayChoice): Bo
   const bookings = pages
     .flatMap((page) => page.items)
     .filter(({ listingId }) => listingId === listing.id);
-  const { startDate, periodCount = 1 } = selection;
+  const { startDate, periodCount = listing.minPeriodCount } = selection;
   if (!startDate) return bookings.find(({ status }) => status === 'pending_payment');
   if (!isTaken) return undefined;
 

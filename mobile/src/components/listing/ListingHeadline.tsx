@@ -9,6 +9,7 @@ import { Badge } from '../common/Badge';
 import { Icon, type IconName } from '../common/Icon';
 import { formatBedroomCount, LISTING_TYPE_DISPLAY } from '../listings/listingLabels';
 import { RatingLabel } from '../listings/RatingLabel';
+import { StayRuleBadges } from '../minimumStay/StayRuleBadges';
 
 function ReviewsLink({ listing }: { listing: Listing }): ReactElement {
   const navigation = useNavigation();
@@ -60,6 +61,7 @@ export function ListingHeadline({ listing }: { listing: Listing }): ReactElement
           {formatLocation(listing.location)}
         </AppText>
       </View>
+      <StayRuleBadges listing={listing} className="mt-3" />
       <View className="mt-4 flex-row gap-2">
         <FactTile icon="bed-outline" label={formatBedroomCount(listing.bedroomCount)} />
         <FactTile icon="water-outline" label={formatCount(listing.bathroomCount, 'bathroom')} />

@@ -4,11 +4,24 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../common/AppText';
 import { FactLabel } from '../common/FactLabel';
+import { findPowerLabel } from '../livingConditions/powerLabels';
+import { StayRuleBadges } from '../minimumStay/StayRuleBadges';
 import { ListingCardFrame, type RequestedStay } from './ListingCardFrame';
 import { ListingCardPhoto } from './ListingCardPhoto';
 import { ListingCardPrice } from './ListingCardPrice';
 import { formatBedroomCount, FURNISHING_LABELS, LISTING_TYPE_DISPLAY } from './listingLabels';
 import { RatingLabel } from './RatingLabel';
+
+/** The stated power or, without it, what tenants of that price unit ask about next. */
+function FeaturedFact({ listing }: { listing: ListingSummary }): ReactElement {
+  const powerLabel = findPowerLabel(listing);
+  if (powerLabel) return <FactLabel icon="flash-outline" text={powerLabel} />;
+  if (listing.priceUnit === 'night') {
+    return <FactLabel icon="people-outline" text={formatCount(listing.maxGuests, 'guest')} />;
+  }
+  const furnishing = listing.isFurnished ? 'furnished' : 'unfurnished';
+  return <FactLabel icon="cube-outline" text={FURNISHING_LABELS[furnishing]} />;
+}
 
 interface ListingCardProps {
   listing: ListingSummary;
@@ -18,7 +31,6 @@ interface ListingCardProps {
 
 export function ListingCardContent({ listing, stay, distanceKm }: ListingCardProps): ReactElement {
   const isListed = listing.status === 'verified';
-  const furnishing = listing.isFurnished ? 'furnished' : 'unfurnished';
 
   return (
     <>
@@ -40,12 +52,9 @@ export function ListingCardContent({ listing, stay, distanceKm }: ListingCardPro
         <View className="flex-row flex-wrap gap-x-3 pb-1">
           <FactLabel icon="bed-outline" text={formatBedroomCount(listing.bedroomCount)} />
           <FactLabel icon="water-outline" text={formatCount(listing.bathroomCount, 'bath')} />
-          {listing.priceUnit === 'night' ? (
-            <FactLabel icon="people-outline" text={formatCount(listing.maxGuests, 'guest')} />
-          ) : (
-            <FactLabel icon="cube-outline" text={FURNISHING_LABELS[furnishing]} />
-          )}
+          <FeaturedFact listing={listing} />
         </View>
+        <StayRuleBadges listing={listing} className="pb-1" />
         {isListed ? (
           <ListingCardPrice isLarge listing={listing} dates={stay} />
         ) : (

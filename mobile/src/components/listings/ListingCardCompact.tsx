@@ -2,6 +2,8 @@ import type { ListingSummary } from '@zaure/domain/listings';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../common/AppText';
+import { findPowerLabel } from '../livingConditions/powerLabels';
+import { AvailableFromCaption } from '../minimumStay/StayRuleBadges';
 import { ListingCardFrame } from './ListingCardFrame';
 import { ListingCardPhoto } from './ListingCardPhoto';
 import { ListingCardPrice } from './ListingCardPrice';
@@ -19,7 +21,11 @@ export const ListingCardCompact = memo(function ListingCardCompact({
 }: ListingCardCompactProps): ReactElement {
   return (
     <ListingCardFrame listing={listing} layout="compact">
-      <ListingCardPhoto listing={listing} distanceKm={distanceKm} />
+      <ListingCardPhoto
+        listing={listing}
+        distanceKm={distanceKm}
+        powerLabel={findPowerLabel(listing)}
+      />
       <View className="px-3 pb-3 pt-2.5">
         <AppText weight="bold" numberOfLines={1}>
           {listing.title}
@@ -31,6 +37,7 @@ export const ListingCardCompact = memo(function ListingCardCompact({
           <RatingLabel listing={listing} />
         </View>
         <ListingCardPrice listing={listing} />
+        <AvailableFromCaption listing={listing} />
       </View>
     </ListingCardFrame>
   );

@@ -1,8 +1,11 @@
 import type { ListingSummary } from '@zaure/domain/listings';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { FactLabel } from '../common/FactLabel';
 import { ListRow } from '../common/ListRow';
 import { PhotoImage } from '../common/PhotoImage';
+import { findPowerLabel } from '../livingConditions/powerLabels';
+import { AvailableFromCaption } from '../minimumStay/StayRuleBadges';
 import { ListingCardFrame, type RequestedStay } from './ListingCardFrame';
 import { ListingCardPrice } from './ListingCardPrice';
 import { LISTING_TYPE_DISPLAY } from './listingLabels';
@@ -15,6 +18,8 @@ interface ListingCardHorizontalProps {
 
 /** A low card with the photo beside the text, which leaves the map visible. */
 export function ListingCardHorizontal({ listing, stay }: ListingCardHorizontalProps): ReactElement {
+  const powerLabel = findPowerLabel(listing);
+
   return (
     <ListingCardFrame listing={listing} stay={stay} layout="horizontal">
       <PhotoImage photo={listing.coverPhoto} variant="thumbnail" className="w-1/3" />
@@ -24,7 +29,11 @@ export function ListingCardHorizontal({ listing, stay }: ListingCardHorizontalPr
         subtitle={`${LISTING_TYPE_DISPLAY[listing.type].label} · ${listing.location.name}`}
         className="flex-1 px-3 py-4">
         <View className="items-start gap-0.5 pt-0.5">
-          <RatingLabel isCountShown listing={listing} />
+          <View className="flex-row flex-wrap items-center gap-x-3">
+            <RatingLabel isCountShown listing={listing} />
+            {powerLabel !== undefined && <FactLabel icon="flash-outline" text={powerLabel} />}
+          </View>
+          <AvailableFromCaption listing={listing} />
           <ListingCardPrice listing={listing} dates={stay} />
         </View>
       </ListRow>

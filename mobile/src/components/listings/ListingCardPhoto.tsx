@@ -32,12 +32,15 @@ function formatDistance(distanceKm: number): string {
 interface ListingCardPhotoProps {
   listing: Pick<ListingSummary, 'coverPhoto' | 'status'>;
   distanceKm?: number | null;
+  /** For a card with no row of facts. */
+  powerLabel?: string;
   isLarge?: boolean;
 }
 
 export function ListingCardPhoto({
   listing,
   distanceKm = null,
+  powerLabel,
   isLarge = false,
 }: ListingCardPhotoProps): ReactElement {
   const isListed = listing.status === 'verified';
@@ -61,6 +64,11 @@ export function ListingCardPhoto({
           <PhotoLabel icon="navigate" iconColor="brandSolid" text={formatDistance(distanceKm)} />
         )}
       </View>
+      {powerLabel !== undefined && (
+        <View className="absolute bottom-2.5 left-3">
+          <PhotoLabel icon="flash" iconColor="brandSolid" text={powerLabel} />
+        </View>
+      )}
     </PhotoImage>
   );
 }

@@ -36,6 +36,12 @@ export const PRICE_UNIT_LABELS: Record<PriceUnit, string> = {
   year: 'A year',
 };
 
+export const PERIOD_COUNT_LABELS: Record<PriceUnit, string> = {
+  night: 'Nights',
+  month: 'Months',
+  year: 'Years',
+};
+
 export const FURNISHING_LABELS: Record<Furnishing, string> = {
   any: 'Any',
   furnished: 'Furnished',

@@ -15,6 +15,7 @@ import { FormScreenLayout } from '../common/FormScreenLayout';
 import { FormTextField } from '../common/FormTextField';
 import { Notice } from '../common/Notice';
 import { ListingRow } from '../listings/ListingRow';
+import { PowerHoursField } from '../livingConditions/PowerHoursField';
 import { StarPicker } from './StarPicker';
 
 function CharacterCounter({ length }: { length: number }): ReactElement {
@@ -33,9 +34,10 @@ export function ReviewForm({ booking }: { booking: Booking }): ReactElement {
   const completeForm = useFormCompletion();
   const form = useForm({
     resolver: yupResolver(reviewInputSchema),
-    defaultValues: { starCount: 0, text: '' },
+    defaultValues: { starCount: 0, text: '', powerHours: null },
   });
   const rating = useController({ control: form.control, name: 'starCount' });
+  const powerHours = useController({ control: form.control, name: 'powerHours' });
   const text = useWatch({ control: form.control, name: 'text' }) ?? '';
 
   const submitReview = createSubmitHandler(form, async (input) => {
@@ -82,6 +84,12 @@ export function ReviewForm({ booking }: { booking: Booking }): ReactElement {
         />
         <CharacterCounter length={text.length} />
       </View>
+      <PowerHoursField
+        label="Hours of power you had a day (optional)"
+        hint="Count the generator or inverter too."
+        value={powerHours.field.value ?? null}
+        onChange={powerHours.field.onChange}
+      />
       <Notice
         tone="neutral"
         icon="eye-outline"

@@ -1,9 +1,11 @@
 import { formatLagosTime } from '@zaure/domain/calendarDates';
 import type { Review } from '@zaure/domain/reviews';
+import { formatCount } from '@zaure/domain/text';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
+import { FactLabel } from '../common/FactLabel';
 import { ListRow } from '../common/ListRow';
 import { StarRow } from './StarRow';
 
@@ -33,6 +35,12 @@ export function ReviewListItem({
         </View>
       </ListRow>
       {review.text ? <AppText numberOfLines={maxTextLines}>{review.text}</AppText> : null}
+      {review.powerHours !== null && (
+        <FactLabel
+          icon="flash-outline"
+          text={`Had power ${formatCount(review.powerHours, 'hour')} a day`}
+        />
+      )}
     </View>
   );
 }

@@ -8,6 +8,7 @@ import {
   FURNISHING_LABELS,
   LISTING_TYPE_DISPLAY,
 } from '../listings/listingLabels';
+import { CONSTANT_POWER_LABEL } from '../livingConditions/powerLabels';
 
 // Each findXLabel returns undefined when its filter is not in use.
 
@@ -56,6 +57,7 @@ export function listFilterLabels(filters: ListingFilters): string[] {
     findPriceLabel(filters),
     findBedroomsLabel(filters),
     findFurnishingLabel(filters),
+    filters.hasConstantPower ? CONSTANT_POWER_LABEL : undefined,
     ...(filters.amenities ?? []).map((amenity) => AMENITY_DISPLAY[amenity].label),
   ].filter((label) => label !== undefined);
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Listing } from '@zaure/domain/listings';
+import { formatCount } from '@zaure/domain/text';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Menu, MenuRow } from '../common/Menu';
@@ -7,6 +8,7 @@ import { AmenitiesSection } from '../listing/AmenitiesSection';
 import { DescriptionSection } from '../listing/DescriptionSection';
 import { LocationSection } from '../listing/LocationSection';
 import { LISTING_TYPE_DISPLAY } from '../listings/listingLabels';
+import { LivingConditionsSection } from '../livingConditions/LivingConditionsSection';
 import { formatListingSize } from './approvalChanges';
 
 /** The exact pin and the rest of what the owner submitted. */
@@ -21,6 +23,11 @@ export function SubmittedDetails({ listing }: { listing: Listing }): ReactElemen
       <DescriptionSection description={listing.description} />
       <Menu>
         <MenuRow icon={icon} title={label} subtitle={formatListingSize(listing)} />
+        <MenuRow
+          icon="calendar-outline"
+          title="Minimum stay"
+          subtitle={formatCount(listing.minPeriodCount, listing.priceUnit)}
+        />
         {tourUrl && (
           <MenuRow
             icon="cube-outline"
@@ -30,6 +37,7 @@ export function SubmittedDetails({ listing }: { listing: Listing }): ReactElemen
           />
         )}
       </Menu>
+      <LivingConditionsSection listing={listing} />
       <AmenitiesSection listing={listing} />
     </View>
   );

@@ -10,6 +10,7 @@ import {
   FURNISHING_LABELS,
   LISTING_TYPE_DISPLAY,
 } from '../listings/listingLabels';
+import { CONDITION_DISPLAYS, NOT_STATED_LABEL } from '../livingConditions/conditionLabels';
 
 interface ListingContent extends Omit<ListingFields, 'locationId'> {
   location: Location | null;
@@ -35,6 +36,8 @@ export function formatListingSize(content: ListingContent): string {
 const FORMATTERS_BY_LABEL: Record<string, (content: ListingContent) => string | null> = {
   Price: ({ priceKobo, priceUnit }) =>
     priceKobo ? `${formatNaira(priceKobo)} a ${priceUnit}` : null,
+  'Minimum stay': ({ priceUnit, minPeriodCount }) =>
+    priceUnit && minPeriodCount > 1 ? formatCount(minPeriodCount, priceUnit) : null,
   Address: ({ address }) => address,
   Area: ({ location }) => location && formatLocation(location),
   Pin: ({ latitude, longitude }) => `${latitude?.toFixed(5)}, ${longitude?.toFixed(5)}`,
@@ -66,13 +69,19 @@ function listPhotoChanges(approvedIds: string[], currentIds: string[]): Approval
 
 export function listApprovalChanges(approval: ListingApproval, listing: Listing): ApprovalChange[] {
   const approvedContent = { ...approval.fields, location: approval.location };
-  const fieldChanges = Object.entries(FORMATTERS_BY_LABEL)
-    .map(([label, formatContent]) => ({
-      label,
-      previousText: formatContent(approvedContent) || 'None',
-      currentText: formatContent(listing) || 'None',
-    }))
-    .filter(({ previousText, currentText }) => previousText !== currentText);
+  const fieldComparisons = Object.entries(FORMATTERS_BY_LABEL).map(([label, formatContent]) => ({
+    label,
+    previousText: formatContent(approvedContent) || 'None',
+    currentText: formatContent(listing) || 'None',
+  }));
+  const conditionComparisons = CONDITION_DISPLAYS.map(({ label, formatAnswer }) => ({
+    label,
+    previousText: formatAnswer(approvedContent) ?? NOT_STATED_LABEL,
+    currentText: formatAnswer(listing) ?? NOT_STATED_LABEL,
+  }));
+  const fieldChanges = [...fieldComparisons, ...conditionComparisons].filter(
+    ({ previousText, currentText }) => previousText !== currentText
+  );
   const currentPhotoIds = listing.photos.map(({ id }) => id);
   return [...fieldChanges, ...listPhotoChanges(approval.photoIds, currentPhotoIds)];
 }

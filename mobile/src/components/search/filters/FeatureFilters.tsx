@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { FieldLayout } from '../../common/FieldLayout';
+import { IconCard } from '../../common/IconCard';
 import { SegmentedControl } from '../../common/SegmentedControl';
 import { StepperRow } from '../../common/StepperRow';
+import { Toggle } from '../../common/Toggle';
 import { AmenitiesField } from '../../listings/AmenitiesField';
 import { FurnishingField } from '../../listings/FurnishingField';
+import { CONSTANT_POWER_LABEL } from '../../livingConditions/powerLabels';
 import type { FilterFieldProps } from './filterForm';
 
 const MAX_GUEST_COUNT = 20;
@@ -14,6 +17,22 @@ export function FurnishingFilter({ control }: FilterFieldProps): ReactElement {
   const { field } = useController({ control, name: 'furnishing' });
 
   return <FurnishingField value={field.value} onChange={field.onChange} />;
+}
+
+export function PowerFilter({ control }: FilterFieldProps): ReactElement {
+  const { field } = useController({ control, name: 'hasConstantPower' });
+
+  return (
+    <IconCard
+      icon="flash-outline"
+      tone="warning"
+      title={CONSTANT_POWER_LABEL}
+      subtitle="Grid and backup together"
+      trailing={
+        <Toggle label={CONSTANT_POWER_LABEL} isOn={field.value} onChange={field.onChange} />
+      }
+    />
+  );
 }
 
 export function BedroomsFilter({ control }: FilterFieldProps): ReactElement {

@@ -4,7 +4,13 @@ import { useActiveSearch } from '../../../stores/searchStore';
 import { CircleButton } from '../../common/CircleButton';
 import { listFilterLabels } from '../searchLabels';
 import { CollapsedDatesFilter } from './DatesFilter';
-import { AmenitiesFilter, BedroomsFilter, FurnishingFilter, GuestsFilter } from './FeatureFilters';
+import {
+  AmenitiesFilter,
+  BedroomsFilter,
+  FurnishingFilter,
+  GuestsFilter,
+  PowerFilter,
+} from './FeatureFilters';
 import type { FilterFieldProps } from './filterForm';
 import { FilterSheet } from './FilterSheet';
 import { PriceFilter } from './PriceFilter';
@@ -15,6 +21,7 @@ function AllFilters({ control }: FilterFieldProps): ReactElement {
     <View className="gap-5">
       <TypeFilter control={control} />
       <PriceFilter control={control} />
+      <PowerFilter control={control} />
       <FurnishingFilter control={control} />
       <CollapsedDatesFilter control={control} />
       <GuestsFilter control={control} />

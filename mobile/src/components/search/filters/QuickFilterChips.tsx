@@ -5,6 +5,7 @@ import { updateActiveSearch, useActiveSearch } from '../../../stores/searchStore
 import { Chip } from '../../common/Chip';
 import { invertAmenitySelection } from '../../listings/AmenitiesField';
 import { AMENITY_DISPLAY } from '../../listings/listingLabels';
+import { CONSTANT_POWER_LABEL } from '../../livingConditions/powerLabels';
 import {
   findBedroomsLabel,
   findDatesLabel,
@@ -60,6 +61,11 @@ export function QuickFilterChips(): ReactElement {
     });
   }
 
+  function handlePowerPress(): void {
+    const hasConstantPower = filters.hasConstantPower ? undefined : true;
+    updateActiveSearch({ filters: { ...filters, hasConstantPower } });
+  }
+
   return (
     <View>
       <ScrollView
@@ -68,6 +74,12 @@ export function QuickFilterChips(): ReactElement {
         contentContainerClassName="gap-2 px-4 pb-2 pt-0.5">
         <SortChip />
         <SheetChip title="Type" valueLabel={findTypeLabel(filters)} Fields={TypeFilter} />
+        <Chip
+          label={CONSTANT_POWER_LABEL}
+          icon={filters.hasConstantPower ? 'flash' : 'flash-outline'}
+          isSelected={filters.hasConstantPower ?? false}
+          onPress={handlePowerPress}
+        />
         <SheetChip title="Dates" valueLabel={findDatesLabel(filters)} Fields={DatesFilter} />
         <SheetChip title="Budget" valueLabel={findPriceLabel(filters)} Fields={PriceFilter} />
         <SheetChip

@@ -21,6 +21,7 @@ interface FilterValues {
   minPriceText: string;
   maxPriceText: string;
   furnishing: Furnishing;
+  hasConstantPower: boolean;
   dates: DateSelection;
   guestCount: number;
   minBedroomCount: number;
@@ -41,6 +42,7 @@ export function toFilterValues(filters: ListingFilters): FilterValues {
     minPriceText: formatAmountText(filters.minPriceKobo),
     maxPriceText: formatAmountText(filters.maxPriceKobo),
     furnishing: filters.furnishing ?? 'any',
+    hasConstantPower: filters.hasConstantPower ?? false,
     dates: { startDate: filters.startDate, endDate: filters.endDate },
     guestCount: filters.guestCount ?? 1,
     minBedroomCount: filters.minBedroomCount ?? 0,
@@ -61,6 +63,7 @@ export function toListingFilters(values: FilterValues): ListingFilters {
     minPriceKobo,
     maxPriceKobo,
     furnishing: values.furnishing === 'any' ? undefined : values.furnishing,
+    hasConstantPower: values.hasConstantPower ? true : undefined,
     guestCount: values.guestCount > 1 ? values.guestCount : undefined,
     minBedroomCount: values.minBedroomCount > 0 ? values.minBedroomCount : undefined,
     amenities: values.amenities.length > 0 ? values.amenities : undefined,
