@@ -57,7 +57,28 @@ const TUNDE_GUEST_BOOKINGS: SampleBooking[] = [
   { title: YEARLY_FLAT, tenant: 'chidi', startDay: 27, periodCount: 1, bookedHoursAgo: 17 },
 ];
 
-export const SAMPLE_BOOKINGS = [...AMAKA_BOOKINGS, ...TUNDE_GUEST_BOOKINGS];
+export const DISPUTED_BOOKING: SampleBooking = {
+  title: 'Designer 1-bed in Wuse 2',
+  tenant: 'zainab',
+  startDay: 1,
+  periodCount: 3,
+  bookedHoursAgo: 72,
+};
+
+export const FAILED_REFUND_BOOKING: SampleBooking = {
+  title: 'Beach chalets at Eleko Sands',
+  tenant: 'emeka',
+  startDay: 30,
+  periodCount: 2,
+  bookedHoursAgo: 60,
+};
+
+export const SAMPLE_BOOKINGS = [
+  ...AMAKA_BOOKINGS,
+  ...TUNDE_GUEST_BOOKINGS,
+  DISPUTED_BOOKING,
+  FAILED_REFUND_BOOKING,
+];
 
 /** The blocked dates in days from today, by listing title. */
 export const SAMPLE_OWNER_BLOCKS = { [SHORT_LET]: [14, 15, 16, 21, 22], [HOTEL]: [18, 19] };

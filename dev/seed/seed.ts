@@ -7,6 +7,7 @@ import { seedListings } from './listings';
 import { seedRentalRequests } from './rentalRequests';
 import { seedReviews } from './reviews';
 import { seedSavedItems } from './savedItems';
+import { seedSupport } from './support';
 
 /** Each step goes through the real services, and returns the clock to real time. */
 export async function seedDatabase(server: DevServer): Promise<void> {
@@ -17,5 +18,6 @@ export async function seedDatabase(server: DevServer): Promise<void> {
   await seedSavedItems(server, userIds);
   await seedRentalRequests(server, userIds);
   await seedConversations(server, userIds);
+  await seedSupport(server, userIds);
   await runJobs(server.context);
 }
