@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import path from 'node:path';
 import { test as endToEndTest } from '../../tests/e2e/support/fixtures';
 
@@ -15,6 +15,14 @@ const VARIANTS = [
 
 /** Each scenario gets its own copy of the sample data, whose dates follow the real clock. */
 export const scenario = endToEndTest.extend({ startTime: null });
+
+/** Aligns the element with the bottom of the screen's header. */
+export function scrollToElement(locator: Locator) {
+  return locator.evaluate((element: HTMLElement) => {
+    element.style.scrollMarginTop = '124px';
+    element.scrollIntoView();
+  });
+}
 
 /** Writes screenshots/<variant>/<name>.png for each variant. Wait for the state's content first. */
 export async function captureScreen(page: Page, name: string) {

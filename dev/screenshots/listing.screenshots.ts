@@ -4,17 +4,11 @@ import { getVisibleText, openApp, pressButton } from '../../tests/e2e/support/ap
 import { getStayPath } from '../../tests/e2e/support/checkout';
 import { signInSeedUser } from '../../tests/support/accounts';
 import { blockDates } from '../../tests/support/availability';
-import { captureLoadingAndError, captureScreen, scenario } from './capture';
+import { captureLoadingAndError, captureScreen, scenario, scrollToElement } from './capture';
 import { FREE_RANGE, getShowcaseListing } from './showcaseListings';
 
 function scrollToHeading(page: Page, name: string | RegExp) {
-  return page
-    .getByRole('heading', { name })
-    .last()
-    .evaluate((heading: HTMLElement) => {
-      heading.style.scrollMarginTop = '124px';
-      heading.scrollIntoView();
-    });
+  return scrollToElement(page.getByRole('heading', { name }).last());
 }
 
 scenario('listing detail', async ({ page, context }) => {

@@ -81,6 +81,7 @@ async function seedRepricedListing(server: DevServer, userIds: SeedUserIds): Pro
   setClockDaysAgo(server, 2);
   await editListing(server.context, userIds[REPRICED_LISTING.owner], listingId, {
     priceKobo: 5_200_000_00,
+    waterSource: 'treated_borehole',
   });
 }
 

@@ -1,6 +1,8 @@
 import { addToInstant } from '@zaure/domain/calendarDates';
+import { findStatedPower } from '@zaure/domain/livingConditions';
 import type { Database } from '@zaure/server/lib/database';
 import { getUser } from '@zaure/server/modules/accounts/users.repository';
+import { findListing } from '@zaure/server/modules/listings/listings.repository';
 import { createReview } from '@zaure/server/modules/reviews/reviews.service';
 import type { NotNull } from 'kysely';
 import type { DevServer } from '../server/devServer';
@@ -9,6 +11,8 @@ import { SAMPLE_REVIEWS } from './sampleReviews';
 
 const REVIEW_DELAY_HOURS = 9;
 const UNREAD_NOTIFICATION_DAYS = 2;
+/** How far each report is below the stated hours, in rotation. Null skips the question. */
+const POWER_SHORTFALL_HOURS = [0, 2, 4, 0, null, 2, 2, null];
 
 interface CompletedBooking {
   id: string;
@@ -38,6 +42,17 @@ function groupByListing(bookings: CompletedBooking[]): CompletedBooking[] {
   return listingIds.flatMap((id) => bookings.filter((booking) => booking.listingId === id));
 }
 
+async function findReportedPowerHours(
+  database: Database,
+  listingId: string,
+  sampleIndex: number
+): Promise<number | undefined> {
+  const listing = await findListing(database, listingId);
+  const statedPower = listing && findStatedPower(listing);
+  const shortfallHours = POWER_SHORTFALL_HOURS[sampleIndex % POWER_SHORTFALL_HOURS.length] ?? null;
+  return statedPower && shortfallHours !== null ? statedPower.hours - shortfallHours : undefined;
+}
+
 async function markReviewNotificationsRead(database: Database, createdBefore: Date): Promise<void> {
   await database
     .updateTable('notifications')
@@ -62,15 +77,17 @@ export async function seedReviews(
   const groupedBookings = groupByListing(bookings);
 
   for (const booking of bookings) {
-    const input = SAMPLE_REVIEWS[groupedBookings.indexOf(booking) % SAMPLE_REVIEWS.length];
+    const sampleIndex = groupedBookings.indexOf(booking);
+    const input = SAMPLE_REVIEWS[sampleIndex % SAMPLE_REVIEWS.length];
     if (!input || booking === unreviewedBooking) continue;
     fakes.clock.setTime(addToInstant(booking.closedAt, REVIEW_DELAY_HOURS, 'hour'));
-    await createReview(
-      context,
-      await getUser(context.database, booking.tenantId),
-      booking.id,
-      input
+    const author = await getUser(context.database, booking.tenantId);
+    const powerHours = await findReportedPowerHours(
+      context.database,
+      booking.listingId,
+      sampleIndex
     );
+    await createReview(context, author, booking.id, { ...input, powerHours });
   }
   fakes.clock.setTime(null);
   await markReviewNotificationsRead(

@@ -1,3 +1,4 @@
+import { SAMPLE_CONDITIONS } from './conditions';
 import {
   APARTMENT_AMENITIES,
   HOTEL_AMENITIES,
@@ -19,11 +20,13 @@ export const ABUJA_LISTINGS: SampleListing[] = [
     longitude: 7.4954,
     priceKobo: 18_000_000_00,
     priceUnit: 'year',
+    minPeriodCount: 2,
     bedroomCount: 6,
     bathroomCount: 7,
     maxGuests: 12,
     cancellationPolicy: 'moderate',
     amenities: [...APARTMENT_AMENITIES, 'generator', 'security', 'air_conditioning'],
+    ...SAMPLE_CONDITIONS.estateHouse,
     images: ['exterior-04', 'living-room-08', 'kitchen-03', 'bathroom-01'],
   },
   {
@@ -41,6 +44,7 @@ export const ABUJA_LISTINGS: SampleListing[] = [
     priceUnit: 'night',
     isFurnished: true,
     amenities: [...SHORTLET_AMENITIES, 'inverter', 'security', 'workspace'],
+    ...SAMPLE_CONDITIONS.servicedFlat,
     images: ['living-room-07', 'bedroom-02', 'kitchen-01', 'bathroom-01'],
   },
   {
@@ -56,11 +60,13 @@ export const ABUJA_LISTINGS: SampleListing[] = [
     longitude: 7.4035,
     priceKobo: 65_000_00,
     priceUnit: 'night',
+    minPeriodCount: 2,
     bedroomCount: 3,
     bathroomCount: 3,
     maxGuests: 6,
     isFurnished: true,
     amenities: [...SHORTLET_AMENITIES, 'parking', 'washing_machine', 'security'],
+    ...SAMPLE_CONDITIONS.estateHouse,
     images: [
       'living-room-02',
       'dining-01',
@@ -87,6 +93,7 @@ export const ABUJA_LISTINGS: SampleListing[] = [
     isFurnished: true,
     roomCount: 14,
     amenities: [...HOTEL_AMENITIES, 'breakfast', 'pool', 'gym'],
+    ...SAMPLE_CONDITIONS.hotel,
     images: ['hotel-room-02', 'bathroom-03', 'pool-03', 'dining-02'],
   },
   {
@@ -105,6 +112,7 @@ export const ABUJA_LISTINGS: SampleListing[] = [
     isFurnished: true,
     roomCount: 30,
     amenities: [...HOTEL_AMENITIES, 'breakfast', 'elevator', 'workspace', 'gym'],
+    ...SAMPLE_CONDITIONS.hotel,
     images: ['exterior-06', 'hotel-room-01', 'bathroom-01', 'dining-03'],
   },
 ];

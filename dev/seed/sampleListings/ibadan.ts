@@ -1,3 +1,4 @@
+import { SAMPLE_CONDITIONS } from './conditions';
 import {
   APARTMENT_AMENITIES,
   HOTEL_AMENITIES,
@@ -23,6 +24,7 @@ export const IBADAN_LISTINGS: SampleListing[] = [
     bathroomCount: 3,
     maxGuests: 6,
     amenities: [...APARTMENT_AMENITIES, 'inverter', 'water_heater'],
+    ...SAMPLE_CONDITIONS.solar,
     images: ['exterior-07', 'living-room-08', 'kitchen-02', 'bathroom-02'],
   },
   {
@@ -44,6 +46,7 @@ export const IBADAN_LISTINGS: SampleListing[] = [
     isFurnished: true,
     cancellationPolicy: 'moderate',
     amenities: [...SHORTLET_AMENITIES, 'pool', 'parking', 'security'],
+    ...SAMPLE_CONDITIONS.nightGenerator,
     images: ['pool-05', 'living-room-04', 'bedroom-01', 'bedroom-04', 'dining-02', 'bathroom-02'],
   },
   {

@@ -1,3 +1,4 @@
+import { SAMPLE_CONDITIONS } from './conditions';
 import {
   APARTMENT_AMENITIES,
   HOTEL_AMENITIES,
@@ -32,6 +33,7 @@ export const LAGOS_ISLAND_LISTINGS: SampleListing[] = [
       'balcony',
       'washing_machine',
     ],
+    ...SAMPLE_CONDITIONS.servicedFlat,
     images: [
       'living-room-03',
       'living-room-01',
@@ -66,6 +68,7 @@ export const LAGOS_ISLAND_LISTINGS: SampleListing[] = [
     isFurnished: true,
     cancellationPolicy: 'moderate',
     amenities: [...APARTMENT_AMENITIES, 'generator', 'security', 'pool', 'gym'],
+    ...SAMPLE_CONDITIONS.estateHouse,
     images: ['pool-01', 'exterior-03', 'living-room-05', 'kitchen-03', 'bedroom-05', 'bathroom-01'],
   },
   {
@@ -84,6 +87,7 @@ export const LAGOS_ISLAND_LISTINGS: SampleListing[] = [
     isFurnished: true,
     roomCount: 20,
     amenities: [...HOTEL_AMENITIES, 'breakfast', 'gym', 'elevator', 'workspace'],
+    ...SAMPLE_CONDITIONS.hotel,
     images: ['hotel-room-01', 'bathroom-01', 'dining-03', 'exterior-06'],
   },
   {
@@ -104,6 +108,7 @@ export const LAGOS_ISLAND_LISTINGS: SampleListing[] = [
     roomCount: 8,
     cancellationPolicy: 'moderate',
     amenities: [...HOTEL_AMENITIES, 'breakfast', 'pool', 'elevator'],
+    ...SAMPLE_CONDITIONS.hotel,
     images: ['hotel-room-05', 'bathroom-03', 'dining-01', 'pool-03'],
   },
   {
@@ -119,12 +124,14 @@ export const LAGOS_ISLAND_LISTINGS: SampleListing[] = [
     longitude: 3.4395,
     priceKobo: 260_000_00,
     priceUnit: 'night',
+    minPeriodCount: 2,
     bedroomCount: 3,
     bathroomCount: 3,
     maxGuests: 6,
     isFurnished: true,
     cancellationPolicy: 'moderate',
     amenities: [...SHORTLET_AMENITIES, 'security', 'elevator', 'gym', 'workspace'],
+    ...SAMPLE_CONDITIONS.servicedFlat,
     images: ['living-room-05', 'dining-03', 'kitchen-03', 'bedroom-05', 'bathroom-01'],
   },
   {
@@ -140,8 +147,10 @@ export const LAGOS_ISLAND_LISTINGS: SampleListing[] = [
     longitude: 3.4742,
     priceKobo: 60_000_00,
     priceUnit: 'night',
+    minPeriodCount: 3,
     isFurnished: true,
     amenities: [...SHORTLET_AMENITIES, 'inverter', 'security', 'workspace'],
+    ...SAMPLE_CONDITIONS.servicedFlat,
     images: ['living-room-01', 'kitchen-01', 'bedroom-03', 'bathroom-03'],
   },
   {
@@ -162,6 +171,7 @@ export const LAGOS_ISLAND_LISTINGS: SampleListing[] = [
     maxGuests: 8,
     cancellationPolicy: 'moderate',
     amenities: [...APARTMENT_AMENITIES, 'security', 'water_heater', 'balcony'],
+    ...SAMPLE_CONDITIONS.gridOnly,
     images: ['exterior-05', 'living-room-08', 'kitchen-04', 'bathroom-03'],
   },
   {
@@ -179,6 +189,7 @@ export const LAGOS_ISLAND_LISTINGS: SampleListing[] = [
     priceUnit: 'night',
     isFurnished: true,
     amenities: [...SHORTLET_AMENITIES, 'security', 'parking', 'elevator'],
+    ...SAMPLE_CONDITIONS.nightGenerator,
     images: ['bedroom-02', 'living-room-07', 'kitchen-04', 'bathroom-01'],
   },
   {
@@ -213,12 +224,14 @@ export const LAGOS_ISLAND_LISTINGS: SampleListing[] = [
     longitude: 3.4618,
     priceKobo: 350_000_00,
     priceUnit: 'night',
+    minPeriodCount: 2,
     bedroomCount: 4,
     bathroomCount: 5,
     maxGuests: 10,
     isFurnished: true,
     cancellationPolicy: 'moderate',
     amenities: [...SHORTLET_AMENITIES, 'pool', 'security', 'parking'],
+    ...SAMPLE_CONDITIONS.nightGenerator,
     images: ['pool-02', 'living-room-06', 'kitchen-03', 'bedroom-04', 'bedroom-05', 'bathroom-02'],
   },
   {
@@ -234,11 +247,13 @@ export const LAGOS_ISLAND_LISTINGS: SampleListing[] = [
     longitude: 3.4908,
     priceKobo: 950_000_00,
     priceUnit: 'month',
+    minPeriodCount: 3,
     bedroomCount: 2,
     bathroomCount: 2,
     maxGuests: 4,
     isFurnished: true,
     amenities: [...APARTMENT_AMENITIES, 'wifi', 'generator', 'air_conditioning', 'gym'],
+    ...SAMPLE_CONDITIONS.nightGenerator,
     images: ['living-room-06', 'kitchen-01', 'bedroom-06', 'bathroom-03'],
   },
 ];

@@ -1,3 +1,4 @@
+import { SAMPLE_CONDITIONS } from './conditions';
 import {
   APARTMENT_AMENITIES,
   HOTEL_AMENITIES,
@@ -22,6 +23,7 @@ export const LAGOS_MAINLAND_LISTINGS: SampleListing[] = [
     isFurnished: true,
     roomCount: 6,
     amenities: [...HOTEL_AMENITIES, 'breakfast', 'pool', 'workspace'],
+    ...SAMPLE_CONDITIONS.hotel,
     images: ['pool-03', 'hotel-room-02', 'hotel-room-04', 'bathroom-03', 'dining-01'],
   },
   {
@@ -42,6 +44,7 @@ export const LAGOS_MAINLAND_LISTINGS: SampleListing[] = [
     maxGuests: 6,
     cancellationPolicy: 'moderate',
     amenities: [...APARTMENT_AMENITIES, 'generator', 'security', 'elevator', 'balcony'],
+    ...SAMPLE_CONDITIONS.estateHouse,
     images: ['exterior-02', 'living-room-08', 'kitchen-04', 'bathroom-03'],
   },
   {
@@ -60,6 +63,7 @@ export const LAGOS_MAINLAND_LISTINGS: SampleListing[] = [
     bedroomCount: 0,
     isFurnished: true,
     amenities: [...APARTMENT_AMENITIES, 'wifi', 'inverter', 'workspace'],
+    ...SAMPLE_CONDITIONS.solar,
     images: ['bedroom-07', 'kitchen-04', 'bathroom-03', 'exterior-08'],
   },
   {
@@ -78,6 +82,7 @@ export const LAGOS_MAINLAND_LISTINGS: SampleListing[] = [
     bedroomCount: 0,
     isFurnished: true,
     amenities: [...SHORTLET_AMENITIES, 'security'],
+    ...SAMPLE_CONDITIONS.nightGenerator,
     images: ['bedroom-03', 'kitchen-02', 'bathroom-03'],
   },
   {
@@ -97,6 +102,7 @@ export const LAGOS_MAINLAND_LISTINGS: SampleListing[] = [
     bathroomCount: 2,
     maxGuests: 5,
     amenities: APARTMENT_AMENITIES,
+    ...SAMPLE_CONDITIONS.gridOnly,
     images: ['living-room-08', 'kitchen-04', 'bathroom-03', 'exterior-08'],
   },
   {
@@ -135,6 +141,7 @@ export const LAGOS_MAINLAND_LISTINGS: SampleListing[] = [
     isFurnished: true,
     roomCount: 12,
     amenities: [...HOTEL_AMENITIES, 'breakfast'],
+    ...SAMPLE_CONDITIONS.hotel,
     images: ['hotel-room-04', 'bathroom-02', 'dining-01'],
   },
 ];

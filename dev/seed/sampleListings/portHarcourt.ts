@@ -1,3 +1,4 @@
+import { SAMPLE_CONDITIONS } from './conditions';
 import {
   APARTMENT_AMENITIES,
   HOTEL_AMENITIES,
@@ -24,6 +25,7 @@ export const PORT_HARCOURT_LISTINGS: SampleListing[] = [
     maxGuests: 6,
     cancellationPolicy: 'moderate',
     amenities: [...APARTMENT_AMENITIES, 'security', 'balcony'],
+    ...SAMPLE_CONDITIONS.gridOnly,
     images: ['exterior-08', 'living-room-08', 'kitchen-04', 'bathroom-03'],
   },
   {
@@ -41,6 +43,7 @@ export const PORT_HARCOURT_LISTINGS: SampleListing[] = [
     priceUnit: 'night',
     isFurnished: true,
     amenities: [...SHORTLET_AMENITIES, 'security', 'parking', 'workspace'],
+    ...SAMPLE_CONDITIONS.estateHouse,
     images: ['bedroom-05', 'living-room-05', 'kitchen-03', 'bathroom-03'],
   },
   {
@@ -59,6 +62,7 @@ export const PORT_HARCOURT_LISTINGS: SampleListing[] = [
     isFurnished: true,
     roomCount: 9,
     amenities: [...HOTEL_AMENITIES, 'breakfast', 'balcony'],
+    ...SAMPLE_CONDITIONS.hotel,
     images: ['hotel-room-03', 'bathroom-01', 'dining-02'],
   },
   {
@@ -74,11 +78,13 @@ export const PORT_HARCOURT_LISTINGS: SampleListing[] = [
     longitude: 7.0361,
     priceKobo: 650_000_00,
     priceUnit: 'month',
+    minPeriodCount: 6,
     bedroomCount: 2,
     bathroomCount: 2,
     maxGuests: 4,
     isFurnished: true,
     amenities: [...APARTMENT_AMENITIES, 'wifi', 'generator', 'air_conditioning', 'security'],
+    ...SAMPLE_CONDITIONS.nightGenerator,
     images: ['bedroom-06', 'living-room-06', 'kitchen-04', 'bathroom-03'],
   },
 ];

@@ -1,3 +1,4 @@
+import { SAMPLE_CONDITIONS } from './conditions';
 import { APARTMENT_AMENITIES, SHORTLET_AMENITIES, type SampleListing } from './sampleListing';
 
 /** Verified, and then sent back to the queue by a price edit. */
@@ -20,6 +21,7 @@ export const REPRICED_LISTING: SampleListing = {
   isFurnished: true,
   cancellationPolicy: 'moderate',
   amenities: [...APARTMENT_AMENITIES, 'generator', 'security', 'air_conditioning'],
+  ...SAMPLE_CONDITIONS.estateHouse,
   images: [
     'exterior-01',
     'living-room-02',
