@@ -1,4 +1,9 @@
-import type { Inspection, InspectionRole, InspectionStatus } from '@zaure/domain/inspections';
+import {
+  getOtherRole,
+  type Inspection,
+  type InspectionRole,
+  type InspectionStatus,
+} from '@zaure/domain/inspections';
 import { formatInspectionTime, type InspectionSlot } from '@zaure/domain/inspectionSlots';
 import {
   calculateClosingTime,
@@ -13,6 +18,7 @@ import { HttpError } from '../../lib/httpError';
 import { lockConversation } from '../messages/conversations.repository';
 import type { MessageRow } from '../messages/messages.repository';
 import { openConversationWithMessage, publishMessage } from '../messages/sending.service';
+import { assertCanContact } from '../moderation/blocks.service';
 import {
   formatEventMessage,
   notifyOtherParty,
@@ -85,6 +91,7 @@ async function applyCommand(
   const status = getNextStatus(previous, actor, command, context.clock.getCurrentTime());
   const isOpen = OPEN_INSPECTION_STATUSES.includes(status);
 
+  if (isOpen) await assertCanContact(transaction, userId, previous[`${getOtherRole(actor)}Id`]);
   const listing = await getSubmittedListing(transaction, listingId);
   if (isOpen && listing.status !== 'verified') {
     throw new HttpError(

@@ -7,6 +7,7 @@ import type { Database } from '../../lib/database';
 import type { BookingStatus, DB } from '../../lib/database.generated';
 import { selectPublicUser, type PublicUserRow } from '../accounts/users.repository';
 import { selectLongLetBlockedRanges } from '../availability/blockedRanges.repository';
+import { hasAcceptedInspection } from '../inspections/inspections.repository';
 import { selectLocation } from '../locations/locations.repository';
 import { selectPhotos, type PhotoRow } from '../photos/photos.repository';
 import type { ListingRow } from './listings.repository';
@@ -21,6 +22,8 @@ export interface ListingDetailRow extends ListingRow {
 interface ViewedListingRow extends ListingDetailRow {
   /** The distinct statuses of the viewer's bookings of this listing. Absent with no viewer. */
   viewerBookings?: { status: BookingStatus }[];
+  /** Whether an inspection by the viewer is accepted or completed. Absent with no viewer. */
+  hasViewerInspection?: boolean;
 }
 
 interface OwnerListingsFilter {
@@ -57,7 +60,10 @@ export function findListingDetail(
     .distinct()
     .where('bookings.listingId', '=', listingId)
     .where('bookings.tenantId', '=', viewerId);
-  return query.select(jsonArrayFrom(viewerBookings).as('viewerBookings')).executeTakeFirst();
+  return query
+    .select(jsonArrayFrom(viewerBookings).as('viewerBookings'))
+    .select(hasAcceptedInspection({ listingId, tenantId: viewerId }).as('hasViewerInspection'))
+    .executeTakeFirst();
 }
 
 /** Newest first. */

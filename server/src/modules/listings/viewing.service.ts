@@ -30,6 +30,7 @@ export async function getListingForViewer(
   if (!isSubmittedListing(row)) throw createNotFoundError('listing');
   if (viewer?.roles.includes('admin')) return toOwnerListing(context, row);
 
+  if (row.hasViewerInspection) return toListingWithAddress(context, row);
   const { viewerBookings = [] } = row;
   if (viewerBookings.some(({ status }) => status === 'confirmed' || status === 'completed')) {
     return toListingWithAddress(context, row);
