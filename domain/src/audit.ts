@@ -17,6 +17,13 @@ export const RECORD_KIND_BY_AUDIT_ACTION = {
   account_suspended: 'user',
   account_restored: 'user',
   reset_code_issued: 'user',
+  account_erased: 'user',
+  report_dismissed: 'report',
+  report_resolved: 'report',
+  review_hidden: 'review',
+  review_restored: 'review',
+  listing_taken_down: 'listing',
+  rental_request_taken_down: 'rental_request',
 } as const;
 export type AuditAction = keyof typeof RECORD_KIND_BY_AUDIT_ACTION;
 

@@ -2,6 +2,7 @@ import { object, type InferType } from 'yup';
 import type { PublicUser } from './accounts';
 import type { Booking } from './bookings';
 import type { ListingSummary } from './listings';
+import type { ContactRestriction } from './moderation';
 import { createIntegerSchema, createTextSchema, createUuidSchema } from './validation';
 
 export const MAX_MESSAGE_LENGTH = 2_000;
@@ -31,6 +32,8 @@ export interface Conversation {
   lastMessage: Message | null;
   /** The number of messages that the viewer has not read. */
   unreadCount: number;
+  /** Null while the viewer can send messages. */
+  restriction: ContactRestriction | null;
 }
 
 /** readerId has read every message up to and including sequenceNumber. */

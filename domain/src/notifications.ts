@@ -41,6 +41,7 @@ export const CATEGORY_BY_NOTIFICATION_KIND = {
   saved_search_match: 'saved_searches',
   payout_account_changed: 'account',
   review_hidden: 'account',
+  rental_request_taken_down: 'account',
   support_reply: 'account',
 } as const satisfies Record<string, NotificationCategory>;
 export type NotificationKind = keyof typeof CATEGORY_BY_NOTIFICATION_KIND;

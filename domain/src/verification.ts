@@ -29,6 +29,8 @@ export interface ListingVerification {
   owner: User;
   /** The owner's verified listings, counted up to MAX_VERIFIED_LISTING_COUNT. */
   verifiedListingCount: number;
+  /** The reports against the owner that were not dismissed. */
+  reportCount: number;
   lastApproval: ListingApproval | null;
   /** The reason for the last rejection, unless the listing was verified after it. */
   lastRejectionReason: string | null;

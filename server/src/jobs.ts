@@ -7,6 +7,7 @@ import { NOTIFY_UNREAD_MESSAGE_JOB } from './modules/messages/messageNotificatio
 import { NOTIFICATION_JOBS } from './modules/notifications/notifications.jobs';
 import { PAYMENT_JOBS, PAYMENT_TASKS } from './modules/payments/payments.jobs';
 import { PAYOUT_JOBS, PAYOUT_TASKS } from './modules/payouts/payouts.jobs';
+import { ERASE_USERS_TASK } from './modules/privacy/erasure.service';
 import { EXPIRE_RENTAL_REQUESTS_TASK } from './modules/rentalRequests/expiry.service';
 import { SEND_SEARCH_ALERTS_JOB } from './modules/savedSearches/alerts.service';
 
@@ -24,6 +25,7 @@ export const PERIODIC_TASKS: PeriodicTask[] = [
   ...BOOKING_TASKS,
   ...PAYOUT_TASKS,
   ...ACCOUNT_TASKS,
+  ERASE_USERS_TASK,
   ...INSPECTION_TASKS,
   ...CALENDAR_SYNC_TASKS,
   EXPIRE_RENTAL_REQUESTS_TASK,

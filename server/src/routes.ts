@@ -17,11 +17,14 @@ import { createListingsRouter } from './modules/listings/listings.routes';
 import { createSharePageRouter } from './modules/listings/sharePage.routes';
 import { createLocationsRouter } from './modules/locations/locations.routes';
 import { createMessagesRouter } from './modules/messages/messages.routes';
+import { createModerationRouter } from './modules/moderation/moderation.routes';
 import { createNotificationsRouter } from './modules/notifications/notifications.routes';
 import { createPaymentsRouter } from './modules/payments/payments.routes';
 import { createPaymentWebhookRouter } from './modules/payments/webhook.routes';
 import { createPayoutsRouter } from './modules/payouts/payouts.routes';
 import { createPhotosRouter } from './modules/photos/photos.routes';
+import { createDeletionPageRouter } from './modules/privacy/deletionPage.routes';
+import { createPrivacyRouter } from './modules/privacy/privacy.routes';
 import { createRentalRequestsRouter } from './modules/rentalRequests/rentalRequests.routes';
 import { createReviewsRouter } from './modules/reviews/reviews.routes';
 import { createSavedSearchesRouter } from './modules/savedSearches/savedSearches.routes';
@@ -52,6 +55,8 @@ export function createApiRouter(context: ServerContext): Router {
     createTransactionsRouter(context),
     createReviewsRouter(context),
     createMessagesRouter(context),
+    createModerationRouter(context),
+    createPrivacyRouter(context),
     createInspectionsRouter(context),
     createRentalRequestsRouter(context),
     createSupportRouter(context),
@@ -67,6 +72,7 @@ export function createSiteRouter(context: ServerContext): Router {
   return Router().use(
     createPaymentWebhookRouter(context),
     createSharePageRouter(context),
+    createDeletionPageRouter(context),
     createCalendarFileRouter(context)
   );
 }

@@ -12,21 +12,12 @@ import {
 } from '@zaure/domain/passwordReset';
 import { Router, type Response } from 'express';
 import type { ServerContext } from '../../lib/context';
-import type { RateLimit } from '../../lib/rateLimiter';
 import { validateInput } from '../../lib/validation';
-import { signIn, signUp } from './credentials.service';
+import { IP_ADDRESS_LIMIT, signIn, signUp } from './credentials.service';
 import { resetPassword } from './passwords.service';
 import { createProfileRouter } from './profile.routes';
 import { requestResetCode } from './resetCodes.service';
 import { refreshSession, signOut } from './sessions.service';
-
-// Carriers put many users behind one IP address, so this limit is high.
-const IP_ADDRESS_LIMIT: RateLimit = {
-  name: 'credentials_per_ip_address',
-  maxCount: 300,
-  windowSeconds: 60,
-  message: 'More than 300 sign-ins came from your network in a minute. Try again shortly.',
-};
 
 export function createAccountsRouter(context: ServerContext): Router {
   const router = Router();

@@ -7,6 +7,14 @@ import type { RateLimit } from '../../lib/rateLimiter';
 import { createSession } from './sessions.service';
 import { findUserByIdentifier, insertUser, type UserRow } from './users.repository';
 
+// Carriers put many users behind one IP address, so this limit is high.
+export const IP_ADDRESS_LIMIT: RateLimit = {
+  name: 'credentials_per_ip_address',
+  maxCount: 300,
+  windowSeconds: 60,
+  message: 'More than 300 sign-ins came from your network in a minute. Try again shortly.',
+};
+
 export const FAILED_SIGN_IN_LIMIT: RateLimit = {
   name: 'failed_sign_in',
   maxCount: 10,
@@ -39,6 +47,14 @@ export async function signUp(context: ServerContext, input: SignUpInput): Promis
 }
 
 export async function signIn(context: ServerContext, input: SignInInput): Promise<Session> {
+  return createSession(context, await verifyCredentials(context, input));
+}
+
+/** Returns the user that `input` identifies, suspended or not. Every failure is rate limited. */
+export async function verifyCredentials(
+  context: ServerContext,
+  input: SignInInput
+): Promise<UserRow> {
   const user = await findUserByIdentifier(context.database, input.identifier);
 
   // Counting before the check keeps parallel attempts within the limit.
@@ -56,7 +72,7 @@ export async function signIn(context: ServerContext, input: SignInInput): Promis
     );
   }
   await context.rateLimiter.resetCount(FAILED_SIGN_IN_LIMIT, rateLimitKey);
-  return createSession(context, user);
+  return user;
 }
 
 /**

@@ -7,6 +7,19 @@ import type { UserRow } from './users.repository';
 
 export const SEND_EMAIL_JOB: Job = { name: 'send_email', run: sendOutgoingEmail };
 
+/** Does nothing for a user who has no email address. */
+export async function enqueueEmail(
+  transaction: Transaction,
+  user: UserRow,
+  subject: string,
+  paragraphs: string[]
+): Promise<void> {
+  if (!user.email) return;
+  const text = paragraphs.join('\n\n');
+  const email = await insertOutgoingEmail(transaction, user.id, { to: user.email, subject, text });
+  await enqueueJob(transaction, SEND_EMAIL_JOB, email.id);
+}
+
 /** Tells user.email, if set, that a credential changed. `user` is the row before the change. */
 export async function enqueueCredentialChangeEmail(
   context: ServerContext,
@@ -14,18 +27,12 @@ export async function enqueueCredentialChangeEmail(
   user: UserRow,
   credentialName: string
 ): Promise<void> {
-  if (!user.email) return;
   const timeText = formatLagosTime(context.clock.getCurrentTime(), 'D MMMM YYYY [at] h:mm a');
-  const email = await insertOutgoingEmail(transaction, user.id, {
-    to: user.email,
-    subject: `Your Zaure ${credentialName} was changed`,
-    text: [
-      `The ${credentialName} on your Zaure account was changed on ${timeText}, Lagos time.`,
-      'If that was you, there is nothing more to do.',
-      `If it was not, write to ${context.config.supportEmail} straight away.`,
-    ].join('\n\n'),
-  });
-  await enqueueJob(transaction, SEND_EMAIL_JOB, email.id);
+  await enqueueEmail(transaction, user, `Your Zaure ${credentialName} was changed`, [
+    `The ${credentialName} on your Zaure account was changed on ${timeText}, Lagos time.`,
+    'If that was you, there is nothing more to do.',
+    `If it was not, write to ${context.config.supportEmail} straight away.`,
+  ]);
 }
 
 async function sendOutgoingEmail(context: ServerContext, emailId: string): Promise<void> {

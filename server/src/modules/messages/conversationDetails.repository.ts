@@ -11,11 +11,12 @@ import type { Database } from '../../lib/database';
 import type { DB } from '../../lib/database.generated';
 import { selectPublicUser, type PublicUserRow } from '../accounts/users.repository';
 import { selectListingSummary, type ListingSummaryRow } from '../listings/summaries.repository';
+import { selectContactRestriction } from '../moderation/blocks.repository';
 import type { NestedMessageRow } from './messages.repository';
 
 export interface ConversationDetailRow extends Pick<
   Conversation,
-  'id' | 'rentalRequestId' | 'booking' | 'unreadCount'
+  'id' | 'rentalRequestId' | 'booking' | 'unreadCount' | 'restriction'
 > {
   lastSequenceNumber: number | null;
   tenant: PublicUserRow;
@@ -59,6 +60,9 @@ function selectDetails(
   database: Database,
   viewerId: string
 ): SelectQueryBuilder<DB, 'conversations', ConversationDetailRow> {
+  const otherParticipantId = sql<string>`
+    coalesce(nullif(conversations.tenant_id, ${viewerId}), conversations.owner_id)
+  `;
   return database
     .selectFrom('conversations')
     .select([
@@ -71,6 +75,7 @@ function selectDetails(
       selectBooking().as('booking'),
       selectLastMessage().as('lastMessage'),
       selectUnreadCount(viewerId).as('unreadCount'),
+      selectContactRestriction(viewerId, otherParticipantId).as('restriction'),
     ]);
 }
 

@@ -28,5 +28,6 @@ export function toConversation(context: ServerContext, row: ConversationDetailRo
     booking: row.booking,
     lastMessage: row.lastMessage && toMessage(row.lastMessage),
     unreadCount: row.unreadCount,
+    restriction: row.restriction,
   };
 }

@@ -5,6 +5,7 @@ import type { Transaction } from '../../lib/database';
 import { HttpError } from '../../lib/httpError';
 import { enqueueJob } from '../../lib/jobQueue';
 import type { RateLimit } from '../../lib/rateLimiter';
+import { assertCanContact } from '../moderation/blocks.service';
 import {
   lockConversation,
   setLastSequenceNumber,
@@ -30,10 +31,12 @@ async function appendMessage(
   { id: conversationId, tenantId, ownerId }: ConversationRow,
   fields: Pick<MessageRow, 'senderId' | 'clientId' | 'body'>
 ): Promise<MessageRow> {
+  const recipientId = fields.senderId === tenantId ? ownerId : tenantId;
+  await assertCanContact(transaction, fields.senderId, recipientId);
   const message = await insertMessage(transaction, {
     ...fields,
     conversationId,
-    recipientId: fields.senderId === tenantId ? ownerId : tenantId,
+    recipientId,
     sentAt: context.clock.getCurrentTime(),
   });
   if (!message) {

@@ -13,14 +13,15 @@ export interface UndeliveredNotificationRow extends NotificationRow {
   mutedCategories: NotificationCategory[];
 }
 
+/** Skips erased users, whose bookings and payouts still cause events. */
 export async function insertNotificationBatch(
   database: Database,
   batch: NotificationBatch
 ): Promise<void> {
   await sql`
     INSERT INTO notifications (user_id, kind, payload, created_at, delivery_batch_id)
-    SELECT user_id, ${batch.kind}, ${JSON.stringify(batch.payload)}, ${batch.createdAt}, ${batch.id}
-    FROM unnest(${batch.userIds}::uuid[]) AS user_id
+    SELECT id, ${batch.kind}, ${JSON.stringify(batch.payload)}, ${batch.createdAt}, ${batch.id}
+    FROM users WHERE id = ANY (${batch.userIds}) AND erased_at IS NULL
   `.execute(database);
 }
 

@@ -44,13 +44,12 @@ function selectVisibleReviews(
 }
 
 /** Newest first. */
-export function listReviews(
-  database: Database,
-  scope: ReviewScope,
+function listReviewDetails(
+  query: SelectQueryBuilder<DB, 'reviews', object>,
   rowCount: number,
   beforeSequenceNumber = Number.MAX_SAFE_INTEGER
 ): Promise<ReviewDetailsRow[]> {
-  return selectVisibleReviews(database, scope)
+  return query
     .innerJoin('listings', 'listings.id', 'reviews.listingId')
     .selectAll('reviews')
     .select(['listings.title as listingTitle', selectPublicUser('reviews.authorId').as('author')])
@@ -59,6 +58,24 @@ export function listReviews(
     .limit(rowCount)
     .$narrowType<{ listingTitle: NotNull }>()
     .execute();
+}
+
+export function listReviews(
+  database: Database,
+  scope: ReviewScope,
+  rowCount: number,
+  beforeSequenceNumber?: number
+): Promise<ReviewDetailsRow[]> {
+  return listReviewDetails(selectVisibleReviews(database, scope), rowCount, beforeSequenceNumber);
+}
+
+/** The reviews of every listing, including hidden ones. */
+export function listAllReviews(
+  database: Database,
+  rowCount: number,
+  beforeSequenceNumber?: number
+): Promise<ReviewDetailsRow[]> {
+  return listReviewDetails(database.selectFrom('reviews'), rowCount, beforeSequenceNumber);
 }
 
 export function listRatingFrequencies(

@@ -19,6 +19,7 @@ import { findListingDetail } from '../listings/details.repository';
 import { toListingSummary, toListingWithAddress } from '../listings/listings.mapper';
 import { isSubmittedListing } from '../listings/listings.repository';
 import { findLocation } from '../locations/locations.repository';
+import { countReportsAgainstUser } from '../moderation/reports.repository';
 import {
   countVerifiedListings,
   findApproval,
@@ -74,6 +75,7 @@ export async function getListingVerification(
     listing: toListingWithAddress(context, row),
     owner: toUser(context, await getUser(context.database, row.ownerId)),
     verifiedListingCount: await countVerifiedListings(context.database, row.ownerId),
+    reportCount: await countReportsAgainstUser(context.database, row.ownerId),
     lastApproval: (await findLastApproval(context.database, listingId)) ?? null,
     lastRejectionReason: row.rejectionReason,
   };
