@@ -5,7 +5,7 @@ export const NOTIFICATION_CATEGORY_LABELS: Record<
   NotificationCategory,
   { name: string; description: string }
 > = {
-  bookings: { name: 'Bookings', description: 'Requests, confirmations and cancellations' },
+  bookings: { name: 'Bookings', description: 'Requests, confirmations and inspections' },
   payments: { name: 'Payments', description: 'Refunds, payouts and failed payments' },
   messages: { name: 'Messages', description: 'Chats and replies to your rental requests' },
   listings: { name: 'Your listings', description: 'Verification results and new reviews' },

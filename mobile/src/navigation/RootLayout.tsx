@@ -1,5 +1,6 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
+import { useInspectionSubscription } from '../api/inspections';
 import { useMessageSubscription } from '../api/messages';
 import { useNotificationSubscription } from '../api/notifications';
 import { useOutboxDelivery } from '../api/outboxDelivery';
@@ -17,6 +18,7 @@ export function RootLayout({ children }: { children: ReactNode }): ReactElement 
   useSessionRevocation();
   useNotificationSubscription();
   useMessageSubscription();
+  useInspectionSubscription();
   useOutboxDelivery();
   usePushNotifications();
   usePaymentResumption();

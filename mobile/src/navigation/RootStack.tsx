@@ -8,6 +8,7 @@ import { ACCOUNT_ROUTES } from './routes/accountRoutes';
 import { BOOKING_ROUTES } from './routes/bookingRoutes';
 import { CALENDAR_ROUTES } from './routes/calendarRoutes';
 import { EDITOR_ROUTES } from './routes/editorRoutes';
+import { INSPECTION_ROUTES } from './routes/inspectionRoutes';
 import { LISTING_ROUTES } from './routes/listingRoutes';
 import { MESSAGE_ROUTES } from './routes/messageRoutes';
 import { NOTIFICATION_ROUTES } from './routes/notificationRoutes';
@@ -35,6 +36,7 @@ export const RootStack = createStackNavigator({
     ...BOOKING_ROUTES,
     ...CALENDAR_ROUTES,
     ...EDITOR_ROUTES,
+    ...INSPECTION_ROUTES,
     ...LISTING_ROUTES,
     ...MESSAGE_ROUTES,
     ...NOTIFICATION_ROUTES,

@@ -3,7 +3,8 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 /** What the user just did that a push would follow up. */
-export type PushOfferReason = 'savedSearch' | 'booking' | 'listing' | 'message' | 'rentalRequest';
+export type PushOfferReason =
+  'savedSearch' | 'booking' | 'inspection' | 'listing' | 'message' | 'rentalRequest';
 
 interface PushOfferState {
   activeReason?: PushOfferReason;

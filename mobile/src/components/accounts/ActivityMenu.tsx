@@ -13,6 +13,13 @@ export function ActivityMenu(): ReactElement {
 
   return (
     <Menu>
+      {mode !== 'admin' && (
+        <MenuRow
+          icon="eye-outline"
+          title="Inspections"
+          onPress={() => navigation.navigate('Inspections')}
+        />
+      )}
       {mode === 'tenant' && (
         <MenuRow
           icon="megaphone-outline"

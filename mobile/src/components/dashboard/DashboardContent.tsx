@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { setOwnerSegment, type OwnerSegment } from '../../stores/ownerSegmentStore';
 import { IconCard } from '../common/IconCard';
+import { OwnerInspectionsSection } from '../inspections/OwnerInspectionsSection';
 import { RentalDemandCard } from '../rentalRequests/RentalDemandCard';
 import { EarningsHero } from './EarningsHero';
 import { GuestCountTile } from './GuestCountTile';
@@ -29,6 +30,7 @@ export function DashboardContent({ dashboard }: { dashboard: Dashboard }): React
     <>
       <EarningsHero dashboard={dashboard} />
       <RequestsSection requests={dashboard.requests} onSeeAll={() => openBookings('pending')} />
+      <OwnerInspectionsSection />
       <PayoutAlert dashboard={dashboard} />
       <View className="flex-row gap-3">
         <GuestCountTile

@@ -1,3 +1,4 @@
+import { isInspectable } from '@zaure/domain/inspections';
 import type { Listing } from '@zaure/domain/listings';
 import { formatLocation } from '@zaure/domain/locations';
 import type { ReactElement } from 'react';
@@ -8,16 +9,14 @@ import { PinMap } from '../map/PinMap';
 export function LocationSection({ listing }: { listing: Listing }): ReactElement {
   const { address, latitude, longitude } = listing;
   const locationText = formatLocation(listing.location);
+  const addressHint = isInspectable(listing)
+    ? 'You get the full address once your inspection or booking is confirmed.'
+    : 'You get the full address once your booking is confirmed.';
 
   return (
     <Section title="Where it is">
       <PinMap coordinates={{ latitude, longitude }} isApproximate={address === null} />
-      <ListRow
-        title={address ?? locationText}
-        subtitle={
-          address ? locationText : 'You get the full address once your booking is confirmed.'
-        }
-      />
+      <ListRow title={address ?? locationText} subtitle={address ? locationText : addressHint} />
     </Section>
   );
 }

@@ -22,6 +22,10 @@ const OFFERS: Record<PushOfferReason, { title: string; message: string }> = {
     title: 'Never miss a reply',
     message: 'We can tell you as soon as someone answers your message.',
   },
+  inspection: {
+    title: 'Never miss an inspection',
+    message: 'We can tell you when the owner answers, and remind you on the day.',
+  },
   rentalRequest: {
     title: 'Hear from owners first',
     message: 'We can tell you as soon as an owner responds to your request.',

@@ -10,6 +10,7 @@ import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { SignedOutView } from '../../components/common/SignedOutView';
 import { CardListSkeleton } from '../../components/common/Skeletons';
 import { TabHeader } from '../../components/common/TabHeader';
+import { TenantInspectionsCard } from '../../components/inspections/TenantInspectionsCard';
 import { useCurrentUser } from '../../stores/sessionStore';
 
 const SEGMENTS = ['upcoming', 'past'] as const;
@@ -49,6 +50,7 @@ function TenantBookingList(): ReactElement {
       <PagedList
         key={segment}
         query={bookingsQuery}
+        header={segment === 'upcoming' ? <TenantInspectionsCard /> : undefined}
         skeleton={<CardListSkeleton />}
         emptyView={
           <EmptyView

@@ -41,7 +41,7 @@ export function OwnerDashboardScreen(): ReactElement {
       />
       {dashboard ? (
         <ScrollBody
-          onRefresh={() => invalidateResources('dashboard', 'rentalRequests')}
+          onRefresh={() => invalidateResources('dashboard', 'inspections', 'rentalRequests')}
           className="gap-4 px-6 pt-4">
           <DashboardContent dashboard={dashboard} />
         </ScrollBody>

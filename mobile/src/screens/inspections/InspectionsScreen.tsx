@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import type { InspectionRole } from '@zaure/domain/inspections';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useInspectionsQuery } from '../../api/inspections';
+import { EmptyView } from '../../components/common/EmptyView';
+import { PagedList } from '../../components/common/PagedList';
+import type { PillButtonProps } from '../../components/common/PillButton';
+import { SegmentedControl } from '../../components/common/SegmentedControl';
+import { SignedOutView } from '../../components/common/SignedOutView';
+import { CardListSkeleton } from '../../components/common/Skeletons';
+import { StackHeader } from '../../components/common/StackHeader';
+import { InspectionCard } from '../../components/inspections/InspectionCard';
+import { useActiveMode } from '../../stores/preferencesStore';
+import { useCurrentUser } from '../../stores/sessionStore';
+
+const SEGMENTS = ['upcoming', 'past'] as const;
+type Segment = (typeof SEGMENTS)[number];
+
+const SEGMENT_LABELS: Record<Segment, string> = { upcoming: 'Upcoming', past: 'Past' };
+const EMPTY_MESSAGES: Record<InspectionRole, string> = {
+  tenant: 'You can see any monthly or yearly place for free before you pay.',
+  owner: 'When a tenant asks to see one of your monthly or yearly places, it shows here.',
+};
+
+function InspectionList(): ReactElement {
+  const navigation = useNavigation();
+  const role = useActiveMode() === 'owner' ? 'owner' : 'tenant';
+  const [segment, setSegment] = useState<Segment>('upcoming');
+  const inspectionsQuery = useInspectionsQuery(role, segment);
+  const searchAction: PillButtonProps = {
+    label: 'Find a place',
+    onPress: () => navigation.navigate('Tabs', { screen: 'Search' }, { pop: true }),
+  };
+
+  return (
+    <>
+      <View className="px-6 pb-1 pt-4">
+        <SegmentedControl
+          label="Inspections to show"
+          options={SEGMENTS}
+          optionLabels={SEGMENT_LABELS}
+          value={segment}
+          onChange={setSegment}
+        />
+      </View>
+      <PagedList
+        key={segment}
+        query={inspectionsQuery}
+        skeleton={<CardListSkeleton />}
+        emptyView={
+          <EmptyView
+            icon="eye"
+            title={`No ${segment} inspections`}
+            message={EMPTY_MESSAGES[role]}
+            action={role === 'tenant' ? searchAction : undefined}
+          />
+        }
+        renderItem={(inspection) => <InspectionCard variant="list" inspection={inspection} />}
+      />
+    </>
+  );
+}
+
+export function InspectionsScreen(): ReactElement {
+  const isSignedIn = useCurrentUser() !== undefined;
+
+  return (
+    <>
+      <StackHeader title="Inspections" />
+      {isSignedIn ? (
+        <InspectionList />
+      ) : (
+        <SignedOutView
+          icon="eye"
+          title="See it before you pay"
+          message="Sign in to arrange free inspections with owners."
+        />
+      )}
+    </>
+  );
+}
