@@ -15,6 +15,7 @@ import {
 } from '../../tests/e2e/support/chat';
 import { signInSeedUser, signUpTenant } from '../../tests/support/accounts';
 import { createConversation, sendMessage, sendMessages } from '../../tests/support/messages';
+import { createRentalRequest, createRentalResponse } from '../../tests/support/rentalRequests';
 import { captureLoadingAndError, captureScreen, scenario } from './capture';
 
 async function openInbox(page, options) {
@@ -105,6 +106,15 @@ scenario('long chat', async ({ page }) => {
   await scrollToOldestMessage(page);
   await getButton(page, 'Go to the latest message').waitFor();
   await captureScreen(page, 'chat-scrolled');
+});
+
+scenario('chat about a rental request', async ({ page }) => {
+  const rentalRequest = await createRentalRequest();
+  await createRentalResponse(rentalRequest);
+  await openInbox(page, { user: rentalRequest.tenant });
+  await pressButton(page, /I have a flat for you/);
+  await getButton(page, /Apartment in Lekki/).waitFor();
+  await captureScreen(page, 'chat-rental-request');
 });
 
 scenario('inbox of a new user', async ({ page }) => {

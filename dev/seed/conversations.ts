@@ -1,7 +1,9 @@
 import { addToInstant } from '@zaure/domain/calendarDates';
+import { setLastSequenceNumber } from '@zaure/server/modules/messages/conversations.repository';
 import { startConversation } from '@zaure/server/modules/messages/conversations.service';
 import { markConversationRead } from '@zaure/server/modules/messages/reading.service';
 import { sendMessage } from '@zaure/server/modules/messages/sending.service';
+import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import type { DevServer } from '../server/devServer';
 import type { SeedUserIds } from './accounts';
@@ -42,4 +44,25 @@ export async function seedConversations(server: DevServer, userIds: SeedUserIds)
     await seedConversation(server, userIds[sample.tenant], sample);
   }
   server.fakes.clock.setTime(null);
+}
+
+/** Several seed steps send messages in the past. The inbox needs their numbers to follow sentAt. */
+export async function renumberMessages({ context }: DevServer): Promise<void> {
+  await context.database.transaction().execute(async (transaction) => {
+    const rows = await transaction
+      .selectFrom('messages')
+      .select('id')
+      .orderBy('sentAt')
+      .orderBy('sequenceNumber')
+      .execute();
+    for (const { id } of rows) {
+      const { conversationId, sequenceNumber } = await transaction
+        .updateTable('messages')
+        .set({ sequenceNumber: sql`DEFAULT` })
+        .where('id', '=', id)
+        .returningAll()
+        .executeTakeFirstOrThrow();
+      await setLastSequenceNumber(transaction, conversationId, sequenceNumber);
+    }
+  });
 }

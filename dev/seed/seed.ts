@@ -2,7 +2,7 @@ import type { DevServer } from '../server/devServer';
 import { runJobs } from '../server/runJobs';
 import { seedAccounts } from './accounts';
 import { seedBookings } from './bookings';
-import { seedConversations } from './conversations';
+import { renumberMessages, seedConversations } from './conversations';
 import { seedListings } from './listings';
 import { seedRentalRequests } from './rentalRequests';
 import { seedReviews } from './reviews';
@@ -19,5 +19,6 @@ export async function seedDatabase(server: DevServer): Promise<void> {
   await seedRentalRequests(server, userIds);
   await seedConversations(server, userIds);
   await seedSupport(server, userIds);
+  await renumberMessages(server);
   await runJobs(server.context);
 }
