@@ -72,3 +72,11 @@ export function evictOlderMessages(conversationId: string): void {
       }
   );
 }
+
+/** Newest first. */
+export function listCachedMessages(conversationId: string): Message[] {
+  const data = queryClient.getQueryData<InfiniteData<Page<Message>>>(
+    getMessagesKey(conversationId)
+  );
+  return data?.pages.flatMap((page) => page.items) ?? [];
+}

@@ -33,7 +33,7 @@ export function useCurrentUserSync(): void {
   }, [user]);
 }
 
-async function cacheProfile(user: User): Promise<void> {
+export async function cacheProfile(user: User): Promise<void> {
   const queryKey = getProfileKey(user.id);
   // A request that started before the change would overwrite it.
   await queryClient.cancelQueries({ queryKey });

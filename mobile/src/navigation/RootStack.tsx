@@ -18,6 +18,7 @@ import { REVIEW_ROUTES } from './routes/reviewRoutes';
 import { SEARCH_ROUTES } from './routes/searchRoutes';
 import { SUPPORT_ROUTES } from './routes/supportRoutes';
 import { VERIFICATION_ROUTES } from './routes/verificationRoutes';
+import { PRIVACY_ROUTES } from './routes/privacyRoutes';
 
 export const RootStack = createStackNavigator({
   // CrashBoundary is inside the navigator, because a remounted one would reopen the launch link.
@@ -41,6 +42,7 @@ export const RootStack = createStackNavigator({
     ...MESSAGE_ROUTES,
     ...NOTIFICATION_ROUTES,
     ...PAYOUT_ROUTES,
+    ...PRIVACY_ROUTES,
     ...RENTAL_REQUEST_ROUTES,
     ...REVIEW_ROUTES,
     ...SEARCH_ROUTES,

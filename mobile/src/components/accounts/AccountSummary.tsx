@@ -6,6 +6,7 @@ import { AppText } from '../common/AppText';
 import { IconCard } from '../common/IconCard';
 import { TextButton } from '../common/TextButton';
 import { ModeSwitchButtons } from './ModeSwitchButtons';
+import { formatErasureDate } from '@zaure/domain/privacy';
 
 export function AccountSummary({ user }: { user: User }): ReactElement {
   const navigation = useNavigation();
@@ -23,6 +24,15 @@ export function AccountSummary({ user }: { user: User }): ReactElement {
         />
       </View>
       <ModeSwitchButtons user={user} />
+      {user.deletionRequestedAt && (
+        <IconCard
+          icon="hourglass-outline"
+          tone="warning"
+          title="Deletion requested"
+          subtitle={`We will erase your data by ${formatErasureDate(user.deletionRequestedAt)}.`}
+          onPress={() => navigation.navigate('DataDeletion')}
+        />
+      )}
       {!user.email && (
         <IconCard
           icon="mail-outline"

@@ -41,6 +41,12 @@ export function OperationsMenu(): ReactElement {
       <Section title="Records">
         <Menu>
           <MenuRow
+            icon="trash-outline"
+            title="Deletion requests"
+            subtitle="Who is waiting to be erased"
+            onPress={() => navigation.navigate('DeletionQueue')}
+          />
+          <MenuRow
             icon="reader-outline"
             title="Audit log"
             subtitle="What each admin did, and when"

@@ -16,5 +16,16 @@ export const AUDIT_ACTION_DISPLAY: Record<AuditAction, IconCircleProps & { label
   payout_retried: { label: 'Payout retried', icon: 'refresh-outline' },
   account_suspended: { label: 'Account suspended', icon: 'ban-outline', tone: 'danger' },
   account_restored: { label: 'Account restored', icon: 'person-outline', tone: 'success' },
+  account_erased: { label: 'Account erased', icon: 'trash-outline', tone: 'danger' },
+  report_dismissed: { label: 'Report dismissed', icon: 'flag-outline', tone: 'neutral' },
+  report_resolved: { label: 'Report upheld', icon: 'flag-outline', tone: 'warning' },
+  review_hidden: { label: 'Review hidden', icon: 'eye-off-outline', tone: 'danger' },
+  review_restored: { label: 'Review restored', icon: 'star-outline', tone: 'success' },
+  listing_taken_down: { label: 'Listing taken down', icon: 'home-outline', tone: 'danger' },
+  rental_request_taken_down: {
+    label: 'Request taken down',
+    icon: 'megaphone-outline',
+    tone: 'danger',
+  },
   reset_code_issued: { label: 'Reset code issued', icon: 'key-outline', tone: 'warning' },
 };

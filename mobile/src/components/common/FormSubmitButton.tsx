@@ -6,6 +6,7 @@ import { SubmitButton } from './SubmitButton';
 interface FormSubmitButtonProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   label: string;
+  variant?: 'primary' | 'danger';
   /** Completes "Connect to the internet to …". */
   offlineAction: string;
   onPress(): void;

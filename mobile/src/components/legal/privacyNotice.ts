@@ -16,7 +16,7 @@ export const PRIVACY_NOTICE: LegalDocument = {
       heading: 'What we collect',
       paragraphs: [
         'Your account: your name, your email or phone number, your photo if you add one, and your password in a scrambled form that we cannot read.',
-        'What you do on Zaure: listings, bookings, payments, messages, reviews, rental requests, saved places, saved searches and support tickets. Owners also give us a bank account for payouts. Card numbers go straight to the payment provider, and we never see them.',
+        'What you do on Zaure: listings, bookings, payments, messages, reviews, rental requests, inspections, saved places, saved searches, support tickets, reports and the people you block. Owners also give us a bank account for payouts, and any calendar links they add. Card numbers go straight to the payment provider, and we never see them.',
         'From your phone, only if you allow it: your position, to find places near you or set a listing’s pin; the photos you choose, from which we remove location details; and an address for sending notifications to the phone.',
         'To keep Zaure working: your IP address, to limit repeated sign-in attempts, and crash reports that carry no name or contact details.',
       ],
@@ -33,14 +33,14 @@ export const PRIVACY_NOTICE: LegalDocument = {
       paragraphs: [
         'Other people see your name, your photo and when you joined, beside your listings, bookings, reviews, requests and messages. They never see your email or phone number.',
         'The public sees only a listing’s area and an approximate pin. The full address goes to a tenant with a confirmed booking or an accepted inspection.',
-        'Our team sees what it needs to verify listings and give support. The companies that handle hosting, payments, email, notifications and crash reports for us get only what their job needs. If one is outside Nigeria, the Act’s rules on transfers abroad apply. We give data to an authority only when the law requires it.',
+        'Our team sees what it needs to verify listings, give support and look into reports, including a message that its recipient reports. The companies that handle hosting, payments, email, notifications and crash reports for us get only what their job needs. If one is outside Nigeria, the Act’s rules on transfers abroad apply. We give data to an authority only when the law requires it.',
       ],
     },
     {
       heading: 'How long we keep it',
       paragraphs: [
-        'We keep your data while you have an account. When you choose Delete my data, we hide your listings and requests at once and erase your data within 30 days. Until it is erased, you can change your mind.',
-        'Erasure removes your contact details, password, photos, saved items and everything you wrote, and cancels stays that have not started. Bookings and payments stay in our records under “Deleted user”. Bank details stay only until we have paid what we owe you.',
+        'We keep your data while you have an account. When you choose Delete my data, in the app or on our web page, we hide your listings and requests at once and erase your data within 30 days. Until it is erased, you can change your mind.',
+        'Erasure removes your name, contact details, password, photos, saved items and everything you wrote, and cancels stays that have not started. Bookings, payments, star ratings and the log of our team’s actions stay in our records under “Deleted user”. Bank details stay only until we have paid what we owe you.',
       ],
     },
     {

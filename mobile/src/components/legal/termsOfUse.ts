@@ -54,7 +54,8 @@ export const TERMS_OF_USE: LegalDocument = {
       heading: 'Reviews, photos and messages',
       paragraphs: [
         'What you post stays yours, and you allow us to show it on Zaure. A tenant can review a completed stay once.',
-        'Do not post anything false, abusive or unlawful, or another person’s private details. We may hide such content, and suspend an account that breaks these terms.',
+        'Do not post anything false, abusive or unlawful, or another person’s private details. We do not tolerate such content: we may hide or take it down, and suspend an account that breaks these terms.',
+        'You can report a listing, review, rental request, message or person, and our team looks at every report. You can also block someone from your chat with them.',
       ],
     },
     {

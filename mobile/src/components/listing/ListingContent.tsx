@@ -25,6 +25,7 @@ import { ListingFooter } from './ListingFooter';
 import { ListingHeadline } from './ListingHeadline';
 import { ListingLayout } from './ListingLayout';
 import { LocationSection } from './LocationSection';
+import { ReportButton } from '../moderation/ReportButton';
 
 interface ListingContentProps {
   listing: Listing;
@@ -102,6 +103,7 @@ export function ListingContent({
         <LocationSection listing={listing} />
         <Divider />
         <ListingReviewsSection listing={listing} />
+        <ReportButton target={{ type: 'listing', id: listing.id }} authorId={listing.owner.id} />
       </ListingLayout>
       <ScreenFooter>
         <ListingFooter listing={listing} choice={choice} onBook={handleBook} />

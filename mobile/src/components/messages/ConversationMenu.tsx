@@ -5,14 +5,22 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { CircleButton } from '../common/CircleButton';
 import { Menu, MenuRow } from '../common/Menu';
 import { Sheet } from '../common/Sheet';
+import { SafetyMenu, type SafetyAction } from '../moderation/SafetyMenu';
+import { SafetySheets } from '../moderation/SafetySheets';
 
 export function ConversationMenu({ conversation }: { conversation: Conversation }): ReactElement {
   const navigation = useNavigation();
   const [isOpen, setIsOpen] = useState(false);
+  const [safetyAction, setSafetyAction] = useState<SafetyAction>();
   const { listing, booking, rentalRequestId } = conversation;
 
   // The sheet is drawn above the navigator, so it would cover the screen that a row opens.
   useEffect(() => navigation.addListener('blur', () => setIsOpen(false)), [navigation]);
+
+  function selectSafetyAction(action: SafetyAction): void {
+    setIsOpen(false);
+    setSafetyAction(action);
+  }
 
   return (
     <>
@@ -48,7 +56,13 @@ export function ConversationMenu({ conversation }: { conversation: Conversation 
             />
           )}
         </Menu>
+        <SafetyMenu conversation={conversation} onSelect={selectSafetyAction} />
       </Sheet>
+      <SafetySheets
+        conversation={conversation}
+        action={safetyAction}
+        onClose={() => setSafetyAction(undefined)}
+      />
     </>
   );
 }

@@ -26,7 +26,7 @@ export function SuggestedQuestions({
 }): ReactElement | null {
   const isOwner = useCurrentUser()?.id === conversation.owner.id;
   const hasDraft = useMessageDraft(conversation.id) !== '';
-  if (hasDraft) return null;
+  if (hasDraft || conversation.restriction) return null;
 
   const tenantQuestions =
     conversation.booking?.status === 'confirmed' ? GUEST_QUESTIONS : ENQUIRY_QUESTIONS;

@@ -8,6 +8,7 @@ import { Avatar } from '../common/Avatar';
 import { FactLabel } from '../common/FactLabel';
 import { ListRow } from '../common/ListRow';
 import { StarRow } from './StarRow';
+import { ReportButton } from '../moderation/ReportButton';
 
 interface ReviewListItemProps {
   review: Review;
@@ -26,7 +27,14 @@ export function ReviewListItem({
         title={review.author.displayName}
         maxTitleLines={1}
         subtitle={isListingShown ? review.listingTitle : undefined}
-        leading={<Avatar user={review.author} />}>
+        leading={<Avatar user={review.author} />}
+        trailing={
+          <ReportButton
+            isIconOnly
+            target={{ type: 'review', id: review.id }}
+            authorId={review.author.id}
+          />
+        }>
         <View className="flex-row flex-wrap items-center gap-x-2">
           <StarRow rating={review.starCount} />
           <AppText variant="small" color="textMuted">

@@ -18,6 +18,10 @@ function formatVerifiedCount(listingCount: number): string {
   return formatCount(listingCount, 'verified listing');
 }
 
+function formatReportCount(reportCount: number): string {
+  return reportCount === 0 ? 'no reports' : formatCount(reportCount, 'report');
+}
+
 /** The photos, address, price, history and owner of a listing under verification. */
 export function VerificationSummary({
   verification,
@@ -45,7 +49,7 @@ export function VerificationSummary({
       )}
       <ListRow
         title={owner.displayName}
-        subtitle={formatVerifiedCount(verifiedListingCount)}
+        subtitle={`${formatVerifiedCount(verifiedListingCount)} · ${formatReportCount(verification.reportCount)}`}
         leading={<Avatar user={owner} />}
         trailing={contactText && <CopyButton name="contact" text={contactText} />}>
         <AppText variant="small" color="textMuted">

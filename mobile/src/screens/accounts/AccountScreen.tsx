@@ -14,6 +14,7 @@ import { Menu } from '../../components/common/Menu';
 import { LegalMenu } from '../../components/legal/LegalMenu';
 import { HelpRow } from '../../components/support/HelpRow';
 import { useCurrentUser } from '../../stores/sessionStore';
+import { PrivacyMenu } from '../../components/privacy/PrivacyMenu';
 
 function LogoAvatar(): ReactElement {
   return (
@@ -35,6 +36,7 @@ export function AccountScreen(): ReactElement {
         <AppearanceRow />
         {user && <SignOutRow />}
       </Menu>
+      {user && <PrivacyMenu />}
       <LegalMenu />
       <AppText variant="caption" color="textMuted" className="text-center">
         Zaure {Constants.expoConfig?.version}

@@ -9,6 +9,7 @@ import { ConversationComposer } from '../../components/messages/ConversationComp
 import { ConversationHeader } from '../../components/messages/ConversationHeader';
 import { ConversationHistory } from '../../components/messages/ConversationHistory';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { RestrictionFooter } from '../../components/moderation/RestrictionFooter';
 
 export function ConversationScreen({
   route,
@@ -33,7 +34,11 @@ export function ConversationScreen({
     <>
       <ConversationHeader conversation={conversation} />
       <ConversationHistory conversation={conversation} />
-      <ConversationComposer conversationId={conversation.id} />
+      {conversation.restriction ? (
+        <RestrictionFooter conversation={conversation} restriction={conversation.restriction} />
+      ) : (
+        <ConversationComposer conversationId={conversation.id} />
+      )}
     </>
   );
 }

@@ -7,6 +7,7 @@ import { createPage, decodeCursor, sequenceCursorSchema } from '../../lib/pagina
 import { toPublicUser } from '../accounts/users.mapper';
 import { insertUserBlock, listUserBlocks, selectContactRestriction } from './blocks.repository';
 import { findTargetUserId } from './targets.repository';
+import { cancelOpenInspections } from '../inspections/closing.service';
 
 const RESTRICTION_MESSAGES: Record<ContactRestriction, string> = {
   erased: 'This person has left Zaure.',
@@ -27,16 +28,18 @@ export async function assertCanContact(
 }
 
 export async function blockUser(
-  { database, clock }: ServerContext,
+  context: ServerContext,
   blockerId: string,
   blockedId: string
 ): Promise<void> {
+  const { database, clock } = context;
   if (blockedId === blockerId)
     throw new HttpError(403, 'own_account', 'You cannot block yourself.');
   if (!(await findTargetUserId(database, blockerId, { type: 'user', id: blockedId }))) {
     throw createNotFoundError('person');
   }
   await insertUserBlock(database, { blockerId, blockedId }, clock.getCurrentTime());
+  await cancelOpenInspections(context, blockerId, blockedId);
 }
 
 export async function listBlockedUsers(

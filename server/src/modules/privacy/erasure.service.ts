@@ -17,6 +17,7 @@ import {
 } from './deletionRequests.repository';
 import { cancelUpcomingBookings, completeErasureIfPaid } from './obligations.service';
 import { deleteUnusedStreets, eraseUserRows, listOwnerPhotos } from './personalData.repository';
+import { cancelOpenInspections } from '../inspections/closing.service';
 
 export const ERASE_USERS_TASK: PeriodicTask = { name: 'erase_users', run: eraseDueUsers };
 
@@ -68,6 +69,7 @@ async function resumeErasure(context: ServerContext, userId: string): Promise<vo
   if (!erasedAt) {
     await revokeAllSessions(context, userId);
     await cancelUpcomingBookings(context, userId);
+    await cancelOpenInspections(context, userId);
     // Files are deleted before their rows, because a retry finds the files through those rows.
     await deletePhotoFiles(photoStorage, await listOwnerPhotos(database, userId));
     if (avatarKey) await photoStorage.deleteFile(avatarKey);

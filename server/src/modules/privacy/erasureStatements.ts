@@ -1,7 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
-import type { DB } from '../../lib/database.generated';
 import type { UserRow } from '../accounts/users.repository';
 import { redactIdentity } from './redaction';
+import type { TableName } from './tableName';
 
 const ERASED_NAME = 'Deleted user';
 const ERASED_TITLE = 'Deleted listing';
@@ -14,7 +14,7 @@ const ERASED_TEXT = 'Removed when the account was deleted.';
 export function createErasureStatements(
   user: UserRow,
   now: Date
-): Record<keyof DB, RawBuilder<unknown>[]> {
+): Record<TableName, RawBuilder<unknown>[]> {
   const userId = user.id;
   const listingIds = sql`(SELECT id FROM listings WHERE owner_id = ${userId})`;
   const bookingIds = sql`(
@@ -48,6 +48,8 @@ export function createErasureStatements(
 
     hiddenListings: [sql`DELETE FROM hidden_listings WHERE owner_id = ${userId}`],
     listingApprovals: [sql`DELETE FROM listing_approvals WHERE listing_id IN ${listingIds}`],
+    calendarFeeds: [sql`DELETE FROM calendar_feeds WHERE listing_id IN ${listingIds}`],
+    calendarExports: [sql`DELETE FROM calendar_exports WHERE listing_id IN ${listingIds}`],
     photos: [sql`DELETE FROM photos WHERE listing_id IN ${listingIds}`],
     wishlistItems: [
       sql`DELETE FROM wishlist_items WHERE user_id = ${userId}`,
@@ -151,7 +153,9 @@ export function createErasureStatements(
     // Only ids, dates, amounts and codes, or the gazetteer.
     auditEntries: [],
     availabilityBlocks: [],
+    calendarOverlaps: [],
     conversations: [],
+    inspections: [],
     listingBlockedRanges: [],
     localAreas: [],
     locationAreas: [],

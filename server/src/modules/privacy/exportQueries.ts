@@ -1,11 +1,11 @@
 import { sql, type RawBuilder } from 'kysely';
-import type { DB } from '../../lib/database.generated';
+import type { TableName } from './tableName';
 
 /**
  * The query for the rows of each table that belong in the data export of userId, or null for none.
  * Every table needs an entry, so a new table does not compile until its export is decided.
  */
-export function createExportQueries(userId: string): Record<keyof DB, RawBuilder<object> | null> {
+export function createExportQueries(userId: string): Record<TableName, RawBuilder<object> | null> {
   const listingIds = sql`(SELECT id FROM listings WHERE owner_id = ${userId})`;
   const tenantBookingIds = sql`(SELECT id FROM bookings WHERE tenant_id = ${userId})`;
   const conversationIds = sql`(SELECT id FROM conversations WHERE ${userId} IN (tenant_id, owner_id))`;
@@ -15,6 +15,8 @@ export function createExportQueries(userId: string): Record<keyof DB, RawBuilder
     availabilityBlocks: sql`
       SELECT listing_id, date FROM availability_blocks
       WHERE listing_id IN ${listingIds} AND reason = 'owner' ORDER BY date`,
+    calendarFeeds: sql`
+      SELECT listing_id, name, url, synced_at FROM calendar_feeds WHERE listing_id IN ${listingIds}`,
     // An owner sees a booking only once it is paid for.
     bookings: sql`
       SELECT * FROM bookings
@@ -32,7 +34,7 @@ export function createExportQueries(userId: string): Record<keyof DB, RawBuilder
     payoutAccounts: sql`
       SELECT bank_name, account_number, account_name FROM payout_accounts WHERE owner_id = ${userId}`,
     reviews: sql`
-      SELECT booking_id, listing_id, star_count, text, created_at, hidden_at, hidden_reason
+      SELECT booking_id, listing_id, star_count, power_hours, text, created_at, hidden_at, hidden_reason
       FROM reviews WHERE author_id = ${userId} ORDER BY sequence_number`,
     conversations: sql`
       SELECT id, tenant_id, owner_id, listing_id, created_at FROM conversations
@@ -40,6 +42,9 @@ export function createExportQueries(userId: string): Record<keyof DB, RawBuilder
     messages: sql`
       SELECT conversation_id, sender_id, body, sent_at, read_at
       FROM messages WHERE conversation_id IN ${conversationIds} ORDER BY sequence_number`,
+    inspections: sql`
+      SELECT listing_id, tenant_id, owner_id, status, starts_at, created_at
+      FROM inspections WHERE ${userId} IN (tenant_id, owner_id) ORDER BY sequence_number`,
     rentalRequests: sql`
       SELECT * FROM rental_requests WHERE tenant_id = ${userId} ORDER BY sequence_number`,
     rentalResponses: sql`
@@ -76,11 +81,13 @@ export function createExportQueries(userId: string): Record<keyof DB, RawBuilder
     users: null,
 
     // Credentials.
+    calendarExports: null,
     passwordResets: null,
     pushTokens: null,
     refreshTokens: null,
 
     // Copied or derived from exported rows.
+    calendarOverlaps: null,
     hiddenListings: null,
     listingApprovals: null,
     listingBlockedRanges: null,
