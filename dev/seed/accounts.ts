@@ -29,6 +29,8 @@ export async function seedAccounts(server: DevServer): Promise<SeedUserIds> {
     zainab: await seedAccount(server, 'zainab'),
     emeka: await seedAccount(server, 'emeka'),
     funke: await seedAccount(server, 'funke'),
+    segun: await seedAccount(server, 'segun'),
+    ibrahim: await seedAccount(server, 'ibrahim'),
     tunde: await seedAccount(server, 'tunde'),
     halima: await seedAccount(server, 'halima'),
     boma: await seedAccount(server, 'boma'),

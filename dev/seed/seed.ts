@@ -4,6 +4,7 @@ import { seedAccounts } from './accounts';
 import { seedBookings } from './bookings';
 import { renumberMessages, seedConversations } from './conversations';
 import { seedListings } from './listings';
+import { seedModeration } from './moderation';
 import { seedRentalRequests } from './rentalRequests';
 import { seedReviews } from './reviews';
 import { seedSavedItems } from './savedItems';
@@ -20,5 +21,6 @@ export async function seedDatabase(server: DevServer): Promise<void> {
   await seedConversations(server, userIds);
   await seedSupport(server, userIds);
   await renumberMessages(server);
+  await seedModeration(server, userIds);
   await runJobs(server.context);
 }

@@ -8,6 +8,8 @@ export const TEST_LOGINS = {
   zainab: { displayName: 'Zainab Bello', identifier: 'zainab@zaure.example' },
   emeka: { displayName: 'Emeka Anozie', identifier: 'emeka@zaure.example' },
   funke: { displayName: 'Funke Ojo', identifier: 'funke@zaure.example' },
+  segun: { displayName: 'Segun Afolabi', identifier: 'segun@zaure.example' },
+  ibrahim: { displayName: 'Ibrahim Danladi', identifier: 'ibrahim@zaure.example' },
   // Owners
   tunde: { displayName: 'Tunde Bakare', identifier: 'tunde@zaure.example' },
   halima: { displayName: 'Halima Musa', identifier: 'halima@zaure.example' },

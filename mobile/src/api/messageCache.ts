@@ -75,8 +75,6 @@ export function evictOlderMessages(conversationId: string): void {
 
 /** Newest first. */
 export function listCachedMessages(conversationId: string): Message[] {
-  const data = queryClient.getQueryData<InfiniteData<Page<Message>>>(
-    getMessagesKey(conversationId)
-  );
-  return data?.pages.flatMap((page) => page.items) ?? [];
+  const history = queryClient.getQueryData<MessageHistory>(getMessagesKey(conversationId));
+  return history?.pages.flatMap((page) => page.items) ?? [];
 }
