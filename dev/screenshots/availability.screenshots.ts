@@ -1,33 +1,13 @@
-import { addToDate, getLagosInstant } from '@zaure/domain/calendarDates';
 import { getButton, getVisibleText, openApp, pressButton } from '../../tests/e2e/support/app';
-import { signInSeedUser } from '../../tests/support/accounts';
-import { blockDates } from '../../tests/support/availability';
-import { createConfirmedBooking } from '../../tests/support/bookings';
-import { setClock } from '../../tests/support/control';
 import { captureLoadingAndError, captureScreen, scenario } from './capture';
-import { FREE_RANGE, getShowcaseListing } from './showcaseListings';
-
-const { startDate } = FREE_RANGE;
-
-/** Moves the clock to a month that has one booking and two blocked days, on any real date. */
-async function prepareListing(title: string) {
-  await setClock(getLagosInstant(addToDate(startDate, -6, 'day'), 9));
-  const listing = await getShowcaseListing(title);
-  await createConfirmedBooking(
-    listing,
-    { startDate, guestCount: 2 },
-    await signInSeedUser('amaka')
-  );
-  await blockDates(listing, [addToDate(startDate, 14, 'day'), addToDate(startDate, 15, 'day')]);
-  return listing;
-}
+import { prepareCalendarListing } from './showcaseListings';
 
 function openCalendar(page, { id, owner }) {
   return openApp(page, { user: owner, mode: 'owner', path: `owner/listings/${id}/calendar` });
 }
 
 scenario('availability', async ({ page, context }) => {
-  const listing = await prepareListing('2-bed near the lagoon');
+  const listing = await prepareCalendarListing('2-bed near the lagoon');
   await captureLoadingAndError(page, 'availability', /\/owner\/listings\//, () =>
     openCalendar(page, listing)
   );
@@ -52,7 +32,7 @@ scenario('availability', async ({ page, context }) => {
 });
 
 scenario('hotel availability', async ({ page }) => {
-  await openCalendar(page, await prepareListing('Deluxe rooms at Palm Court'));
+  await openCalendar(page, await prepareCalendarListing('Deluxe rooms at Palm Court'));
   await getVisibleText(page, '5 left').waitFor();
   await captureScreen(page, 'availability-hotel');
 

@@ -20,12 +20,10 @@ export const FEED_FAILURE_MESSAGES = {
 } as const;
 export type FeedFailure = keyof typeof FEED_FAILURE_MESSAGES;
 
-/** An iCalendar URL whose events block a listing's nights. */
+/** A calendar whose events block a listing's nights. Its URL is a secret and stays on the server. */
 export interface CalendarFeed {
   id: string;
   name: string;
-  /** The rest of the URL is a secret of the other site, and stays on the server. */
-  hostName: string;
   /** The last successful sync. */
   syncedAt: string;
   /** Why the latest sync failed, or null if it succeeded. */

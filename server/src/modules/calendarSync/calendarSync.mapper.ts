@@ -15,10 +15,6 @@ import { getExportPath } from './exportFormat';
 import type { ExportRow } from './exports.repository';
 import type { FeedRow } from './feeds.repository';
 
-export function getHostName(url: string): string {
-  return new URL(url).hostname.replace(/^www\./, '');
-}
-
 export function toCalendarFeed(
   context: ServerContext,
   feed: FeedRow,
@@ -29,7 +25,6 @@ export function toCalendarFeed(
   return {
     id: feed.id,
     name: feed.name,
-    hostName: getHostName(feed.url),
     syncedAt: feed.syncedAt.toISOString(),
     failureMessage: feed.failure && FEED_FAILURE_MESSAGES[feed.failure],
     blockedRanges: groupConsecutiveNights(blockedDates.filter((date) => date >= today)),

@@ -11,7 +11,7 @@ import { createFieldError, createNotFoundError, HttpError } from '../../lib/http
 import type { RateLimit } from '../../lib/rateLimiter';
 import type { ListingRow } from '../listings/listings.repository';
 import { getOwnListing, runWithOwnListing } from '../listings/ownership.service';
-import { getHostName, toCalendarFeed } from './calendarSync.mapper';
+import { toCalendarFeed } from './calendarSync.mapper';
 import { assertCanSyncCalendar } from './eligibility';
 import { getExportPath } from './exportFormat';
 import { listFeedDates } from './feedBlocks.repository';
@@ -65,7 +65,7 @@ export async function addCalendarFeed(
       const insertedFeed = await insertFeed(transaction, {
         listingId,
         url,
-        name: name || getHostName(url).slice(0, MAX_FEED_NAME_LENGTH),
+        name: name || createDefaultName(url),
         syncedAt: now,
         nextSyncAt: calculateNextSyncTime(now),
       });
@@ -101,6 +101,10 @@ export async function removeCalendarFeed(
     await deleteFeed(transaction, feed.id);
   });
   context.realtime.publishAvailabilityChange(key.listingId);
+}
+
+function createDefaultName(url: string): string {
+  return new URL(url).hostname.replace(/^www\./, '').slice(0, MAX_FEED_NAME_LENGTH);
 }
 
 async function getFeed(database: Database, { listingId, feedId }: FeedKey): Promise<FeedRow> {

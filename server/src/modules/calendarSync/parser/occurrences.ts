@@ -1,6 +1,6 @@
-import type { CalendarDate } from '@zaure/domain/calendarDates';
+import { addToDate, type DateRange } from '@zaure/domain/calendarDates';
 import ICAL from 'ical.js';
-import { getLocalDate, toLagosDate } from './timeZones';
+import { getLocalDate } from './timeZones';
 
 export interface Occurrence {
   /** The VEVENT that describes this occurrence: the series, or an override of it. */
@@ -9,10 +9,14 @@ export interface Occurrence {
   end: ICAL.Time;
 }
 
-/** Yields the occurrences that are not cancelled. A recurrence rule is followed up to endDate. */
+const SECONDS_PER_DAY = 24 * 60 * 60;
+// A zone offset or a THISANDFUTURE override can move an occurrence into the range.
+const RANGE_MARGIN_DAYS = 60;
+
+/** Yields the occurrences that are not cancelled. Those outside `range` may be omitted. */
 export function* iterateOccurrences(
   components: ICAL.Component[],
-  endDate: CalendarDate
+  range: DateRange
 ): Generator<Occurrence> {
   // Without `exceptions`, ical.js relates every override in the file to every event, whatever its UID.
   const events = components.map((component) => new ICAL.Event(component, { exceptions: [] }));
@@ -22,7 +26,7 @@ export function* iterateOccurrences(
     if (isCancelled(event)) continue;
     if (event.isRecurring() && !event.isRecurrenceException()) {
       const seriesOverrides = overrides.filter((override) => override.uid === event.uid);
-      yield* iterateSeries(event, seriesOverrides, endDate);
+      yield* iterateSeries(event, seriesOverrides, range);
     } else {
       yield { event, start: event.startDate, end: event.endDate };
     }
@@ -41,7 +45,7 @@ function listValues<Value>(event: ICAL.Event, propertyName: string): Value[] {
 function* iterateSeries(
   series: ICAL.Event,
   overrides: ICAL.Event[],
-  endDate: CalendarDate
+  range: DateRange
 ): Generator<Occurrence> {
   // getOccurrenceDetails applies a related RANGE=THISANDFUTURE override to later occurrences.
   for (const override of overrides) series.relateException(override);
@@ -55,7 +59,7 @@ function* iterateSeries(
     excludedStarts.filter((start) => start.isDate || series.startDate.isDate).map(getLocalDate)
   );
 
-  for (const value of iterateRecurrenceSet(series, endDate)) {
+  for (const value of iterateRecurrenceSet(series, range)) {
     if (value instanceof ICAL.Period) {
       yield { event: series, start: value.start, end: value.getEnd() };
     } else if (
@@ -74,19 +78,30 @@ function* iterateSeries(
  */
 function* iterateRecurrenceSet(
   series: ICAL.Event,
-  endDate: CalendarDate
+  range: DateRange
 ): Generator<ICAL.Time | ICAL.Period> {
   yield series.startDate;
   yield* listValues<ICAL.Time | ICAL.Period>(series, 'rdate');
   for (const rule of listValues<ICAL.Recur>(series, 'rrule')) {
-    const iterator = rule.iterator(series.startDate);
-    for (
-      let start = iterator.next();
-      start && toLagosDate(start) < endDate;
-      start = iterator.next()
-    ) {
-      // The iterator mutates the value that it returned.
-      yield start.clone();
-    }
+    yield* iterateRule(series, rule, range);
+  }
+}
+
+/** Compares local dates, because converting the zone of each start since DTSTART is slow. */
+function* iterateRule(
+  series: ICAL.Event,
+  rule: ICAL.Recur,
+  range: DateRange
+): Generator<ICAL.Time> {
+  const durationDays = Math.ceil(series.duration.toSeconds() / SECONDS_PER_DAY);
+  const minDate = addToDate(range.startDate, -(durationDays + RANGE_MARGIN_DAYS), 'day');
+  const maxDate = addToDate(range.endDate, RANGE_MARGIN_DAYS, 'day');
+
+  const iterator = rule.iterator(series.startDate);
+  for (let start = iterator.next(); start; start = iterator.next()) {
+    const date = getLocalDate(start);
+    if (date > maxDate) return;
+    // The iterator mutates the value that it returned.
+    if (date >= minDate) yield start.clone();
   }
 }

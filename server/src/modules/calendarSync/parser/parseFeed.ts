@@ -8,7 +8,7 @@ import {
 import type { FeedFailure } from '@zaure/domain/calendarSync';
 import ICAL from 'ical.js';
 import { iterateOccurrences, type Occurrence } from './occurrences';
-import { registerTimeZones, toLagosDate } from './timeZones';
+import { getLocalDate, registerTimeZones, toLagosDate } from './timeZones';
 
 export interface ParseRequest {
   text: string;
@@ -31,8 +31,8 @@ export interface FeedContent {
 
 export type FeedResult = FeedContent | { failure: FeedFailure };
 
-// A daily rule that starts in 1970 has about 23,000 occurrences.
-const MAX_OCCURRENCE_COUNT = 50_000;
+// A daily rule has about 1,650 occurrences in the booking window.
+const MAX_OCCURRENCE_COUNT = 10_000;
 
 // Accepts a date that lacks VALUE=DATE, as in DTSTART:20270810.
 ICAL.design.strict = false;
@@ -48,6 +48,7 @@ export function parseFeed(request: ParseRequest): FeedResult {
       (event) => !String(event.getFirstPropertyValue('uid')).includes(request.ignoredUidText)
     );
     registerTimeZones(components);
+    components.forEach(assertValidDates);
     return collectEvents(components, request.range);
   } catch {
     // Skipping only the event that cannot be read would free nights that may be taken.
@@ -57,7 +58,7 @@ export function parseFeed(request: ParseRequest): FeedResult {
 
 function parseEventComponents(text: string): ICAL.Component[] {
   // ical.js would keep trailing whitespace in a component's name, and so miss that VEVENT.
-  const lines = text.split('\n').map((line) => line.trimEnd());
+  const lines = text.split(/[\r\n]+/).map((line) => line.trimEnd());
   const jCal = ICAL.parse(lines.join('\n'));
   // ICAL.parse returns one component, or an array of them when text has several VCALENDARs.
   const calendars: unknown[][] = Array.isArray(jCal[0]) ? jCal : [jCal];
@@ -66,14 +67,26 @@ function parseEventComponents(text: string): ICAL.Component[] {
   );
 }
 
+/** ical.js reads a value such as 20270230 or 2027-08-10 as some other date, with no error. */
+function assertValidDates(event: ICAL.Component): void {
+  for (const property of [
+    ...event.getAllProperties('dtstart'),
+    ...event.getAllProperties('dtend'),
+  ]) {
+    const valueText = String(property.toJSON().at(-1));
+    const time = property.getFirstValue();
+    if (!(time instanceof ICAL.Time) || !valueText.startsWith(getLocalDate(time))) {
+      throw new Error(`${property.name} must be a valid date, got ${valueText}`);
+    }
+  }
+}
+
 function collectEvents(components: ICAL.Component[], range: DateRange): FeedResult {
   const events: FeedEvent[] = [];
-  let occurrenceCount = 0;
-  for (const occurrence of iterateOccurrences(components, range.endDate)) {
-    occurrenceCount += 1;
-    if (occurrenceCount > MAX_OCCURRENCE_COUNT) return { failure: 'too_complex' };
+  for (const occurrence of iterateOccurrences(components, range)) {
     const event = toFeedEvent(occurrence);
     if (event.endDate > range.startDate && event.startDate < range.endDate) events.push(event);
+    if (events.length > MAX_OCCURRENCE_COUNT) return { failure: 'too_complex' };
   }
   const dates = listNights(range).filter((date) =>
     events.some((event) => includesNight(event, date))

@@ -7,8 +7,20 @@ dayjs.extend(timezone);
 
 /** A zone whose offsets come from the runtime's IANA database instead of a VTIMEZONE. */
 class IanaTimezone extends ICAL.Timezone {
+  private readonly offsetsByLocalTime = new Map<string, number>();
+
+  /** A lookup is slow, so all times in a month with no offset change share its two lookups. */
   override utcOffset(localTime: ICAL.Time): number {
-    return dayjs.tz(localTime.toString(), this.tzid).utcOffset() * 60;
+    const startOffset = this.lookUpOffsetSeconds(`${localTime.startOfMonth()}T00:00:00`);
+    const endOffset = this.lookUpOffsetSeconds(`${localTime.endOfMonth()}T23:59:59`);
+    return startOffset === endOffset ? startOffset : this.lookUpOffsetSeconds(localTime.toString());
+  }
+
+  private lookUpOffsetSeconds(localTime: string): number {
+    const offsetSeconds =
+      this.offsetsByLocalTime.get(localTime) ?? dayjs.tz(localTime, this.tzid).utcOffset() * 60;
+    this.offsetsByLocalTime.set(localTime, offsetSeconds);
+    return offsetSeconds;
   }
 }
 
