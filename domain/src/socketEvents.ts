@@ -10,6 +10,7 @@ export interface ListingEvent {
 
 export interface ServerEvents {
   'availability:changed': (event: ListingEvent) => void;
+  'inspection:changed': (event: ListingEvent) => void;
   'message:created': (message: Message) => void;
   'conversation:read': (receipt: ReadReceipt) => void;
   'notification:created': (content: NotificationContent) => void;

@@ -5,10 +5,10 @@ import { hasFailed, useQueuedMessages, type QueuedMessage } from '../stores/outb
 import { useCurrentUser } from '../stores/sessionStore';
 
 function convertStoredMessage(message: Message, viewerId: string): ChatMessage {
-  const { senderId, clientId, body, sentAt, readAt } = message;
+  const { id, senderId, clientId, body, sentAt, readAt } = message;
   const key = `${senderId}:${clientId}`;
-  if (senderId !== viewerId) return { key, body, sentAt, isOwn: false };
-  return { key, body, sentAt, isOwn: true, status: readAt ? 'read' : 'sent' };
+  if (senderId !== viewerId) return { key, id, body, sentAt, isOwn: false };
+  return { key, id, body, sentAt, isOwn: true, status: readAt ? 'read' : 'sent' };
 }
 
 function convertQueue(queue: QueuedMessage[], viewerId: string): ChatMessage[] {

@@ -9,6 +9,8 @@ export type DeliveryStatus = 'sending' | 'waiting' | 'failed' | 'sent' | 'read';
 export interface ChatMessage {
   /** Stays the same from queued to stored, so that the bubble is not mounted again. */
   key: string;
+  /** The id of a stored conversation message. */
+  id?: string;
   body: string;
   sentAt: string;
   isOwn: boolean;

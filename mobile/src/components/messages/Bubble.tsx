@@ -7,10 +7,12 @@ import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { DELIVERY_DISPLAY } from './deliveryDisplay';
 
-interface BubbleProps extends Omit<ChatMessage, 'key'> {
+interface BubbleProps extends Omit<ChatMessage, 'key' | 'id'> {
   /** Read out by screen readers, which cannot tell the sender from the alignment. */
   senderName: string;
   hasCaption: boolean;
+  /** Shown instead of `body`. */
+  card?: ReactElement;
 }
 
 function Caption({ sentAt, status }: Pick<ChatMessage, 'sentAt' | 'status'>): ReactElement {
@@ -33,7 +35,7 @@ function Caption({ sentAt, status }: Pick<ChatMessage, 'sentAt' | 'status'>): Re
   );
 }
 
-/** Every prop is a primitive, so a new message re-renders only the bubbles that it changes. */
+/** Every prop but `card` is a primitive, so a new message re-renders only the bubbles it changes. */
 export const Bubble = memo(function Bubble({
   body,
   sentAt,
@@ -41,20 +43,26 @@ export const Bubble = memo(function Bubble({
   status,
   senderName,
   hasCaption,
+  card,
 }: BubbleProps): ReactElement {
   return (
     <View
       accessible
       className={clsx(isOwn ? 'items-end' : 'items-start', hasCaption ? 'pb-3' : 'pb-1')}>
-      <View
-        className={clsx(
-          'max-w-[80%] rounded-[18px] px-3.5 py-2.5',
-          isOwn ? 'rounded-br-md bg-brandSolid' : 'rounded-bl-md bg-surfaceSubtle'
-        )}>
-        <AppText selectable aria-label={`${senderName}: ${body}`} color={isOwn ? 'white' : 'text'}>
-          {body}
-        </AppText>
-      </View>
+      {card ?? (
+        <View
+          className={clsx(
+            'max-w-[80%] rounded-[18px] px-3.5 py-2.5',
+            isOwn ? 'rounded-br-md bg-brandSolid' : 'rounded-bl-md bg-surfaceSubtle'
+          )}>
+          <AppText
+            selectable
+            aria-label={`${senderName}: ${body}`}
+            color={isOwn ? 'white' : 'text'}>
+            {body}
+          </AppText>
+        </View>
+      )}
       {hasCaption && <Caption sentAt={sentAt} status={status} />}
     </View>
   );

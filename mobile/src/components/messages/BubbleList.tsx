@@ -18,6 +18,8 @@ interface BubbleListProps {
   header?: ReactElement;
   /** Shown under a message whose status is 'failed'. */
   failureActions?: ReactElement;
+  /** Returns the card that replaces the text of `message`, if it has one. */
+  renderCard?(message: ChatMessage): ReactElement | undefined;
   onOldestReached?(): void;
 }
 
@@ -27,6 +29,7 @@ export function BubbleList({
   otherPartyName,
   header,
   failureActions,
+  renderCard,
   onOldestReached,
 }: BubbleListProps): ReactElement {
   const listRef = useRef<FlatList<ChatMessage>>(null);
@@ -55,6 +58,7 @@ export function BubbleList({
           isOwn={item.isOwn}
           status={item.status}
           senderName={item.isOwn ? 'You' : otherPartyName}
+          card={renderCard?.(item)}
           hasCaption={isLastOfGroup(item, messages[index - 1])}
         />
         {item.status === 'failed' && failureActions}

@@ -5,6 +5,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useOtherParticipant } from '../../hooks/useOtherParticipant';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
+import { ConversationInspectionBar } from '../inspections/ConversationInspectionBar';
 import { ChatHeaderBar } from './ChatHeaderBar';
 import { ConversationMenu } from './ConversationMenu';
 import { SubjectCard } from './SubjectCard';
@@ -28,7 +29,12 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
         <ConversationMenu conversation={conversation} />
       </ChatHeaderBar>
       {/* On a small phone, the card and the keyboard together leave no room for messages. */}
-      {!isKeyboardVisible && <SubjectCard conversation={conversation} />}
+      {!isKeyboardVisible && (
+        <>
+          <SubjectCard conversation={conversation} />
+          <ConversationInspectionBar conversation={conversation} />
+        </>
+      )}
     </>
   );
 }

@@ -4,10 +4,13 @@ import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useMessagesQuery } from '../../api/messages';
 import { useChatMessages } from '../../hooks/useChatMessages';
+import { useConversationInspection } from '../../hooks/useConversationInspection';
 import { useOtherParticipant } from '../../hooks/useOtherParticipant';
 import { useReadReceipts } from '../../hooks/useReadReceipts';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import type { ChatMessage } from '../../lib/chatMessages';
 import { Notice } from '../common/Notice';
+import { InspectionCard } from '../inspections/InspectionCard';
 import { BubbleList } from './BubbleList';
 import { BubblesSkeleton } from './BubblesSkeleton';
 import { FailureActions } from './FailureActions';
@@ -32,6 +35,7 @@ export function ConversationHistory({
 }): ReactElement {
   const { id: conversationId, lastMessage } = conversation;
   const otherParticipant = useOtherParticipant(conversation);
+  const inspection = useConversationInspection(conversation);
   const messagesQuery = useMessagesQuery(conversationId);
   const pages = messagesQuery.data?.pages;
   const storedMessages = useMemo(
@@ -45,6 +49,11 @@ export function ConversationHistory({
   useRefetchOnFocus(messagesQuery);
   useReadReceipts(messagesQuery);
 
+  function renderInspectionCard(message: ChatMessage): ReactElement | undefined {
+    if (!inspection || inspection.messageId !== message.id) return undefined;
+    return <InspectionCard variant="inline" inspection={inspection} />;
+  }
+
   function loadOlderMessages(): void {
     if (messagesQuery.hasNextPage && !messagesQuery.isFetchingNextPage && !messagesQuery.isError) {
       void messagesQuery.fetchNextPage();
@@ -56,6 +65,7 @@ export function ConversationHistory({
     <BubbleList
       messages={messages}
       otherPartyName={otherParticipant.displayName}
+      renderCard={renderInspectionCard}
       onOldestReached={loadOlderMessages}
       failureActions={<FailureActions conversationId={conversationId} />}
       header={
