@@ -16,6 +16,7 @@ import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
 import { ScreenFooter } from '../common/ScreenFooter';
 import { Section } from '../common/Section';
+import { ListingInspectionCard } from '../inspections/ListingInspectionCard';
 import { TextButton } from '../common/TextButton';
 import { LivingConditionsSection } from '../livingConditions/LivingConditionsSection';
 import { ListingReviewsSection } from '../reviews/ListingReviewsSection';
@@ -91,6 +92,7 @@ export function ListingContent({
           subtitle={`On Zaure since ${formatLagosTime(owner.createdAt, 'YYYY')}`}
           leading={<Avatar user={owner} />}
         />
+        <ListingInspectionCard listing={listing} />
         <Divider />
         <LivingConditionsSection listing={listing} />
         <BookingTerms listing={listing} startDate={choice.stay?.startDate} />
