@@ -1,7 +1,8 @@
 -- One row per admin action. It holds only ids, codes and amounts, so erasure leaves it unchanged.
 CREATE TABLE audit_entries (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-  sequence_number bigint GENERATED ALWAYS AS IDENTITY UNIQUE,
+  -- Orders entries that have the same created_at.
+  sequence_number bigint GENERATED ALWAYS AS IDENTITY,
   admin_id uuid NOT NULL REFERENCES users,
   action text NOT NULL,
   -- The account that the action affected.
@@ -13,7 +14,8 @@ CREATE TABLE audit_entries (
 );
 COMMENT ON COLUMN audit_entries.action IS '@type import("@zaure/domain/audit").AuditAction';
 COMMENT ON COLUMN audit_entries.details IS '@type import("@zaure/domain/audit").AuditDetails';
-CREATE INDEX ON audit_entries (user_id, sequence_number);
+CREATE INDEX ON audit_entries (created_at, sequence_number);
+CREATE INDEX ON audit_entries (user_id, created_at, sequence_number);
 
 CREATE FUNCTION reject_audit_change() RETURNS trigger
 LANGUAGE plpgsql AS $$

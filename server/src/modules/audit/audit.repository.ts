@@ -1,4 +1,4 @@
-import type { Insertable, Selectable } from 'kysely';
+import { sql, type Insertable, type Selectable } from 'kysely';
 import type { Database, Transaction } from '../../lib/database';
 import type { AuditEntries } from '../../lib/database.generated';
 import { selectPublicUser, type PublicUserRow } from '../accounts/users.repository';
@@ -10,7 +10,7 @@ export interface AuditEntryRow extends Selectable<AuditEntries> {
 
 interface AuditListOptions {
   userId: string | undefined;
-  beforeSequenceNumber: number | undefined;
+  before: { time: Date; sequenceNumber: number } | undefined;
   rowCount: number;
 }
 
@@ -24,7 +24,7 @@ export async function insertAuditEntry(
 /** Newest first. */
 export function listAuditRows(
   database: Database,
-  { userId, beforeSequenceNumber, rowCount }: AuditListOptions
+  { userId, before, rowCount }: AuditListOptions
 ): Promise<AuditEntryRow[]> {
   let query = database
     .selectFrom('auditEntries')
@@ -34,6 +34,14 @@ export function listAuditRows(
       selectPublicUser('auditEntries.userId').as('user'),
     ]);
   if (userId) query = query.where('userId', '=', userId);
-  if (beforeSequenceNumber) query = query.where('sequenceNumber', '<', beforeSequenceNumber);
-  return query.orderBy('sequenceNumber', 'desc').limit(rowCount).execute();
+  if (before) {
+    query = query.where(
+      sql<boolean>`(created_at, sequence_number) < (${before.time}, ${before.sequenceNumber})`
+    );
+  }
+  return query
+    .orderBy('createdAt', 'desc')
+    .orderBy('sequenceNumber', 'desc')
+    .limit(rowCount)
+    .execute();
 }

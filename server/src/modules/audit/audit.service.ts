@@ -2,7 +2,7 @@ import type { AuditAction, AuditDetails, AuditEntry, AuditQuery } from '@zaure/d
 import type { Page } from '@zaure/domain/pagination';
 import type { ServerContext } from '../../lib/context';
 import type { Transaction } from '../../lib/database';
-import { createPage, decodeCursor, sequenceCursorSchema } from '../../lib/pagination';
+import { createPage, decodeCursor, timeSequenceCursorSchema } from '../../lib/pagination';
 import { toPublicUser } from '../accounts/users.mapper';
 import { insertAuditEntry, listAuditRows, type AuditEntryRow } from './audit.repository';
 
@@ -32,14 +32,14 @@ export async function listAuditEntries(
 ): Promise<Page<AuditEntry>> {
   const rows = await listAuditRows(context.database, {
     userId,
-    beforeSequenceNumber: decodeCursor(sequenceCursorSchema, cursor)?.sequenceNumber,
+    before: decodeCursor(timeSequenceCursorSchema, cursor),
     rowCount: limit + 1,
   });
   return createPage(
     rows,
     limit,
     (row) => toAuditEntry(context, row),
-    ({ sequenceNumber }) => ({ sequenceNumber })
+    ({ createdAt, sequenceNumber }) => ({ time: createdAt, sequenceNumber })
   );
 }
 

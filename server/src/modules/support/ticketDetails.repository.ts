@@ -45,6 +45,7 @@ function selectTicketDetails(
           .selectFrom('ticketMessages')
           .select(['ticketMessages.id', 'sender', 'body', 'sentAt'])
           .whereRef('ticketId', '=', 'tickets.id')
+          .orderBy(sql`sender = 'system'`)
           .orderBy('ticketMessages.sequenceNumber', 'desc')
           .limit(1)
       )

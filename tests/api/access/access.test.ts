@@ -1,0 +1,141 @@
+import { API_BASE_PATH } from '@zaure/domain/http';
+import { createApp } from '@zaure/server/app';
+import supertest from 'supertest';
+import { beforeAll, describe, expect, test } from 'vitest';
+import { signUpTenant, type TestUser } from '../../support/accounts';
+import { getServerUrl } from '../../support/apiClient';
+import { createDraftListing, SMALL_PHOTO } from '../../support/listings';
+import { testServer } from '../support/testServer';
+import { createRecords } from './records';
+import { API_ROUTES, SITE_ROUTES } from './routeTable';
+
+const ROUTES = [...parseRouteTable(API_ROUTES, API_BASE_PATH), ...parseRouteTable(SITE_ROUTES, '')];
+
+let records;
+let unrelatedUser: TestUser;
+
+beforeAll(async () => {
+  records = await createRecords();
+  unrelatedUser = await signUpTenant();
+  // A listing adds the owner role, so the user has every role but admin.
+  await createDraftListing({ address: '1 Other Street' }, unrelatedUser);
+});
+
+function parseRouteTable(table, basePath: string) {
+  return Object.entries(table).map(([name, access]) => {
+    const [method, path] = name.split(' ');
+    return { name, access, method: method.toLowerCase(), path: basePath + path };
+  });
+}
+
+function listRoutes(...accessLevels: string[]) {
+  return ROUTES.filter(({ access }) => accessLevels.includes(access));
+}
+
+/** Returns "METHOD /path" for each route of `router` and of the routers nested in it. */
+function listRegisteredRouteNames(router): string[] {
+  return router.stack.flatMap(({ route, handle }) => {
+    if (!route) return handle.stack ? listRegisteredRouteNames(handle) : [];
+    return Object.keys(route.methods).map((method) => `${method.toUpperCase()} ${route.path}`);
+  });
+}
+
+function fillPathParameters(path: string, idsBySegment) {
+  return path.replace(/([\w-]+)\/:\w+/g, (_parameter, segment) => {
+    if (!idsBySegment[segment])
+      throw new Error(`idsBySegment has no id for "${segment}" in ${path}`);
+    return `${segment}/${idsBySegment[segment]}`;
+  });
+}
+
+function callRoute({ name, method, path }, user?: TestUser, targetRecords = records) {
+  const request = supertest(getServerUrl())[method](
+    fillPathParameters(path, targetRecords.idsBySegment)
+  );
+  if (user) request.auth(user.session.accessToken, { type: 'bearer' });
+  if (name === 'POST /listings/:id/photos')
+    return request.attach('photo', SMALL_PHOTO, 'photo.png');
+  const input = targetRecords.inputsByRoute[name] ?? {};
+  return method === 'get' ? request.query(input) : request.send(input);
+}
+
+test('routeTable.ts has a row for every route that Express has', () => {
+  const registeredNames = listRegisteredRouteNames(createApp(testServer.context).router);
+
+  expect(ROUTES.map(({ name }) => name).sort()).toEqual(registeredNames.sort());
+});
+
+test('exactly the routes under /admin are for admins', () => {
+  const adminPathRoutes = ROUTES.filter(({ path }) => path.includes('/admin/'));
+
+  expect(listRoutes('admin')).toEqual(adminPathRoutes);
+});
+
+describe('a signed-out caller', () => {
+  test.each(listRoutes('user', 'tenant', 'owner', 'admin'))(
+    'gets 401 from $name',
+    async (route) => {
+      const response = await callRoute(route);
+
+      expect(response.status).toBe(401);
+    }
+  );
+
+  test.each(listRoutes('public'))('reaches $name', async (route) => {
+    const response = await callRoute(route);
+
+    // A route with required input answers the empty input with 400.
+    expect(response.status).toBeOneOf([200, 400]);
+  });
+
+  test.each(listRoutes('secret'))('is refused by $name', async (route) => {
+    const response = await callRoute(route);
+
+    expect(response.status).toBeOneOf([401, 404]);
+  });
+});
+
+describe('an unrelated user', () => {
+  test.each(listRoutes('tenant', 'owner'))('gets 404 from $name', async (route) => {
+    const response = await callRoute(route, unrelatedUser);
+
+    expect(response.status).toBe(404);
+  });
+
+  test.each(listRoutes('admin'))('gets 403 from $name', async (route) => {
+    const response = await callRoute(route, unrelatedUser);
+
+    expect(response.status).toBe(403);
+  });
+
+  test.each(listRoutes('public', 'secret', 'user'))(
+    'sees nothing private in $name',
+    async (route) => {
+      const { status, text } = await callRoute(route, unrelatedUser);
+
+      expect(status).toBeLessThan(500);
+      expect(records.privateValues.filter((value) => text.includes(value))).toEqual([]);
+    }
+  );
+});
+
+// Shows that each 404 above comes from the access check, and not from a wrong path or id.
+describe("a record's own tenant or owner", () => {
+  const privateRoutes = listRoutes('tenant', 'owner');
+  const routesWithDeletionsLast = [
+    ...privateRoutes.filter(({ method }) => method !== 'delete'),
+    ...privateRoutes.filter(({ method }) => method === 'delete'),
+  ];
+  let ownRecords;
+
+  beforeAll(async () => {
+    ownRecords = await createRecords();
+  });
+
+  test.each(routesWithDeletionsLast)('reaches $name', async (route) => {
+    const response = await callRoute(route, ownRecords[route.access], ownRecords);
+
+    // A 409 means that the record was found in a state that refuses the action.
+    expect(response.status).toBeOneOf([200, 201, 204, 409]);
+  });
+});
