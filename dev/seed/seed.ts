@@ -3,6 +3,7 @@ import { runJobs } from '../server/runJobs';
 import { seedAccounts } from './accounts';
 import { seedBookings } from './bookings';
 import { renumberMessages, seedConversations } from './conversations';
+import { seedInspections } from './inspections';
 import { seedListings } from './listings';
 import { seedModeration } from './moderation';
 import { seedRentalRequests } from './rentalRequests';
@@ -19,6 +20,7 @@ export async function seedDatabase(server: DevServer): Promise<void> {
   await seedSavedItems(server, userIds);
   await seedRentalRequests(server, userIds);
   await seedConversations(server, userIds);
+  await seedInspections(server, userIds);
   await seedSupport(server, userIds);
   await renumberMessages(server);
   await seedModeration(server, userIds);

@@ -1,6 +1,13 @@
 import type { InspectionKey } from '@zaure/domain/inspections';
 import { ADDRESS_VISIBLE_STATUSES } from '@zaure/domain/inspectionTransitions';
-import { sql, type Insertable, type RawBuilder, type Selectable, type Updateable } from 'kysely';
+import {
+  sql,
+  type Expression,
+  type Insertable,
+  type RawBuilder,
+  type Selectable,
+  type Updateable,
+} from 'kysely';
 import type { Database, Transaction } from '../../lib/database';
 import type { Inspections } from '../../lib/database.generated';
 import { createNotFoundError } from '../../lib/httpError';
@@ -11,7 +18,10 @@ export function matchParticipant(userId: string): RawBuilder<boolean> {
   return sql`${userId} IN (inspections.tenant_id, inspections.owner_id)`;
 }
 
-export function hasAcceptedInspection({ listingId, tenantId }: InspectionKey): RawBuilder<boolean> {
+export function hasAcceptedInspection({
+  listingId,
+  tenantId,
+}: Record<keyof InspectionKey, Expression<string | null>>): RawBuilder<boolean> {
   return sql`EXISTS (
     SELECT FROM inspections
     WHERE listing_id = ${listingId} AND tenant_id = ${tenantId}
