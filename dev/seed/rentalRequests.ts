@@ -25,7 +25,7 @@ async function seedResponse(
   server: DevServer,
   ownerId: string,
   { id, tenant }: RentalRequest,
-  { sentHoursAgo, listingTitle, message, isUnread }: SampleResponse
+  { sentHoursAgo, listingTitle, message }: SampleResponse
 ): Promise<void> {
   const { context } = server;
   const owner = await getUser(context.database, ownerId);
@@ -34,7 +34,7 @@ async function seedResponse(
   const { conversationId } = await createRentalResponse(context, owner, id, { listingId, message });
 
   const { lastMessage } = await getConversation(context, tenant.id, conversationId);
-  if (lastMessage && !isUnread) {
+  if (lastMessage) {
     await markConversationRead(context, tenant.id, conversationId, lastMessage.sequenceNumber);
   }
 }

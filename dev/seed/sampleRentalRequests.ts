@@ -6,7 +6,6 @@ export interface SampleResponse {
   sentHoursAgo: number;
   listingTitle?: string;
   message: string;
-  isUnread?: boolean;
 }
 
 export interface SampleRentalRequest extends Omit<RentalRequestInput, 'moveInDate'> {
@@ -19,7 +18,7 @@ export interface SampleRentalRequest extends Omit<RentalRequestInput, 'moveInDat
   responses?: SampleResponse[];
 }
 
-/** Oldest first. */
+/** Oldest first. The inbox keeps insertion order, so responses predate SAMPLE_CONVERSATIONS. */
 export const SAMPLE_RENTAL_REQUESTS: SampleRentalRequest[] = [
   {
     tenant: 'amaka',
@@ -43,7 +42,7 @@ export const SAMPLE_RENTAL_REQUESTS: SampleRentalRequest[] = [
   },
   {
     tenant: 'emeka',
-    postedHoursAgo: 220,
+    postedHoursAgo: 290,
     type: 'apartment',
     locationId: 859, // Port Harcourt
     locationText: 'Trans Amadi or Old GRA',
@@ -55,7 +54,7 @@ export const SAMPLE_RENTAL_REQUESTS: SampleRentalRequest[] = [
     responses: [
       {
         owner: 'boma',
-        sentHoursAgo: 214,
+        sentHoursAgo: 284,
         listingTitle: 'Furnished 2-bed for project staff',
         message: 'This one is inside Trans Amadi, with a desk in each room.',
       },
@@ -63,7 +62,7 @@ export const SAMPLE_RENTAL_REQUESTS: SampleRentalRequest[] = [
   },
   {
     tenant: 'zainab',
-    postedHoursAgo: 170,
+    postedHoursAgo: 260,
     type: 'apartment',
     locationId: 1770, // Gwarinpa
     locationText: 'Third Avenue',
@@ -74,7 +73,7 @@ export const SAMPLE_RENTAL_REQUESTS: SampleRentalRequest[] = [
   },
   {
     tenant: 'chidi',
-    postedHoursAgo: 120,
+    postedHoursAgo: 220,
     type: 'apartment',
     locationId: 1978, // Yaba
     locationText: 'Close to UNILAG',
@@ -86,7 +85,7 @@ export const SAMPLE_RENTAL_REQUESTS: SampleRentalRequest[] = [
     responses: [
       {
         owner: 'tunde',
-        sentHoursAgo: 112,
+        sentHoursAgo: 212,
         listingTitle: 'Studio off Herbert Macaulay',
         message: 'It has its own prepaid meter, and the main gate is ten minutes away by bus.',
       },
@@ -94,7 +93,7 @@ export const SAMPLE_RENTAL_REQUESTS: SampleRentalRequest[] = [
   },
   {
     tenant: 'amaka',
-    postedHoursAgo: 96,
+    postedHoursAgo: 196,
     type: 'apartment',
     locationId: 844, // Lagos
     locationText: 'Ajah, Sangotedo or Gbagada',
@@ -106,16 +105,15 @@ export const SAMPLE_RENTAL_REQUESTS: SampleRentalRequest[] = [
     responses: [
       {
         owner: 'yetunde',
-        sentHoursAgo: 70,
+        sentHoursAgo: 185,
         message: 'My tenant in Sangotedo leaves next month. Shall I tell you when it is listed?',
       },
       {
         owner: 'boma',
-        sentHoursAgo: 7,
+        sentHoursAgo: 163,
         listingTitle: '4-bed terrace in a gated estate',
         message:
           'Good day, Amaka. This terrace is within your budget, and the estate stayed dry all through last rainy season.',
-        isUnread: true,
       },
     ],
   },

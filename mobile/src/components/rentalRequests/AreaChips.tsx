@@ -1,31 +1,39 @@
 import type { Location } from '@zaure/domain/locations';
-import { useState, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
-import { useRentalDemandQuery } from '../../api/rentalRequests';
+import { useRef, type ReactElement } from 'react';
+import { ScrollView, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
 import { Chip } from '../common/Chip';
-import { LocationSheet } from '../locations/LocationSheet';
+
+const GUTTER_WIDTH = 24;
 
 interface AreaChipsProps {
+  /** A repeated area has one chip. */
+  areas: Location[];
   /** Undefined selects every area. */
   selectedId: number | undefined;
   onChange(locationId: number | undefined): void;
+  onChooseArea(): void;
 }
 
-/** The LGAs of the owner's listings, then the areas that the owner has added. */
-export function AreaChips({ selectedId, onChange }: AreaChipsProps): ReactElement {
-  const ownLgas = useRentalDemandQuery().data?.lgas.map((lga) => lga.location) ?? [];
-  const [addedAreas, setAddedAreas] = useState<Location[]>([]);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const namesById = new Map([...ownLgas, ...addedAreas].map(({ id, name }) => [id, name]));
+export function AreaChips({
+  areas,
+  selectedId,
+  onChange,
+  onChooseArea,
+}: AreaChipsProps): ReactElement {
+  const scrollRef = useRef<ScrollView>(null);
+  const windowWidth = useWindowDimensions().width;
+  const namesById = new Map(areas.map(({ id, name }) => [id, name]));
 
-  function addArea(area: Location): void {
-    setAddedAreas([...addedAreas, area]);
-    onChange(area.id);
+  // A chip is laid out again when it is selected, because it gains an icon.
+  function handleChipLayout(id: number, { x, width }: LayoutRectangle): void {
+    if (id !== selectedId) return;
+    scrollRef.current?.scrollTo({ x: Math.max(0, x + width + GUTTER_WIDTH - windowWidth) });
   }
 
   return (
     <View>
       <ScrollView
+        ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerClassName="gap-2 px-6 pb-1.5 pt-4">
@@ -36,22 +44,17 @@ export function AreaChips({ selectedId, onChange }: AreaChipsProps): ReactElemen
           className="min-w-14"
         />
         {[...namesById].map(([id, name]) => (
-          <Chip
-            key={id}
-            label={name}
-            icon={id === selectedId ? 'checkmark' : undefined}
-            isSelected={id === selectedId}
-            onPress={() => onChange(id === selectedId ? undefined : id)}
-          />
+          <View key={id} onLayout={({ nativeEvent }) => handleChipLayout(id, nativeEvent.layout)}>
+            <Chip
+              label={name}
+              icon={id === selectedId ? 'checkmark' : undefined}
+              isSelected={id === selectedId}
+              onPress={() => onChange(id === selectedId ? undefined : id)}
+            />
+          </View>
         ))}
-        <Chip icon="add" label="Choose LGA" onPress={() => setIsSheetOpen(true)} />
+        <Chip icon="add" label="Choose LGA" onPress={onChooseArea} />
       </ScrollView>
-      <LocationSheet
-        title="Choose an LGA or area"
-        isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
-        onSelect={addArea}
-      />
     </View>
   );
 }

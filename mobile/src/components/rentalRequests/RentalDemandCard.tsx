@@ -3,15 +3,15 @@ import type { ReactElement } from 'react';
 import { useRentalDemandQuery } from '../../api/rentalRequests';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { IconCard } from '../common/IconCard';
-import { formatDemand } from './rentalRequestLabels';
+import { formatDemand, listLgasInDemand } from './rentalRequestLabels';
 
-/** The Dashboard's entry. It opens the first of the owner's LGAs that has unanswered requests. */
+/** The Dashboard's entry. It opens the owner's LGA that has the most unanswered requests. */
 export function RentalDemandCard(): ReactElement {
   const navigation = useNavigation();
   const demandQuery = useRentalDemandQuery();
   useRefetchOnFocus(demandQuery);
   const demand = demandQuery.data;
-  const locationId = demand?.lgas.find((lga) => lga.unansweredCount > 0)?.location.id;
+  const locationId = demand && listLgasInDemand(demand)[0]?.id;
 
   return (
     <IconCard

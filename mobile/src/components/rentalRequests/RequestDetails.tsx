@@ -3,13 +3,12 @@ import { formatLocation } from '@zaure/domain/locations';
 import { formatBudget, type RentalRequest } from '@zaure/domain/rentalRequests';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { formatElapsedTime } from '../../lib/timeFormat';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Icon, type IconName } from '../common/Icon';
 import { Menu } from '../common/Menu';
 import { FURNISHING_LABELS } from '../listings/listingLabels';
-import { formatRequestTitle, getStatusBadge } from './rentalRequestLabels';
+import { formatPostingTime, formatRequestTitle, getStatusBadge } from './rentalRequestLabels';
 
 interface RequestProps {
   rentalRequest: RentalRequest;
@@ -23,7 +22,7 @@ export function RequestHeadline({ rentalRequest }: RequestProps): ReactElement {
       <View className="flex-row flex-wrap items-center justify-between gap-2 pb-1">
         <Badge {...getStatusBadge(rentalRequest)} />
         <AppText variant="small" color="textMuted">
-          Posted: {formatElapsedTime(createdAt)}
+          {formatPostingTime(createdAt)}
         </AppText>
       </View>
       <AppText role="heading" variant="title">

@@ -1,13 +1,13 @@
 import { formatBudget, type RentalRequest } from '@zaure/domain/rentalRequests';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { formatElapsedTime } from '../../lib/timeFormat';
 import { formatStayDate } from '../checkout/stayLabels';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { FactLabel } from '../common/FactLabel';
 import { LISTING_TYPE_DISPLAY } from '../listings/listingLabels';
 import {
+  formatPostingTime,
   formatRequestedArea,
   formatRequestedProperty,
   formatRequestTitle,
@@ -35,7 +35,7 @@ export function RequestSummary({
             {isTenantShown ? tenant.displayName : formatRequestTitle(rentalRequest)}
           </AppText>
           <AppText variant="small" color="textMuted" numberOfLines={1}>
-            {formatElapsedTime(rentalRequest.createdAt)}
+            {formatPostingTime(rentalRequest.createdAt)}
           </AppText>
         </View>
         <View className="max-w-[48%] items-end gap-0.5">

@@ -2,22 +2,23 @@ import { useNavigation } from '@react-navigation/native';
 import type { ListingSummary } from '@zaure/domain/listings';
 import type { RentalResponse } from '@zaure/domain/rentalRequests';
 import type { ReactElement, ReactNode } from 'react';
-import { formatElapsedTime } from '../../lib/timeFormat';
+import { Pressable } from 'react-native';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
+import { PhotoImage } from '../common/PhotoImage';
 import { ListingCardPrice } from '../listings/ListingCardPrice';
+import { formatBedroomCount } from '../listings/listingLabels';
 import { ListingRow } from '../listings/ListingRow';
-
-const LISTING_CLASS_NAME = 'rounded-card bg-surfaceSubtle p-2';
+import { formatPostingTime } from './rentalRequestLabels';
 
 function LinkedListing({ listing }: { listing: ListingSummary }): ReactElement {
   const navigation = useNavigation();
 
   if (listing.status !== 'verified') {
     return (
-      <ListingRow isLarge listing={listing} className={LISTING_CLASS_NAME}>
+      <ListingRow listing={listing} className="rounded-card bg-surfaceSubtle p-2">
         <AppText variant="small" weight="bold" color="textMuted">
           Not listed right now
         </AppText>
@@ -25,13 +26,19 @@ function LinkedListing({ listing }: { listing: ListingSummary }): ReactElement {
     );
   }
   return (
-    <ListingRow
-      isLarge
-      listing={listing}
+    <Pressable
+      role="button"
       onPress={() => navigation.navigate('Listing', { listingId: listing.id })}
-      className={LISTING_CLASS_NAME}>
-      <ListingCardPrice listing={listing} />
-    </ListingRow>
+      className="overflow-hidden rounded-card bg-surfaceSubtle active:opacity-80">
+      <PhotoImage photo={listing.coverPhoto} variant="card" className="h-32" />
+      <ListRow
+        title={listing.title}
+        maxTitleLines={2}
+        subtitle={`${formatBedroomCount(listing.bedroomCount)} · ${listing.location.name}`}
+        className="px-3 py-2.5">
+        <ListingCardPrice listing={listing} />
+      </ListRow>
+    </Pressable>
   );
 }
 
@@ -46,7 +53,7 @@ export function ResponseCard({ response, children }: ResponseCardProps): ReactEl
     <Card className="gap-3 p-4">
       <ListRow
         title={response.owner.displayName}
-        subtitle={formatElapsedTime(response.createdAt)}
+        subtitle={formatPostingTime(response.createdAt)}
         leading={<Avatar user={response.owner} />}
       />
       <AppText variant="small">{response.message}</AppText>

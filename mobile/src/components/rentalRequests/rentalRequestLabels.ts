@@ -1,11 +1,14 @@
 import { countNights, formatLagosTime, getLagosDate } from '@zaure/domain/calendarDates';
+import type { Location } from '@zaure/domain/locations';
 import {
   MAX_UNANSWERED_COUNT,
+  RENTAL_REQUEST_LIFETIME_DAYS,
   type RentalDemand,
   type RentalRequest,
 } from '@zaure/domain/rentalRequests';
 import { formatCount } from '@zaure/domain/text';
 import { getToday } from '../../lib/clock';
+import { formatElapsedTime } from '../../lib/timeFormat';
 import type { BadgeProps } from '../common/Badge';
 import { FURNISHING_LABELS, LISTING_TYPE_DISPLAY } from '../listings/listingLabels';
 
@@ -28,6 +31,13 @@ export function formatRequestedArea({ location, locationText }: RentalRequest): 
   return locationText ? `${areaText} · ${locationText}` : areaText;
 }
 
+/** "4 days ago", since a date would be mistaken for the move-in date beside it. */
+export function formatPostingTime(instant: string): string {
+  const dayCount = countNights({ startDate: getLagosDate(instant), endDate: getToday() });
+  if (dayCount < 2 || dayCount > RENTAL_REQUEST_LIFETIME_DAYS) return formatElapsedTime(instant);
+  return `${dayCount} days ago`;
+}
+
 export function getStatusBadge({ status, closesAt, takedownReason }: RentalRequest): BadgeProps {
   if (takedownReason) return { tone: 'danger', label: 'Removed' };
   if (status === 'closed') {
@@ -38,10 +48,19 @@ export function getStatusBadge({ status, closesAt, takedownReason }: RentalReque
   return { tone: 'success', label: `Open · ${formatCount(dayCount, 'day')} left` };
 }
 
+/** The LGAs that have unanswered requests, the one with the most first. */
+export function listLgasInDemand({ lgas }: RentalDemand): Location[] {
+  return lgas
+    .filter((lga) => lga.unansweredCount > 0)
+    .sort((first, second) => second.unansweredCount - first.unansweredCount)
+    .map((lga) => lga.location);
+}
+
 /** "9 new in Eti-Osa and Ikeja". demand.unansweredCount must be positive. */
-export function formatDemand({ unansweredCount, lgas }: RentalDemand): string {
+export function formatDemand(demand: RentalDemand): string {
+  const { unansweredCount } = demand;
   const countText = `${unansweredCount}${unansweredCount >= MAX_UNANSWERED_COUNT ? '+' : ''}`;
-  const names = lgas.filter((lga) => lga.unansweredCount > 0).map((lga) => lga.location.name);
-  const areaText = names.length > 2 ? `${names.length} of your LGAs` : names.join(' and ');
+  const names = listLgasInDemand(demand).map(({ name }) => name);
+  const areaText = names.length > 2 ? `${names[0]}, ${names[1]} and more` : names.join(' and ');
   return `${countText} new in ${areaText}`;
 }

@@ -1,10 +1,13 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import type { Location } from '@zaure/domain/locations';
 import { useState, type ReactElement } from 'react';
-import { useOpenRentalRequestsQuery } from '../../api/rentalRequests';
+import { useOpenRentalRequestsQuery, useRentalDemandQuery } from '../../api/rentalRequests';
+import { CircleButton } from '../../components/common/CircleButton';
 import { EmptyView } from '../../components/common/EmptyView';
 import { PagedList } from '../../components/common/PagedList';
 import { CardListSkeleton } from '../../components/common/Skeletons';
 import { StackHeader } from '../../components/common/StackHeader';
+import { LocationSheet } from '../../components/locations/LocationSheet';
 import { AreaChips } from '../../components/rentalRequests/AreaChips';
 import { OpenRequestCard } from '../../components/rentalRequests/OpenRequestCard';
 
@@ -12,7 +15,17 @@ export function OpenRentalRequestsScreen({
   route,
 }: StaticScreenProps<{ locationId?: number } | undefined>): ReactElement {
   const [locationId, setLocationId] = useState(route.params?.locationId);
+  const [addedAreas, setAddedAreas] = useState<Location[]>([]);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const requestsQuery = useOpenRentalRequestsQuery(locationId);
+  const ownLgas = useRentalDemandQuery().data?.lgas.map((lga) => lga.location) ?? [];
+
+  const openSheet = (): void => setIsSheetOpen(true);
+
+  function addArea(area: Location): void {
+    setAddedAreas([...addedAreas, area]);
+    setLocationId(area.id);
+  }
 
   const emptyView = locationId ? (
     <EmptyView
@@ -31,14 +44,35 @@ export function OpenRentalRequestsScreen({
 
   return (
     <>
-      <StackHeader title="Rental requests" />
-      <AreaChips selectedId={locationId} onChange={setLocationId} />
+      <StackHeader
+        title="Rental requests"
+        action={
+          <CircleButton
+            variant="onGradient"
+            icon="search-outline"
+            label="Search by area"
+            onPress={openSheet}
+          />
+        }
+      />
+      <AreaChips
+        areas={[...ownLgas, ...addedAreas]}
+        selectedId={locationId}
+        onChange={setLocationId}
+        onChooseArea={openSheet}
+      />
       <PagedList
         key={locationId}
         query={requestsQuery}
         skeleton={<CardListSkeleton />}
         emptyView={emptyView}
         renderItem={(rentalRequest) => <OpenRequestCard rentalRequest={rentalRequest} />}
+      />
+      <LocationSheet
+        title="Choose an LGA or area"
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        onSelect={addArea}
       />
     </>
   );
