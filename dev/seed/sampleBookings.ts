@@ -73,9 +73,19 @@ export const FAILED_REFUND_BOOKING: SampleBooking = {
   bookedHoursAgo: 60,
 };
 
+/** Gives its listing an "Available from" date. */
+const CURRENT_LET_BOOKING: SampleBooking = {
+  title: 'Open-plan 2-bed, paid monthly',
+  tenant: 'funke',
+  startDay: -9,
+  periodCount: 4,
+  action: 'accept',
+};
+
 export const SAMPLE_BOOKINGS = [
   ...AMAKA_BOOKINGS,
   ...TUNDE_GUEST_BOOKINGS,
+  CURRENT_LET_BOOKING,
   DISPUTED_BOOKING,
   FAILED_REFUND_BOOKING,
 ];
