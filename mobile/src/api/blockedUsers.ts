@@ -14,7 +14,8 @@ export function useUserBlockMutation(
   action: 'block' | 'unblock'
 ): UseMutationResult<void, Error, void> {
   return useMutation({
-    mutationFn: () => sendRequest(action === 'block' ? 'PUT' : 'DELETE', `/blocked-users/${userId}`),
+    mutationFn: () =>
+      sendRequest(action === 'block' ? 'PUT' : 'DELETE', `/blocked-users/${userId}`),
     onSuccess: () =>
       invalidateResources('blockedUsers', 'conversations', 'rentalRequests', 'inspections'),
   });

@@ -48,7 +48,9 @@ export function ModeratedReviewCard({ review }: { review: ModeratedReview }): Re
         onPress={() => navigation.navigate('AdminAccount', { userId: author.id })}
       />
       {text ? <AppText color={hiddenReason ? 'textMuted' : 'text'}>{text}</AppText> : null}
-      {hiddenReason && <Notice tone="warning" icon="eye-off-outline" message={`Hidden: ${hiddenReason}`} />}
+      {hiddenReason && (
+        <Notice tone="warning" icon="eye-off-outline" message={`Hidden: ${hiddenReason}`} />
+      )}
       <View className="flex-row items-center gap-3">
         <View className="flex-1 gap-1">
           <StarRow rating={review.starCount} />

@@ -33,7 +33,10 @@ export function ReceivedMessageList({
         the chat first.
       </AppText>
       {messages.map(({ id, body, sentAt }) => (
-        <Card key={id} onPress={() => onSelect(id)} className="flex-row items-center gap-3 px-4 py-3">
+        <Card
+          key={id}
+          onPress={() => onSelect(id)}
+          className="flex-row items-center gap-3 px-4 py-3">
           <View className="flex-1 gap-1">
             <AppText numberOfLines={3}>{body}</AppText>
             <AppText variant="caption" color="textMuted">

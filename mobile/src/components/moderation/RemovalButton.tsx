@@ -21,11 +21,18 @@ interface RemovalButtonProps {
 }
 
 /** Asks an admin for a reason, then takes the content out of public view. */
-export function RemovalButton({ contentType, contentId, className }: RemovalButtonProps): ReactElement {
+export function RemovalButton({
+  contentType,
+  contentId,
+  className,
+}: RemovalButtonProps): ReactElement {
   const display = REMOVAL_DISPLAY[contentType];
   const removalMutation = useRemovalMutation(contentType, contentId);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const form = useForm({ resolver: yupResolver(removalInputSchema), defaultValues: { reason: '' } });
+  const form = useForm({
+    resolver: yupResolver(removalInputSchema),
+    defaultValues: { reason: '' },
+  });
 
   const handleSubmit = createSubmitHandler(form, async (input) => {
     await removalMutation.mutateAsync(input);

@@ -46,7 +46,11 @@ export function ReportCard({ report }: { report: Report }): ReactElement {
         {content.type === 'message' || content.type === 'user' ? (
           <ReportDecisionButton reportId={report.id} decision="resolve" />
         ) : (
-          <RemovalButton contentType={content.type} contentId={report.targetId} className="flex-1" />
+          <RemovalButton
+            contentType={content.type}
+            contentId={report.targetId}
+            className="flex-1"
+          />
         )}
       </View>
     </Card>

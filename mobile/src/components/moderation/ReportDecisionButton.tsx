@@ -18,7 +18,8 @@ const DECISION_DISPLAY = {
     button: { label: 'Uphold', variant: 'tint' },
     sheet: {
       title: 'Uphold this report?',
-      message: 'It leaves the queue and counts against the account. To suspend the account, open it first.',
+      message:
+        'It leaves the queue and counts against the account. To suspend the account, open it first.',
       confirmLabel: 'Uphold report',
     },
   },
@@ -29,7 +30,10 @@ interface ReportDecisionButtonProps {
   decision: ReportDecision;
 }
 
-export function ReportDecisionButton({ reportId, decision }: ReportDecisionButtonProps): ReactElement {
+export function ReportDecisionButton({
+  reportId,
+  decision,
+}: ReportDecisionButtonProps): ReactElement {
   const display = DECISION_DISPLAY[decision];
   const decisionMutation = useReportDecisionMutation(reportId, decision);
   const sheet = useMutationSheet(decisionMutation);

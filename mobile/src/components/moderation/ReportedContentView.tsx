@@ -10,7 +10,11 @@ import { StarRow } from '../reviews/StarRow';
 const PANEL_CLASS_NAME = 'gap-1.5 rounded-field bg-surfaceSubtle p-3';
 
 /** A reported user has no content besides their account. */
-export function ReportedContentView({ content }: { content: ReportedContent }): ReactElement | null {
+export function ReportedContentView({
+  content,
+}: {
+  content: ReportedContent;
+}): ReactElement | null {
   const navigation = useNavigation();
 
   switch (content.type) {

@@ -31,7 +31,9 @@ export function RestrictionFooter({
     <ScreenFooter>
       <ListRow
         title={titles[restriction]}
-        subtitle={isBlockedByViewer ? 'Messages are off.' : 'Zaure support can help with a booking.'}
+        subtitle={
+          isBlockedByViewer ? 'Messages are off.' : 'Zaure support can help with a booking.'
+        }
         leading={<IconCircle icon="ban-outline" tone="neutral" />}
         trailing={isBlockedByViewer && <UnblockButton user={otherParticipant} />}
       />

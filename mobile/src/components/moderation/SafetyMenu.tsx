@@ -24,7 +24,11 @@ export function SafetyMenu({ conversation, onSelect }: SafetyMenuProps): ReactEl
         title="Report a message"
         onPress={() => onSelect('reportMessage')}
       />
-      <MenuRow icon="flag-outline" title={`Report ${firstName}`} onPress={() => onSelect('reportUser')} />
+      <MenuRow
+        icon="flag-outline"
+        title={`Report ${firstName}`}
+        onPress={() => onSelect('reportUser')}
+      />
       {conversation.restriction === 'blocked_by_viewer' ? (
         <MenuRow
           isDestructive
@@ -33,7 +37,12 @@ export function SafetyMenu({ conversation, onSelect }: SafetyMenuProps): ReactEl
           trailing={<UnblockButton user={otherParticipant} />}
         />
       ) : (
-        <MenuRow isDestructive icon="ban-outline" title={`Block ${firstName}`} onPress={() => onSelect('block')} />
+        <MenuRow
+          isDestructive
+          icon="ban-outline"
+          title={`Block ${firstName}`}
+          onPress={() => onSelect('block')}
+        />
       )}
     </Menu>
   );

@@ -33,7 +33,8 @@ export const REMOVAL_DISPLAY: Record<RemovableContentType, RemovalDisplay> = {
   rental_request: {
     buttonLabel: 'Take down',
     title: 'Take down this request?',
-    consequence: 'It closes for good, and owners no longer see it. The tenant will see your reason.',
+    consequence:
+      'It closes for good, and owners no longer see it. The tenant will see your reason.',
     confirmLabel: 'Take down request',
     successMessage: 'The request is taken down.',
     presetReasons: TEXT_REASONS,

@@ -16,7 +16,9 @@ export function DataExportRow({ subtitle }: { subtitle?: string }): ReactElement
       icon="download-outline"
       title="Download my data"
       subtitle={isOnline ? subtitle : 'Connect to the internet to download it.'}
-      trailing={isPending ? <ActivityIndicator aria-label="Downloading" color={palette.brand} /> : undefined}
+      trailing={
+        isPending ? <ActivityIndicator aria-label="Downloading" color={palette.brand} /> : undefined
+      }
       onPress={isOnline && !isPending ? () => shareFile(DATA_EXPORT_FILE) : undefined}
     />
   );

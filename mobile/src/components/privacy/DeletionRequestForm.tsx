@@ -22,7 +22,12 @@ export function DeletionRequestForm(): ReactElement {
     <>
       <ScrollBody
         footer={
-          <SubmitButton variant="danger" label="Delete my data" offlineAction="delete your data" onPress={sheet.open} />
+          <SubmitButton
+            variant="danger"
+            label="Delete my data"
+            offlineAction="delete your data"
+            onPress={sheet.open}
+          />
         }>
         <View className="gap-1">
           <AppText role="heading" variant="title">

@@ -8,9 +8,17 @@ export function PrivacyMenu(): ReactElement {
 
   return (
     <Menu>
-      <MenuRow icon="ban-outline" title="Blocked people" onPress={() => navigation.navigate('BlockedUsers')} />
+      <MenuRow
+        icon="ban-outline"
+        title="Blocked people"
+        onPress={() => navigation.navigate('BlockedUsers')}
+      />
       <DataExportRow />
-      <MenuRow icon="trash-outline" title="Delete my data" onPress={() => navigation.navigate('DataDeletion')} />
+      <MenuRow
+        icon="trash-outline"
+        title="Delete my data"
+        onPress={() => navigation.navigate('DataDeletion')}
+      />
     </Menu>
   );
 }

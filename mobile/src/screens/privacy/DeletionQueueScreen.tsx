@@ -20,7 +20,9 @@ export function DeletionQueueScreen(): ReactElement {
         skeleton={<CardListSkeleton />}
         header={
           <View className="pb-4">
-            <Notice message={`Zaure erases each account by itself ${ERASURE_DELAY_DAYS} days after the request.`} />
+            <Notice
+              message={`Zaure erases each account by itself ${ERASURE_DELAY_DAYS} days after the request.`}
+            />
           </View>
         }
         renderItem={(request) => <DeletionRequestCard key={request.id} request={request} />}
