@@ -55,10 +55,10 @@ scenario('chat of a tenant', async ({ page, context }) => {
 
 scenario('chat of an owner', async ({ page }) => {
   await openInbox(page, { user: await signInSeedUser('tunde'), mode: 'owner' });
-  await getButton(page, /prepaid meter/).waitFor();
+  await getButton(page, /Does it have/).waitFor();
   await captureScreen(page, 'inbox-owner');
 
-  await captureLoadingAndError(page, 'chat', /messages/, () => pressButton(page, /prepaid meter/));
+  await captureLoadingAndError(page, 'chat', /messages/, () => pressButton(page, /Does it have/));
   await pressButton(page, 'Try again');
   await pressButton(page, 'More options');
   await getButton(page, /View booking/).waitFor();
