@@ -26,7 +26,7 @@ export function LivingConditionsField(props: ConditionQuestionsProps): ReactElem
     <>
       <SelectField
         label="Power, water and flooding (optional)"
-        hint="Five quick questions that tenants always ask."
+        hint="Five questions that tenants always ask."
         icon="flash-outline"
         valueText={findAnswerSummary(props.conditions)}
         placeholder={NOT_STATED_LABEL}

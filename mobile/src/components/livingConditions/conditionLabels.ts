@@ -62,7 +62,7 @@ function formatBackupPower({ backupPowerSource, backupPowerHours }: PowerSupply)
 
 export const CONDITION_DISPLAYS: ConditionDisplay[] = [
   { label: 'Grid power', icon: 'bulb-outline', formatAnswer: formatGridPower },
-  { label: 'Backup power', icon: 'battery-charging-outline', formatAnswer: formatBackupPower },
+  { label: 'Backup', icon: 'battery-charging-outline', formatAnswer: formatBackupPower },
   {
     label: 'Meter',
     icon: 'speedometer-outline',

@@ -30,6 +30,6 @@ export function findPowerComparison(listing: PowerSupply & PowerReports): string
   const power = findStatedPower(listing);
   const guestsText = formatCount(powerReportCount, 'guest');
   return power
-    ? `Owner says ${formatStatedHours(power)}. ${guestsText} say about ${reportedPowerHours}.`
-    : `Not stated by the owner. ${guestsText} say about ${formatCount(reportedPowerHours, 'hour')}.`;
+    ? `Owner says ${formatStatedHours(power)}.\n${guestsText} say about ${reportedPowerHours}.`
+    : `Not stated by the owner.\n${guestsText} say about ${formatCount(reportedPowerHours, 'hour')}.`;
 }
