@@ -1,4 +1,4 @@
-import { addToDate, addToInstant, formatDate, getLagosInstant } from '@zaure/domain/calendarDates';
+import { addToDate, addToInstant, formatDate } from '@zaure/domain/calendarDates';
 import {
   fillField,
   getButton,

@@ -145,6 +145,16 @@ describe('after another site has read the export', () => {
     expect(await listAlerts()).toEqual([]);
   });
 
+  test('alerts when a second event joins a booking that came back earlier', async () => {
+    const bookingCopy = formatStay('20270301', '20270304');
+    await readExport(listing);
+    const feed = await addFeed(listing, formatCalendar(bookingCopy));
+
+    await syncFeed(feed, { body: formatCalendar(bookingCopy, formatStay('20270303', '20270306')) });
+
+    expect(await listAlerts()).toHaveLength(1);
+  });
+
   test.each([
     ['an event inside the booking', [formatStay('20270302', '20270303')]],
     ['an event that extends past the booking', [formatStay('20270301', '20270306')]],

@@ -15,8 +15,8 @@ import type { LockedListing } from '../bookings/transitions.service';
 import { notifyConflict } from './calendarNotifications';
 import { findExport } from './exports.repository';
 import type { FeedRow } from './feeds.repository';
-import { deleteOverlapsExcept, insertOverlap } from './overlaps.repository';
-import type { FeedContent } from './parser/parseFeed';
+import { deleteOverlapsExcept, listOverlaps, upsertOverlap } from './overlaps.repository';
+import type { FeedContent, FeedEvent } from './parser/parseFeed';
 
 interface FeedChange extends FeedContent {
   /** The nights that the feed did not block before this sync. */
@@ -46,11 +46,17 @@ export async function recordOverlaps(
   if (bookings.length === 0) return;
 
   const exported = await getExportedData(locked);
+  const overlaps = await listOverlaps(transaction, feed.id);
   for (const booking of bookings) {
-    const isConflict = !isCopyOfBooking(change, booking, exported);
-    const overlap = { feedId: feed.id, bookingId: booking.id, isConflict };
-    const isNew = await insertOverlap(transaction, overlap);
-    if (isNew && isConflict) await notifyConflict(context, locked, feed, booking);
+    const overlap = overlaps.find(({ bookingId }) => bookingId === booking.id);
+    if (overlap?.isConflict) continue;
+    const possibleCopy = findPossibleCopy(change.events, booking);
+    // matchesExport needs addedDates, so it applies only in the sync that first finds the overlap.
+    if (overlap && possibleCopy) continue;
+
+    const isConflict = !possibleCopy || !matchesExport(possibleCopy, change, booking, exported);
+    await upsertOverlap(transaction, { feedId: feed.id, bookingId: booking.id, isConflict });
+    if (isConflict) await notifyConflict(context, locked, feed, booking);
   }
 }
 
@@ -70,24 +76,30 @@ async function getExportedData({
 }
 
 /**
- * A site that imports the export can publish `booking` again under its own UID, merged with
- * adjacent nights. Such a copy is a single event that adds every remaining night of the booking,
- * and no night that the export lacks.
+ * A site that imports the export can publish `booking` again under its own UID. Such a copy is the
+ * only event on those nights, and is not marked as a reservation.
  */
-function isCopyOfBooking(
+function findPossibleCopy(events: FeedEvent[], booking: BookingSummaryRow): FeedEvent | undefined {
+  const [event, ...otherEvents] = events.filter(
+    ({ startDate, endDate }) => startDate < booking.endDate && endDate > booking.startDate
+  );
+  return event?.isReservation || otherEvents.length > 0 ? undefined : event;
+}
+
+/**
+ * Whether `event` adds every remaining night of `booking`, and no night that the export lacks.
+ * Its dates can differ from the booking's, because some sites merge adjacent events.
+ */
+function matchesExport(
+  event: FeedEvent,
   change: FeedChange,
   booking: BookingSummaryRow,
   exported: ExportedData
 ): boolean {
-  if (!exported.bookingIds.includes(booking.id)) return false;
-  const [event, ...otherEvents] = change.events.filter(
-    ({ startDate, endDate }) => startDate < booking.endDate && endDate > booking.startDate
-  );
-  if (!event || event.isReservation || otherEvents.length > 0) return false;
-
   const addedDates = change.addedDates.filter((date) => includesNight(event, date));
   const remainingBookingDates = listNights(booking).filter((date) => exported.dates.has(date));
   return (
+    exported.bookingIds.includes(booking.id) &&
     remainingBookingDates.every((date) => addedDates.includes(date)) &&
     addedDates.every((date) => exported.dates.has(date))
   );

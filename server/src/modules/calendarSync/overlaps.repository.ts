@@ -6,17 +6,18 @@ import {
   type BookingSummaryRow,
 } from '../bookings/bookingSummaries.repository';
 
-/** Returns false, and keeps the existing row, if the overlap was already recorded. */
-export async function insertOverlap(
-  transaction: Transaction,
-  overlap: Selectable<CalendarOverlaps>
-): Promise<boolean> {
-  const { numInsertedOrUpdatedRows } = await transaction
+type OverlapRow = Selectable<CalendarOverlaps>;
+
+export function listOverlaps(database: Database, feedId: string): Promise<OverlapRow[]> {
+  return database.selectFrom('calendarOverlaps').selectAll().where('feedId', '=', feedId).execute();
+}
+
+export async function upsertOverlap(transaction: Transaction, overlap: OverlapRow): Promise<void> {
+  await transaction
     .insertInto('calendarOverlaps')
     .values(overlap)
-    .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirstOrThrow();
-  return Boolean(numInsertedOrUpdatedRows);
+    .onConflict((conflict) => conflict.columns(['feedId', 'bookingId']).doUpdateSet(overlap))
+    .execute();
 }
 
 export async function deleteOverlapsExcept(

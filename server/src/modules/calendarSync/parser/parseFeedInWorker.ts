@@ -34,6 +34,8 @@ async function startWorker(): Promise<Worker> {
     resourceLimits: { maxOldGenerationSizeMb: MAX_WORKER_HEAP_MEGABYTES },
   });
   await once(newWorker, 'message');
+  // A worker can exceed its heap limit while it terminates, and an unhandled error ends the process.
+  newWorker.on('error', () => undefined);
   // An idle worker must not keep the process alive.
   newWorker.unref();
   return newWorker;
