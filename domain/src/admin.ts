@@ -16,6 +16,7 @@ export interface AdminAccount extends User {
   /** Null unless the account is suspended. */
   suspensionReason: SuspensionReason | null;
   erasedAt: string | null;
+  payoutAccount: MaskedBankAccount | null;
 }
 
 /** Where the owner's share of a booking is. It is `none` while the owner is owed nothing. */

@@ -57,6 +57,11 @@ export interface Payout {
   bookings: PayoutBooking[];
 }
 
+/** "GTBank ····4821". */
+export function formatBankAccount({ bankName, accountNumberSuffix }: MaskedBankAccount): string {
+  return `${bankName} ····${accountNumberSuffix}`;
+}
+
 export function calculatePayoutDueTime(startDate: CalendarDate, confirmedAt: Date): Date {
   const checkInTime = getCheckInTime(startDate);
   const laterTime = checkInTime > confirmedAt ? checkInTime : confirmedAt;

@@ -1,4 +1,4 @@
-import { signUpTenant } from '../../support/accounts';
+import { signUpOwner, signUpTenant } from '../../support/accounts';
 import { getSuccessBody } from '../../support/apiClient';
 import {
   createApartmentListing,

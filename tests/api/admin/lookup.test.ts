@@ -5,6 +5,7 @@ import { getAsAdmin, postAsAdmin } from '../../support/admin';
 import { getSuccessBody } from '../../support/apiClient';
 import { createConfirmedBooking } from '../../support/bookings';
 import { createVerifiedListing } from '../../support/listings';
+import { addPayoutAccount } from '../../support/payouts';
 import { createTicket } from '../../support/tickets';
 import { testServer } from '../support/testServer';
 
@@ -82,6 +83,18 @@ test('answers an unknown account with 404', async () => {
   const response = await admin.get(`/admin/users/${randomUUID()}`);
 
   expect(response.status).toBe(404);
+});
+
+test("masks an owner's bank account", async () => {
+  await addPayoutAccount(booking.owner);
+
+  const account = await getAsAdmin(`/users/${booking.owner.id}`);
+
+  expect(account.payoutAccount).toEqual({
+    bankName: 'GTBank',
+    accountNumberSuffix: '4821',
+    accountName: expect.any(String),
+  });
 });
 
 test("lists the bookings of an owner's guests", async () => {

@@ -1,13 +1,20 @@
-import { expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { getAdmin, signUpTenant } from '../../support/accounts';
 import { getAsAdmin, postAsAdmin, restoreAccount, suspendAccount } from '../../support/admin';
 import { signedOutClient } from '../../support/apiClient';
-import { createConfirmedBooking, reloadBooking, requestBooking } from '../../support/bookings';
+import {
+  completeBooking,
+  createConfirmedBooking,
+  reloadBooking,
+  requestBooking,
+} from '../../support/bookings';
+import { runJobs } from '../../support/control';
 import {
   createPausedListing,
   createPendingListing,
   createVerifiedListing,
 } from '../../support/listings';
+import { addPayoutAccount, getReceivedKobo } from '../../support/payouts';
 import { getProfileStatus, requestSignIn } from '../../support/sessions';
 import { connectSocket, waitForEvent } from '../../support/sockets';
 
@@ -171,4 +178,27 @@ test('keeps the listings of a restored owner hidden during a deletion request', 
   await restoreAccount(listing.owner);
 
   expect(await listSearchResultIds()).not.toContain(listing.id);
+});
+
+describe("a suspended owner's due payout", () => {
+  let booking;
+  let accountNumber;
+
+  beforeEach(async () => {
+    booking = await createConfirmedBooking(await createVerifiedListing());
+    accountNumber = await addPayoutAccount(booking.owner);
+    await suspendAccount(booking.owner);
+    await completeBooking(booking);
+  });
+
+  test('is not sent', async () => {
+    expect(await getReceivedKobo(accountNumber)).toBe(0);
+  });
+
+  test('is sent after a restore', async () => {
+    await restoreAccount(booking.owner);
+    await runJobs();
+
+    expect(await getReceivedKobo(accountNumber)).toBe(60_000_00);
+  });
 });

@@ -1,3 +1,4 @@
+import { openSystemTicket } from '@zaure/server/modules/support/tickets.service';
 import { beforeEach, expect, test } from 'vitest';
 import { getAdmin } from '../../support/accounts';
 import { getAsAdmin } from '../../support/admin';
@@ -86,4 +87,15 @@ test.each([
   const response = await sendAction(ticket);
 
   expect(response.body.code).toBe('own_ticket');
+});
+
+test('adds a ticket from the system to the waiting queue', async () => {
+  const { context } = testServer;
+  const input = { userId: olderTicket.user.id, subject: 'Unpaid money', body: 'A payout failed.' };
+
+  await context.database
+    .transaction()
+    .execute((transaction) => openSystemTicket(context, transaction, input));
+
+  expect(await listQueuedSubjects('waiting')).toEqual(['Older', 'Newer', 'Unpaid money']);
 });

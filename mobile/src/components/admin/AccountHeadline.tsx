@@ -2,6 +2,7 @@ import { CONTACT_NOUNS, type ContactKind, type Role } from '@zaure/domain/accoun
 import type { AdminAccount } from '@zaure/domain/admin';
 import { formatLagosTime } from '@zaure/domain/calendarDates';
 import { formatPhoneNumber } from '@zaure/domain/identifiers';
+import { formatBankAccount, type MaskedBankAccount } from '@zaure/domain/payouts';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatDateTime } from '../../lib/timeFormat';
@@ -11,7 +12,7 @@ import { Badge } from '../common/Badge';
 import { CopyButton } from '../common/CopyButton';
 import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
-import { Menu } from '../common/Menu';
+import { Menu, MenuRow } from '../common/Menu';
 import { Notice } from '../common/Notice';
 import { SUSPENSION_REASON_LABELS } from './suspensionLabels';
 
@@ -56,6 +57,25 @@ function ContactRow({ kind, text }: { kind: ContactKind; text: string }): ReactE
   );
 }
 
+function BankAccountRow({ account }: { account: MaskedBankAccount | null }): ReactElement {
+  if (!account) {
+    return (
+      <MenuRow
+        icon="business-outline"
+        title="No bank account"
+        subtitle="Payouts wait until they add one"
+      />
+    );
+  }
+  return (
+    <MenuRow
+      icon="business-outline"
+      title={formatBankAccount(account)}
+      subtitle={account.accountName}
+    />
+  );
+}
+
 /** Who an account belongs to, its state, and how to reach them. */
 export function AccountHeadline({ account }: { account: AdminAccount }): ReactElement {
   const { email, phone } = account;
@@ -81,6 +101,7 @@ export function AccountHeadline({ account }: { account: AdminAccount }): ReactEl
         <Menu>
           {email && <ContactRow kind="email" text={email} />}
           {phone && <ContactRow kind="phone" text={formatPhoneNumber(phone)} />}
+          {account.roles.includes('owner') && <BankAccountRow account={account.payoutAccount} />}
         </Menu>
       )}
     </>

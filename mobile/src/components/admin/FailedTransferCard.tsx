@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FailedTransfer, TransferKind } from '@zaure/domain/admin';
 import { formatNaira } from '@zaure/domain/money';
+import { formatBankAccount } from '@zaure/domain/payouts';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useRetryTransferMutation } from '../../api/adminPayments';
@@ -21,9 +22,7 @@ export function FailedTransferCard({ kind, transfer }: FailedTransferCardProps):
   const navigation = useNavigation();
   const retryMutation = useRetryTransferMutation(kind, transfer.id);
   const { recipient, booking, destination } = transfer;
-  const subtitle = destination
-    ? `${destination.bankName} ending ${destination.accountNumberSuffix}`
-    : booking?.reference;
+  const subtitle = destination ? formatBankAccount(destination) : booking?.reference;
 
   function openRecord(): void {
     if (booking) navigation.navigate('AdminBooking', { bookingId: booking.id });

@@ -35,7 +35,7 @@ export function SuspendRow({ account }: { account: AdminAccount }): ReactElement
       <ConfirmationSheet
         {...sheet.props}
         title={`Suspend ${getFirstName(account.displayName)}?`}
-        message="They are signed out at once, and their listings are hidden. Bookings and payouts continue, so refund any stay that should not go ahead."
+        message="They are signed out at once, their listings are hidden and their payouts wait. Bookings continue, so refund any stay that should not go ahead."
         confirmLabel="Suspend"
         onConfirm={suspendAccount}>
         <View role="radiogroup" aria-label="Reason" className="gap-2">
@@ -69,7 +69,7 @@ export function RestoreRow({ account }: { account: AdminAccount }): ReactElement
       <ConfirmationSheet
         {...sheet.props}
         title={`Restore ${getFirstName(account.displayName)}?`}
-        message="They can sign in again, and the listings that the suspension hid return to search."
+        message="They can sign in again, their hidden listings return to search, and any payouts that are due are sent."
         variant="primary"
         confirmLabel="Restore"
         onConfirm={restoreAccount}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { MaskedBankAccount } from '@zaure/domain/payouts';
+import { formatBankAccount, type MaskedBankAccount } from '@zaure/domain/payouts';
 import type { ReactElement } from 'react';
 import { usePayoutAccountQuery } from '../../api/payoutAccount';
 import { formatDateTime } from '../../lib/timeFormat';
@@ -16,7 +16,7 @@ export function BankAccountCard({ account, onChange }: BankAccountCardProps): Re
   return (
     <IconCard
       icon="business-outline"
-      title={`${account.bankName} ····${account.accountNumberSuffix}`}
+      title={formatBankAccount(account)}
       subtitle={account.accountName}
       onPress={onChange}
       trailing={

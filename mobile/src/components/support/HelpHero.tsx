@@ -10,7 +10,7 @@ export function HelpHero(): ReactElement {
   const user = useCurrentUser();
 
   return (
-    <BrandGradient className="gap-1 overflow-hidden rounded-b-hero px-6 pb-16 pt-3">
+    <BrandGradient className="gap-1 overflow-hidden rounded-b-hero px-6 pb-28 pt-3">
       <Skyline />
       <AppText role="heading" variant="title" color="navy">
         {user ? `How can we help, ${getFirstName(user.displayName)}?` : 'How can we help?'}

@@ -25,7 +25,7 @@ export const HELP_ARTICLES: HelpArticle[] = [
     slug: 'problem',
     topic: 'Booking a place',
     icon: 'alert-circle-outline',
-    title: 'Something is wrong with my stay',
+    title: 'A problem with my stay',
     summary: 'Open the booking and tap Report a problem within 24 hours of check-in.',
     paragraphs: [
       'Report it if you cannot get in, the place is not as described, or you are asked for extra fees. We put the owner’s payout on hold at once and open a ticket for you.',

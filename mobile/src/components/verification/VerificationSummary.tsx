@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { formatPhoneNumber } from '@zaure/domain/identifiers';
 import { formatCount } from '@zaure/domain/text';
 import { MAX_VERIFIED_LISTING_COUNT, type ListingVerification } from '@zaure/domain/verification';
@@ -5,7 +6,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
-import { CopyButton } from '../common/CopyButton';
 import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
 import { OwnerPrice } from '../ownerListings/OwnerPrice';
@@ -28,6 +28,7 @@ export function VerificationSummary({
 }: {
   verification: ListingVerification;
 }): ReactElement {
+  const navigation = useNavigation();
   const { listing, owner, verifiedListingCount, lastApproval, lastRejectionReason } = verification;
   const contactText = owner.phone ? formatPhoneNumber(owner.phone) : owner.email;
 
@@ -51,7 +52,7 @@ export function VerificationSummary({
         title={owner.displayName}
         subtitle={`${formatVerifiedCount(verifiedListingCount)} · ${formatReportCount(verification.reportCount)}`}
         leading={<Avatar user={owner} />}
-        trailing={contactText && <CopyButton name="contact" text={contactText} />}>
+        onPress={() => navigation.navigate('AdminAccount', { userId: owner.id })}>
         <AppText variant="small" color="textMuted">
           {contactText}
         </AppText>

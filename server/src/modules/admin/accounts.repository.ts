@@ -1,17 +1,28 @@
 import { MAX_LOOKUP_ACCOUNT_COUNT, type SuspensionReason } from '@zaure/domain/admin';
 import { sql, type SelectQueryBuilder } from 'kysely';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../lib/database';
 import type { DB } from '../../lib/database.generated';
+import type { BankAccount } from '../../lib/payoutProvider';
 import type { UserRow } from '../accounts/users.repository';
 
 export interface AccountRow extends UserRow {
   lastSuspensionReason: SuspensionReason | null;
+  payoutAccount: BankAccount | null;
 }
 
 function selectAccounts(database: Database): SelectQueryBuilder<DB, 'users', AccountRow> {
   return database
     .selectFrom('users')
     .selectAll('users')
+    .select((builder) =>
+      jsonObjectFrom(
+        builder
+          .selectFrom('payoutAccounts')
+          .select(['bankCode', 'bankName', 'accountNumber', 'accountName'])
+          .whereRef('ownerId', '=', 'users.id')
+      ).as('payoutAccount')
+    )
     .select((builder) =>
       builder
         .selectFrom('auditEntries')

@@ -16,7 +16,7 @@ import { updateListingVisibility } from '../listings/visibility.service';
 import { findAccount } from './accounts.repository';
 import { getAdminAccount } from './lookup.service';
 
-/** Ends the user's sessions and hides their listings. Their bookings and payouts continue. */
+/** Ends the user's sessions, hides their listings and delays their payouts. Bookings continue. */
 export async function suspendAccount(
   context: ServerContext,
   adminId: string,

@@ -13,6 +13,7 @@ export function toAdminAccount(context: ServerContext, row: AccountRow): AdminAc
     suspendedAt: row.suspendedAt?.toISOString() ?? null,
     suspensionReason: row.suspendedAt ? row.lastSuspensionReason : null,
     erasedAt: row.erasedAt?.toISOString() ?? null,
+    payoutAccount: row.payoutAccount && toMaskedBankAccount(row.payoutAccount),
   };
 }
 
