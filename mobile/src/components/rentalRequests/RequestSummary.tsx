@@ -28,22 +28,22 @@ export function RequestSummary({
 
   return (
     <View className="gap-2.5">
-      <View className="flex-row items-center gap-3">
-        {isTenantShown && <Avatar user={tenant} />}
-        <View className="flex-1">
-          <AppText weight="bold" numberOfLines={2}>
-            {isTenantShown ? tenant.displayName : formatRequestTitle(rentalRequest)}
-          </AppText>
-          <AppText variant="small" color="textMuted" numberOfLines={1}>
-            {formatPostingTime(rentalRequest.createdAt)}
-          </AppText>
+      <View className="flex-row flex-wrap items-center justify-end gap-x-3">
+        <View className="grow basis-32 flex-row items-center gap-3">
+          {isTenantShown && <Avatar user={tenant} />}
+          <View className="flex-1">
+            <AppText weight="bold" numberOfLines={2}>
+              {isTenantShown ? tenant.displayName : formatRequestTitle(rentalRequest)}
+            </AppText>
+            <AppText variant="small" color="textMuted" numberOfLines={1}>
+              {formatPostingTime(rentalRequest.createdAt)}
+            </AppText>
+          </View>
         </View>
-        <View className="max-w-[48%] items-end gap-0.5">
+        <View className="items-end gap-0.5">
           <AppText
             weight={budgetKobo ? 'extrabold' : 'bold'}
-            color={budgetKobo ? 'brand' : 'textMuted'}
-            numberOfLines={1}
-            adjustsFontSizeToFit>
+            color={budgetKobo ? 'brand' : 'textMuted'}>
             {formatBudget(budgetKobo)}
           </AppText>
           <AppText variant="caption" color="textMuted">

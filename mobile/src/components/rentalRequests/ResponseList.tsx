@@ -24,7 +24,7 @@ function NoResponsesCard({ isOpen }: { isOpen: boolean }): ReactElement {
     <IconCard
       icon="hourglass-outline"
       title="Waiting for owners"
-      subtitle="We will tell you as soon as one responds."
+      subtitle="We will tell you when one responds."
     />
   );
 }
