@@ -85,7 +85,9 @@ scenario('problem report', async ({ page }) => {
   await captureScreen(page, 'problem-ticket');
 
   await pressButton(page, 'Go back');
-  await getVisibleText(page, 'We are looking into your report').scrollIntoViewIfNeeded();
+  await getVisibleText(page, 'We are looking into your report').evaluate((element) =>
+    element.scrollIntoView({ block: 'center' })
+  );
   await captureScreen(page, 'problem-booking');
 });
 

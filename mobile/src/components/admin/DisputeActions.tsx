@@ -34,7 +34,7 @@ export function DisputeActions({ booking, isCompact }: DisputeActionsProps): Rea
   if (!canRefund && !booking.isPayoutFrozen) return null;
   return (
     <>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         {canRefund && (
           <PillButton
             isCompact={isCompact}
@@ -50,7 +50,7 @@ export function DisputeActions({ booking, isCompact }: DisputeActionsProps): Rea
             variant="tint"
             label="Release payout"
             onPress={releaseSheet.open}
-            className="shrink grow"
+            className="grow"
           />
         )}
       </View>

@@ -79,9 +79,8 @@ export function BookingField({ selectedBooking, onSelect }: BookingFieldProps): 
         label="Booking (optional)"
         icon="calendar-outline"
         placeholder="Choose a booking"
-        valueText={
-          selectedBooking && `${selectedBooking.listing.title}, ${formatDateRange(selectedBooking)}`
-        }
+        valueText={selectedBooking?.listing.title}
+        hint={selectedBooking && formatDateRange(selectedBooking)}
         onPress={() => setIsSheetOpen(true)}
       />
       <Sheet

@@ -9,7 +9,7 @@ import {
 } from '@zaure/domain/support';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useReportProblemMutation } from '../../api/tickets';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useTicketFormCompletion } from '../../hooks/useTicketFormCompletion';
@@ -57,9 +57,15 @@ export function ProblemForm({ booking }: { booking: Booking }): ReactElement {
   const form = useForm({ resolver: yupResolver(problemInputSchema), defaultValues: { body: '' } });
   const { field, fieldState } = useController({ control: form.control, name: 'kind' });
 
-  const handleSubmit = createSubmitHandler(form, async (input) => {
+  const submitReport = createSubmitHandler(form, async (input) => {
     showTicket(await reportMutation.mutateAsync(input));
   });
+
+  function handleSubmit(): void {
+    // With the keyboard open, the options and their error can be scrolled out of view.
+    Keyboard.dismiss();
+    void submitReport();
+  }
 
   return (
     <FormScreenLayout
