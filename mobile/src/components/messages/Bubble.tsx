@@ -47,7 +47,8 @@ export const Bubble = memo(function Bubble({
 }: BubbleProps): ReactElement {
   return (
     <View
-      accessible
+      // VoiceOver cannot reach the buttons inside an accessible view.
+      accessible={!card}
       className={clsx(isOwn ? 'items-end' : 'items-start', hasCaption ? 'pb-3' : 'pb-1')}>
       {card ?? (
         <View
