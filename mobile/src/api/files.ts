@@ -11,9 +11,9 @@ export interface RemoteFile extends Omit<SharedFile, 'content'> {
 }
 
 /** An error body also arrives as bytes, and sendRequest needs its code to refresh a token. */
-function parseErrorBody(body: ArrayBuffer, headers: AxiosResponseHeaders): unknown {
+function parseErrorBody(body: ArrayBuffer, headers: AxiosResponseHeaders, status = 0): unknown {
   const isJson = String(headers['content-type']).startsWith('application/json');
-  return isJson ? JSON.parse(new TextDecoder().decode(body)) : body;
+  return status >= 400 && isJson ? JSON.parse(new TextDecoder().decode(body)) : body;
 }
 
 /** Downloads a file as the current user and opens the share sheet for it. */

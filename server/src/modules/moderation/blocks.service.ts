@@ -5,9 +5,9 @@ import type { Database } from '../../lib/database';
 import { createNotFoundError, HttpError } from '../../lib/httpError';
 import { createPage, decodeCursor, sequenceCursorSchema } from '../../lib/pagination';
 import { toPublicUser } from '../accounts/users.mapper';
+import { cancelOpenInspections } from '../inspections/closing.service';
 import { insertUserBlock, listUserBlocks, selectContactRestriction } from './blocks.repository';
 import { findTargetUserId } from './targets.repository';
-import { cancelOpenInspections } from '../inspections/closing.service';
 
 const RESTRICTION_MESSAGES: Record<ContactRestriction, string> = {
   erased: 'This person has left Zaure.',

@@ -8,6 +8,7 @@ import { processRecords } from '../../lib/processRecords';
 import { revokeAllSessions } from '../accounts/sessions.service';
 import { getUser, lockUser, updateUser } from '../accounts/users.repository';
 import { recordAuditEntry } from '../audit/audit.service';
+import { cancelOpenInspections } from '../inspections/closing.service';
 import { deletePhotoFiles } from '../photos/photoFiles';
 import {
   insertPendingErasure,
@@ -17,7 +18,6 @@ import {
 } from './deletionRequests.repository';
 import { cancelUpcomingBookings, completeErasureIfPaid } from './obligations.service';
 import { deleteUnusedStreets, eraseUserRows, listOwnerPhotos } from './personalData.repository';
-import { cancelOpenInspections } from '../inspections/closing.service';
 
 export const ERASE_USERS_TASK: PeriodicTask = { name: 'erase_users', run: eraseDueUsers };
 
