@@ -7,6 +7,7 @@ import {
 import { Pool, types } from 'pg';
 import { pino, type Logger } from 'pino';
 import type { DB } from './database.generated';
+import { enablePreparedQueries } from './preparedQuery';
 
 /** The pool or a transaction. */
 export type Database = Kysely<DB>;
@@ -21,9 +22,16 @@ types.setTypeParser(types.builtins.INT8, Number);
 // The job runner and the socket adapter each keep one of these connections for LISTEN.
 const POOL_SIZE = 12;
 
-export function createPool(databaseUrl: string, logger: Logger, poolSize = POOL_SIZE): Pool {
+const PLANNER_SETTINGS = [
   // A high cost estimate would start 100 ms of JIT compilation for a 2 ms query.
-  const pool = new Pool({ connectionString: databaseUrl, max: poolSize, options: '-c jit=off' });
+  'jit=off',
+  // The default of 4 assumes a spinning disk, and hashes a whole table to join 20 of its rows.
+  'random_page_cost=1.1',
+];
+
+export function createPool(databaseUrl: string, logger: Logger, poolSize = POOL_SIZE): Pool {
+  const options = PLANNER_SETTINGS.map((setting) => `-c ${setting}`).join(' ');
+  const pool = new Pool({ connectionString: databaseUrl, max: poolSize, options });
   const logConnectionError = (error: Error): void => {
     logger.warn(`Database connection failed: ${error.message}`);
   };
@@ -35,7 +43,7 @@ export function createPool(databaseUrl: string, logger: Logger, poolSize = POOL_
 
 export function createDatabase(pool: Pool): Database {
   return new Kysely<DB>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: enablePreparedQueries(pool) }),
     plugins: [new CamelCasePlugin()],
   });
 }

@@ -1,6 +1,7 @@
 import type { Insertable, Selectable } from 'kysely';
 import type { Database, Transaction } from '../../lib/database';
 import type { Sessions } from '../../lib/database.generated';
+import { prepareQuery } from '../../lib/preparedQuery';
 import type { UserRow } from './users.repository';
 
 export type SessionRow = Selectable<Sessions>;
@@ -16,18 +17,23 @@ export function insertSession(
   return database.insertInto('sessions').values(session).returningAll().executeTakeFirstOrThrow();
 }
 
-export function findSessionUser(
+const querySessionUser = prepareQuery<{ sessionId: string }, AuthenticatedUser>(
+  (bindArgument, database) =>
+    database
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'sessions.userId')
+      .selectAll('users')
+      .select('sessions.id as sessionId')
+      .where('sessions.id', '=', bindArgument('sessionId'))
+      .where('users.suspendedAt', 'is', null)
+);
+
+export async function findSessionUser(
   database: Database,
   sessionId: string
 ): Promise<AuthenticatedUser | undefined> {
-  return database
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .selectAll('users')
-    .select('sessions.id as sessionId')
-    .where('sessions.id', '=', sessionId)
-    .where('users.suspendedAt', 'is', null)
-    .executeTakeFirst();
+  const [user] = await querySessionUser(database, { sessionId });
+  return user;
 }
 
 export function lockSession(

@@ -4,6 +4,7 @@ import { sql, type NotNull, type RawBuilder, type SelectQueryBuilder } from 'kys
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../lib/database';
 import type { DB } from '../../lib/database.generated';
+import { prepareQuery } from '../../lib/preparedQuery';
 import { selectPublicUser, type PublicUserRow } from '../accounts/users.repository';
 import { selectListingSummary, type ListingSummaryRow } from '../listings/summaries.repository';
 import { selectCurrentPayment, type NestedPaymentRow } from '../payments/payments.repository';
@@ -53,11 +54,17 @@ export function selectBookingDetails(
     ]);
 }
 
-export function findBookingDetail(
+const queryBookingDetail = prepareQuery<{ bookingId: string }, BookingDetailRow>(
+  (bindArgument, database) =>
+    selectBookingDetails(database).where('id', '=', bindArgument('bookingId'))
+);
+
+export async function findBookingDetail(
   database: Database,
   bookingId: string
 ): Promise<BookingDetailRow | undefined> {
-  return selectBookingDetails(database).where('id', '=', bookingId).executeTakeFirst();
+  const [row] = await queryBookingDetail(database, { bookingId });
+  return row;
 }
 
 interface SegmentDefinition {

@@ -5,6 +5,7 @@ import type { SelectQueryBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../lib/database';
 import type { BookingStatus, DB } from '../../lib/database.generated';
+import { prepareQuery } from '../../lib/preparedQuery';
 import { selectPublicUser, type PublicUserRow } from '../accounts/users.repository';
 import { selectLongLetBlockedRanges } from '../availability/blockedRanges.repository';
 import { hasAcceptedInspection } from '../inspections/inspections.repository';
@@ -20,10 +21,10 @@ export interface ListingDetailRow extends ListingRow {
 }
 
 interface ViewedListingRow extends ListingDetailRow {
-  /** The distinct statuses of the viewer's bookings of this listing. Absent with no viewer. */
-  viewerBookings?: { status: BookingStatus }[];
-  /** Whether an inspection by the viewer is accepted or completed. Absent with no viewer. */
-  hasViewerInspection?: boolean;
+  /** The distinct statuses of the viewer's bookings of this listing. */
+  viewerBookings: { status: BookingStatus }[];
+  /** Whether an inspection by the viewer is accepted or completed. */
+  hasViewerInspection: boolean;
 }
 
 interface OwnerListingsFilter {
@@ -46,24 +47,31 @@ function buildDetailQuery(
     ]);
 }
 
-export function findListingDetail(
-  database: Database,
-  listingId: string,
-  viewerId?: string
-): Promise<ViewedListingRow | undefined> {
-  const query = buildDetailQuery(database).where('listings.id', '=', listingId);
-  if (!viewerId) return query.executeTakeFirst();
-
+const queryListingDetail = prepareQuery<
+  { listingId: string; viewerId: string | null },
+  ViewedListingRow
+>((bindArgument, database) => {
+  const listingId = bindArgument('listingId');
+  const tenantId = bindArgument('viewerId');
   const viewerBookings = database
     .selectFrom('bookings')
     .select('bookings.status')
     .distinct()
     .where('bookings.listingId', '=', listingId)
-    .where('bookings.tenantId', '=', viewerId);
-  return query
+    .where('bookings.tenantId', '=', tenantId);
+  return buildDetailQuery(database)
     .select(jsonArrayFrom(viewerBookings).as('viewerBookings'))
-    .select(hasAcceptedInspection({ listingId, tenantId: viewerId }).as('hasViewerInspection'))
-    .executeTakeFirst();
+    .select(hasAcceptedInspection({ listingId, tenantId }).as('hasViewerInspection'))
+    .where('listings.id', '=', listingId);
+});
+
+export async function findListingDetail(
+  database: Database,
+  listingId: string,
+  viewerId: string | null = null
+): Promise<ViewedListingRow | undefined> {
+  const [row] = await queryListingDetail(database, { listingId, viewerId });
+  return row;
 }
 
 /** Newest first. */

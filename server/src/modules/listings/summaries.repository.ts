@@ -2,7 +2,9 @@ import type { DateRange } from '@zaure/domain/calendarDates';
 import type { ListingSummary } from '@zaure/domain/listings';
 import { expressionBuilder, sql, type NotNull, type RawBuilder } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import type { Database } from '../../lib/database';
 import type { DB } from '../../lib/database.generated';
+import { hideArrayLength, prepareQuery } from '../../lib/preparedQuery';
 import { selectLongLetBlockedRanges } from '../availability/blockedRanges.repository';
 import { selectLocation } from '../locations/locations.repository';
 import { selectCoverPhoto, type PhotoRow } from '../photos/photos.repository';
@@ -51,4 +53,24 @@ export function selectListingSummary(listingIdColumn: string): RawBuilder<Listin
         Record<'title' | 'type' | 'priceKobo' | 'priceUnit' | 'latitude' | 'longitude', NotNull>
       >()
   ).$notNull();
+}
+
+const queryListingSummaries = prepareQuery<
+  { listingIds: string[] },
+  { listing: ListingSummaryRow }
+>(
+  (bindArgument) => sql`
+    SELECT ${selectListingSummary('requested.id')} AS listing
+    FROM unnest(${hideArrayLength(bindArgument('listingIds'), 'uuid')}) WITH ORDINALITY requested (id)
+    ORDER BY ordinality
+  `
+);
+
+/** Keeps the order of listingIds. */
+export async function listListingSummaries(
+  database: Database,
+  listingIds: string[]
+): Promise<ListingSummaryRow[]> {
+  const rows = await queryListingSummaries(database, { listingIds });
+  return rows.map(({ listing }) => listing);
 }

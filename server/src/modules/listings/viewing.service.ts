@@ -31,7 +31,7 @@ export async function getListingForViewer(
   if (viewer?.roles.includes('admin')) return toOwnerListing(context, row);
 
   if (row.hasViewerInspection) return toListingWithAddress(context, row);
-  const { viewerBookings = [] } = row;
+  const { viewerBookings } = row;
   if (viewerBookings.some(({ status }) => status === 'confirmed' || status === 'completed')) {
     return toListingWithAddress(context, row);
   }

@@ -1,6 +1,7 @@
 import type { LocationSuggestion } from '@zaure/domain/search';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../lib/database';
+import { hideArrayLength, prepareQuery } from '../../lib/preparedQuery';
 
 export interface LocationMatch {
   location: LocationSuggestion;
@@ -27,52 +28,61 @@ export function selectPopularLocations(limit: number): RawBuilder<LocationSugges
     JOIN locations ON id = location_id
     WHERE listing_count > 0
     ORDER BY listing_count DESC, location_id
-    LIMIT ${limit}
+    LIMIT ${sql.lit(limit)}
   `;
 }
 
-/** Lists the locations that have a word starting with `text`, an exact name first. */
-export async function listPrefixMatches(
-  database: Database,
-  text: string,
-  limit: number
-): Promise<LocationSuggestion[]> {
-  const normalizedText = sql`normalize_search_text(${text})`;
-  const compactText = sql`replace(${normalizedText}, ' ', '')`;
-  const { rows } = await sql<LocationSuggestion>`
+// The subqueries make PostgreSQL normalize the text once instead of once for each name.
+const queryPrefixMatches = prepareQuery<{ text: string; limit: number }, LocationSuggestion>(
+  (bindArgument) => sql`
+    WITH prefix AS MATERIALIZED (
+      SELECT normalized_text, replace(normalized_text, ' ', '') AS compact_text
+      FROM normalize_search_text(${bindArgument('text')}) normalized_text
+      WHERE normalized_text <> ''
+    )
     SELECT ${SUGGESTION_COLUMNS}
     FROM location_names JOIN locations ON locations.id = location_id
-    WHERE ${normalizedText} <> '' AND (
-      compact_name LIKE ${compactText} || '%'
-      OR location_names.name LIKE '% ' || ${normalizedText} || '%'
-    )
+    WHERE compact_name LIKE (SELECT compact_text || '%' FROM prefix)
+      OR location_names.name LIKE (SELECT '% ' || normalized_text || '%' FROM prefix)
     GROUP BY locations.id
     ORDER BY
-      bool_or(compact_name = ${compactText}) DESC,
+      bool_or(compact_name = (SELECT compact_text FROM prefix)) DESC,
       listing_count DESC,
       bool_and(is_alias),
       kind = 'city' DESC,
       max(city_population) DESC,
       length(locations.name),
       locations.id
-    LIMIT ${limit}
-  `.execute(database);
-  return rows;
+    LIMIT ${bindArgument('limit')}
+  `
+);
+
+/** Lists the locations that have a word starting with `text`, an exact name first. */
+export function listPrefixMatches(
+  database: Database,
+  text: string,
+  limit: number
+): Promise<LocationSuggestion[]> {
+  return queryPrefixMatches(database, { text, limit });
 }
+
+const queryLocationMatches = prepareQuery<{ parts: string[] }, LocationMatchRow>(
+  (bindArgument) => sql`
+    SELECT ${SUGGESTION_COLUMNS}, term, method = 'exact' AS is_exact,
+      ARRAY(SELECT area_id FROM location_areas WHERE location_id = locations.id) AS area_ids
+    FROM unnest(${hideArrayLength(bindArgument('parts'), 'text')}) WITH ORDINALITY part (text),
+      match_locations(part.text) WITH ORDINALITY matches
+      JOIN locations USING (id)
+    ORDER BY method, part.ordinality, matches.ordinality
+  `
+);
 
 /** Lists the matches of every part, ordered by match method and then by position in the text. */
 export async function listLocationMatches(
   database: Database,
   parts: string[]
 ): Promise<LocationMatch[]> {
-  const { rows } = await sql<LocationMatchRow>`
-    SELECT ${SUGGESTION_COLUMNS}, term, method = 'exact' AS is_exact,
-      ARRAY(SELECT area_id FROM location_areas WHERE location_id = locations.id) AS area_ids
-    FROM unnest(${parts}::text[]) WITH ORDINALITY part (text),
-      match_locations(part.text) WITH ORDINALITY matches
-      JOIN locations USING (id)
-    ORDER BY method, part.ordinality, matches.ordinality
-  `.execute(database);
+  const rows = await queryLocationMatches(database, { parts });
   return rows.map(({ term, isExact, areaIds, ...location }) => ({
     location,
     term,

@@ -1,58 +1,56 @@
-import type { LocationSuggestion, SearchSort } from '@zaure/domain/search';
-import { sql } from 'kysely';
+import type { LocationSuggestion } from '@zaure/domain/search';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../lib/database';
+import { prepareQuery } from '../../lib/preparedQuery';
 import { selectListingSummary, type ListingSummaryRow } from '../listings/summaries.repository';
 import { selectPopularLocations } from '../locations/matches.repository';
 import { selectCoverPhoto, type PhotoRow } from '../photos/photos.repository';
-import { selectMatches, type SearchCriteria } from './searchQuery';
+import { ALL_LISTINGS_SCOPE_ID } from './searchQuery';
 
-export interface Carousel {
-  name: 'nearby' | 'topRated' | 'newest';
-  sort: SearchSort;
-  criteria: SearchCriteria;
-}
-
-interface CarouselItemRow {
-  carouselName: Carousel['name'];
-  listing: ListingSummaryRow;
-}
-
-interface PopularAreaRow extends LocationSuggestion {
+interface PopularAreaRow {
+  area: LocationSuggestion;
   /** The cover of the best rated listing in the area. */
   photo: PhotoRow | null;
 }
 
-/** Reads the first `limit` listings of every carousel in one round trip. */
-export async function listCarouselItems(
-  database: Database,
-  carousels: Carousel[],
-  limit: number
-): Promise<CarouselItemRow[]> {
-  const subqueries = carousels.map(
-    ({ name, sort, criteria }) => sql`
-      SELECT ${name} AS carousel_name, listing_id, row_number() OVER ()
-      FROM ${selectMatches(criteria, { sort, limit })} matches
-    `
-  );
-  const { rows } = await sql<CarouselItemRow>`
-    SELECT carousel_name, ${selectListingSummary('items.listingId')} AS listing
-    FROM (${sql.join(subqueries, sql`UNION ALL`)}) items
-    ORDER BY row_number
-  `.execute(database);
-  return rows;
+interface NationwideCarousels {
+  topRated: ListingSummaryRow[];
+  newest: ListingSummaryRow[];
+  popularAreas: PopularAreaRow[];
 }
 
-export async function listPopularAreas(
-  database: Database,
-  limit: number
-): Promise<PopularAreaRow[]> {
-  const { rows } = await sql<PopularAreaRow>`
-    SELECT area.*, (
+export const CAROUSEL_SIZE = 6;
+
+function selectTopListings(sortColumn: string): RawBuilder<ListingSummaryRow[]> {
+  return sql`to_json(ARRAY(
+    SELECT ${selectListingSummary('entry.listingId')} FROM search_entries entry
+    WHERE scope_id = ${sql.lit(ALL_LISTINGS_SCOPE_ID)}
+    ORDER BY ${sql.ref(sortColumn)} DESC, sequence_number DESC LIMIT ${sql.lit(CAROUSEL_SIZE)}
+  ))`;
+}
+
+function selectPopularAreas(): RawBuilder<PopularAreaRow[]> {
+  return sql`to_json(ARRAY(
+    SELECT json_build_object('area', area, 'photo', (
       SELECT ${selectCoverPhoto('entry.listingId')} FROM search_entries entry
       WHERE scope_id = area.id
       ORDER BY rating_score DESC, sequence_number DESC LIMIT 1
-    ) AS photo
-    FROM (${selectPopularLocations(limit)}) area
-  `.execute(database);
-  return rows;
+    ))
+    FROM (${selectPopularLocations(CAROUSEL_SIZE)}) area
+  ))`;
+}
+
+const queryNationwideCarousels = prepareQuery<void, NationwideCarousels>(
+  () => sql`
+    SELECT
+      ${selectTopListings('ratingScore')} AS top_rated,
+      ${selectTopListings('verifiedAtMs')} AS newest,
+      ${selectPopularAreas()} AS popular_areas
+  `
+);
+
+export async function getNationwideCarousels(database: Database): Promise<NationwideCarousels> {
+  const [carousels] = await queryNationwideCarousels(database);
+  if (!carousels) throw new Error('queryNationwideCarousels must return one row');
+  return carousels;
 }

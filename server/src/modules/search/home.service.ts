@@ -1,41 +1,42 @@
-import type { HomeFeed, HomeQuery, SearchResult } from '@zaure/domain/search';
+import type { HomeFeed, HomeQuery } from '@zaure/domain/search';
 import type { ServerContext } from '../../lib/context';
+import { listListingSummaries, type ListingSummaryRow } from '../listings/summaries.repository';
 import { toPhoto } from '../photos/photos.mapper';
 import { resolveSearch } from './criteria.service';
-import { listCarouselItems, listPopularAreas, type Carousel } from './home.repository';
+import { CAROUSEL_SIZE, getNationwideCarousels } from './home.repository';
 import { toSearchResult } from './search.mapper';
+import { listMatches } from './search.repository';
 
-const CAROUSEL_SIZE = 6;
 const MIN_TOP_RATING = 4;
 
-async function listCarousels(context: ServerContext, position: HomeQuery): Promise<Carousel[]> {
-  const criteria = await resolveSearch(context, {});
-  const carousels: Carousel[] = [
-    { name: 'topRated', sort: 'recommended', criteria },
-    { name: 'newest', sort: 'newest', criteria },
-  ];
-  if (position.latitude === undefined) return carousels;
-
-  const nearbyCriteria = await resolveSearch(context, position);
-  return [...carousels, { name: 'nearby', sort: 'recommended', criteria: nearbyCriteria }];
+async function listNearbyListings(
+  context: ServerContext,
+  position: HomeQuery
+): Promise<ListingSummaryRow[]> {
+  if (position.latitude === undefined) return [];
+  const { database } = context;
+  const criteria = await resolveSearch(context, position);
+  const matches = await listMatches(database, criteria, {
+    sort: 'recommended',
+    limit: CAROUSEL_SIZE,
+  });
+  const listingIds = matches.map(({ listingId }) => listingId);
+  return listListingSummaries(database, listingIds);
 }
 
 export async function getHomeFeed(context: ServerContext, position: HomeQuery): Promise<HomeFeed> {
-  const carousels = await listCarousels(context, position);
-  const [itemRows, areaRows] = await Promise.all([
-    listCarouselItems(context.database, carousels, CAROUSEL_SIZE),
-    listPopularAreas(context.database, CAROUSEL_SIZE),
+  const [nearby, { topRated, newest, popularAreas }] = await Promise.all([
+    listNearbyListings(context, position),
+    getNationwideCarousels(context.database),
   ]);
-  const listItems = (name: Carousel['name'], origin: HomeQuery = {}): SearchResult[] =>
-    itemRows
-      .filter(({ carouselName }) => carouselName === name)
-      .map(({ listing }) => toSearchResult(context, listing, origin));
 
   return {
-    nearby: listItems('nearby', position),
-    topRated: listItems('topRated').filter(({ ratingAverage }) => ratingAverage >= MIN_TOP_RATING),
-    newest: listItems('newest'),
-    popularAreas: areaRows.map(({ listingCount, photo, ...location }) => ({
+    nearby: nearby.map((listing) => toSearchResult(context, listing, position)),
+    topRated: topRated
+      .filter(({ ratingAverage }) => ratingAverage >= MIN_TOP_RATING)
+      .map((listing) => toSearchResult(context, listing, {})),
+    newest: newest.map((listing) => toSearchResult(context, listing, {})),
+    popularAreas: popularAreas.map(({ area: { listingCount, ...location }, photo }) => ({
       location,
       listingCount,
       photo: photo && toPhoto(context, photo),

@@ -1,7 +1,7 @@
 import type { ListingMarker } from '@zaure/domain/searchMap';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../lib/database';
-import { selectListingSummary, type ListingSummaryRow } from '../listings/summaries.repository';
+import { prepareQuery } from '../../lib/preparedQuery';
 import {
   selectMatches,
   type SearchCriteria,
@@ -9,8 +9,8 @@ import {
   type SearchRange,
 } from './searchQuery';
 
-export interface SearchResultRow extends SearchKeyset {
-  listing: ListingSummaryRow;
+interface MatchRow extends SearchKeyset {
+  listingId: string;
 }
 
 export interface StreetMatch {
@@ -19,25 +19,37 @@ export interface StreetMatch {
   streetIds: number[];
 }
 
+const queryStreetMatch = prepareQuery<{ text: string }, StreetMatch>(
+  (bindArgument) => sql`
+    SELECT street_text, list_similar_street_ids(street_text) AS street_ids
+    FROM list_street_names(${bindArgument('text')}) street_text LIMIT 1
+  `
+);
+
 export async function findStreetMatch(
   database: Database,
   text: string
 ): Promise<StreetMatch | undefined> {
-  const { rows } = await sql<StreetMatch>`
-    SELECT street_text, list_similar_street_ids(street_text) AS street_ids
-    FROM list_street_names(${text}) street_text LIMIT 1
-  `.execute(database);
-  return rows[0];
+  const [match] = await queryStreetMatch(database, { text });
+  return match;
 }
 
-export async function listSearchResults(
+/** One probe of the price index, without which an empty price range would scan a whole scope. */
+function hasListingInPriceRange(criteria: SearchCriteria): RawBuilder<boolean> {
+  const { type, priceUnit, minPriceKobo, maxPriceKobo } = criteria.filters;
+  if (!priceUnit) return sql.lit(true);
+  const priceCriteria = { ...criteria, filters: { type, priceUnit, minPriceKobo, maxPriceKobo } };
+  return sql`EXISTS ${selectMatches(priceCriteria, { sort: 'price_asc', limit: 1 })}`;
+}
+
+export async function listMatches(
   database: Database,
   criteria: SearchCriteria,
   range: SearchRange
-): Promise<SearchResultRow[]> {
-  const { rows } = await sql<SearchResultRow>`
-    SELECT sort_value, sequence_number, ${selectListingSummary('matches.listingId')} AS listing
-    FROM ${selectMatches(criteria, range)} matches
+): Promise<MatchRow[]> {
+  const { rows } = await sql<MatchRow>`
+    SELECT * FROM ${selectMatches(criteria, range)} matches
+    WHERE ${hasListingInPriceRange(criteria)}
   `.execute(database);
   return rows;
 }

@@ -9,9 +9,10 @@ import { MAX_MARKER_COUNT, type SearchMap } from '@zaure/domain/searchMap';
 import { createNumberSchema } from '@zaure/domain/validation';
 import type { ServerContext } from '../../lib/context';
 import { createPage, decodeCursor, sequenceCursorSchema } from '../../lib/pagination';
+import { listListingSummaries } from '../listings/summaries.repository';
 import { resolveSearch } from './criteria.service';
 import { toSearchResult } from './search.mapper';
-import { countSearchResults, listMarkers, listSearchResults } from './search.repository';
+import { countSearchResults, listMarkers, listMatches } from './search.repository';
 
 const searchCursorSchema = sequenceCursorSchema.shape({
   sortValue: createNumberSchema(
@@ -32,20 +33,23 @@ export async function searchListings(
   context: ServerContext,
   { sort, cursor, limit, ...filters }: SearchQuery
 ): Promise<SearchPage> {
+  const { database } = context;
   const keyset = decodeCursor(searchCursorSchema, cursor);
   const search = await resolveSearch(context, filters);
-  const matchCount = await countSearchResults(context.database, search, MAX_TOTAL_COUNT + 1);
-  const range = { sort, keyset, limit: limit + 1 };
-  const rows = matchCount > 0 ? await listSearchResults(context.database, search, range) : [];
+  // One scan gives both the count and the first page.
+  const firstMatches = await listMatches(database, search, { sort, limit: MAX_TOTAL_COUNT + 1 });
+  const { items: listingIds, nextCursor } = createPage(
+    keyset ? await listMatches(database, search, { sort, keyset, limit: limit + 1 }) : firstMatches,
+    limit,
+    ({ listingId }) => listingId,
+    ({ sortValue, sequenceNumber }) => ({ sortValue, sequenceNumber })
+  );
+  const listings = await listListingSummaries(database, listingIds);
 
   return {
-    ...createPage(
-      rows,
-      limit,
-      ({ listing }) => toSearchResult(context, listing, filters),
-      ({ sortValue, sequenceNumber }) => ({ sortValue, sequenceNumber })
-    ),
-    ...toSearchCount(matchCount),
+    items: listings.map((listing) => toSearchResult(context, listing, filters)),
+    nextCursor,
+    ...toSearchCount(firstMatches.length),
     correctedQuery: search.correctedQuery ?? null,
     location: search.location ?? null,
   };

@@ -90,10 +90,14 @@ export function selectMatches(
   { sort, limit, keyset }: SearchRange
 ): RawBuilder<unknown> {
   const order = getSearchOrder(sort, filters);
+  const isNearestFirst = order.sortValueType === 'float8';
   const direction = sql.raw(order.direction);
   const fullOrder = sql`sort_value ${direction}, sequence_number ${direction}`;
   // The GiST index orders by distance alone, so WITH TIES leaves ties to the outer query.
-  const indexOrder = order.sortValueType === 'float8' ? sql`sort_value` : fullOrder;
+  const indexOrder = isNearestFirst ? sql`sort_value` : fullOrder;
+  // indexCondition applies the radius. Repeating it would lower the row estimate until the planner
+  // sorts a whole city instead of reading the nearest listings.
+  const remainingFilters = isNearestFirst ? { ...filters, radiusKm: undefined } : filters;
   // The geographic indexes are partial, and the planner needs a constant to choose them.
   const scopeId = scopeIds.includes(ALL_LISTINGS_SCOPE_ID) ? ALL_LISTINGS_SCOPE_ID : sql`scope.id`;
 
@@ -105,7 +109,7 @@ export function selectMatches(
       WHERE entry.scope_id = ${scopeId}
         AND ${order.indexCondition}
         AND ${keyset ? followsKeyset(order, keyset) : true}
-        AND ${matchesFilters(filters, now)}
+        AND ${matchesFilters(remainingFilters, now)}
       ORDER BY ${indexOrder} FETCH FIRST ${sql.lit(limit)} ROWS WITH TIES
     ) scope_matches
     ORDER BY ${fullOrder} LIMIT ${limit}
