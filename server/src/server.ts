@@ -1,6 +1,6 @@
 import type { Router } from 'express';
 import { once } from 'node:events';
-import { createServer, type Server } from 'node:http';
+import { createServer } from 'node:http';
 import { pino } from 'pino';
 import { createApp } from './app';
 import type { ServerConfig } from './config';
@@ -8,6 +8,7 @@ import { JOBS, PERIODIC_TASKS } from './jobs';
 import type { ServerAdapters, ServerContext } from './lib/context';
 import { createDatabase, createPool } from './lib/database';
 import { startJobRunner } from './lib/jobQueue';
+import { getListeningPort } from './lib/listeningPort';
 import { createPhotoStorage } from './lib/photoStorage';
 import { createRateLimiter } from './lib/rateLimiter';
 import { createRealtime, createSocketServer } from './lib/realtime';
@@ -70,12 +71,4 @@ export async function startServer(
 export function closeOnSignals(server: RunningServer): void {
   const signal = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
   void signal.then(() => server.close()).then(() => process.exit(0));
-}
-
-export function getListeningPort(httpServer: Server): number {
-  const address = httpServer.address();
-  if (address === null || typeof address === 'string') {
-    throw new Error(`httpServer must listen on a TCP port, got address ${address}`);
-  }
-  return address.port;
 }

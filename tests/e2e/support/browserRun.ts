@@ -1,6 +1,6 @@
 import { servePreview } from '@zaure/dev/scripts/servePreview';
 import { createTemplateDatabase, deleteTemporaryData } from '@zaure/dev/server/temporaryServer';
-import { getListeningPort } from '@zaure/server/server';
+import { getListeningPort } from '@zaure/server/lib/listeningPort';
 
 /**
  * Creates the template database and serves the preview, and returns their teardown. Setting
