@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { useAvailabilitySubscription } from '../../api/availability';
 import { useCalendarExportQuery, useCalendarFeedsQuery } from '../../api/calendarSync';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
-import { Notice } from '../common/Notice';
 import { QueryFallback } from '../common/QueryFallback';
 import { ScrollBody } from '../common/ScrollBody';
 import { CardListSkeleton } from '../common/Skeletons';
@@ -33,20 +32,14 @@ export function CalendarSyncContent({ listingId, header }: CalendarSyncContentPr
     return <QueryFallback query={{ error, isPaused, refetch }} skeleton={<CardListSkeleton />} />;
   }
 
-  const footer =
-    feedsQuery.data.length < MAX_FEED_COUNT ? (
-      <SubmitButton
-        icon="add"
-        label="Add a calendar"
-        offlineAction="add or sync calendars"
-        onPress={() => navigation.navigate('CalendarFeedForm', { listingId })}
-      />
-    ) : (
-      <Notice
-        tone="neutral"
-        message={`You have ${MAX_FEED_COUNT} calendars, the most for one listing. Remove one to add another.`}
-      />
-    );
+  const footer = feedsQuery.data.length < MAX_FEED_COUNT && (
+    <SubmitButton
+      icon="add"
+      label="Add a calendar"
+      offlineAction="add or sync calendars"
+      onPress={() => navigation.navigate('CalendarFeedForm', { listingId })}
+    />
+  );
 
   return (
     <ScrollBody onRefresh={refetch} footer={footer} className="gap-6 px-6 pt-5">

@@ -49,7 +49,7 @@ export function ExportSection({ listingId, calendarExport }: ExportSectionProps)
           className="py-3.5"
         />
         <View className="flex-row items-center rounded-field bg-surfaceSubtle pl-3.5">
-          <AppText variant="small" numberOfLines={1} ellipsizeMode="middle" className="flex-1">
+          <AppText variant="small" numberOfLines={1} className="flex-1">
             {url}
           </AppText>
           <CopyButton name="calendar link" text={url} />

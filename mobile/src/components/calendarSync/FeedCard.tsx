@@ -47,7 +47,7 @@ export function FeedCard({ listingId, feed, onRemove }: FeedCardProps): ReactEle
       <View className="gap-3 py-3.5">
         <FeedRow feed={feed} trailing={removeButton} className="-mr-3" />
         {feed.failureMessage && (
-          <Notice tone="warning" message={`${feed.failureMessage} Its nights stay blocked.`} />
+          <Notice tone="danger" message={`${feed.failureMessage} Its nights stay blocked.`} />
         )}
         {feed.conflictingBookings.length > 0 && (
           <Notice

@@ -1,9 +1,14 @@
-import { SYNC_INTERVAL_MINUTES, type CalendarFeed } from '@zaure/domain/calendarSync';
+import {
+  MAX_FEED_COUNT,
+  SYNC_INTERVAL_MINUTES,
+  type CalendarFeed,
+} from '@zaure/domain/calendarSync';
 import { useState, type ReactElement } from 'react';
 import { useRemoveFeedMutation } from '../../api/calendarSync';
 import { AppText } from '../common/AppText';
 import { ConfirmationSheet } from '../common/ConfirmationSheet';
 import { IconCard } from '../common/IconCard';
+import { Notice } from '../common/Notice';
 import { Section } from '../common/Section';
 import { FeedCard } from './FeedCard';
 
@@ -43,6 +48,12 @@ export function ImportSection({ listingId, feeds }: ImportSectionProps): ReactEl
           icon="calendar-outline"
           title="No calendars yet"
           subtitle="Add Airbnb, Booking.com, Google or any calendar with an iCal link."
+        />
+      )}
+      {feeds.length >= MAX_FEED_COUNT && (
+        <Notice
+          tone="neutral"
+          message={`You have ${MAX_FEED_COUNT} calendars, the most for one listing. Remove one to add another.`}
         />
       )}
       {selectedFeed && (
