@@ -13,12 +13,12 @@ import { LISTING_ROUTES } from './routes/listingRoutes';
 import { MESSAGE_ROUTES } from './routes/messageRoutes';
 import { NOTIFICATION_ROUTES } from './routes/notificationRoutes';
 import { PAYOUT_ROUTES } from './routes/payoutRoutes';
+import { PRIVACY_ROUTES } from './routes/privacyRoutes';
 import { RENTAL_REQUEST_ROUTES } from './routes/rentalRequestRoutes';
 import { REVIEW_ROUTES } from './routes/reviewRoutes';
 import { SEARCH_ROUTES } from './routes/searchRoutes';
 import { SUPPORT_ROUTES } from './routes/supportRoutes';
 import { VERIFICATION_ROUTES } from './routes/verificationRoutes';
-import { PRIVACY_ROUTES } from './routes/privacyRoutes';
 
 export const RootStack = createStackNavigator({
   // CrashBoundary is inside the navigator, because a remounted one would reopen the launch link.

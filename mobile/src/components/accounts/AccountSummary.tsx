@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { User } from '@zaure/domain/accounts';
+import { formatErasureDate } from '@zaure/domain/privacy';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../common/AppText';
 import { IconCard } from '../common/IconCard';
 import { TextButton } from '../common/TextButton';
 import { ModeSwitchButtons } from './ModeSwitchButtons';
-import { formatErasureDate } from '@zaure/domain/privacy';
 
 export function AccountSummary({ user }: { user: User }): ReactElement {
   const navigation = useNavigation();

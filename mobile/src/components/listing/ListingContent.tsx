@@ -16,9 +16,10 @@ import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
 import { ScreenFooter } from '../common/ScreenFooter';
 import { Section } from '../common/Section';
-import { ListingInspectionCard } from '../inspections/ListingInspectionCard';
 import { TextButton } from '../common/TextButton';
+import { ListingInspectionCard } from '../inspections/ListingInspectionCard';
 import { LivingConditionsSection } from '../livingConditions/LivingConditionsSection';
+import { ReportButton } from '../moderation/ReportButton';
 import { ListingReviewsSection } from '../reviews/ListingReviewsSection';
 import { AmenitiesSection } from './AmenitiesSection';
 import { DescriptionSection } from './DescriptionSection';
@@ -26,7 +27,6 @@ import { ListingFooter } from './ListingFooter';
 import { ListingHeadline } from './ListingHeadline';
 import { ListingLayout } from './ListingLayout';
 import { LocationSection } from './LocationSection';
-import { ReportButton } from '../moderation/ReportButton';
 
 interface ListingContentProps {
   listing: Listing;

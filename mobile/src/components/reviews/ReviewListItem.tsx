@@ -7,8 +7,8 @@ import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { FactLabel } from '../common/FactLabel';
 import { ListRow } from '../common/ListRow';
-import { StarRow } from './StarRow';
 import { ReportButton } from '../moderation/ReportButton';
+import { StarRow } from './StarRow';
 
 interface ReviewListItemProps {
   review: Review;

@@ -12,9 +12,9 @@ import { AppText } from '../../components/common/AppText';
 import { Avatar } from '../../components/common/Avatar';
 import { Menu } from '../../components/common/Menu';
 import { LegalMenu } from '../../components/legal/LegalMenu';
+import { PrivacyMenu } from '../../components/privacy/PrivacyMenu';
 import { HelpRow } from '../../components/support/HelpRow';
 import { useCurrentUser } from '../../stores/sessionStore';
-import { PrivacyMenu } from '../../components/privacy/PrivacyMenu';
 
 function LogoAvatar(): ReactElement {
   return (

@@ -8,8 +8,8 @@ import { ChatHeaderBar } from '../../components/messages/ChatHeaderBar';
 import { ConversationComposer } from '../../components/messages/ConversationComposer';
 import { ConversationHeader } from '../../components/messages/ConversationHeader';
 import { ConversationHistory } from '../../components/messages/ConversationHistory';
-import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { RestrictionFooter } from '../../components/moderation/RestrictionFooter';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 
 export function ConversationScreen({
   route,
