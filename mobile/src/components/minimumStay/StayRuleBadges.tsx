@@ -18,7 +18,7 @@ export function StayRuleBadges({ listing, className }: StayRuleBadgesProps): Rea
 
   return (
     <View className={clsx('flex-row flex-wrap gap-1.5', className)}>
-      {availableFromLabel && <Badge tone="warning" icon="calendar" label={availableFromLabel} />}
+      {availableFromLabel && <Badge tone="warning" label={availableFromLabel} />}
       {minimumStayLabel && <Badge tone="neutral" label={minimumStayLabel} />}
     </View>
   );
