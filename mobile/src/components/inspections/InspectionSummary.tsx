@@ -8,6 +8,9 @@ import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { getStatusBadge } from './inspectionLabels';
 
+// The no-break space keeps "pm" with its hour when the line wraps.
+const DAY_AND_TIME_TEMPLATE = 'dddd, h:mm\u00A0a';
+
 interface InspectionSummaryProps {
   startsAt: string;
   state: InspectionState;
@@ -35,7 +38,7 @@ export function InspectionSummary({
         </AppText>
       </View>
       <View className="flex-1 items-start gap-1">
-        <AppText weight="extrabold">{formatLagosTime(startsAt, 'dddd, h:mm a')}</AppText>
+        <AppText weight="extrabold">{formatLagosTime(startsAt, DAY_AND_TIME_TEMPLATE)}</AppText>
         <Badge {...badge} />
       </View>
       {trailing}
