@@ -20,7 +20,7 @@ export function InspectionLocation({
   const locationText = formatLocation(listing.location);
   return (
     <Section
-      title="Where to meet"
+      title={inspection.status === 'accepted' ? 'Where to meet' : 'Where it is'}
       action={
         <TextButton
           icon="navigate-outline"
