@@ -1,4 +1,3 @@
-import { API_BASE_PATH } from '@zaure/domain/http';
 import { createApp } from '@zaure/server/app';
 import supertest from 'supertest';
 import { beforeAll, describe, expect, test } from 'vitest';
@@ -7,9 +6,7 @@ import { getServerUrl } from '../../support/apiClient';
 import { createDraftListing, SMALL_PHOTO } from '../../support/listings';
 import { testServer } from '../support/testServer';
 import { createRecords } from './records';
-import { API_ROUTES, SITE_ROUTES } from './routeTable';
-
-const ROUTES = [...parseRouteTable(API_ROUTES, API_BASE_PATH), ...parseRouteTable(SITE_ROUTES, '')];
+import { fillPathParameters, ROUTES } from './routes';
 
 let records;
 let unrelatedUser: TestUser;
@@ -21,13 +18,6 @@ beforeAll(async () => {
   await createDraftListing({ address: '1 Other Street' }, unrelatedUser);
 });
 
-function parseRouteTable(table, basePath: string) {
-  return Object.entries(table).map(([name, access]) => {
-    const [method, path] = name.split(' ');
-    return { name, access, method: method.toLowerCase(), path: basePath + path };
-  });
-}
-
 function listRoutes(...accessLevels: string[]) {
   return ROUTES.filter(({ access }) => accessLevels.includes(access));
 }
@@ -37,14 +27,6 @@ function listRegisteredRouteNames(router): string[] {
   return router.stack.flatMap(({ route, handle }) => {
     if (!route) return handle.stack ? listRegisteredRouteNames(handle) : [];
     return Object.keys(route.methods).map((method) => `${method.toUpperCase()} ${route.path}`);
-  });
-}
-
-function fillPathParameters(path: string, idsBySegment) {
-  return path.replace(/([\w-]+)\/:\w+/g, (_parameter, segment) => {
-    if (!idsBySegment[segment])
-      throw new Error(`idsBySegment has no id for "${segment}" in ${path}`);
-    return `${segment}/${idsBySegment[segment]}`;
   });
 }
 
