@@ -105,6 +105,6 @@ scenario('calendar problems', async ({ page }) => {
   await getVisibleText(page, 'You may be double-booked').waitFor();
   await captureScreen(page, 'calendar-sync-conflict');
 
-  await getButton(page, 'Sync now: Booking.com calendar').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'calendar-sync-failure');
+  await getVisibleText(page, 'the most for one listing').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'calendar-sync-limit');
 });
