@@ -2,7 +2,7 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { clsx } from 'clsx';
 import { use, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { usePalette } from '../../theme/PaletteProvider';
+import { useActiveColorScheme, usePalette } from '../../theme/PaletteProvider';
 import { FONT_FAMILIES, MAX_FONT_SCALE } from '../../theme/typography';
 import { CircleButton } from './CircleButton';
 import { FieldLayout, type FieldProps } from './FieldLayout';
@@ -31,6 +31,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const palette = usePalette();
+  const colorScheme = useActiveColorScheme();
   const [isFocused, setIsFocused] = useState(false);
   const [isTextRevealed, setIsTextRevealed] = useState(false);
   // A sheet rises above the keyboard only for its own input component.
@@ -59,6 +60,7 @@ export function TextField({
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={palette.textMuted}
           cursorColor={palette.brand}
+          keyboardAppearance={colorScheme}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           style={[

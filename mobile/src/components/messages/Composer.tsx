@@ -4,7 +4,7 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable, StyleSheet, TextInput, View } from 'react-native';
 import { playSelectionHaptic } from '../../lib/haptics';
-import { usePalette } from '../../theme/PaletteProvider';
+import { useActiveColorScheme, usePalette } from '../../theme/PaletteProvider';
 import { FONT_FAMILIES, MAX_FONT_SCALE } from '../../theme/typography';
 import { AppText } from '../common/AppText';
 import { BrandGradient } from '../common/BrandGradient';
@@ -51,6 +51,7 @@ export function Composer({
   isSendDisabled = false,
 }: ComposerProps): ReactElement {
   const palette = usePalette();
+  const colorScheme = useActiveColorScheme();
   const body = value.trim();
   const isBlocked = isSendDisabled || body.length > maxLength;
 
@@ -72,6 +73,7 @@ export function Composer({
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={palette.textMuted}
           cursorColor={palette.brand}
+          keyboardAppearance={colorScheme}
           style={[styles.input, { color: palette.text, backgroundColor: palette.surfaceSubtle }]}
         />
         <Pressable

@@ -3,7 +3,7 @@ import { MAX_SEARCH_TEXT_LENGTH } from '@zaure/domain/search';
 import type { ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { usePalette } from '../../theme/PaletteProvider';
+import { useActiveColorScheme, usePalette } from '../../theme/PaletteProvider';
 import { FONT_FAMILIES, MAX_FONT_SCALE, TEXT_VARIANTS } from '../../theme/typography';
 import { CircleButton } from '../common/CircleButton';
 import { Icon } from '../common/Icon';
@@ -24,6 +24,7 @@ export function LocationEntryHeader({
 }: LocationEntryHeaderProps): ReactElement {
   const navigation = useNavigation();
   const palette = usePalette();
+  const colorScheme = useActiveColorScheme();
 
   return (
     <View
@@ -47,6 +48,7 @@ export function LocationEntryHeader({
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={palette.textMuted}
           cursorColor={palette.brand}
+          keyboardAppearance={colorScheme}
           style={INPUT_FONT}
           className="min-h-12 min-w-0 flex-1 px-2.5 text-text"
         />
