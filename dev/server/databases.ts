@@ -1,10 +1,13 @@
 import { randomBytes } from 'node:crypto';
-import { Client, escapeIdentifier } from 'pg';
+import { Client, DatabaseError, escapeIdentifier } from 'pg';
 
 export const DEV_DATABASE_URL =
   process.env.DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432/zaure_dev';
 
 const CONNECTION_TIMEOUT_MS = 5_000;
+const MAX_COPY_ATTEMPT_COUNT = 6;
+/** The SQLSTATE of "source database is being accessed by other users". */
+const OBJECT_IN_USE_CODE = '55006';
 
 /** Returns the URL of another database on the server that DEV_DATABASE_URL names. */
 export function getDatabaseUrl(databaseName: string): string {
@@ -71,13 +74,28 @@ export async function renameDatabase(databaseUrl: string, newUrl: string): Promi
   );
 }
 
+/** Each attempt waits 5 seconds for autovacuum and closing connections to leave the template. */
+async function copyDatabase(
+  templateName: string,
+  databaseName: string,
+  attemptCount = 1
+): Promise<void> {
+  try {
+    await runMaintenanceQuery(
+      `CREATE DATABASE ${databaseName} TEMPLATE ${escapeIdentifier(templateName)} ENCODING UTF8`
+    );
+  } catch (error) {
+    const isTemplateInUse = error instanceof DatabaseError && error.code === OBJECT_IN_USE_CODE;
+    if (!isTemplateInUse || attemptCount === MAX_COPY_ATTEMPT_COUNT) throw error;
+    await copyDatabase(templateName, databaseName, attemptCount + 1);
+  }
+}
+
 /** Creates a database with a random name, empty or as a copy of templateUrl, and returns its URL. */
 export async function createTemporaryDatabase(templateUrl?: string): Promise<string> {
   const databaseName = `zaure_test_${randomBytes(6).toString('hex')}`;
   const templateName = templateUrl ? getDatabaseName(templateUrl) : 'template0';
-  await runMaintenanceQuery(
-    `CREATE DATABASE ${databaseName} TEMPLATE ${escapeIdentifier(templateName)} ENCODING UTF8`
-  );
+  await copyDatabase(templateName, databaseName);
   return getDatabaseUrl(databaseName);
 }
 

@@ -1,5 +1,5 @@
 import { migrateDatabase } from '@zaure/server/migrations';
-import { closeOnSignals } from '@zaure/server/server';
+import { registerProcessHandlers } from '@zaure/server/processHandlers';
 import path from 'node:path';
 import { seedDatabase } from '../seed/seed';
 import { getPublicUrl, SERVER_PORT } from './addresses';
@@ -46,7 +46,7 @@ const server = await startDevServer({
   port: SERVER_PORT,
   publicUrl,
 });
-closeOnSignals(server);
+registerProcessHandlers(server);
 console.log(
   `Server ready at ${server.url} (from a phone: ${publicUrl}). Test logins: dev/README.md`
 );

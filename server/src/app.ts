@@ -3,6 +3,7 @@ import compression from 'compression';
 import cors from 'cors';
 import express, { type Express, type Router } from 'express';
 import helmet from 'helmet';
+import { createHealthRouter } from './health.routes';
 import type { ServerContext } from './lib/context';
 import { handleError } from './lib/errorHandler';
 import { createNotFoundError } from './lib/httpError';
@@ -22,9 +23,7 @@ export function createApp(context: ServerContext, additionalRouter?: Router): Ex
   app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
   app.use(compression());
 
-  app.get('/health', (_request, response) => {
-    response.json({ status: 'ok' });
-  });
+  app.use(createHealthRouter(context));
   app.use(
     MEDIA_PATH,
     express.static(context.config.photoDirectory, { immutable: true, maxAge: '1y' })

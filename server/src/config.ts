@@ -14,6 +14,8 @@ export interface ServerConfig {
   trustedProxyCount: number;
   /** The cron expression on which periodic tasks run. Defaults to every minute. */
   periodicTaskSchedule?: string;
+  /** The time after which an unfinished job is run again. Defaults to 10 minutes. */
+  jobLockTimeoutSeconds?: number;
   logLevel: string;
 }
 

@@ -1,4 +1,4 @@
-import type { Job, PeriodicTask } from './lib/jobQueue';
+import { RELEASE_STALE_JOB_LOCKS_TASK, type Job, type PeriodicTask } from './lib/jobQueue';
 import { ACCOUNT_JOBS, ACCOUNT_TASKS } from './modules/accounts/accounts.jobs';
 import { BOOKING_TASKS } from './modules/bookings/bookings.jobs';
 import { CALENDAR_SYNC_TASKS } from './modules/calendarSync/calendarSync.jobs';
@@ -21,6 +21,7 @@ export const JOBS: Job[] = [
 ];
 
 export const PERIODIC_TASKS: PeriodicTask[] = [
+  RELEASE_STALE_JOB_LOCKS_TASK,
   ...PAYMENT_TASKS,
   ...BOOKING_TASKS,
   ...PAYOUT_TASKS,

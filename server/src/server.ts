@@ -1,7 +1,6 @@
 import type { Router } from 'express';
 import { once } from 'node:events';
-import { createServer } from 'node:http';
-import { pino } from 'pino';
+import { createServer, type Server } from 'node:http';
 import { createApp } from './app';
 import type { ServerConfig } from './config';
 import { JOBS, PERIODIC_TASKS } from './jobs';
@@ -9,9 +8,10 @@ import type { ServerAdapters, ServerContext } from './lib/context';
 import { createDatabase, createPool } from './lib/database';
 import { startJobRunner } from './lib/jobQueue';
 import { getListeningPort } from './lib/listeningPort';
+import { createLogger } from './lib/logger';
 import { createPhotoStorage } from './lib/photoStorage';
 import { createRateLimiter } from './lib/rateLimiter';
-import { createRealtime, createSocketServer } from './lib/realtime';
+import { createRealtime, destroySocketConnections, startSocketServer } from './lib/realtime';
 import { registerSocketHandlers } from './sockets';
 
 export interface RunningServer {
@@ -22,24 +22,35 @@ export interface RunningServer {
 
 const OPTIONAL_ADAPTER_NAMES = ['paymentProvider', 'payoutProvider', 'pushSender'] as const;
 
+/** close() alone leaves a keep-alive connection open when it has a request in progress. */
+function createHttpServer(): Server {
+  const httpServer = createServer((_request, response) => {
+    response.once('close', () => {
+      if (!httpServer.listening) httpServer.closeIdleConnections();
+    });
+  });
+  return httpServer;
+}
+
 /** `createAdditionalRouter` lets an entry point serve its own routes outside the API base path. */
 export async function startServer(
   config: ServerConfig,
   adapters: ServerAdapters,
   createAdditionalRouter?: (context: ServerContext) => Router
 ): Promise<RunningServer> {
-  const logger = pino({ level: config.logLevel });
+  const logger = createLogger(config.logLevel);
   for (const adapterName of OPTIONAL_ADAPTER_NAMES) {
     if (!adapters[adapterName]) logger.warn(`adapters.${adapterName} is not set`);
   }
 
-  const httpServer = createServer();
+  const pool = createPool(config.databaseUrl, logger);
+  const socketServer = await startSocketServer(pool, logger);
+
+  const httpServer = createHttpServer();
   await once(httpServer.listen(config.port, config.host), 'listening');
   const url = `http://127.0.0.1:${getListeningPort(httpServer)}`;
   const publicUrl = config.publicUrl ?? url;
 
-  const pool = createPool(config.databaseUrl, logger);
-  const socketServer = createSocketServer(pool, logger);
   const context: ServerContext = {
     ...adapters,
     config,
@@ -61,14 +72,10 @@ export async function startServer(
     url,
     context,
     async close() {
+      destroySocketConnections(socketServer);
       // socketServer.close() also closes httpServer and waits for requests in progress.
       await Promise.all([socketServer.close(), jobRunner.stop()]);
       await pool.end();
     },
   };
-}
-
-export function closeOnSignals(server: RunningServer): void {
-  const signal = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
-  void signal.then(() => server.close()).then(() => process.exit(0));
 }

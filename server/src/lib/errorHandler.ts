@@ -9,13 +9,20 @@ export function toHttpError(error: unknown, logger: Logger): HttpError {
   return new HttpError(500, 'internal_error', 'Something went wrong on our side. Try again.');
 }
 
-/** Express and its body parsers report a bad request through the error's status property. */
+/** Express and its middleware report a bad request through the error's status property. */
 function convertParserError(error: unknown): HttpError | undefined {
   if (error instanceof HttpError || !(error instanceof Error && 'status' in error))
     return undefined;
   switch (error.status) {
     case 400:
       return new HttpError(400, 'invalid_input', 'We could not read that request.');
+    case 412:
+    case 416:
+      return new HttpError(
+        error.status,
+        'invalid_input',
+        'We could not send that part of the file.'
+      );
     case 413:
       return new HttpError(413, 'body_too_large', 'That is too much to send. The limit is 100 kB.');
     case 415:
@@ -33,5 +40,7 @@ export function handleError(
 ): void {
   if (response.headersSent) return next(error);
   const httpError = convertParserError(error) ?? toHttpError(error, request.log);
+  // express.static sets a photo's type and cache lifetime before it reports an error.
+  response.type('json').set('Cache-Control', 'no-store');
   response.status(httpError.status).json(httpError.toBody());
 }

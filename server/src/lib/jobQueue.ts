@@ -20,6 +20,7 @@ export interface PeriodicTask {
 }
 
 const JOB_CONCURRENCY = 4;
+const JOB_LOCK_TIMEOUT_SECONDS = 10 * 60;
 const EVERY_MINUTE = '* * * * *';
 const jobPayloadSchema = object({ recordId: string().required() });
 
@@ -43,6 +44,21 @@ export async function enqueueJob(
     )
   `.execute(database);
 }
+
+/** graphile-worker itself leaves the jobs of a killed process locked for 4 hours. */
+export const RELEASE_STALE_JOB_LOCKS_TASK: PeriodicTask = {
+  name: 'release_stale_job_locks',
+  async run({ config, database }) {
+    const timeoutSeconds = config.jobLockTimeoutSeconds ?? JOB_LOCK_TIMEOUT_SECONDS;
+    // locked_at comes from the database's clock and not from context.clock.
+    await sql`
+      SELECT graphile_worker.force_unlock_workers(ARRAY(
+        SELECT locked_by FROM graphile_worker.jobs
+        WHERE locked_at < now() - make_interval(secs => ${timeoutSeconds})
+      ))
+    `.execute(database);
+  },
+};
 
 export function startJobRunner(
   context: ServerContext,

@@ -1,4 +1,8 @@
 import type { ServerContext } from './context';
+import { waitWithTimeout } from './timeout';
+
+/** Shorter than the app's request timeout of 15 seconds. */
+export const PROVIDER_TIMEOUT_MS = 10_000;
 
 /** Returns undefined when the provider does not answer, which leaves the call's outcome unknown. */
 export async function callProvider<Result>(
@@ -7,7 +11,7 @@ export async function callProvider<Result>(
   call: () => Promise<Result>
 ): Promise<Result | undefined> {
   try {
-    return await call();
+    return await waitWithTimeout(call(), PROVIDER_TIMEOUT_MS);
   } catch (error) {
     logger.warn({ err: error }, `Provider call failed: ${description}`);
     return undefined;

@@ -1,8 +1,9 @@
-import { createAdapter } from '@socket.io/postgres-adapter';
 import type { ClientEvents, ServerEvents } from '@zaure/domain/socketEvents';
+import { once } from 'node:events';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
+import { createSocketAdapter } from './socketAdapter';
 
 /** A client can send any arguments, so handlers receive them as unknown values. */
 type UntrustedEvents = Record<keyof ClientEvents, (payload: unknown, acknowledge: unknown) => void>;
@@ -30,14 +31,23 @@ export function getRoomName(kind: 'user' | 'session' | 'listing', id: string): s
   return `${kind}:${id}`;
 }
 
-export function createSocketServer(pool: Pool, logger: Logger): SocketServer {
-  return new Server({
+/** Each app then reconnects and refetches. A close handshake would wait for unreachable phones. */
+export function destroySocketConnections(socketServer: SocketServer): void {
+  for (const socket of socketServer.sockets.sockets.values()) socket.request.socket.destroy();
+}
+
+/** Resolves once the server receives the events of other processes. */
+export async function startSocketServer(pool: Pool, logger: Logger): Promise<SocketServer> {
+  const { adapter, listenerEvents } = createSocketAdapter(pool, logger);
+  const socketServer: SocketServer = new Server({
     transports: ['websocket'],
     serveClient: false,
-    adapter: createAdapter(pool, {
-      errorHandler: (error) => logger.warn(`Socket adapter failed: ${error.message}`),
-    }),
+    adapter,
   });
+  await once(listenerEvents, 'listening');
+  // A later LISTEN follows a lost connection, during which the sockets missed events.
+  listenerEvents.on('listening', () => destroySocketConnections(socketServer));
+  return socketServer;
 }
 
 export function createRealtime(socketServer: SocketServer): Realtime {

@@ -2,6 +2,12 @@ import type { RequestHandler } from 'express';
 import { randomUUID } from 'node:crypto';
 import type { Logger, SerializedRequest, SerializedResponse } from 'pino';
 import { pinoHttp } from 'pino-http';
+import { selectErrorFields } from './logger';
+
+/** The file name of an exported calendar is the token that grants access to it. */
+function redactUrl(url: string): string {
+  return url.replace(/\?.*/, '').replace(/\/calendars\/.*/i, '/calendars/[redacted]');
+}
 
 /** Logs one line per request. Headers, query strings and bodies can hold secrets and are omitted. */
 export function createRequestLogger(logger: Logger): RequestHandler {
@@ -13,8 +19,9 @@ export function createRequestLogger(logger: Logger): RequestHandler {
       return requestId;
     },
     serializers: {
-      req: ({ id, method, url }: SerializedRequest) => ({ id, method, path: url.split('?')[0] }),
+      req: ({ id, method, url }: SerializedRequest) => ({ id, method, path: redactUrl(url) }),
       res: ({ statusCode }: SerializedResponse) => ({ statusCode }),
+      err: selectErrorFields,
     },
   });
 }

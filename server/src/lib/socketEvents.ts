@@ -16,7 +16,7 @@ export function handleSocketEvent(
     const acknowledge = eventArguments.at(-1);
 
     const response = await handler(payload).catch((error: unknown) => ({
-      error: toHttpError(error, context.logger).toBody(),
+      error: toHttpError(error, context.logger.child({ socketId: socket.id, event })).toBody(),
     }));
     if (typeof acknowledge === 'function') acknowledge(response);
   });

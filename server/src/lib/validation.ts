@@ -3,8 +3,14 @@ import { ValidationError, type AnyObjectSchema, type InferType } from 'yup';
 import { createNotFoundError, HttpError } from './httpError';
 
 const MAX_INPUT_DEPTH = 4;
+// yup builds an error for every invalid item, even when the list exceeds its own maximum.
+const MAX_ITEM_COUNT = 1_000;
 // PostgreSQL cannot store NUL or an unpaired surrogate.
 const UNSTORABLE_CHARACTER = /[\0\p{Surrogate}]/u;
+
+function createUnreadableInputError(): HttpError {
+  return new HttpError(400, 'invalid_input', 'We could not read that request.');
+}
 
 /** Rejects input that makes yup or PostgreSQL throw instead of reporting an invalid value. */
 function assertPlainData(value: unknown, depth: number): void {
@@ -16,10 +22,13 @@ function assertPlainData(value: unknown, depth: number): void {
     );
   }
   if (typeof value !== 'object' || value === null) return;
+  if (Buffer.isBuffer(value)) throw createUnreadableInputError();
+  if (Array.isArray(value) && value.length > MAX_ITEM_COUNT) {
+    const message = `That is too much to send. The limit is ${MAX_ITEM_COUNT} items.`;
+    throw new HttpError(400, 'invalid_input', message);
+  }
   for (const [key, child] of Object.entries(value)) {
-    if (depth >= MAX_INPUT_DEPTH || key in Object.prototype) {
-      throw new HttpError(400, 'invalid_input', 'We could not read that request.');
-    }
+    if (depth >= MAX_INPUT_DEPTH || key in Object.prototype) throw createUnreadableInputError();
     assertPlainData(child, depth + 1);
   }
 }

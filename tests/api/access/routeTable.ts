@@ -12,6 +12,7 @@ type Access = 'public' | 'secret' | 'user' | 'tenant' | 'owner' | 'admin';
 /** The routes outside the API base path. */
 export const SITE_ROUTES: Record<string, Access> = {
   'GET /health': 'public',
+  'GET /ready': 'public',
   'GET /listings/:id': 'public',
   'GET /delete-my-data': 'public',
   'POST /delete-my-data': 'public',

@@ -1,5 +1,5 @@
 import { addToInstant } from '@zaure/domain/calendarDates';
-import { errors, jwtVerify, SignJWT, type CryptoKey } from 'jose';
+import { decodeJwt, errors, jwtVerify, SignJWT, type CryptoKey } from 'jose';
 import { createHash, randomBytes, subtle } from 'node:crypto';
 import type { Clock } from '../../lib/clock';
 import { HttpError } from '../../lib/httpError';
@@ -54,6 +54,13 @@ export async function verifyAccessToken(
     }
     throw createUnauthenticatedError();
   }
+}
+
+/** For a verified accessToken. The result is capped, in case the issuer's clock was ahead. */
+export function calculateRemainingLifetimeMs({ clock }: TokenContext, accessToken: string): number {
+  const { exp: expirySeconds = 0 } = decodeJwt(accessToken);
+  const remainingMs = expirySeconds * 1000 - clock.getCurrentTime().getTime();
+  return Math.min(remainingMs, ACCESS_TOKEN_LIFETIME_MINUTES * 60_000);
 }
 
 export function generateRefreshToken(): string {

@@ -8,6 +8,8 @@ import pLimit from 'p-limit';
 import type { ServerContext } from '../../lib/context';
 import type { Transaction } from '../../lib/database';
 import { enqueueJob, type Job } from '../../lib/jobQueue';
+import { PROVIDER_TIMEOUT_MS } from '../../lib/providerCalls';
+import { waitWithTimeout } from '../../lib/timeout';
 import {
   insertNotificationBatch,
   listUndeliveredNotifications,
@@ -74,10 +76,11 @@ async function deliverBatch(context: ServerContext, batchId: string): Promise<vo
 
 async function sendPush(context: ServerContext, row: UndeliveredNotificationRow): Promise<void> {
   const category = CATEGORY_BY_NOTIFICATION_KIND[row.kind];
-  if (row.readAt || row.mutedCategories.includes(category)) return;
+  if (!context.pushSender || row.readAt || row.mutedCategories.includes(category)) return;
 
   const { title, body, ...target } = row.payload;
   // expo-notifications posts an Android push to the channel that data.channelId names.
   const data = { ...target, kind: row.kind, notificationId: row.id, channelId: category };
-  await context.pushSender?.send(row.userId, title, body, data);
+  const delivery = context.pushSender.send(row.userId, title, body, data);
+  await waitWithTimeout(delivery, PROVIDER_TIMEOUT_MS);
 }

@@ -1,6 +1,8 @@
 import type { ServerContext } from '../../lib/context';
 import { HttpError } from '../../lib/httpError';
 import type { PayoutProvider } from '../../lib/payoutProvider';
+import { PROVIDER_TIMEOUT_MS } from '../../lib/providerCalls';
+import { waitWithTimeout } from '../../lib/timeout';
 
 /** For requests. Throws a 503 when there is no provider or it does not answer. */
 export async function queryPayoutProvider<Result>(
@@ -8,7 +10,7 @@ export async function queryPayoutProvider<Result>(
   query: (provider: PayoutProvider) => Promise<Result>
 ): Promise<Result> {
   try {
-    if (payoutProvider) return await query(payoutProvider);
+    if (payoutProvider) return await waitWithTimeout(query(payoutProvider), PROVIDER_TIMEOUT_MS);
   } catch (error) {
     logger.warn({ err: error }, 'payoutProvider query failed');
   }

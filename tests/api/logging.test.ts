@@ -1,0 +1,71 @@
+import { API_BASE_PATH } from '@zaure/domain/http';
+import { createApp } from '@zaure/server/app';
+import { createLogger } from '@zaure/server/lib/logger';
+import { Router } from 'express';
+import supertest from 'supertest';
+import { expect, test } from 'vitest';
+import { signUpTenant } from '../support/accounts';
+import { getCalendarExport } from '../support/calendarSync';
+import { createVerifiedListing } from '../support/listings';
+import { testServer } from './support/testServer';
+
+function createLoggedApp(additionalRouter?: Router) {
+  const entries = [];
+  const logger = createLogger('info', { write: (line) => entries.push(JSON.parse(line)) });
+  return {
+    entries,
+    agent: supertest(createApp({ ...testServer.context, logger }, additionalRouter)),
+  };
+}
+
+/** The row that violates the constraint is in the `detail` of PostgreSQL's error. */
+function createFailingRouter() {
+  return Router().get('/failure', () =>
+    testServer.context.database.updateTable('users').set({ displayName: null }).execute()
+  );
+}
+
+test('logs only the id, method and path of a request', async () => {
+  const { identifier, password, session } = await signUpTenant();
+  const { agent, entries } = createLoggedApp();
+
+  const response = await agent
+    .post(`${API_BASE_PATH}/auth/sign-in?latitude=6.5965`)
+    .auth(session.accessToken, { type: 'bearer' })
+    .send({ identifier, password });
+
+  expect(entries.map(({ req, res }) => ({ req, res }))).toEqual([
+    {
+      req: { id: response.get('X-Request-Id'), method: 'POST', path: '/api/v1/auth/sign-in' },
+      res: { statusCode: 200 },
+    },
+  ]);
+});
+
+test('omits the token of a calendar link', async () => {
+  const { url } = await getCalendarExport(await createVerifiedListing());
+  const { agent, entries } = createLoggedApp();
+
+  await agent.get(new URL(url).pathname);
+
+  expect(entries).toMatchObject([{ req: { path: '/calendars/[redacted]' } }]);
+});
+
+test('logs an unhandled error with the id of its request', async () => {
+  const { agent, entries } = createLoggedApp(createFailingRouter());
+
+  const response = await agent.get('/failure');
+
+  expect(entries[0]).toMatchObject({
+    req: { id: response.get('X-Request-Id') },
+    err: { code: '23502', table: 'users' },
+  });
+});
+
+test('omits the row that a database error quotes', async () => {
+  const { agent, entries } = createLoggedApp(createFailingRouter());
+
+  await agent.get('/failure');
+
+  expect(JSON.stringify(entries)).not.toContain('$argon2');
+});
