@@ -1,0 +1,38 @@
+// The entry point of a server process. The parent sets its faults over the IPC channel.
+import { startDevServer } from '@zaure/dev/server/devServer';
+import { registerProcessHandlers } from '@zaure/server/processHandlers';
+import { TEST_START_TIME } from '../../support/control';
+
+export type Fault = 'payment_timeout' | 'push_timeout' | 'push_failure' | 'smtp_failure';
+
+const server = await startDevServer(JSON.parse(process.env.SERVER_CONFIG));
+const { clock, mailer, paymentProvider, pushSender } = server.fakes;
+let activeFaults: Fault[] = [];
+let droppedResponseCount = 0;
+
+/** While `fault` is active, a call takes effect and never returns. */
+function dropResponses(adapter, methodName: string, fault: Fault) {
+  const callMethod = adapter[methodName];
+  adapter[methodName] = async (...methodArguments) => {
+    const result = await callMethod(...methodArguments);
+    if (!activeFaults.includes(fault)) return result;
+    droppedResponseCount += 1;
+    return new Promise(() => {});
+  };
+}
+
+dropResponses(paymentProvider, 'createPayment', 'payment_timeout');
+dropResponses(paymentProvider, 'getStatus', 'payment_timeout');
+dropResponses(paymentProvider, 'refund', 'payment_timeout');
+dropResponses(pushSender, 'send', 'push_timeout');
+clock.setTime(new Date(TEST_START_TIME));
+registerProcessHandlers(server);
+
+process.on('message', ({ faults = activeFaults }) => {
+  activeFaults = faults;
+  pushSender.isFailing = faults.includes('push_failure');
+  mailer.isFailing = faults.includes('smtp_failure');
+  process.send({ droppedResponseCount });
+});
+process.on('disconnect', () => process.exit(1));
+process.send({ url: server.url });
