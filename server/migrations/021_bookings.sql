@@ -73,6 +73,10 @@ CREATE INDEX ON bookings (owner_id, response_due_at, sequence_number) WHERE stat
 CREATE INDEX ON bookings (owner_id, start_date, sequence_number) WHERE status = 'confirmed';
 CREATE INDEX ON bookings (owner_id, closed_at, sequence_number) WHERE paid_at IS NOT NULL;
 
+-- An owner's holds and frozen earnings, which an erasure reads.
+CREATE INDEX ON bookings (owner_id) WHERE status = 'pending_payment';
+CREATE INDEX ON bookings (owner_id) WHERE payout_frozen_at IS NOT NULL;
+
 -- The deadlines that periodic tasks read.
 CREATE INDEX ON bookings (listing_id, hold_expires_at) WHERE status = 'pending_payment';
 CREATE INDEX ON bookings (response_due_at) WHERE status = 'requested';

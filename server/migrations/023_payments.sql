@@ -51,3 +51,4 @@ CREATE TABLE refunds (
 );
 CREATE INDEX ON refunds (booking_id);
 CREATE INDEX ON refunds (status, sequence_number) WHERE status <> 'succeeded';
+CREATE INDEX ON refunds (created_at, id) WHERE status = 'failed';

@@ -8,23 +8,25 @@ import { isRequestOpen, isRequestVisible } from './rentalRequests.repository';
 const MAX_SCANNED_LISTING_COUNT = 200;
 const MAX_LGA_COUNT = 6;
 
-/**
- * Selects the ids of the newest rowCount requests that meet `condition` and overlap the area. Lekki
- * is inside Eti-Osa and Lagos contains it, so requests for both are found under Eti-Osa.
- */
+/** Lekki is inside Eti-Osa and Lagos contains it, so requests for both are found under Eti-Osa. */
+function selectOverlappingLocations(areaId: number | Expression<number>): RawBuilder<unknown> {
+  return sql`(
+    SELECT location_id FROM location_areas WHERE area_id = ${areaId}
+    UNION
+    SELECT area_id FROM location_areas WHERE location_id = ${areaId}
+  )`;
+}
+
+/** Selects the ids of the newest rowCount requests that meet `condition` and overlap the area. */
 export function selectAreaRequestIds(
-  areaId: number | Expression<number>,
+  areaId: number,
   condition: Expression<boolean>,
   rowCount: number
 ): RawBuilder<string> {
   // Each location reads rowCount index entries, where an IN list would sort every match.
   return sql`(
     SELECT newest.id
-    FROM (
-      SELECT location_id FROM location_areas WHERE area_id = ${areaId}
-      UNION
-      SELECT area_id FROM location_areas WHERE location_id = ${areaId}
-    ) overlapping, LATERAL (
+    FROM ${selectOverlappingLocations(areaId)} overlapping, LATERAL (
       SELECT id, sequence_number FROM rental_requests
       WHERE location_id = overlapping.location_id AND ${condition}
       ORDER BY sequence_number DESC LIMIT ${rowCount}
@@ -52,7 +54,14 @@ export async function listOwnerLgas(
       WHERE owner_id = ${ownerId} AND rental_request_id = rental_requests.id
     )
   `;
-  const requestIds = selectAreaRequestIds(sql.ref('ownerLgas.id'), isUnanswered, maxIdCount);
+  // A count needs no order, so the scan stops at maxIdCount.
+  const requestIds = sql`(
+    SELECT id FROM ${selectOverlappingLocations(sql.ref('ownerLgas.id'))} overlapping, LATERAL (
+      SELECT id FROM rental_requests
+      WHERE location_id = overlapping.location_id AND ${isUnanswered} LIMIT ${maxIdCount}
+    ) unanswered
+    LIMIT ${maxIdCount}
+  )`;
 
   const { rows } = await sql<OwnerLgaRow>`
     WITH newest_listings AS (
