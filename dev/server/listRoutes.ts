@@ -4,11 +4,12 @@ function isRouter(handler: object): handler is Router {
   return 'stack' in handler;
 }
 
-/** Lists routes as 'GET /listings/:id'. Nested routers must be mounted without a path. */
+/** Lists routes as 'GET /listings/:id'. The mount path of a nested router is left out. */
 export function listRoutes(router: Router, basePath = ''): string[] {
-  const routes = router.stack.flatMap(({ route, handle }) => {
+  return router.stack.flatMap(({ route, handle }) => {
     if (!route) return isRouter(handle) ? listRoutes(handle, basePath) : [];
-    return route.stack.map(({ method }) => `${method.toUpperCase()} ${basePath}${route.path}`);
+    // A route has one layer for each of its handlers.
+    const methods = new Set(route.stack.map(({ method }) => method.toUpperCase()));
+    return [...methods].map((method) => `${method} ${basePath}${route.path}`);
   });
-  return [...new Set(routes)];
 }

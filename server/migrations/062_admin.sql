@@ -6,5 +6,6 @@ CREATE TABLE hidden_listings (
 );
 CREATE INDEX ON hidden_listings (owner_id);
 
--- GiST returns the closest names first, so a common name needs no sort of all its matches.
-CREATE INDEX users_name_index ON users USING gist (normalize_search_text(display_name) gist_trgm_ops);
+-- GIN rather than GiST, which reads its whole index for a name that has few matches.
+CREATE INDEX users_name_index ON users USING gin (normalize_search_text(display_name) gin_trgm_ops)
+  WITH (fastupdate = off);

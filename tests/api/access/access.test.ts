@@ -1,3 +1,4 @@
+import { listRoutes } from '@zaure/dev/server/listRoutes';
 import { createApp } from '@zaure/server/app';
 import supertest from 'supertest';
 import { beforeAll, describe, expect, test } from 'vitest';
@@ -18,16 +19,8 @@ beforeAll(async () => {
   await createDraftListing({ address: '1 Other Street' }, unrelatedUser);
 });
 
-function listRoutes(...accessLevels: string[]) {
+function listRoutesByAccess(...accessLevels: string[]) {
   return ROUTES.filter(({ access }) => accessLevels.includes(access));
-}
-
-/** Returns "METHOD /path" for each route of `router` and of the routers nested in it. */
-function listRegisteredRouteNames(router): string[] {
-  return router.stack.flatMap(({ route, handle }) => {
-    if (!route) return handle.stack ? listRegisteredRouteNames(handle) : [];
-    return Object.keys(route.methods).map((method) => `${method.toUpperCase()} ${route.path}`);
-  });
 }
 
 function callRoute({ name, method, path }, user?: TestUser, targetRecords = records) {
@@ -42,7 +35,7 @@ function callRoute({ name, method, path }, user?: TestUser, targetRecords = reco
 }
 
 test('routeTable.ts has a row for every route that Express has', () => {
-  const registeredNames = listRegisteredRouteNames(createApp(testServer.context).router);
+  const registeredNames = listRoutes(createApp(testServer.context).router);
 
   expect(ROUTES.map(({ name }) => name).sort()).toEqual(registeredNames.sort());
 });
@@ -50,11 +43,11 @@ test('routeTable.ts has a row for every route that Express has', () => {
 test('exactly the routes under /admin are for admins', () => {
   const adminPathRoutes = ROUTES.filter(({ path }) => path.includes('/admin/'));
 
-  expect(listRoutes('admin')).toEqual(adminPathRoutes);
+  expect(listRoutesByAccess('admin')).toEqual(adminPathRoutes);
 });
 
 describe('a signed-out caller', () => {
-  test.each(listRoutes('user', 'tenant', 'owner', 'admin'))(
+  test.each(listRoutesByAccess('user', 'tenant', 'owner', 'admin'))(
     'gets 401 from $name',
     async (route) => {
       const response = await callRoute(route);
@@ -63,14 +56,14 @@ describe('a signed-out caller', () => {
     }
   );
 
-  test.each(listRoutes('public'))('reaches $name', async (route) => {
+  test.each(listRoutesByAccess('public'))('reaches $name', async (route) => {
     const response = await callRoute(route);
 
     // A route with required input answers the empty input with 400.
     expect(response.status).toBeOneOf([200, 400]);
   });
 
-  test.each(listRoutes('secret'))('is refused by $name', async (route) => {
+  test.each(listRoutesByAccess('secret'))('is refused by $name', async (route) => {
     const response = await callRoute(route);
 
     expect(response.status).toBeOneOf([401, 404]);
@@ -78,19 +71,19 @@ describe('a signed-out caller', () => {
 });
 
 describe('an unrelated user', () => {
-  test.each(listRoutes('tenant', 'owner'))('gets 404 from $name', async (route) => {
+  test.each(listRoutesByAccess('tenant', 'owner'))('gets 404 from $name', async (route) => {
     const response = await callRoute(route, unrelatedUser);
 
     expect(response.status).toBe(404);
   });
 
-  test.each(listRoutes('admin'))('gets 403 from $name', async (route) => {
+  test.each(listRoutesByAccess('admin'))('gets 403 from $name', async (route) => {
     const response = await callRoute(route, unrelatedUser);
 
     expect(response.status).toBe(403);
   });
 
-  test.each(listRoutes('public', 'secret', 'user'))(
+  test.each(listRoutesByAccess('public', 'secret', 'user'))(
     'sees nothing private in $name',
     async (route) => {
       const { status, text } = await callRoute(route, unrelatedUser);
@@ -103,7 +96,7 @@ describe('an unrelated user', () => {
 
 // Shows that each 404 above comes from the access check, and not from a wrong path or id.
 describe("a record's own tenant or owner", () => {
-  const privateRoutes = listRoutes('tenant', 'owner');
+  const privateRoutes = listRoutesByAccess('tenant', 'owner');
   const routesWithDeletionsLast = [
     ...privateRoutes.filter(({ method }) => method !== 'delete'),
     ...privateRoutes.filter(({ method }) => method === 'delete'),
