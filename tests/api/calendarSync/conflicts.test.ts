@@ -15,7 +15,9 @@ import {
   readExport,
   syncFeed,
 } from '../../support/calendarSync';
+import { setClock } from '../../support/control';
 import { createVerifiedListing } from '../../support/listings';
+import { setPaymentOutcome, startPayment } from '../../support/payments';
 import { listNotifications } from '../support/notifications';
 
 const OVERLAPPING_BODY = formatCalendar(formatStay('20270303', '20270306'));
@@ -93,6 +95,20 @@ describe('an event that shares a night with a booking', () => {
     await addFeed(listing, formatCalendar(formatStay('20270301', '20270304')));
 
     expect(await listAlerts()).toHaveLength(1);
+  });
+});
+
+test('refunds a late payment for nights that were imported after the hold expired', async () => {
+  const hold = await createPendingBooking(listing, { startDate: '2027-03-10', periodCount: 2 });
+  const payment = await startPayment(hold);
+  await setClock('2027-02-01T08:16:00Z');
+  await addFeed(listing, formatCalendar(formatStay('20270310', '20270312')));
+
+  await setPaymentOutcome(payment, 'succeeded');
+
+  expect(await reloadBooking(hold)).toMatchObject({
+    status: 'cancelled',
+    refunds: [{ reason: 'late_payment' }],
   });
 });
 

@@ -37,6 +37,7 @@ describe('a single event', () => {
     ['blocks one night when it has no DTEND', [START], [10]],
     ['blocks one night when DTEND equals DTSTART', [START, 'DTEND;VALUE=DATE:20270810'], [10]],
     ['blocks the nights of its DURATION', [START, 'DURATION:P2D'], [10, 11]],
+    ['blocks the nights of a DURATION in hours', [START, 'DURATION:PT72H'], [10, 11, 12]],
     ['blocks although its summary is "Available"', [START, 'SUMMARY:Available'], [10]],
     ['blocks although it is transparent', [START, 'TRANSP:TRANSPARENT'], [10]],
     ['blocks nothing when it is cancelled', [START, 'STATUS:CANCELLED'], []],
@@ -82,20 +83,24 @@ describe('time zones', () => {
     expect(await importEvent([line])).toEqual([expectedDay]);
   });
 
-  test("uses the feed's own VTIMEZONE", async () => {
-    const timeZone = [
-      'BEGIN:VTIMEZONE',
-      'TZID:Hawaiian Standard Time',
-      'BEGIN:STANDARD',
-      'DTSTART:16010101T000000',
-      'TZOFFSETFROM:-1000',
-      'TZOFFSETTO:-1000',
-      'END:STANDARD',
-      'END:VTIMEZONE',
-    ];
-    const event = formatEvent('DTSTART;TZID=Hawaiian Standard Time:20270810T150000');
+  const HAWAIIAN_TIME_ZONE = [
+    'BEGIN:VTIMEZONE',
+    'TZID:Hawaiian Standard Time',
+    'BEGIN:STANDARD',
+    'DTSTART:16010101T000000',
+    'TZOFFSETFROM:-1000',
+    'TZOFFSETTO:-1000',
+    'END:STANDARD',
+    'END:VTIMEZONE',
+  ];
 
-    expect(await importAugustDays(formatCalendar(...timeZone, event))).toEqual([11]);
+  test.each([
+    ["uses the feed's own VTIMEZONE", 'Hawaiian Standard Time'],
+    ['resolves a TZID that is folded after a space', 'Hawaiian \r\n Standard Time'],
+  ])('%s', async (_title, zoneId) => {
+    const event = formatEvent(`DTSTART;TZID=${zoneId}:20270810T150000`);
+
+    expect(await importAugustDays(formatCalendar(...HAWAIIAN_TIME_ZONE, event))).toEqual([11]);
   });
 });
 
@@ -109,6 +114,21 @@ describe('recurrences', () => {
     [
       'includes an occurrence at the instant of UNTIL',
       ['DTSTART;TZID=Europe/Berlin:20270802T120000', 'RRULE:FREQ=DAILY;UNTIL=20270804T100000Z'],
+      [2, 3, 4],
+    ],
+    [
+      'includes a timed occurrence on the date of UNTIL',
+      ['DTSTART;TZID=Europe/Berlin:20270802T120000', 'RRULE:FREQ=DAILY;UNTIL=20270804'],
+      [2, 3, 4],
+    ],
+    [
+      'includes an all-day occurrence when UNTIL is its Lagos midnight in UTC',
+      ['DTSTART;VALUE=DATE:20270802', 'RRULE:FREQ=DAILY;UNTIL=20270803T230000Z'],
+      [2, 3, 4],
+    ],
+    [
+      'ends an all-day series on the date whose last second is UNTIL',
+      ['DTSTART;VALUE=DATE:20270802', 'RRULE:FREQ=DAILY;UNTIL=20270804T235959Z'],
       [2, 3, 4],
     ],
     [

@@ -2,6 +2,7 @@ import { addToInstant, getLagosDate } from '@zaure/domain/calendarDates';
 import { SYNC_INTERVAL_MINUTES, type FeedFailure } from '@zaure/domain/calendarSync';
 import { getBookableRange } from '@zaure/domain/stays';
 import type { ServerContext } from '../../lib/context';
+import { releaseExpiredHolds } from '../bookings/deadlines.service';
 import type { LockedListing } from '../bookings/transitions.service';
 import { lockListing } from '../listings/listings.repository';
 import { notifySyncFailed } from './calendarNotifications';
@@ -67,7 +68,11 @@ export async function applyFeedContent(
   const addedDates = content.dates.filter((date) => !previousDates.has(date));
   const hasChangedBlocks = addedDates.length > 0 || content.dates.length !== previousDates.size;
 
-  if (hasChangedBlocks) await replaceFeedBlocks(locked.transaction, feed, content.dates);
+  if (hasChangedBlocks) {
+    // An expired hold that kept its blocks could still be paid for after its nights were imported.
+    await releaseExpiredHolds(context, locked);
+    await replaceFeedBlocks(locked.transaction, feed, content.dates);
+  }
   await recordOverlaps(context, locked, feed, { ...content, addedDates });
   return hasChangedBlocks;
 }

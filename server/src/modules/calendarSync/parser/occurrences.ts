@@ -1,6 +1,6 @@
 import { addToDate, type DateRange } from '@zaure/domain/calendarDates';
 import ICAL from 'ical.js';
-import { getLocalDate } from './timeZones';
+import { getLocalDate, normalizeUntil } from './timeZones';
 
 export interface Occurrence {
   /** The VEVENT that describes this occurrence: the series, or an override of it. */
@@ -97,6 +97,7 @@ function* iterateRule(
   const minDate = addToDate(range.startDate, -(durationDays + RANGE_MARGIN_DAYS), 'day');
   const maxDate = addToDate(range.endDate, RANGE_MARGIN_DAYS, 'day');
 
+  if (rule.until) rule.until = normalizeUntil(rule.until, series.startDate);
   const iterator = rule.iterator(series.startDate);
   for (let start = iterator.next(); start; start = iterator.next()) {
     const date = getLocalDate(start);

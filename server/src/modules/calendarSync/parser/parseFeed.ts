@@ -49,6 +49,7 @@ export function parseFeed(request: ParseRequest): FeedResult {
     );
     registerTimeZones(components);
     components.forEach(assertValidDates);
+    components.forEach(normalizeAllDayDuration);
     return collectEvents(components, request.range);
   } catch {
     // Skipping only the event that cannot be read would free nights that may be taken.
@@ -57,8 +58,10 @@ export function parseFeed(request: ParseRequest): FeedResult {
 }
 
 function parseEventComponents(text: string): ICAL.Component[] {
+  // Unfolding precedes trimming, because a space before a fold is part of the value.
+  const unfoldedText = text.replace(/(\r\n|\r|\n)[ \t]/g, '');
   // ical.js would keep trailing whitespace in a component's name, and so miss that VEVENT.
-  const lines = text.split(/[\r\n]+/).map((line) => line.trimEnd());
+  const lines = unfoldedText.split(/[\r\n]+/).map((line) => line.trimEnd());
   const jCal = ICAL.parse(lines.join('\n'));
   // ICAL.parse returns one component, or an array of them when text has several VCALENDARs.
   const calendars: unknown[][] = Array.isArray(jCal[0]) ? jCal : [jCal];
@@ -78,6 +81,15 @@ function assertValidDates(event: ICAL.Component): void {
     if (!(time instanceof ICAL.Time) || !valueText.startsWith(getLocalDate(time))) {
       throw new Error(`${property.name} must be a valid date, got ${valueText}`);
     }
+  }
+}
+
+/** Converts a DURATION such as PT72H to days, because ical.js adds no hours to a date. */
+function normalizeAllDayDuration(event: ICAL.Component): void {
+  const start = event.getFirstPropertyValue('dtstart');
+  const duration = event.getFirstPropertyValue('duration');
+  if (start instanceof ICAL.Time && start.isDate && duration instanceof ICAL.Duration) {
+    event.updatePropertyWithValue('duration', ICAL.Duration.fromSeconds(duration.toSeconds()));
   }
 }
 

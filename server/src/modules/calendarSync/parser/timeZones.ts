@@ -1,4 +1,4 @@
-import { getLagosDate, type CalendarDate } from '@zaure/domain/calendarDates';
+import { formatLagosTime, getLagosDate, type CalendarDate } from '@zaure/domain/calendarDates';
 import dayjs from 'dayjs';
 import timezone from 'dayjs/plugin/timezone.js';
 import ICAL from 'ical.js';
@@ -49,7 +49,29 @@ export function getLocalDate(time: ICAL.Time): CalendarDate {
 }
 
 /** A date, a floating time and a time with an unknown TZID are read as Lagos time. */
+function isFloating(time: ICAL.Time): boolean {
+  return time.isDate || time.zone === ICAL.Timezone.localTimezone;
+}
+
 export function toLagosDate(time: ICAL.Time): CalendarDate {
-  const isFloating = time.isDate || time.zone === ICAL.Timezone.localTimezone;
-  return isFloating ? getLocalDate(time) : getLagosDate(time.toJSDate());
+  return isFloating(time) ? getLocalDate(time) : getLagosDate(time.toJSDate());
+}
+
+function createLocalTime(dateTimeText: string, zone: ICAL.Timezone): ICAL.Time {
+  const time = ICAL.Time.fromDateTimeString(dateTimeText);
+  time.zone = zone;
+  return time;
+}
+
+/**
+ * Makes a rule's `until` comparable with the series that begins at `start`. ical.js compares a date
+ * or a floating time as UTC, which would drop the last occurrence.
+ */
+export function normalizeUntil(until: ICAL.Time, start: ICAL.Time): ICAL.Time {
+  const isWholeDay = until.isDate || (start.isDate && until.toString().includes('T23:59:59'));
+  if (isWholeDay) return createLocalTime(`${getLocalDate(until)}T23:59:59`, start.zone);
+  if (isFloating(start) && !isFloating(until)) {
+    return createLocalTime(formatLagosTime(until.toJSDate(), 'YYYY-MM-DDTHH:mm:ss'), start.zone);
+  }
+  return until;
 }
