@@ -36,8 +36,8 @@ export function ExportSection({ listingId, calendarExport }: ExportSectionProps)
   return (
     <Section title="Your Zaure calendar">
       <AppText variant="small" color="textMuted" className="-mt-2">
-        Paste this link where the other site says “Import calendar”. It shares booked and blocked
-        dates, never names.
+        Paste this link where the other site says “Import calendar”. It shares the nights booked or
+        blocked on Zaure, never names. Nights from your other calendars are not passed on.
       </AppText>
       <Card className="px-4 pb-1">
         <ListRow
