@@ -84,7 +84,7 @@ export interface Listing extends ListingSummary, LivingConditions, PowerReports 
   revision: number;
   owner: PublicUser;
   description: string;
-  /** Null unless the viewer is the owner, an admin or a tenant with a confirmed booking. */
+  /** Only for the owner, an admin or a tenant with a confirmed booking or an accepted inspection. */
   address: string | null;
   amenities: Amenity[];
   roomCount: number;

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { getSuccessBody } from '../../support/apiClient';
 import { runJobs, setClock } from '../../support/control';
 import {
   answerInspection,
@@ -103,6 +104,19 @@ test('reminds each party once', async () => {
   ]);
   expect(await listReminders(owner)).toMatchObject([
     { title, body: 'Amaka Obi is coming to see Studio in Ikeja.' },
+  ]);
+});
+
+test('warns the tenant in the reminder when the listing is no longer verified', async () => {
+  const { tenant, owner, listing } = await createAcceptedInspection();
+  await getSuccessBody(owner.post(`/listings/${listing.id}/pause`));
+
+  await runJobsAt('2027-02-03T07:00:00Z');
+
+  expect(await listReminders(tenant)).toMatchObject([
+    {
+      body: 'Studio in Ikeja is not listed now. Check with the owner before you go, and pay nobody.',
+    },
   ]);
 });
 
