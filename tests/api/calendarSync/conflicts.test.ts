@@ -21,6 +21,7 @@ import { setPaymentOutcome, startPayment } from '../../support/payments';
 import { listNotifications } from '../support/notifications';
 
 const OVERLAPPING_BODY = formatCalendar(formatStay('20270303', '20270306'));
+const CHECK_REQUEST = { payload: { title: 'Check 1 – 4 Mar on your other calendar' } };
 
 let listing;
 let booking;
@@ -131,7 +132,7 @@ describe('after another site has read the export', () => {
     ]);
   });
 
-  test('does not alert on any sync for a booking that comes back under another UID', async () => {
+  test('requests one check for a booking that comes back under another UID', async () => {
     await readExport(listing);
     const feed = await addFeed(
       listing,
@@ -140,25 +141,25 @@ describe('after another site has read the export', () => {
 
     await syncFeed(feed);
 
-    expect(await listAlerts()).toEqual([]);
+    expect(await listAlerts()).toMatchObject([CHECK_REQUEST]);
   });
 
-  test('does not alert for a booking that comes back merged with an owner block', async () => {
+  test('requests a check for a booking that comes back merged with an owner block', async () => {
     await blockDates(listing, ['2027-03-04']);
     await readExport(listing);
 
     await addFeed(listing, formatCalendar(formatStay('20270301', '20270305')));
 
-    expect(await listAlerts()).toEqual([]);
+    expect(await listAlerts()).toMatchObject([CHECK_REQUEST]);
   });
 
-  test("does not alert for a booking that comes back merged with that site's stay", async () => {
+  test("requests a check for a booking that comes back merged with that site's stay", async () => {
     const feed = await addFeed(listing, formatCalendar(formatStay('20270304', '20270307')));
     await readExport(listing);
 
     await syncFeed(feed, { body: formatCalendar(formatStay('20270301', '20270307')) });
 
-    expect(await listAlerts()).toEqual([]);
+    expect(await listAlerts()).toMatchObject([CHECK_REQUEST]);
   });
 
   test('alerts when a second event joins a booking that came back earlier', async () => {

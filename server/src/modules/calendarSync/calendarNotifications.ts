@@ -37,3 +37,18 @@ export function notifyConflict(
     body: `${feed.name} clashes with a Zaure booking at ${listing.title}. Nothing has been cancelled.`,
   });
 }
+
+/** A probable copy of `booking` can still be a real stay with the same dates. */
+export function notifyMatchingDates(
+  context: ServerContext,
+  { transaction, listing }: LockedListing,
+  feed: FeedRow,
+  booking: BookingSummaryRow
+): Promise<void> {
+  return notifyUser(context, transaction, listing.ownerId, 'calendar_conflict', {
+    ...getSyncScreen(listing.id),
+    bookingId: booking.id,
+    title: `Check ${formatDateRange(booking)} on your other calendar`,
+    body: `${feed.name} now shows these nights as taken. That is probably your Zaure booking at ${listing.title}. Make sure it is not another guest.`,
+  });
+}

@@ -12,7 +12,7 @@ import {
   type BookingSummaryRow,
 } from '../bookings/bookingSummaries.repository';
 import type { LockedListing } from '../bookings/transitions.service';
-import { notifyConflict } from './calendarNotifications';
+import { notifyConflict, notifyMatchingDates } from './calendarNotifications';
 import { findExport } from './exports.repository';
 import type { FeedRow } from './feeds.repository';
 import { deleteOverlapsExcept, listOverlaps, upsertOverlap } from './overlaps.repository';
@@ -57,6 +57,7 @@ export async function recordOverlaps(
     const isConflict = !possibleCopy || !matchesExport(possibleCopy, change, booking, exported);
     await upsertOverlap(transaction, { feedId: feed.id, bookingId: booking.id, isConflict });
     if (isConflict) await notifyConflict(context, locked, feed, booking);
+    else await notifyMatchingDates(context, locked, feed, booking);
   }
 }
 
