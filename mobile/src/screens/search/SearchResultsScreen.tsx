@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { useSearchResultsQuery } from '../../api/search';
 import { ResultsMap } from '../../components/search/map/ResultsMap';
 import { ResultsHeader } from '../../components/search/results/ResultsHeader';
@@ -19,16 +20,21 @@ export function SearchResultsScreen(): ReactElement {
     recordRecentSearch({ ...search, area: { ...search.area, label } });
   }, [search, firstPage]);
 
+  // The map covers the list, which stays mounted and so keeps its scroll offset.
   return (
     <>
-      <ResultsHeader search={search} />
-      {isMapShown ? (
-        <ResultsMap
-          loadedListings={pages.flatMap((page) => page.items)}
-          onShowList={() => setIsMapShown(false)}
-        />
-      ) : (
+      <View aria-hidden={isMapShown} collapsable={false} className="flex-1">
+        <ResultsHeader search={search} />
         <ResultsList search={search} query={resultsQuery} onShowMap={() => setIsMapShown(true)} />
+      </View>
+      {isMapShown && (
+        <View className="absolute inset-0 bg-background">
+          <ResultsHeader search={search} />
+          <ResultsMap
+            loadedListings={pages.flatMap((page) => page.items)}
+            onShowList={() => setIsMapShown(false)}
+          />
+        </View>
       )}
     </>
   );
