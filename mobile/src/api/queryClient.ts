@@ -4,7 +4,6 @@ import { focusManager, QueryCache, QueryClient } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
-  type PersistedClient,
   type PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
@@ -12,6 +11,7 @@ import { AppState } from 'react-native';
 import { hasErrorCode } from '../lib/errors';
 import { showErrorToast } from '../lib/toasts';
 import { getSession, subscribeToUserChange } from '../stores/sessionStore';
+import { serializeCache } from './cacheSerialization';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -25,8 +25,6 @@ declare module '@tanstack/react-query' {
 }
 
 const CACHE_MAX_AGE_MS = 21 * 24 * 60 * 60 * 1000;
-// Android cannot read back an async storage value above 2 MB.
-const MAX_PERSISTED_LENGTH = 1_000_000;
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -44,18 +42,6 @@ export const queryClient = new QueryClient({
     },
   }),
 });
-
-/** Keeps the most recently updated queries that fit in MAX_PERSISTED_LENGTH. */
-function serializeCache(client: PersistedClient): string {
-  let totalLength = 0;
-  const queries = [...client.clientState.queries]
-    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
-    .filter((query) => {
-      totalLength += JSON.stringify(query).length;
-      return totalLength <= MAX_PERSISTED_LENGTH;
-    });
-  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
-}
 
 const persister = createAsyncStoragePersister({
   storage: AsyncStorage,
