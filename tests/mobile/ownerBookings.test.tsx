@@ -6,6 +6,7 @@ import {
   createConfirmedBooking,
   createRequestedBooking,
   reloadBooking,
+  requestDecline,
 } from '../support/bookings';
 import { setClock } from '../support/control';
 import { createVerifiedListing } from '../support/listings';
@@ -75,6 +76,16 @@ describe('booking requests', () => {
     expect(await reloadBooking(booking)).toMatchObject({
       cancellationNote: 'The roof is leaking.',
     });
+  });
+
+  test('says why a request that was declined on another phone cannot be accepted', async () => {
+    await renderApp({ user: booking.owner, mode: 'owner' });
+    await pressButton('Accept');
+    await requestDecline(booking);
+
+    await pressButton('Accept request');
+
+    expect(await screen.findByText('This booking is already declined.')).toBeOnTheScreen();
   });
 
   test('disables Accept after the deadline', async () => {

@@ -16,6 +16,7 @@ import type {
 import type { Page } from '@zaure/domain/pagination';
 import { useLayoutEffect } from 'react';
 import { hasErrorCode } from '../lib/errors';
+import { showErrorToast } from '../lib/toasts';
 import { useCurrentUser } from '../stores/sessionStore';
 import { sendRequest } from './httpClient';
 import { usePagedQuery, type PagedQuery } from './pagination';
@@ -93,6 +94,8 @@ function useBookingMutation<Input>(url: string): UseMutationResult<Booking, Erro
     },
     // A refusal means that the cached price, dates or status are stale. It shows with their new values.
     onError: async (error) => {
+      // The refetched status can unmount the sheet that would show this error.
+      if (hasErrorCode(error, 'invalid_transition')) showErrorToast(error);
       if (!hasErrorCode(error, 'unreachable')) await invalidateBookingResources();
     },
   });
