@@ -72,6 +72,17 @@ test('delivers 100 messages once and in order across random disconnections and a
   expect(new Set(outcomes.slice(0, attemptCount)).size).toBe(3);
 });
 
+test('resends on a new connection when an acknowledgement times out', async ({ page }) => {
+  const conversation = await createConversation();
+  const outcomes: SendOutcome[] = ['halfOpen'];
+  await interceptMessageSends(page, () => outcomes.pop() ?? 'deliver');
+  await openChat(page, conversation);
+
+  await submitMessage(page, 'We have left the house.');
+
+  await expect(getChatText(page, 'Sent')).toBeVisible();
+});
+
 test('delivers a queued message after the access token has expired', async ({ page, context }) => {
   const conversation = await createConversation();
   await openChat(page, conversation);

@@ -26,6 +26,8 @@ async function sendQueuedMessage(
 
   // A timeout or a disconnection is not a refusal. The server de-duplicates the resend.
   if (!response) {
+    // A change of network leaves the connection half-open, which the heartbeat takes 45 s to detect.
+    if (socket.connected) socket.disconnect().connect();
     void checkServerHealth();
     return false;
   }

@@ -9,7 +9,8 @@ import { queryClient } from './queryClient';
 
 export type AppSocket = Socket<ServerEvents, ClientEvents>;
 
-const REAUTHENTICATION_DELAY_MS = 1_000;
+const FIRST_REAUTHENTICATION_DELAY_MS = 1_000;
+const MAX_RECONNECTION_DELAY_MS = 10_000;
 
 const useSocketStore = create<{ connectedSocket?: AppSocket }>(() => ({}));
 
@@ -25,10 +26,11 @@ export function startSocket(serverUrl: string): () => void {
     autoConnect: false,
     forceNew: true,
     reconnectionDelay: 500,
-    reconnectionDelayMax: 10_000,
+    reconnectionDelayMax: MAX_RECONNECTION_DELAY_MS,
   });
   let handshakeToken: string | undefined;
   let reauthenticationTimer: ReturnType<typeof setTimeout> | undefined;
+  let reauthenticationDelayMs = FIRST_REAUTHENTICATION_DELAY_MS;
   let isStopped = false;
   let hasConnected = false;
 
@@ -55,10 +57,12 @@ export function startSocket(serverUrl: string): () => void {
       // After a failed refresh the handshake is refused again, which schedules the next attempt.
       if (handshakeToken) await Promise.allSettled([refreshAccessToken(handshakeToken)]);
       reconnectSocket();
-    }, REAUTHENTICATION_DELAY_MS);
+    }, reauthenticationDelayMs);
+    reauthenticationDelayMs = Math.min(reauthenticationDelayMs * 2, MAX_RECONNECTION_DELAY_MS);
   }
 
   socket.on('connect', () => {
+    reauthenticationDelayMs = FIRST_REAUTHENTICATION_DELAY_MS;
     useSocketStore.setState({ connectedSocket: socket });
     // Events sent while the socket was down are lost.
     if (hasConnected) void queryClient.invalidateQueries({}, { cancelRefetch: false });

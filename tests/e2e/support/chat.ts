@@ -3,19 +3,26 @@ import type { ErrorBody } from '@zaure/domain/errors';
 import { fillField, openApp, pressButton } from './app';
 
 /** What the network does with one `message:send` frame. An ErrorBody is returned as its refusal. */
-export type SendOutcome = 'deliver' | 'dropMessage' | 'dropAcknowledgement' | ErrorBody;
+export type SendOutcome =
+  'deliver' | 'dropMessage' | 'dropAcknowledgement' | 'halfOpen' | ErrorBody;
 
 // A Socket.IO event is 42<acknowledgement id>[name, payload], and its answer is 43<id>[response].
 const SEND_FRAME_PATTERN = /^42(\d+)\["message:send"/;
 
-/** Call it before openApp. Dropping a frame also closes the connection. */
+/**
+ * Call it before openApp. Dropping a frame also closes the connection, except with 'halfOpen', which
+ * keeps it open and discards every later frame from the app.
+ */
 export async function interceptMessageSends(page: Page, getOutcome: () => SendOutcome) {
   await page.routeWebSocket(/socket\.io/, (appSocket) => {
     const serverSocket = appSocket.connectToServer();
+    let isHalfOpen = false;
 
     appSocket.onMessage((frame) => {
       const acknowledgementId = SEND_FRAME_PATTERN.exec(String(frame))?.[1];
       const outcome = acknowledgementId ? getOutcome() : 'deliver';
+      if (outcome === 'halfOpen') isHalfOpen = true;
+      if (isHalfOpen) return;
       if (typeof outcome === 'object') {
         return appSocket.send(`43${acknowledgementId}${JSON.stringify([{ error: outcome }])}`);
       }
