@@ -67,6 +67,15 @@ describe('the composer', () => {
     );
   });
 
+  test('shrinks to one line after a draft of several is sent', async () => {
+    await renderChat();
+
+    await submitMessage('Please send it to:\n12 Herbert Macaulay Way\nYaba');
+
+    // Jest's fontScale is 2, so the line has the height of MAX_FONT_SCALE.
+    expect(screen.getByLabelText('Message')).toHaveStyle({ height: 61.2 });
+  });
+
   test('does not send white space', async () => {
     await renderChat();
 

@@ -2,16 +2,24 @@ import { MAX_MESSAGE_LENGTH } from '@zaure/domain/messages';
 import { formatCount } from '@zaure/domain/text';
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, Pressable, StyleSheet, TextInput, View } from 'react-native';
+import {
+  ActivityIndicator,
+  Pressable,
+  StyleSheet,
+  TextInput,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { playSelectionHaptic } from '../../lib/haptics';
 import { useActiveColorScheme, usePalette } from '../../theme/PaletteProvider';
-import { FONT_FAMILIES, MAX_FONT_SCALE } from '../../theme/typography';
+import { FONT_FAMILIES, MAX_FONT_SCALE, TEXT_VARIANTS } from '../../theme/typography';
 import { AppText } from '../common/AppText';
 import { BrandGradient } from '../common/BrandGradient';
 import { Icon } from '../common/Icon';
 import { KeyboardSpacer } from './KeyboardSpacer';
 
 const COUNTER_THRESHOLD = 200;
+const INPUT_VERTICAL_PADDING = 13;
 
 interface ComposerProps {
   value: string;
@@ -41,6 +49,11 @@ function LengthCounter({ remainingCount }: { remainingCount: number }): ReactEle
   );
 }
 
+function useSingleLineHeight(): number {
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  return TEXT_VARIANTS.body.lineHeight * fontScale + 2 * INPUT_VERTICAL_PADDING;
+}
+
 /** The last child of a chat screen. It stays above the keyboard and the system navigation bar. */
 export function Composer({
   value,
@@ -52,6 +65,7 @@ export function Composer({
 }: ComposerProps): ReactElement {
   const palette = usePalette();
   const colorScheme = useActiveColorScheme();
+  const singleLineHeight = useSingleLineHeight();
   const body = value.trim();
   const isBlocked = isSendDisabled || body.length > maxLength;
 
@@ -74,7 +88,12 @@ export function Composer({
           placeholderTextColor={palette.textMuted}
           cursorColor={palette.brand}
           keyboardAppearance={colorScheme}
-          style={[styles.input, { color: palette.text, backgroundColor: palette.surfaceSubtle }]}
+          style={[
+            styles.input,
+            { color: palette.text, backgroundColor: palette.surfaceSubtle },
+            // iOS measures the previous text when `value` is cleared, so the input would stay tall.
+            value === '' && { height: singleLineHeight },
+          ]}
         />
         <Pressable
           role="button"
@@ -106,9 +125,9 @@ const styles = StyleSheet.create({
     maxHeight: 136,
     borderRadius: 24,
     paddingHorizontal: 18,
-    paddingTop: 13,
-    paddingBottom: 13,
+    paddingTop: INPUT_VERTICAL_PADDING,
+    paddingBottom: INPUT_VERTICAL_PADDING,
     fontFamily: FONT_FAMILIES.medium,
-    fontSize: 16,
+    fontSize: TEXT_VARIANTS.body.fontSize,
   },
 });
