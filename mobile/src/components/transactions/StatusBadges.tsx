@@ -14,7 +14,7 @@ const STATUS_BADGES: Record<TransactionStatus, BadgeProps> = {
   refunded: { label: 'Refunded', tone: 'neutral' },
 };
 
-// The server retries a failed refund, so to the tenant it is only late.
+// Support retries a failed refund, so to the tenant it is only late.
 const REFUND_BADGES: Record<TransactionStatus, BadgeProps> = {
   ...STATUS_BADGES,
   pending: IN_PROGRESS_BADGE,

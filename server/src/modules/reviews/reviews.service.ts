@@ -54,7 +54,7 @@ export async function createReview(
 ): Promise<Review> {
   const booking = await findBooking(context.database, bookingId);
   if (booking?.tenantId !== author.id) throw createNotFoundError('booking');
-  // The status completed is final, so the booking needs no lock.
+  // The booking needs no lock: a review also stays when support cancels the booking later.
   if (booking.status !== 'completed') {
     throw new HttpError(
       409,
