@@ -1,12 +1,14 @@
 import { API_BASE_PATH } from '@zaure/domain/http';
 import { createApp } from '@zaure/server/app';
 import { createLogger } from '@zaure/server/lib/logger';
+import { createSmtpMailer } from '@zaure/server/lib/mailer';
 import { Router } from 'express';
 import supertest from 'supertest';
 import { expect, test } from 'vitest';
 import { signUpTenant } from '../support/accounts';
 import { getCalendarExport } from '../support/calendarSync';
 import { createVerifiedListing } from '../support/listings';
+import { startSmtpServer } from './support/smtpServer';
 import { testServer } from './support/testServer';
 
 function createLoggedApp(additionalRouter?: Router) {
@@ -68,4 +70,15 @@ test('omits the row that a database error quotes', async () => {
   await agent.get('/failure');
 
   expect(JSON.stringify(entries)).not.toContain('$argon2');
+});
+
+test('omits the recipient that an SMTP refusal quotes', async () => {
+  const { url } = await startSmtpServer({
+    onRcptTo: ({ address }, _session, respond) => respond(new Error(`<${address}> is unknown`)),
+  });
+  const mailer = createSmtpMailer(url, 'hello@zaure.example');
+
+  const delivery = mailer.send({ to: 'amaka@example.com', subject: 'Hello', text: 'Hello' });
+
+  await expect(delivery).rejects.toThrow('550 [redacted] is unknown');
 });

@@ -4,7 +4,7 @@ import { SMTPServer } from 'smtp-server';
 import { onTestFinished } from 'vitest';
 
 /** Starts an SMTP server on loopback that records its messages until the current test ends. */
-export async function startSmtpServer() {
+export async function startSmtpServer(options = {}) {
   const messages = [];
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
@@ -14,6 +14,7 @@ export async function startSmtpServer() {
       messages.push({ recipients, content: await readStream(stream) });
       acceptMessage();
     },
+    ...options,
   });
   const listener = smtpServer.listen(0, '127.0.0.1');
   await once(listener, 'listening');
