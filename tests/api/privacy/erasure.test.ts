@@ -23,6 +23,16 @@ import { listStoredFiles } from '../support/images';
 import { listNotifications } from '../support/notifications';
 import { testServer } from '../support/testServer';
 
+/** Sends `body` to an owner named displayName, erases the owner, and reads the message again. */
+async function getBodyAfterErasure(displayName: string, body: string) {
+  const listing = await createVerifiedListing({}, await signUpTenant({ displayName }));
+  const conversation = await createConversation(listing);
+  await sendMessage(conversation.tenant, conversation, body);
+  await eraseUser(listing.owner);
+  const [storedBody] = await listMessageBodies(conversation);
+  return storedBody;
+}
+
 test('ends the user’s session on HTTP and on its socket', async () => {
   const user = await signUpTenant();
   const disconnection = waitForEvent(await connectSocket(user), 'disconnect');
@@ -65,7 +75,7 @@ test('keeps the stars of the user’s review', async () => {
 
 test('keeps the other party’s messages without the user’s name', async () => {
   const conversation = await createConversation();
-  await sendMessage(conversation.tenant, conversation, 'Hi tunde, Babatunde sent me.');
+  await sendMessage(conversation.tenant, conversation, 'Hi Tunde, Babatunde sent me.');
   await sendMessage(conversation.owner, conversation, 'Welcome');
 
   await eraseUser(conversation.owner);
@@ -76,18 +86,49 @@ test('keeps the other party’s messages without the user’s name', async () =>
   ]);
 });
 
-test.each(['Yétúndé', '(Ada*[x]\\', '***='])(
+test.each(['Yétúndé', '(Ada*[x]\\', '***=Ada'])(
   'redacts the name %s as literal text',
   async (displayName) => {
-    const listing = await createVerifiedListing({}, await signUpTenant({ displayName }));
-    const conversation = await createConversation(listing);
-    await sendMessage(conversation.tenant, conversation, `Hello ${displayName}!`);
-
-    await eraseUser(listing.owner);
-
-    expect(await listMessageBodies(conversation)).toEqual(['Hello ***!']);
+    expect(await getBodyAfterErasure(displayName, `Hello ${displayName}!`)).toBe('Hello ***!');
   }
 );
+
+test.each([
+  ['Sunday Good', 'is this sunday  good?', 'is this ***?'],
+  ['TUNDE BAKARE', 'Hi Tunde', 'Hi ***'],
+  ['tunde bakare', 'MR BAKARE', 'MR ***'],
+])('redacts the name %s from "%s"', async (displayName, body, expectedBody) => {
+  expect(await getBodyAfterErasure(displayName, body)).toBe(expectedBody);
+});
+
+test.each([
+  ['Ade', 'Adeọla made it to Adeniran Street'],
+  ['Comfort Eze', 'We slept in comfort'],
+  ['Good Homes', 'Good morning. Are the homes good?'],
+  ['Sunday', 'I arrive on Sunday'],
+  ['Suite 500', 'He asked me for ₦500,000'],
+])('erasing the name %s leaves "%s" unchanged', async (displayName, body) => {
+  expect(await getBodyAfterErasure(displayName, body)).toBe(body);
+});
+
+test('keeps the user’s name in a conversation between other people', async () => {
+  const conversation = await createConversation();
+  await sendMessage(conversation.tenant, conversation, 'Hi Tunde Bakare');
+
+  await eraseUser(await signUpTenant({ displayName: 'Tunde Bakare' }));
+
+  expect(await listMessageBodies(conversation)).toEqual(['Hi Tunde Bakare']);
+});
+
+test('keeps a street searchable while another owner’s listing is on it', async () => {
+  const erasedListing = await createVerifiedListing({ address: '1 Quillon Close' });
+  const otherListing = await createVerifiedListing({ address: '2 Quillon Close' });
+
+  await eraseUser(erasedListing.owner);
+
+  const { body } = await signedOutClient.get('/listings', { query: 'Quillon Close' });
+  expect(body.items).toMatchObject([{ id: otherListing.id }]);
+});
 
 test('refuses a message to an erased user', async () => {
   const conversation = await createConversation();
