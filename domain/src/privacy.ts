@@ -25,7 +25,7 @@ export const DELETION_EFFECTS = {
   retained: {
     title: 'What stays',
     description:
-      'Bookings, payments and star ratings, under “Deleted user”. Bank details stay only until we have paid what we owe you.',
+      'Bookings, payments and star ratings, under “Deleted user”. Bank details stay only until we have paid what we owe you, and a place’s address until its guest leaves.',
   },
 };
 

@@ -2,8 +2,11 @@
 -- location, or the id of a street. Street ids start above every location id.
 CREATE TABLE streets (
   id integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (START WITH 1000000),
-  name text NOT NULL UNIQUE
+  name text NOT NULL UNIQUE,
+  -- The owner whose address first had the name, until that owner is erased.
+  owner_id uuid REFERENCES users
 );
+CREATE INDEX ON streets (owner_id);
 CREATE INDEX ON streets USING gin (name gin_trgm_ops) WITH (fastupdate = off);
 
 CREATE FUNCTION is_similar_street(street_text text, street_name text) RETURNS boolean
@@ -132,8 +135,8 @@ BEGIN
   IF cardinality(listing_ids) = 0 THEN RETURN; END IF;
 
   -- Both inserts are ordered, so concurrent transactions lock shared rows in the same order.
-  INSERT INTO streets (name)
-  SELECT DISTINCT list_street_names(address) AS name FROM listings
+  INSERT INTO streets (name, owner_id)
+  SELECT DISTINCT list_street_names(address) AS name, owner_id FROM listings
   WHERE id = ANY (listing_ids) AND status = 'verified'
   ORDER BY name
   ON CONFLICT DO NOTHING;

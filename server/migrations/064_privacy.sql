@@ -1,4 +1,5 @@
--- A row exists from the start of an erasure until its last step, which can wait for a payout.
+-- A row exists from the start of an erasure until its last step, which can wait for a payout
+-- or for the end of a guest's stay.
 CREATE TABLE pending_erasures (
   user_id uuid PRIMARY KEY REFERENCES users,
   -- When support was told about money that cannot be paid to the user.

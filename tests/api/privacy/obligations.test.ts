@@ -11,7 +11,7 @@ import {
 } from '../../support/bookings';
 import { runJobs, setClock } from '../../support/control';
 import { createVerifiedListing } from '../../support/listings';
-import { setPaymentOutcome, startPayment } from '../../support/payments';
+import { setPaymentOutcome, setRefundOutcome, startPayment } from '../../support/payments';
 import {
   addPayoutAccount,
   getReceivedKobo,
@@ -121,6 +121,30 @@ test('lets a stay in progress continue', async () => {
   expect((await reloadBooking(booking)).status).toBe('confirmed');
 });
 
+test('keeps the address and pin for a guest whose stay is in progress', async () => {
+  const listing = await createVerifiedListing({ address: '4 Allen Avenue', latitude: 6.601234 });
+
+  const booking = await eraseOwnerDuringStay(listing);
+  await runJobs();
+
+  expect(await reloadBooking(booking)).toMatchObject({
+    address: '4 Allen Avenue',
+    exactCoordinates: { latitude: 6.601234 },
+  });
+});
+
+test('erases the address and pin when a stay ends after its payout', async () => {
+  const listing = await createVerifiedListing({ address: '7 Quillon Close', latitude: 6.591234 });
+  await addPayoutAccount(listing.owner);
+  const booking = await eraseOwnerDuringStay(listing);
+  await setClock('2027-03-03T08:00:00Z');
+  await runJobs();
+
+  await completeBooking(booking);
+
+  expect(await listTablesMatching('Quillon|6[.]591234')).toEqual([]);
+});
+
 test('leaves the owner’s earnings unchanged when a past tenant is erased', async () => {
   const { owner, ...listing } = await createVerifiedListing();
   await addPayoutAccount(owner);
@@ -178,5 +202,17 @@ test('opens a ticket when the payout to an erased owner fails', async () => {
 
   expect(await listTicketBodies(listing.owner)).toEqual([
     expect.stringContaining('a payout failed'),
+  ]);
+});
+
+test('opens a ticket when the refund to an erased tenant fails', async () => {
+  const booking = await createConfirmedBooking(await createVerifiedListing());
+  await setRefundOutcome(booking.payment, 'failed');
+
+  await eraseUser(booking.tenant);
+  await runJobs();
+
+  expect(await listTicketBodies(booking.tenant)).toEqual([
+    'We owe this tenant ₦63,000, and a refund failed.',
   ]);
 });

@@ -40,7 +40,7 @@ export const PRIVACY_NOTICE: LegalDocument = {
       heading: 'How long we keep it',
       paragraphs: [
         'We keep your data while you have an account. When you choose Delete my data, in the app or on our web page, we hide your listings and requests at once and erase your data within 30 days. Until it is erased, you can change your mind.',
-        'Erasure removes your name, contact details, password, photos, saved items and everything you wrote, and cancels stays that have not started. Bookings, payments, star ratings and the log of our team’s actions stay in our records under “Deleted user”. Bank details stay only until we have paid what we owe you.',
+        'Erasure removes your name, contact details, password, photos, saved items and everything you wrote, and cancels stays that have not started. Bookings, payments, star ratings and the log of our team’s actions stay in our records under “Deleted user”. Bank details stay only until we have paid what we owe you. If a guest is staying at your place, its address stays until they leave.',
       ],
     },
     {

@@ -139,7 +139,7 @@ export const HELP_ARTICLES: HelpArticle[] = [
     paragraphs: [
       'Your listings and rental requests are hidden at once. You can withdraw the request at any time before we erase your data.',
       'Erasing removes your name, contact details, photos, saved items and everything you wrote. Your upcoming stays are cancelled under their policies, and your guests’ upcoming stays are refunded in full.',
-      'We keep booking and payment records without your name, and your bank details only until any money we owe you is paid.',
+      'We keep booking and payment records without your name, and your bank details only until any money we owe you is paid. If a guest is staying at your place, its address stays until they leave.',
     ],
   },
 ];

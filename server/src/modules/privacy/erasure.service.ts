@@ -10,18 +10,19 @@ import { getUser, lockUser, updateUser } from '../accounts/users.repository';
 import { recordAuditEntry } from '../audit/audit.service';
 import { cancelOpenInspections } from '../inspections/closing.service';
 import { deletePhotoFiles } from '../photos/photoFiles';
+import { deleteUnusedStreets, eraseListingAddresses } from './addresses.repository';
 import {
   insertPendingErasure,
   listDueDeletionRequests,
   listPendingErasures,
   lockDeletionRequest,
 } from './deletionRequests.repository';
-import { cancelUpcomingBookings, completeErasureIfPaid } from './obligations.service';
-import { deleteUnusedStreets, eraseUserRows, listOwnerPhotos } from './personalData.repository';
+import { cancelUpcomingBookings, completeErasureIfReady } from './obligations.service';
+import { eraseUserRows, listOwnerPhotos } from './personalData.repository';
 
 export const ERASE_USERS_TASK: PeriodicTask = { name: 'erase_users', run: eraseDueUsers };
 
-/** Starts the erasures that are due, and resumes those that failed or wait for a payout. */
+/** Starts the erasures that are due, and resumes those that failed or wait for a payout or a stay. */
 async function eraseDueUsers(context: ServerContext): Promise<void> {
   const { database, clock } = context;
   const latestRequestTime = addToInstant(clock.getCurrentTime(), -ERASURE_DELAY_DAYS, 'day');
@@ -73,10 +74,11 @@ async function resumeErasure(context: ServerContext, userId: string): Promise<vo
     // Files are deleted before their rows, because a retry finds the files through those rows.
     await deletePhotoFiles(photoStorage, await listOwnerPhotos(database, userId));
     if (avatarKey) await photoStorage.deleteFile(avatarKey);
-    await deleteUnusedStreets(database);
+    await deleteUnusedStreets(database, userId);
     await erasePersonalData(context, userId);
   }
-  await completeErasureIfPaid(context, userId);
+  await eraseListingAddresses(database, userId);
+  await completeErasureIfReady(context, userId);
 }
 
 function erasePersonalData({ database, clock }: ServerContext, userId: string): Promise<void> {

@@ -55,17 +55,17 @@ export function createErasureStatements(
       sql`DELETE FROM wishlist_items WHERE user_id = ${userId}`,
       sql`DELETE FROM wishlist_items WHERE listing_id IN ${listingIds}`,
     ],
-    // Bookings refer to submitted listings, whose text and pin cannot be null.
+    // Bookings refer to submitted listings, whose text cannot be null.
+    // eraseListingAddresses erases the address and the pin.
     listings: [
       sql`DELETE FROM listings WHERE owner_id = ${userId} AND status = 'draft'`,
       sql`UPDATE listings
           SET status = 'rejected', rejection_reason = ${ERASED_TEXT}, title = ${ERASED_TITLE},
-            description = ${ERASED_TEXT}, address = 'Address removed', tour_url = NULL,
-            latitude = area.latitude, longitude = area.longitude,
-            approximate_latitude = area.latitude, approximate_longitude = area.longitude
-          FROM locations area
-          WHERE owner_id = ${userId} AND area.id = location_id`,
+            description = ${ERASED_TEXT}, tour_url = NULL
+          WHERE owner_id = ${userId}`,
     ],
+    // deleteUnusedStreets has left only the streets that other owners' listings are on.
+    streets: [sql`UPDATE streets SET owner_id = NULL WHERE owner_id = ${userId}`],
 
     bookings: [
       sql`UPDATE bookings SET cancellation_note = NULL
@@ -139,13 +139,10 @@ export function createErasureStatements(
     pushTokens: [],
     refreshTokens: [],
 
-    // Erased by completeErasureIfPaid once no money is owed.
+    // Erased by completeErasureIfReady once no money is owed.
     payoutAccounts: [],
     payouts: [],
     pendingErasures: [],
-
-    // Erased by deleteUnusedStreets.
-    streets: [],
 
     // The socket adapter deletes each row after 30 seconds.
     socketIoAttachments: [],

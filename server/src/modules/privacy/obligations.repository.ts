@@ -63,5 +63,6 @@ export async function deleteBankDetails(transaction: Transaction, ownerId: strin
     .updateTable('payouts')
     .set({ destination: null })
     .where('ownerId', '=', ownerId)
+    .where('destination', 'is not', null)
     .execute();
 }

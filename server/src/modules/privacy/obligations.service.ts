@@ -6,6 +6,7 @@ import type { ServerContext } from '../../lib/context';
 import { applyCancellation } from '../bookings/cancellation.service';
 import { runWithLockedBooking, type LockedBooking } from '../bookings/transitions.service';
 import { openSystemTicket } from '../support/tickets.service';
+import { hasListingAddress } from './addresses.repository';
 import {
   deletePendingErasure,
   lockPendingErasure,
@@ -61,15 +62,19 @@ function describePaymentProblem(balance: OutstandingBalance): string | undefined
   return undefined;
 }
 
-/** Ends the erasure of userId once no money is owed. Money that cannot be paid opens one ticket. */
-export function completeErasureIfPaid(context: ServerContext, userId: string): Promise<void> {
+/**
+ * Ends the erasure of userId once no money is owed and no listing keeps its address for a guest.
+ * Money that cannot be paid opens one ticket.
+ */
+export function completeErasureIfReady(context: ServerContext, userId: string): Promise<void> {
   return context.database.transaction().execute(async (transaction) => {
     const erasure = await lockPendingErasure(transaction, userId);
     if (!erasure) return;
 
     const balance = await getOutstandingBalance(transaction, userId);
     if (balance.earningsKobo === 0) await deleteBankDetails(transaction, userId);
-    if (balance.earningsKobo + balance.refundKobo === 0) {
+    const isPaid = balance.earningsKobo + balance.refundKobo === 0;
+    if (isPaid && !(await hasListingAddress(transaction, userId))) {
       return deletePendingErasure(transaction, userId);
     }
 

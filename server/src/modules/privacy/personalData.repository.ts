@@ -33,19 +33,6 @@ export function listExportRows(
     });
 }
 
-/** Street names come from addresses, past ones too, so a name that no listing uses is deleted. */
-export function deleteUnusedStreets(database: Database): Promise<void> {
-  return database.transaction().execute(async (transaction) => {
-    // Waits for any transaction that is indexing a listing under an existing street.
-    await sql`LOCK TABLE streets IN SHARE ROW EXCLUSIVE MODE`.execute(transaction);
-    // min() reads one index entry per street, where NOT EXISTS would scan all of search_entries.
-    await sql`
-      DELETE FROM streets
-      WHERE (SELECT min(max_guests) FROM search_entries WHERE scope_id = streets.id) IS NULL
-    `.execute(transaction);
-  });
-}
-
 /** `transaction` holds the row lock of `user`. */
 export async function eraseUserRows(
   transaction: Transaction,
