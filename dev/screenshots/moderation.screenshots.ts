@@ -11,7 +11,8 @@ import { getAsAdmin, postAsAdmin } from '../../tests/support/admin';
 import { blockUser, createReport, hideReview } from '../../tests/support/moderation';
 import { eraseUser } from '../../tests/support/privacy';
 import { createRentalRequest } from '../../tests/support/rentalRequests';
-import { captureLoadingAndError, captureScreen, scenario } from './capture';
+import { getSeedListing } from '../seed/listings';
+import { captureLoadingAndError, captureScreen, scenario, scrollToElement } from './capture';
 
 async function getChatPath(tenant) {
   const { body } = await tenant.get('/conversations');
@@ -39,6 +40,24 @@ scenario('reporting', async ({ page }) => {
 
   await page.getByRole('radio', { name: 'Fake or a scam' }).click();
   await captureScreen(page, 'report');
+});
+
+scenario('reporting a listing or a review', async ({ page, server }) => {
+  const listing = await getSeedListing(server, '2-bed near the lagoon');
+  await openApp(page, { user: await signInSeedUser('amaka'), path: `listings/${listing.id}` });
+  await getButton(page, /Show all \d+ reviews/).waitFor();
+  await scrollToElement(getButton(page, 'Report this listing'));
+  await captureScreen(page, 'report-listing-button');
+
+  await pressButton(page, 'Report this listing');
+  await captureScreen(page, 'report-listing');
+
+  await restartApp(page, `listings/${listing.id}/reviews`);
+  await getButton(page, 'Report this review').first().waitFor();
+  await captureScreen(page, 'report-review-buttons');
+
+  await getButton(page, 'Report this review').first().click();
+  await captureScreen(page, 'report-review');
 });
 
 scenario('blocking', async ({ page }) => {

@@ -2,11 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { getAdmin, signUpOwner, signUpTenant } from '../../support/accounts';
 import { getAsAdmin, listAuditEntries, postAsAdmin } from '../../support/admin';
+import { createCompletedBooking } from '../../support/bookings';
 import { createDraftListing, createVerifiedListing } from '../../support/listings';
 import { createConversation, sendMessage } from '../../support/messages';
 import { createReport, listOpenReports, postReport } from '../../support/moderation';
+import { eraseUser } from '../../support/privacy';
 import { createRentalRequest } from '../../support/rentalRequests';
-import { createReviews } from '../../support/reviews';
+import { createReviews, postReview } from '../../support/reviews';
 
 test('queues a reported listing against its owner', async () => {
   const listing = await createVerifiedListing({ title: 'Flat in Ikeja' });
@@ -144,6 +146,16 @@ test('answers 404 for a decision on an unknown report', async () => {
   const response = await postAsAdmin(`/reports/${randomUUID()}/dismiss`);
 
   expect(response.status).toBe(404);
+});
+
+test('queues a reported review whose author was erased', async () => {
+  const booking = await createCompletedBooking(await createVerifiedListing());
+  const { body: review } = await postReview(booking, { starCount: 1 });
+  await eraseUser(booking.tenant);
+
+  await createReport(booking.owner, 'review', review);
+
+  expect(await listOpenReports(review)).toMatchObject([{ content: { starCount: 1, text: '' } }]);
 });
 
 test('does not let an admin dismiss a report against themselves', async () => {

@@ -3,8 +3,8 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../lib/database';
 
 /**
- * The id of the user who is responsible for `target`. It is undefined when that user was erased or
- * viewerId could never see the target.
+ * The id of the user who is responsible for `target`. It is undefined when the target was erased or
+ * viewerId could never see it.
  */
 export async function findTargetUserId(
   database: Database,
@@ -20,9 +20,10 @@ export async function findTargetUserId(
   };
   const user = await database
     .selectFrom('users')
-    .select('id')
+    .select(['id', 'erasedAt'])
     .where('id', '=', userIdQueries[type])
-    .where('erasedAt', 'is', null)
     .executeTakeFirst();
+  // The stars of a review stay public after its author is erased.
+  if (user?.erasedAt && type !== 'review') return undefined;
   return user?.id;
 }
