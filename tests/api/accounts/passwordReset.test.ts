@@ -158,6 +158,15 @@ test('refuses a sixth code in a day', async () => {
   expect(response.body.message).toContain('5 codes a day');
 });
 
+test('refuses a sixth code for an unknown account as for a known one', async () => {
+  await sendInParallel(5, () => requestResetCode('unregistered@example.com'));
+
+  const response = await requestResetCode('unregistered@example.com');
+
+  expect(response.status).toBe(429);
+  expect(response.body.message).toContain('5 codes a day');
+});
+
 test('refuses a code that was sent to a replaced email address', async () => {
   const user = await signUpTenant();
   const code = await createResetCode(user);
