@@ -7,13 +7,16 @@ import {
   pressButton,
   restartApp,
 } from '../../tests/e2e/support/app';
-import { chooseArea, confirmAndSubmit, pickPhotos } from '../../tests/e2e/support/editor';
+import {
+  chooseArea,
+  confirmAndSubmit,
+  pickPhotos,
+  UPLOAD_URL_PATTERN,
+} from '../../tests/e2e/support/editor';
 import { signInSeedUser, type TestUser } from '../../tests/support/accounts';
 import { getSuccessBody } from '../../tests/support/apiClient';
 import { createDraftListing } from '../../tests/support/listings';
 import { captureLoadingAndError, captureScreen, scenario } from './capture';
-
-const UPLOAD_URL_PATTERN = '**/listings/*/photos';
 
 async function getEditorPath(owner: TestUser, status: string) {
   const { items } = await getSuccessBody(owner.get('/owner/listings', { status }));

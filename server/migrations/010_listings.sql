@@ -89,9 +89,13 @@ CREATE TABLE photos (
   listing_id uuid NOT NULL REFERENCES listings ON DELETE CASCADE,
   position integer NOT NULL CHECK (position BETWEEN 0 AND 29),
   placeholder_hash text NOT NULL,
+  -- The upload's idempotency key, if the device sent one.
+  client_id uuid,
   -- A deferrable constraint is checked after the statement, so one UPDATE can swap positions.
   UNIQUE (listing_id, position) DEFERRABLE
 );
+CREATE UNIQUE INDEX photos_client_id_index ON photos (listing_id, client_id)
+  WHERE client_id IS NOT NULL;
 
 -- The content that an admin last verified, for comparison when the listing is pending again.
 CREATE TABLE listing_approvals (

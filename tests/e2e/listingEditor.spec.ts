@@ -9,7 +9,12 @@ import {
   pressButton,
   restartApp,
 } from './support/app';
-import { completeEditorSteps, confirmAndSubmit, pickPhotos } from './support/editor';
+import {
+  completeEditorSteps,
+  confirmAndSubmit,
+  pickPhotos,
+  UPLOAD_URL_PATTERN,
+} from './support/editor';
 import { test } from './support/fixtures';
 import { grantPosition } from './support/search';
 
@@ -38,12 +43,25 @@ test('acceptance check 2: submitting a listing with 2 photos asks for 3', async 
 
 test('retries a failed upload', async ({ page }) => {
   await openEditorStep(page, await createDraftListing(), /^Photos/);
-  await page.route('**/listings/*/photos', (route) => route.abort(), { times: 1 });
+  await page.route(UPLOAD_URL_PATTERN, (route) => route.abort(), { times: 1 });
   await pickPhotos(page, ['panorama-01']);
 
   await pressButton(page, 'Upload failed. Retry');
 
   await expect(getVisibleText(page, '1 is ready')).toBeVisible();
+});
+
+test('repeats the clientId of a failed upload in its retry', async ({ page }) => {
+  await openEditorStep(page, await createDraftListing(), /^Photos/);
+  await page.route(UPLOAD_URL_PATTERN, (route) => route.abort(), { times: 1 });
+  const failedRequest = page.waitForRequest(UPLOAD_URL_PATTERN);
+  await pickPhotos(page, ['panorama-01']);
+  const expectedUrl = (await failedRequest).url();
+  const retryResponse = page.waitForResponse(UPLOAD_URL_PATTERN);
+
+  await pressButton(page, 'Upload failed. Retry');
+
+  expect((await retryResponse).url()).toBe(expectedUrl);
 });
 
 test('sets the pin from the current position', async ({ page }) => {

@@ -14,6 +14,7 @@ const UNREADABLE_PHOTO_ERROR = {
 interface PhotoUploadRequest {
   method: 'POST' | 'PUT';
   url: string;
+  params?: object;
   /** A local URI from the photo picker. */
   photoUri: string;
   signal?: AbortSignal;
@@ -24,12 +25,13 @@ interface PhotoUploadRequest {
 /** Converts and downsizes a picked photo, then sends it as the multipart field `photo`. */
 export async function uploadPhoto<Body>(
   device: Device,
-  { method, url, photoUri, signal, onProgress }: PhotoUploadRequest
+  { method, url, params, photoUri, signal, onProgress }: PhotoUploadRequest
 ): Promise<Body> {
   const jpegUri = await convertToJpeg(photoUri).catch(() => {
     throw new RequestError(UNREADABLE_PHOTO_ERROR, 415);
   });
   return sendRequest<Body>(method, url, {
+    params,
     data: await device.createPhotoForm(jpegUri),
     // Android refuses form parts under axios's default type. The platform appends the boundary.
     headers: { 'Content-Type': 'multipart/form-data' },

@@ -1,6 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { OwnerListing } from '@zaure/domain/listingDrafts';
 import type { Photo } from '@zaure/domain/listings';
+import { randomUUID } from 'expo-crypto';
 import type { Device } from '../lib/device';
 import { RequestError } from '../lib/errors';
 import { showErrorToast } from '../lib/toasts';
@@ -21,7 +22,6 @@ const REORDER_MUTATION_KEY = ['photoOrder'];
 
 // Uploads run one at a time, so photos keep the order in which they were picked.
 let uploadQueue = Promise.resolve();
-let nextUploadId = 1;
 
 function updateCachedPhotos(listingId: string, updatePhotos: (photos: Photo[]) => Photo[]): void {
   queryClient.setQueryData<OwnerListing>(
@@ -41,6 +41,7 @@ async function sendUpload(device: Device, upload: PhotoUpload): Promise<void> {
     const photo = await uploadPhoto<Photo>(device, {
       method: 'POST',
       url: `/listings/${upload.listingId}/photos`,
+      params: { clientId: upload.id },
       photoUri: upload.photoUri,
       signal,
       onProgress: (progress) => setUploadProgress(upload.id, progress),
@@ -67,7 +68,7 @@ export function enqueueUpload(device: Device, upload: PhotoUpload): void {
 
 export function startUpload(device: Device, listingId: string, photoUri: string): void {
   const upload: PhotoUpload = {
-    id: nextUploadId++,
+    id: randomUUID(),
     listingId,
     photoUri,
     status: 'pending',

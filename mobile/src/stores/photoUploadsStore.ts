@@ -4,7 +4,8 @@ import { subscribeToSignOut } from './sessionStore';
 
 /** A listing photo that the server does not have yet. */
 export interface PhotoUpload {
-  id: number;
+  /** Sent as clientId, so that a retry cannot add the photo twice. */
+  id: string;
   listingId: string;
   photoUri: string;
   /** A failed upload can be retried. A refused one has a file that would be refused again. */
@@ -15,7 +16,7 @@ export interface PhotoUpload {
 interface PhotoUploadsState {
   uploads: PhotoUpload[];
   /** The upload being sent. It is separate so that progress re-renders only one tile. */
-  transfer?: { uploadId: number; progress: number };
+  transfer?: { uploadId: string; progress: number };
 }
 
 const usePhotoUploadsStore = create<PhotoUploadsState>(() => ({ uploads: [] }));
@@ -27,7 +28,7 @@ export function usePhotoUploads(listingId: string): PhotoUpload[] {
 }
 
 /** The sent fraction, from 0 to 1. */
-export function useUploadProgress(uploadId: number): number {
+export function useUploadProgress(uploadId: string): number {
   return usePhotoUploadsStore(({ transfer }) =>
     transfer?.uploadId === uploadId ? transfer.progress : 0
   );
@@ -37,13 +38,13 @@ export function addUpload(upload: PhotoUpload): void {
   usePhotoUploadsStore.setState(({ uploads }) => ({ uploads: [...uploads, upload] }));
 }
 
-export function setUploadStatus(uploadId: number, status: PhotoUpload['status']): void {
+export function setUploadStatus(uploadId: string, status: PhotoUpload['status']): void {
   usePhotoUploadsStore.setState(({ uploads }) => ({
     uploads: uploads.map((upload) => (upload.id === uploadId ? { ...upload, status } : upload)),
   }));
 }
 
-export function setUploadProgress(uploadId: number, progress: number): void {
+export function setUploadProgress(uploadId: string, progress: number): void {
   usePhotoUploadsStore.setState({ transfer: { uploadId, progress } });
 }
 

@@ -6,9 +6,12 @@ import {
   createVerifiedListing,
   rejectListing,
   reloadListing,
+  SMALL_PHOTO,
   uploadListingPhoto,
 } from '../../support/listings';
 import { listStoredFiles } from '../support/images';
+
+const CLIENT_ID = '6f1c2a52-8f0e-4c55-9d0b-3a7e5b1c9d24';
 
 function reorderPhotos(listing, photos) {
   const photoIds = photos.map(({ id }) => id);
@@ -21,6 +24,11 @@ function deletePhoto(listing, photo) {
 
 function uploadConcurrently(listing, uploadCount: number) {
   return Promise.all(Array.from({ length: uploadCount }, () => uploadListingPhoto(listing)));
+}
+
+function uploadWithClientId(listing) {
+  const path = `/listings/${listing.id}/photos?clientId=${CLIENT_ID}`;
+  return listing.owner.uploadPhoto(path, SMALL_PHOTO);
 }
 
 describe('adding', () => {
@@ -56,6 +64,38 @@ describe('adding', () => {
     await addPhotos(listing, 1);
 
     expect((await reloadListing(listing)).status).toBe('verified');
+  });
+});
+
+describe('repeating an upload with the same clientId', () => {
+  test('adds one photo for concurrent requests', async () => {
+    const draft = await createDraftListing();
+
+    const responses = await Promise.all([uploadWithClientId(draft), uploadWithClientId(draft)]);
+
+    const { photos } = await reloadListing(draft);
+    expect(photos).toHaveLength(1);
+    expect(responses.map(({ body }) => body)).toEqual([photos[0], photos[0]]);
+  });
+
+  test('stores no more files', async () => {
+    const draft = await createDraftListing();
+    await uploadWithClientId(draft);
+    const expectedFiles = await listStoredFiles();
+
+    await uploadWithClientId(draft);
+
+    expect(await listStoredFiles()).toEqual(expectedFiles);
+  });
+
+  test('succeeds for the thirtieth photo', async () => {
+    const draft = await createDraftListing();
+    await addPhotos(draft, 29);
+    await uploadWithClientId(draft);
+
+    const response = await uploadWithClientId(draft);
+
+    expect(response.status).toBe(201);
   });
 });
 

@@ -2,6 +2,8 @@ import type { Page } from '@playwright/test';
 import path from 'node:path';
 import { fillField, getButton, pressButton } from './app';
 
+export const UPLOAD_URL_PATTERN = /\/photos\?clientId=/;
+
 const IMAGE_DIRECTORY = path.join(import.meta.dirname, '../../../dev/seed/images');
 
 export async function chooseArea(page: Page, name: string) {

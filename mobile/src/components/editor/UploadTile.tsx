@@ -10,7 +10,7 @@ import { BrandGradient } from '../common/BrandGradient';
 import { Icon, type IconName } from '../common/Icon';
 import { RemovePhotoButton } from './RemovePhotoButton';
 
-function UploadProgress({ uploadId }: { uploadId: number }): ReactElement {
+function UploadProgress({ uploadId }: { uploadId: string }): ReactElement {
   const percent = Math.round(useUploadProgress(uploadId) * 100);
 
   return (

@@ -11,6 +11,10 @@ import type { DB, Photos } from '../../lib/database.generated';
 
 export type PhotoRow = Pick<Selectable<Photos>, 'id' | 'placeholderHash'>;
 
+export interface NewPhoto extends PhotoRow {
+  clientId?: string;
+}
+
 function buildPhotoSubquery(listingIdColumn: string): SelectQueryBuilder<DB, 'photos', PhotoRow> {
   return expressionBuilder<DB>()
     .selectFrom('photos')
@@ -35,10 +39,23 @@ export function listPhotos(database: Database, listingId: string): Promise<Photo
     .execute();
 }
 
+export function findPhotoByClientId(
+  database: Database,
+  listingId: string,
+  clientId: string
+): Promise<PhotoRow | undefined> {
+  return database
+    .selectFrom('photos')
+    .select(['id', 'placeholderHash'])
+    .where('listingId', '=', listingId)
+    .where('clientId', '=', clientId)
+    .executeTakeFirst();
+}
+
 export async function insertPhotos(
   transaction: Transaction,
   listingId: string,
-  photos: PhotoRow[],
+  photos: NewPhoto[],
   firstPosition: number
 ): Promise<void> {
   if (photos.length === 0) return;

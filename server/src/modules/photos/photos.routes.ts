@@ -1,12 +1,11 @@
 import type { Photo } from '@zaure/domain/listings';
-import { photoOrderInputSchema } from '@zaure/domain/photos';
+import { photoOrderInputSchema, photoUploadQuerySchema } from '@zaure/domain/photos';
 import { Router, type Response } from 'express';
 import type { ServerContext } from '../../lib/context';
 import { validateId, validateInput } from '../../lib/validation';
 import { authenticateRequest } from '../accounts/authentication.service';
-import { getOwnerListing } from '../listings/viewing.service';
 import { processListingPhoto } from './imagePipeline';
-import { addPhoto, assertBelowPhotoLimit, removePhoto, reorderPhotos } from './photos.service';
+import { addPhoto, assertUploadAllowed, removePhoto, reorderPhotos } from './photos.service';
 import { receivePhoto } from './photoUpload';
 
 export function createPhotosRouter(context: ServerContext): Router {
@@ -15,12 +14,13 @@ export function createPhotosRouter(context: ServerContext): Router {
   router.post('/listings/:id/photos', async (request, response: Response<Photo>) => {
     const owner = await authenticateRequest(context, request);
     const listingId = validateId(request.params.id, 'listing');
-    // addPhoto repeats both checks under the row lock; here they save decoding a refused upload.
-    const listing = await getOwnerListing(context, owner.id, listingId);
-    assertBelowPhotoLimit(listing.photos.length);
+    const { clientId } = await validateInput(photoUploadQuerySchema, request.query);
+    await assertUploadAllowed(context, owner.id, listingId, clientId);
 
     const processedPhoto = await receivePhoto(request, response, processListingPhoto);
-    response.status(201).json(await addPhoto(context, owner.id, listingId, processedPhoto));
+    response
+      .status(201)
+      .json(await addPhoto(context, owner.id, listingId, processedPhoto, clientId));
   });
 
   router.put('/listings/:id/photos/order', async (request, response) => {
