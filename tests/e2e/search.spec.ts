@@ -1,9 +1,29 @@
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { createVerifiedListing } from '../support/listings';
 import { createListingIn } from '../support/search';
 import { getButton, getVisibleText, openApp, pressButton } from './support/app';
 import { test } from './support/fixtures';
 import { applyFilters, denyLocationPermission, dragMap, submitSearchText } from './support/search';
+
+/** The oldest listing is "Last flat", which a search therefore lists last. */
+async function createListings(listingCount: number) {
+  const { owner } = await createVerifiedListing({ title: 'Last flat' });
+  await Promise.all(
+    Array.from({ length: listingCount - 1 }, () => createVerifiedListing({}, owner))
+  );
+}
+
+function getResult(page: Page, title: string) {
+  return getButton(page, new RegExp(`^Verified ${title} `));
+}
+
+async function scrollToResult(page: Page, title: string) {
+  await page.mouse.move(200, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(getResult(page, title)).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [100] });
+}
 
 test('acceptance check 3: a verified listing in Ikeja appears in a search for Ikeja', async ({
   page,
@@ -42,6 +62,28 @@ test('carries the dates of a search through to the listing', async ({ page }) =>
   await pressButton(page, /₦63,000 for 3 nights, with fees/);
 
   await expect(getVisibleText(page, '12 – 15 Feb, with fees')).toBeVisible();
+});
+
+test('loads the second page of results at the end of the first', async ({ page }) => {
+  await createListings(21);
+  await openApp(page, { path: 'search' });
+  const secondPageResponse = page.waitForResponse(/\/listings\?.*cursor=/);
+
+  await scrollToResult(page, 'Last flat');
+
+  const { items } = await (await secondPageResponse).json();
+  expect(items).toMatchObject([{ title: 'Last flat' }]);
+});
+
+test('keeps the scroll position of the list while the map is shown', async ({ page }) => {
+  await createListings(6);
+  await openApp(page, { path: 'search' });
+  await scrollToResult(page, 'Last flat');
+  await pressButton(page, 'Map');
+
+  await pressButton(page, 'List');
+
+  await expect(getResult(page, 'Last flat')).toBeInViewport();
 });
 
 test('separates a cluster on the map into its prices', async ({ page }) => {
