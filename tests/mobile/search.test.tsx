@@ -1,8 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
-import { AppState } from 'react-native';
 import { createListingIn } from '../support/search';
-import { fillField, pressButton, pressControl, renderApp } from './support/app';
+import {
+  emitForegroundEvent,
+  fillField,
+  pressButton,
+  pressControl,
+  renderApp,
+} from './support/app';
 
 const IKEJA_POSITION = { latitude: 6.5965, longitude: 3.342 };
 
@@ -24,11 +29,6 @@ async function enterSearchText(text) {
 async function submitSearchText(text) {
   await enterSearchText(text);
   await act(async () => fireEvent(screen.getByLabelText('Area, LGA or city'), 'submitEditing'));
-}
-
-async function emitForegroundEvent() {
-  const subscriptions = jest.mocked(AppState.addEventListener).mock.calls;
-  await act(async () => subscriptions.forEach(([, listener]) => listener('active')));
 }
 
 function listResultTitles() {

@@ -1,6 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
 import { create as createAxios } from 'axios';
+import { AppState } from 'react-native';
 import { selectIsOnline, useConnectionStore } from '../stores/connectionStore';
 
 const RETRY_INTERVAL_MS = 3_000;
@@ -33,12 +34,17 @@ export function startConnectionMonitor(serverUrl: string): () => void {
     useConnectionStore.setState({ isNetworkConnected: isConnected !== false });
     if (isConnected) void checkServerHealth();
   });
+  // NetInfo gets no event for a network change that happens while the app is in the background.
+  const appStateSubscription = AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') void NetInfo.refresh();
+  });
   const retryTimer = setInterval(() => {
     if (!useConnectionStore.getState().isServerReachable) void checkServerHealth();
   }, RETRY_INTERVAL_MS);
 
   return () => {
     clearInterval(retryTimer);
+    appStateSubscription.remove();
     unsubscribeFromNetInfo();
     unsubscribeFromStore();
   };

@@ -10,10 +10,15 @@ import { nativePush } from './nativePush';
 import { NativeWebPage } from './NativeWebPage';
 import { shareNativeFile } from './shareNativeFile';
 
+// With the default, iOS refuses to store tokens whose refresh finishes after the phone locks.
+const TOKEN_STORAGE_OPTIONS: SecureStore.SecureStoreOptions = {
+  keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+};
+
 export const nativeDevice: Device = {
   tokenStorage: {
     getItem: SecureStore.getItemAsync,
-    setItem: SecureStore.setItemAsync,
+    setItem: (key, value) => SecureStore.setItemAsync(key, value, TOKEN_STORAGE_OPTIONS),
     removeItem: SecureStore.deleteItemAsync,
   },
   shareFile: shareNativeFile,

@@ -8,7 +8,7 @@ import { nativeDevice } from '@zaure/mobile/src/native/nativeDevice';
 import * as SecureStore from 'expo-secure-store';
 import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { Linking } from 'react-native';
+import { AppState, Linking } from 'react-native';
 import { setServerUrl, getServerUrl } from '../../support/apiClient';
 import { createStoredState, type LaunchOptions } from '../../support/appState';
 import { setClock, TEST_START_TIME } from '../../support/control';
@@ -78,7 +78,33 @@ export async function fillField(label: string, text: string) {
   await act(async () => fireEvent.changeText(field, text));
 }
 
-export async function setNetworkConnected(isConnected: boolean) {
+export function emitNetworkState(isConnected: boolean) {
   const [listener] = jest.mocked(NetInfo.addEventListener).mock.lastCall;
-  await act(async () => listener({ isConnected }));
+  listener({ isConnected });
+}
+
+export async function setNetworkConnected(isConnected: boolean) {
+  await act(async () => emitNetworkState(isConnected));
+}
+
+export async function emitForegroundEvent() {
+  const subscriptions = jest.mocked(AppState.addEventListener).mock.calls;
+  await act(async () => subscriptions.forEach(([, listener]) => listener('active')));
+}
+
+export async function emitLinkEvent(path: string) {
+  const [, listener] = jest.mocked(Linking.addEventListener).mock.lastCall;
+  await act(async () => listener({ url: `zaure://${path}` }));
+}
+
+/** Jest computes no layout, and a sheet animates open or closed only once it has one. */
+export async function emitLayoutEvents() {
+  const event = { nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 844 } } };
+  const hostViews = screen.root.findAll(({ type }) => typeof type === 'string');
+  await act(async () => {
+    for (const { props } of hostViews) {
+      props.onLayout?.(event);
+      props.onContentSizeChange?.(390, 844);
+    }
+  });
 }
