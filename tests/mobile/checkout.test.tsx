@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import NetInfo from '@react-native-community/netinfo';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 import { Linking } from 'react-native';
 import { signUpTenant } from '../support/accounts';
@@ -12,7 +13,17 @@ import { setClock } from '../support/control';
 import { createVerifiedListing, verifyListing } from '../support/listings';
 import { setPaymentOutcome, startPayment } from '../support/payments';
 import { getPendingPayment } from '../support/pendingPayment';
-import { fillField, pressButton, pressControl, renderApp } from './support/app';
+import {
+  emitForegroundEvent,
+  emitLayoutEvents,
+  emitLinkEvent,
+  emitNetworkState,
+  fillField,
+  pressButton,
+  pressControl,
+  renderApp,
+  setNetworkConnected,
+} from './support/app';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
@@ -124,6 +135,65 @@ describe('payment sheet', () => {
     await setPaymentOutcome(payment, 'failed', { shouldDeliverWebhook: false });
 
     expect(await screen.findByRole('button', { name: 'Try again' })).toBeEnabled();
+  });
+
+  test('keeps the card page mounted while the provider times out', async () => {
+    const { booking, payment } = await createBookingWithPayment('card');
+    await openBooking(booking);
+    const cardPage = await screen.findByTestId('web-view');
+
+    await setPaymentOutcome(payment, 'timeout');
+    await screen.findByText('Checking your payment');
+
+    expect(cardPage).toBeOnTheScreen();
+  });
+
+  test.each(['contentProcessDidTerminate', 'renderProcessGone'])(
+    'offers to reload the card page after %s',
+    async (eventName) => {
+      const { booking } = await createBookingWithPayment('card');
+      await openBooking(booking);
+
+      fireEvent(await screen.findByTestId('web-view'), eventName);
+
+      expect(await screen.findByText('Card payment did not load')).toBeOnTheScreen();
+    }
+  );
+
+  test('closes when a link opens another screen', async () => {
+    const { booking } = await createBookingWithPayment('card');
+    await openBooking(booking);
+    const sheetTitle = await screen.findByText('Pay by card');
+    await emitLayoutEvents();
+
+    await emitLinkEvent('terms');
+
+    await waitFor(() => expect(sheetTitle).not.toBeOnTheScreen());
+  });
+
+  test('closes when the payment succeeds before its first layout', async () => {
+    const { booking, payment } = await createBookingWithPayment('bank_transfer');
+    await openBooking(booking);
+    const sheetTitle = await screen.findByText('Pay by bank transfer');
+
+    await setPaymentOutcome(payment, 'succeeded');
+    await screen.findByText('You’re booked');
+    await emitLayoutEvents();
+
+    await waitFor(() => expect(sheetTitle).not.toBeOnTheScreen());
+  });
+
+  test('finds a transfer after the network returned in the background', async () => {
+    const { booking, payment } = await createBookingWithPayment('bank_transfer');
+    await openBooking(booking);
+    await screen.findByText('Waiting for your transfer');
+    await setNetworkConnected(false);
+    await setPaymentOutcome(payment, 'succeeded');
+    jest.mocked(NetInfo.refresh).mockImplementationOnce(async () => emitNetworkState(true));
+
+    await emitForegroundEvent();
+
+    expect(await screen.findByRole('heading', { name: 'You’re booked' })).toBeOnTheScreen();
   });
 
   test('returns to checkout with the same stay after the hold expires', async () => {

@@ -9,11 +9,13 @@ export function NativeWebPage({ url, title, onLoad, onError }: WebPageProps): Re
       source={{ uri: url }}
       accessibilityLabel={title}
       incognito
-      nestedScrollEnabled
       allowsInlineMediaPlayback
       onLoad={() => onLoad()}
       onError={() => onError()}
       onHttpError={() => onError()}
+      // The system can end the page's process while the app is in the background, leaving it blank.
+      onContentProcessDidTerminate={() => onError()}
+      onRenderProcessGone={() => onError()}
     />
   );
 }

@@ -4,6 +4,7 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
+import { useNavigation } from '@react-navigation/native';
 import {
   createContext,
   useEffect,
@@ -33,6 +34,8 @@ interface SheetProps {
   children: ReactNode;
   /** Fills the screen and pins the title and the footer. Otherwise the sheet fits its content. */
   isFullHeight?: boolean;
+  /** False when a full-height sheet's content scrolls itself. Only the handle then drags it. */
+  isScrollable?: boolean;
   /** The main action of a full-height sheet. */
   footer?: ReactNode;
 }
@@ -51,17 +54,15 @@ export function Sheet({
   headerAction,
   children,
   isFullHeight = false,
+  isScrollable = true,
   footer,
 }: SheetProps): ReactElement {
+  const navigation = useNavigation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
-
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
+  const closeSheet = useEffectEvent(() => onClose());
 
   useEffect(() => {
     if (!isOpen) return;
@@ -69,9 +70,10 @@ export function Sheet({
     Keyboard.dismiss();
     modal?.present();
     isPresentedRef.current = true;
-    const backSubscription = BackHandler.addEventListener('hardwareBackPress', () =>
-      handleBackPress()
-    );
+    const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      closeSheet();
+      return true;
+    });
 
     return () => {
       backSubscription.remove();
@@ -80,6 +82,17 @@ export function Sheet({
       isPresentedRef.current = false;
     };
   }, [isOpen]);
+
+  // The portal would cover the screen that a link or a tapped push opens.
+  useEffect(() => {
+    if (!isOpen) return;
+    return navigation.addListener('blur', () => closeSheet());
+  }, [isOpen, navigation]);
+
+  function handleSnap(snapIndex: number): void {
+    // A modal ignores dismiss() until its first layout, and then opens although isOpen is false.
+    if (snapIndex >= 0 && !isPresentedRef.current) modalRef.current?.dismiss();
+  }
 
   function handleDismiss(): void {
     // A dismissal that isOpen caused is not reported: the caller may have opened another sheet.
@@ -106,20 +119,28 @@ export function Sheet({
       topInset={insets.top + 12}
       snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
       enableDynamicSizing={!isFullHeight}
+      enableContentPanningGesture={isScrollable}
       keyboardBlurBehavior="restore"
       animationConfigs={ANIMATION_CONFIG}
       backdropComponent={SheetBackdrop}
       backgroundStyle={{ backgroundColor: palette.surface, borderRadius: 24 }}
       handleIndicatorStyle={{ backgroundColor: palette.border, width: 44 }}
+      onChange={handleSnap}
       onDismiss={handleDismiss}>
       <IsInSheetContext value>
         {isFullHeight && header}
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          {!isFullHeight && header}
-          <View style={{ paddingBottom: footer ? 24 : insets.bottom + 16 }} className="gap-4 px-6">
-            {children}
-          </View>
-        </BottomSheetScrollView>
+        {isScrollable ? (
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            {!isFullHeight && header}
+            <View
+              style={{ paddingBottom: footer ? 24 : insets.bottom + 16 }}
+              className="gap-4 px-6">
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        ) : (
+          <View className="flex-1">{children}</View>
+        )}
         {footer && <ScreenFooter>{footer}</ScreenFooter>}
       </IsInSheetContext>
     </BottomSheetModal>

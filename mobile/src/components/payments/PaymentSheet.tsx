@@ -5,13 +5,14 @@ import { usePolledPayment } from '../../api/payments';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { PillButton } from '../common/PillButton';
 import { Sheet } from '../common/Sheet';
+import { CardPaymentSheet } from './CardPaymentSheet';
 import { HoldCountdown } from './HoldCountdown';
 import { PaymentAttempt } from './PaymentAttempt';
 import { PAYMENT_METHOD_DISPLAY } from './paymentLabels';
 import { PaymentMethodForm } from './PaymentMethodForm';
 import { PaymentOutcome } from './PaymentOutcome';
 import { getPaymentStep, type PaymentStep } from './paymentStep';
-import { WaitingStatus } from './WaitingStatus';
+import { UnknownOutcome } from './UnknownOutcome';
 
 const STEP_TITLES = {
   choosing: 'Choose how to pay',
@@ -40,9 +41,22 @@ export function PaymentSheet({
 }: PaymentSheetProps): ReactElement {
   const payment = usePolledPayment(booking);
   const step = getPaymentStep(booking, payment, useCurrentTime(1_000));
+  const sheetProps = { isOpen, onClose, title: getStepTitle(step) };
+  const isAttemptInProgress = step.name === 'paying' || step.name === 'checking';
 
+  if (isAttemptInProgress && payment?.instructions?.method === 'card') {
+    return (
+      <CardPaymentSheet
+        {...sheetProps}
+        booking={booking}
+        payment={payment}
+        checkoutUrl={payment.instructions.checkoutUrl}
+        isChecking={step.name === 'checking'}
+      />
+    );
+  }
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={getStepTitle(step)}>
+    <Sheet {...sheetProps}>
       {(step.name === 'choosing' || step.name === 'paying') && (
         <View className="-mt-3 items-start">
           <HoldCountdown booking={booking} />
@@ -52,13 +66,7 @@ export function PaymentSheet({
       {step.name === 'paying' && (
         <PaymentAttempt payment={step.payment} instructions={step.instructions} />
       )}
-      {step.name === 'checking' && (
-        <PaymentOutcome
-          icon="shield-checkmark"
-          message="Please do not pay again. If the money left your account, it counts for this booking. If not, you can try again here.">
-          <WaitingStatus title="Waiting for your bank" />
-        </PaymentOutcome>
-      )}
+      {step.name === 'checking' && <UnknownOutcome />}
       {step.name === 'expired' && (
         <PaymentOutcome
           icon="hourglass"
