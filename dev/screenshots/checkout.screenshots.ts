@@ -52,6 +52,25 @@ scenario('checkout and payment', async ({ page }) => {
   await captureScreen(page, 'booking-paid');
 });
 
+scenario('checkout with a card that times out', async ({ page }) => {
+  const listing = await getShowcaseListing('2-bed near the lagoon');
+  await openCheckout(page, listing, await signInSeedUser('amaka'), FREE_RANGE);
+  await pressButton(page, /^Pay ₦/);
+  await pressButton(page, 'Pay by card');
+  await submitCard(page, 'timeout');
+  await page.getByText('Checking your payment').waitFor();
+  await captureScreen(page, 'payment-card-checking');
+});
+
+scenario('checkout without a payment provider', async ({ page, server }) => {
+  const listing = await getShowcaseListing('2-bed near the lagoon');
+  await openCheckout(page, listing, await signInSeedUser('amaka'), FREE_RANGE);
+  server.context.paymentProvider = undefined;
+  await pressButton(page, /^Pay ₦/);
+  await page.getByText('We cannot take payments').waitFor();
+  await captureScreen(page, 'checkout-payments-unavailable');
+});
+
 scenario('checkout by USSD', async ({ page }) => {
   const listing = await getFirstResult({ type: 'shortlet', priceUnit: 'night', sort: 'price_asc' });
   await openCheckout(page, listing, await signInSeedUser('amaka'), FREE_RANGE);

@@ -38,6 +38,18 @@ test('acceptance check 5: the second tenant to pay for the same dates is refused
   await expect(page.getByRole('alert')).toContainText('Those dates were just taken.');
 });
 
+test('explains that payments are unavailable without a provider', async ({ page, server }) => {
+  await openCheckout(page, await createVerifiedListing(), await signUpTenant());
+  server.context.paymentProvider = undefined;
+
+  await pressButton(page, 'Pay ₦63,000');
+
+  await expect(page.getByRole('alert')).toContainText(
+    'We cannot take payments right now. You have not been charged.'
+  );
+  await expect(page.getByRole('button', { name: 'Pay ₦63,000' })).toBeEnabled();
+});
+
 test('confirms the booking with a second card after the first is refused', async ({ page }) => {
   await openCheckout(page, await createVerifiedListing(), await signUpTenant());
   await pressButton(page, 'Pay ₦63,000');
