@@ -6,11 +6,13 @@ import {
   reloadBooking,
   requestCancellation,
 } from '../../support/bookings';
+import { addFeed, formatCalendar, formatStay } from '../../support/calendarSync';
 import { listPushes, runJobs, setClock } from '../../support/control';
 import { createVerifiedListing } from '../../support/listings';
 import { getRefundedKobo, setPaymentOutcome, startPayment } from '../../support/payments';
 
 const MINUTE_22 = '2027-02-01T08:22:00Z';
+const ONE_NIGHT_FEED = formatCalendar(formatStay('20270302', '20270303'));
 
 let listing;
 let booking;
@@ -74,6 +76,8 @@ test("starts the owner's 48 hours when late money for an apartment arrives", asy
 test.each([
   ['another tenant took a night', () => createPendingBooking(listing, { startDate: '2027-03-03' })],
   ['the owner blocked a night', () => blockDates(listing, ['2027-03-02'])],
+  ['another site booked a night', () => addFeed(listing, ONE_NIGHT_FEED)],
+  ['the owner paused the listing', () => listing.owner.post(`/listings/${listing.id}/pause`)],
   ['the tenant cancelled', () => requestCancellation(booking.tenant, booking)],
   ['the start date passed', () => expireHolds('2027-03-02T08:00:00Z')],
 ])('refunds late money once after %s', async (_name, loseDates) => {

@@ -1,6 +1,7 @@
-import { calculateResponseDeadline } from '@zaure/domain/bookingTransitions';
+import { calculateResponseDeadline, isHoldLive } from '@zaure/domain/bookingTransitions';
 import { getLagosDate } from '@zaure/domain/calendarDates';
 import type { ServerContext } from '../../lib/context';
+import { listUnavailableDates } from '../availability/availability.repository';
 import { insertBookingBlocks } from '../availability/blocks.repository';
 import { notifyBookingPaid } from './bookingNotifications';
 import { releaseExpiredHolds } from './deadlines.service';
@@ -12,15 +13,16 @@ export async function reserveDatesForPayment(
   locked: LockedBooking
 ): Promise<boolean> {
   const { transaction, listing, booking, now } = locked;
-  // A hold that expired but was not released yet still has its blocks.
-  if (booking.status === 'pending_payment') return true;
+  if (isHoldLive(booking, now)) return true;
+  if (listing.status !== 'verified' || booking.startDate < getLagosDate(now)) return false;
 
-  const canReopen =
-    booking.cancellationReason === 'hold_expired' &&
-    listing.status === 'verified' &&
-    booking.startDate >= getLagosDate(now);
-  if (!canReopen) return false;
+  // An expired hold has its blocks until it is released, but a feed can have blocked its nights.
+  if (booking.status === 'pending_payment') {
+    const unavailableDates = await listUnavailableDates(transaction, listing, booking, now);
+    return unavailableDates.length === 0;
+  }
 
+  if (booking.cancellationReason !== 'hold_expired') return false;
   await releaseExpiredHolds(context, locked);
   return insertBookingBlocks(transaction, listing, booking, now);
 }
