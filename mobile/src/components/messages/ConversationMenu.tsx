@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatDateRange } from '@zaure/domain/calendarDates';
 import type { Conversation } from '@zaure/domain/messages';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { CircleButton } from '../common/CircleButton';
 import { Menu, MenuRow } from '../common/Menu';
 import { Sheet } from '../common/Sheet';
@@ -13,9 +13,6 @@ export function ConversationMenu({ conversation }: { conversation: Conversation 
   const [isOpen, setIsOpen] = useState(false);
   const [safetyAction, setSafetyAction] = useState<SafetyAction>();
   const { listing, booking, rentalRequestId } = conversation;
-
-  // The sheet is drawn above the navigator, so it would cover the screen that a row opens.
-  useEffect(() => navigation.addListener('blur', () => setIsOpen(false)), [navigation]);
 
   function selectSafetyAction(action: SafetyAction): void {
     setIsOpen(false);
