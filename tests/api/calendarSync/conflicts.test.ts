@@ -169,7 +169,10 @@ describe('after another site has read the export', () => {
 
     await syncFeed(feed, { body: formatCalendar(bookingCopy, formatStay('20270303', '20270306')) });
 
-    expect(await listAlerts()).toHaveLength(1);
+    expect(await listAlerts()).toMatchObject([
+      { payload: { title: 'Possible double booking, 1 – 4 Mar' } },
+      CHECK_REQUEST,
+    ]);
   });
 
   test.each([

@@ -1,6 +1,6 @@
 import supertest from 'supertest';
 import { expect, test } from 'vitest';
-import { signUpTenant } from '../../support/accounts';
+import { getAdmin, signUpTenant } from '../../support/accounts';
 import { suspendAccount } from '../../support/admin';
 import { getServerUrl } from '../../support/apiClient';
 import { getDeletionRequestTime } from '../../support/privacy';
@@ -46,6 +46,20 @@ test('accepts the request of a suspended user', async () => {
   const response = await submitForm(user.email, user.password);
 
   expect(response.text).toContain('Your request is logged');
+});
+
+test('opens a ticket for the request of a suspended user', async () => {
+  const admin = await getAdmin();
+  const user = await signUpTenant();
+  await suspendAccount(user);
+
+  await submitForm(user.email, user.password);
+
+  const response = await admin.get('/admin/tickets');
+  expect(response.body.items.at(-1)).toMatchObject({
+    subject: 'A suspended account asked for deletion',
+    user: { id: user.id },
+  });
 });
 
 test('escapes the identifier that it shows again', async () => {

@@ -15,6 +15,7 @@ import { enqueueEmail } from '../accounts/emails.service';
 import { toUser } from '../accounts/users.mapper';
 import { lockUser, updateUser, type UserRow } from '../accounts/users.repository';
 import { updateListingVisibility } from '../listings/visibility.service';
+import { openSystemTicket } from '../support/tickets.service';
 import { listDeletionRequests, lockPendingErasure } from './deletionRequests.repository';
 import { getOutstandingBalance, listOpenBookings } from './obligations.repository';
 
@@ -35,6 +36,13 @@ export async function requestDeletion(
       'To keep your account, open Delete my data in Profile and withdraw the request before your data is erased.',
       `If this was not you, withdraw the request, change your password and write to ${context.config.supportEmail}.`,
     ]);
+    if (user.suspendedAt) {
+      await openSystemTicket(context, transaction, {
+        userId,
+        subject: 'A suspended account asked for deletion',
+        body: `Erasure on ${formatErasureDate(now)} sends any payout that the suspension holds. Refund any guest who is owed money before then.`,
+      });
+    }
     return toDeletionRequest(context, user, now);
   });
 }
