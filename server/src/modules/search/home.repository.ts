@@ -1,11 +1,11 @@
-import type { LocationSuggestion } from '@zaure/domain/search';
+import { DEFAULT_RADIUS_KM, type HomeQuery, type LocationSuggestion } from '@zaure/domain/search';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../lib/database';
 import { prepareQuery } from '../../lib/preparedQuery';
 import { selectListingSummary, type ListingSummaryRow } from '../listings/summaries.repository';
 import { selectPopularLocations } from '../locations/matches.repository';
 import { selectCoverPhoto, type PhotoRow } from '../photos/photos.repository';
-import { ALL_LISTINGS_SCOPE_ID } from './searchQuery';
+import { ALL_LISTINGS_SCOPE_ID, createDistanceOrder } from './searchQuery';
 
 interface PopularAreaRow {
   area: LocationSuggestion;
@@ -13,19 +13,23 @@ interface PopularAreaRow {
   photo: PhotoRow | null;
 }
 
-interface NationwideCarousels {
+interface Carousels {
+  nearby: ListingSummaryRow[];
   topRated: ListingSummaryRow[];
   newest: ListingSummaryRow[];
   popularAreas: PopularAreaRow[];
 }
 
-export const CAROUSEL_SIZE = 6;
+const CAROUSEL_SIZE = 6;
 
-function selectTopListings(sortColumn: string): RawBuilder<ListingSummaryRow[]> {
+function selectCarousel(
+  order: RawBuilder<unknown>,
+  condition: RawBuilder<boolean> = sql.lit(true)
+): RawBuilder<ListingSummaryRow[]> {
   return sql`to_json(ARRAY(
     SELECT ${selectListingSummary('entry.listingId')} FROM search_entries entry
-    WHERE scope_id = ${sql.lit(ALL_LISTINGS_SCOPE_ID)}
-    ORDER BY ${sql.ref(sortColumn)} DESC, sequence_number DESC LIMIT ${sql.lit(CAROUSEL_SIZE)}
+    WHERE scope_id = ${sql.lit(ALL_LISTINGS_SCOPE_ID)} AND ${condition}
+    ORDER BY ${order} LIMIT ${sql.lit(CAROUSEL_SIZE)}
   ))`;
 }
 
@@ -40,17 +44,25 @@ function selectPopularAreas(): RawBuilder<PopularAreaRow[]> {
   ))`;
 }
 
-const queryNationwideCarousels = prepareQuery<void, NationwideCarousels>(
-  () => sql`
+const queryCarousels = prepareQuery<HomeQuery, Carousels>((bindArgument) => {
+  // The subqueries hide a missing position from the planner, which would replan for it.
+  const { sortValue: distance, indexCondition: isNearby } = createDistanceOrder(
+    sql`(SELECT ${bindArgument('latitude')}::float8)`,
+    sql`(SELECT ${bindArgument('longitude')}::float8)`,
+    DEFAULT_RADIUS_KM
+  );
+  return sql`
     SELECT
-      ${selectTopListings('ratingScore')} AS top_rated,
-      ${selectTopListings('verifiedAtMs')} AS newest,
+      ${selectCarousel(distance, isNearby)} AS nearby,
+      ${selectCarousel(sql`rating_score DESC, sequence_number DESC`)} AS top_rated,
+      ${selectCarousel(sql`verified_at_ms DESC, sequence_number DESC`)} AS newest,
       ${selectPopularAreas()} AS popular_areas
-  `
-);
+  `;
+});
 
-export async function getNationwideCarousels(database: Database): Promise<NationwideCarousels> {
-  const [carousels] = await queryNationwideCarousels(database);
-  if (!carousels) throw new Error('queryNationwideCarousels must return one row');
+/** Reads every carousel in one round trip. */
+export async function getCarousels(database: Database, position: HomeQuery): Promise<Carousels> {
+  const [carousels] = await queryCarousels(database, position);
+  if (!carousels) throw new Error('queryCarousels must return one row');
   return carousels;
 }

@@ -59,11 +59,12 @@ const ORDERS: Record<SearchSort, SearchOrder> = {
   price_desc: { ...PRICE_ORDER, direction: 'DESC' },
 };
 
-function getSearchOrder(
-  sort: SearchSort,
-  { latitude, longitude, radiusKm }: SearchFilters
+/** Nearest first, within radiusKm of the position. */
+export function createDistanceOrder(
+  latitude: RawBuilder<unknown>,
+  longitude: RawBuilder<unknown>,
+  radiusKm: number
 ): SearchOrder {
-  if (sort !== 'recommended' || radiusKm === undefined) return ORDERS[sort];
   const pin = sql`project_coordinates(entry.latitude, entry.longitude)`;
   const center = sql`project_coordinates(${latitude}, ${longitude})`;
   return {
@@ -72,6 +73,14 @@ function getSearchOrder(
     direction: 'ASC',
     indexCondition: sql`${pin} <@ circle(${center}, ${radiusKm} / cos(radians(${latitude})))`,
   };
+}
+
+function getSearchOrder(
+  sort: SearchSort,
+  { latitude, longitude, radiusKm }: SearchFilters
+): SearchOrder {
+  if (sort !== 'recommended' || radiusKm === undefined) return ORDERS[sort];
+  return createDistanceOrder(sql.val(latitude), sql.val(longitude), radiusKm);
 }
 
 function followsKeyset(order: SearchOrder, keyset: SearchKeyset): RawBuilder<boolean> {
