@@ -7,6 +7,7 @@ import { createHealthRouter } from './health.routes';
 import type { ServerContext } from './lib/context';
 import { handleError } from './lib/errorHandler';
 import { createNotFoundError } from './lib/httpError';
+import { sendJson } from './lib/jsonResponse';
 import { MEDIA_PATH } from './lib/photoStorage';
 import { createRequestLogger } from './lib/requestLogger';
 import { createApiRouter, createSiteRouter } from './routes';
@@ -15,6 +16,7 @@ export function createApp(context: ServerContext, additionalRouter?: Router): Ex
   const app = express();
   app.set('trust proxy', context.config.trustedProxyCount);
   app.disable('etag');
+  app.response.json = sendJson;
   app.use(createRequestLogger(context.logger));
   if (additionalRouter) app.use(additionalRouter);
 
