@@ -6,6 +6,6 @@ CREATE TABLE hidden_listings (
 );
 CREATE INDEX ON hidden_listings (owner_id);
 
--- GIN rather than GiST, which reads its whole index for a name that has few matches.
-CREATE INDEX users_name_index ON users USING gin (normalize_search_text(display_name) gin_trgm_ops)
-  WITH (fastupdate = off);
+-- Indexes words rather than trigrams, whose posting lists grow with the number of users.
+CREATE INDEX users_name_index ON users
+  USING gin (to_tsvector('simple', normalize_search_text(display_name))) WITH (fastupdate = off);

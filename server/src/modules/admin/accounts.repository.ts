@@ -44,13 +44,17 @@ export function findAccount(
   return selectAccounts(database).where(column, '=', value).executeTakeFirst();
 }
 
-/** Ignores case, accents and word order, and accepts part of a name. Closest first. */
+/** Ignores case, accents and word order, and accepts the start of each word. Closest first. */
 export function listAccountsByName(database: Database, nameText: string): Promise<AccountRow[]> {
   const searchedName = sql`normalize_search_text(${nameText})`;
   const storedName = sql`normalize_search_text(display_name)`;
+  // searchedName has only letters, digits and single spaces: 'ada obi' becomes 'ada:* & obi:*'.
+  const prefixQuery = sql`replace(nullif(${searchedName}, ''), ' ', ':* & ') || ':*'`;
 
   return selectAccounts(database)
-    .where(sql<boolean>`${storedName} %> ${searchedName}`)
+    .where(
+      sql<boolean>`to_tsvector('simple', ${storedName}) @@ to_tsquery('simple', ${prefixQuery})`
+    )
     .where('erasedAt', 'is', null)
     .orderBy(sql`${storedName} <->> ${searchedName}`)
     .limit(MAX_LOOKUP_ACCOUNT_COUNT)
