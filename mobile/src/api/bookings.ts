@@ -17,9 +17,9 @@ import type { Page } from '@zaure/domain/pagination';
 import { useLayoutEffect } from 'react';
 import { hasErrorCode } from '../lib/errors';
 import { showErrorToast } from '../lib/toasts';
-import { useCurrentUser } from '../stores/sessionStore';
+import { useIsSignedIn } from '../stores/sessionStore';
 import { sendRequest } from './httpClient';
-import { usePagedQuery, type PagedQuery } from './pagination';
+import { listLoadedItems, usePagedQuery, type PagedQuery } from './pagination';
 import { invalidateResources, queryClient } from './queryClient';
 
 const UNPAID_REFETCH_INTERVAL_MS = 10_000;
@@ -47,7 +47,7 @@ export function useBookingsQuery(
     queryKey: ['bookings', 'list', role, segment],
     url: '/bookings',
     params: { role, segment },
-    enabled: useCurrentUser() !== undefined,
+    enabled: useIsSignedIn(),
     meta: { persist: true },
   });
 }
@@ -64,7 +64,7 @@ function copyBookingFromLists(bookingId: string): void {
   });
 
   for (const [listKey, list] of lists) {
-    const booking = list?.pages.flatMap((page) => page.items).find(({ id }) => id === bookingId);
+    const booking = listLoadedItems(list).find(({ id }) => id === bookingId);
     const updatedAt = queryClient.getQueryState(listKey)?.dataUpdatedAt ?? 0;
     const detailUpdatedAt = queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
     if (booking && updatedAt > detailUpdatedAt)

@@ -5,7 +5,7 @@ type StoredQuery = DehydratedState['queries'][number];
 
 // Android cannot read back an async storage value above 2 MB.
 const MAX_PERSISTED_LENGTH = 1_000_000;
-// Browsing fills the storage, and must not evict the address of a booked stay.
+// Search results reach MAX_PERSISTED_LENGTH first, and must not evict a booking's address.
 const PRIORITY_RESOURCE_NAMES: unknown[] = ['bookings', 'inspections', 'wishlist'];
 
 function getPriority({ queryKey }: StoredQuery): number {

@@ -8,7 +8,7 @@ const RETRY_INTERVAL_MS = 3_000;
 const healthClient = createAxios({ timeout: 6_000 });
 let isCheckInProgress = false;
 
-/** Records whether the server answers in time. One failed request alone does not mean offline. */
+/** Sets isServerReachable from /health, since one failed request alone does not mean offline. */
 export async function checkServerHealth(): Promise<void> {
   if (isCheckInProgress) return;
   isCheckInProgress = true;

@@ -9,9 +9,9 @@ import {
 import type { Conversation, ConversationInput, UnreadMessageCount } from '@zaure/domain/messages';
 import type { Page } from '@zaure/domain/pagination';
 import { showErrorToast } from '../lib/toasts';
-import { useCurrentUser } from '../stores/sessionStore';
+import { useIsSignedIn } from '../stores/sessionStore';
 import { sendRequest } from './httpClient';
-import { usePagedQuery, type PagedQuery } from './pagination';
+import { listLoadedItems, usePagedQuery, type PagedQuery } from './pagination';
 import { queryClient } from './queryClient';
 
 /** An open chat refetches at this interval, since a socket event can be lost. */
@@ -28,7 +28,7 @@ export function useInboxQuery(): PagedQuery<Page<Conversation>> {
   return usePagedQuery({
     queryKey: INBOX_LIST_KEY,
     url: '/conversations',
-    enabled: useCurrentUser() !== undefined,
+    enabled: useIsSignedIn(),
     meta: { persist: true },
   });
 }
@@ -38,7 +38,7 @@ export function useUnreadMessageCount(): number {
   const { data, isEnabled } = useQuery({
     queryKey: [...INBOX_KEY, 'unreadCount'],
     queryFn: () => sendRequest<UnreadMessageCount>('GET', '/conversations/unread-count'),
-    enabled: useCurrentUser() !== undefined,
+    enabled: useIsSignedIn(),
     meta: { persist: true, isSilent: true },
   });
   return isEnabled && data ? data.unreadCount : 0;
@@ -55,10 +55,7 @@ export function listCachedConversations(): Conversation[] {
     queryKey: ['conversations', 'detail'],
   });
   const inbox = queryClient.getQueryData<InfiniteData<Page<Conversation>>>(INBOX_LIST_KEY);
-  return [
-    ...details.flatMap(([, conversation]) => conversation ?? []),
-    ...(inbox?.pages.flatMap((page) => page.items) ?? []),
-  ];
+  return [...details.flatMap(([, conversation]) => conversation ?? []), ...listLoadedItems(inbox)];
 }
 
 export function findCachedConversation(conversationId: string): Conversation | undefined {

@@ -26,7 +26,10 @@ export function getServerUrl(): string {
   return serverUrl;
 }
 
-async function sendOnce<Body>(config: AxiosRequestConfig, accessToken?: string): Promise<Body> {
+async function sendHttpRequest<Body>(
+  config: AxiosRequestConfig,
+  accessToken?: string
+): Promise<Body> {
   try {
     const response = await axiosClient.request<Body>({
       ...config,
@@ -49,7 +52,7 @@ async function rotateTokens(refreshToken: string): Promise<void> {
   // The user can sign out, and another can sign in, while the request is in progress.
   const isSameSession = (): boolean => getSession()?.refreshToken === refreshToken;
   try {
-    const tokens = await sendOnce<SessionTokens>({
+    const tokens = await sendHttpRequest<SessionTokens>({
       method: 'POST',
       url: '/auth/refresh',
       data: { refreshToken },
@@ -81,7 +84,7 @@ export async function sendRequest<Body = void>(
   const config = { ...options, method, url };
   const session = getSession();
   try {
-    return await sendOnce<Body>(config, session?.accessToken);
+    return await sendHttpRequest<Body>(config, session?.accessToken);
   } catch (error) {
     const isTokenRejected =
       hasErrorCode(error, 'token_expired') || hasErrorCode(error, 'unauthenticated');
@@ -90,6 +93,6 @@ export async function sendRequest<Body = void>(
     await refreshAccessToken(session.accessToken);
     const refreshedSession = getSession();
     const isSameUser = refreshedSession?.user.id === session.user.id;
-    return sendOnce<Body>(config, isSameUser ? refreshedSession.accessToken : undefined);
+    return sendHttpRequest<Body>(config, isSameUser ? refreshedSession.accessToken : undefined);
   }
 }

@@ -21,10 +21,10 @@ import type { ListingEvent } from '@zaure/domain/socketEvents';
 import { useEffect } from 'react';
 import { playSuccessHaptic } from '../lib/haptics';
 import { showErrorToast, showToast } from '../lib/toasts';
-import { useCurrentUser } from '../stores/sessionStore';
+import { useIsSignedIn } from '../stores/sessionStore';
 import { CHAT_REFETCH_INTERVAL_MS } from './conversations';
 import { sendRequest } from './httpClient';
-import { usePagedQuery, type PagedQuery } from './pagination';
+import { listLoadedItems, usePagedQuery, type PagedQuery } from './pagination';
 import { invalidateResources, queryClient } from './queryClient';
 import { useConnectedSocket } from './socket';
 
@@ -55,7 +55,7 @@ function findCachedInspection(inspectionId: string): Inspection | undefined {
     .flatMap(([, data]) => data?.inspection ?? []);
   const listed = queryClient
     .getQueriesData<InfiniteData<Page<Inspection>>>({ queryKey: ['inspections', 'list'] })
-    .flatMap(([, data]) => data?.pages.flatMap((page) => page.items) ?? []);
+    .flatMap(([, data]) => listLoadedItems(data));
   return [...latest, ...listed].find(({ id }) => id === inspectionId);
 }
 
@@ -64,7 +64,7 @@ export function useInspectionQuery(inspectionId: string): UseQueryResult<Inspect
     queryKey: getDetailQueryKey(inspectionId),
     queryFn: ({ signal }) =>
       sendRequest<Inspection>('GET', `/inspections/${inspectionId}`, { signal }),
-    // A tenant on the way can be offline, and still needs the address.
+    // initialData makes the address readable offline when this query was never fetched.
     initialData: () => findCachedInspection(inspectionId),
     initialDataUpdatedAt: 0,
     meta: { persist: true },
@@ -93,7 +93,7 @@ export function useInspectionsQuery(
     queryKey: ['inspections', 'list', role, segment],
     url: '/inspections',
     params: { role, segment },
-    enabled: useCurrentUser() !== undefined,
+    enabled: useIsSignedIn(),
     meta: { persist: true },
   });
 }

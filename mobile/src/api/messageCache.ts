@@ -1,6 +1,7 @@
 import type { InfiniteData, QueryKey } from '@tanstack/react-query';
 import type { Message, ReadReceipt } from '@zaure/domain/messages';
 import type { Page } from '@zaure/domain/pagination';
+import { listLoadedItems } from './pagination';
 import { queryClient } from './queryClient';
 
 type MessageHistory = InfiniteData<Page<Message>>;
@@ -76,5 +77,5 @@ export function evictOlderMessages(conversationId: string): void {
 /** Newest first. */
 export function listCachedMessages(conversationId: string): Message[] {
   const history = queryClient.getQueryData<MessageHistory>(getMessagesKey(conversationId));
-  return history?.pages.flatMap((page) => page.items) ?? [];
+  return listLoadedItems(history);
 }

@@ -17,14 +17,14 @@ import {
 import type { Page } from '@zaure/domain/pagination';
 import { useEffect } from 'react';
 import { showErrorToast } from '../lib/toasts';
-import { useCurrentUser } from '../stores/sessionStore';
+import { useIsSignedIn } from '../stores/sessionStore';
 import { sendRequest } from './httpClient';
 import { usePagedQuery, type PagedQuery } from './pagination';
 import { invalidateResources, queryClient } from './queryClient';
 import { useConnectedSocket } from './socket';
 
 const PUSH_PREFERENCES_KEY = ['me', 'pushPreferences'];
-const MONEY_RESOURCES = [
+const PAYMENT_RESOURCES = [
   'bookings',
   'payments',
   'payouts',
@@ -35,8 +35,8 @@ const MONEY_RESOURCES = [
 
 /** The resources that the event behind a notification can have changed. */
 const RESOURCES_BY_CATEGORY: Record<NotificationCategory, string[]> = {
-  bookings: [...MONEY_RESOURCES, 'availability', 'listings', 'conversations'],
-  payments: MONEY_RESOURCES,
+  bookings: [...PAYMENT_RESOURCES, 'availability', 'listings', 'conversations'],
+  payments: PAYMENT_RESOURCES,
   messages: ['conversations', 'rentalRequests'],
   listings: ['ownerListings', 'listings', 'reviews', 'availability', 'dashboard'],
   saved_searches: ['savedSearches', 'home'],
@@ -53,7 +53,7 @@ export function useNotificationsQuery(): PagedQuery<Page<Notification>> {
 
 /** Zero while signed out. */
 export function useUnreadNotificationCount(): number {
-  const isSignedIn = useCurrentUser() !== undefined;
+  const isSignedIn = useIsSignedIn();
   const { data } = useQuery({
     queryKey: ['notifications', 'unreadCount'],
     queryFn: () => sendRequest<UnreadNotificationCount>('GET', '/notifications/unread-count'),

@@ -37,7 +37,7 @@ export function invalidateListings(): Promise<void> {
   );
 }
 
-function storeListing(listing: OwnerListing): void {
+function cacheListing(listing: OwnerListing): void {
   queryClient.setQueryData(getOwnerListingKey(listing.id), listing);
   void invalidateListings();
 }
@@ -68,7 +68,7 @@ export function useCreateListingMutation(): UseMutationResult<OwnerListing, Erro
   return useMutation({
     mutationFn: (input) => sendRequest<OwnerListing>('POST', '/listings', { data: input }),
     onSuccess(listing) {
-      storeListing(listing);
+      cacheListing(listing);
       // The first listing adds the owner role.
       void invalidateResources('me');
     },
@@ -81,7 +81,7 @@ export function useUpdateListingMutation(): UseMutationResult<OwnerListing, Erro
     scope: { id: 'listingUpdate' },
     mutationFn: ({ listingId, input }) =>
       sendRequest<OwnerListing>('PATCH', `/listings/${listingId}`, { data: input }),
-    onSuccess: storeListing,
+    onSuccess: cacheListing,
   });
 }
 
@@ -93,7 +93,7 @@ export function useSubmitListingMutation(): UseMutationResult<
   return useMutation({
     mutationFn: ({ listingId, ...data }) =>
       sendRequest<OwnerListing>('POST', `/listings/${listingId}/submit`, { data }),
-    onSuccess: storeListing,
+    onSuccess: cacheListing,
   });
 }
 
@@ -104,7 +104,7 @@ export function useListingActionMutation(
   return useMutation({
     mutationFn: (listingId) =>
       sendRequest<OwnerListing>('POST', `/listings/${listingId}/${action}`),
-    onSuccess: storeListing,
+    onSuccess: cacheListing,
   });
 }
 

@@ -36,3 +36,8 @@ export function usePagedQuery<PageBody extends Page<unknown>>({
     getNextPageParam: (lastPage) => lastPage.nextCursor,
   });
 }
+
+/** The items of every loaded page. Empty while `data` is undefined. */
+export function listLoadedItems<Item>(data: InfiniteData<Page<Item>> | undefined): Item[] {
+  return data?.pages.flatMap((page) => page.items) ?? [];
+}

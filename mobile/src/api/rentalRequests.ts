@@ -14,10 +14,10 @@ import type {
   RentalResponse,
   RentalResponseInput,
 } from '@zaure/domain/rentalRequests';
-import { useCurrentUser } from '../stores/sessionStore';
+import { useIsSignedIn } from '../stores/sessionStore';
 import { invalidateInbox } from './conversations';
 import { sendRequest } from './httpClient';
-import { usePagedQuery, type PagedQuery } from './pagination';
+import { listLoadedItems, usePagedQuery, type PagedQuery } from './pagination';
 import { invalidateResources, queryClient } from './queryClient';
 
 const LIST_KEY = ['rentalRequests', 'list'];
@@ -29,11 +29,11 @@ function getDetailKey(rentalRequestId: string): QueryKey {
 function findListedRequest(rentalRequestId: string): RentalRequest | undefined {
   return queryClient
     .getQueriesData<InfiniteData<Page<RentalRequest>>>({ queryKey: LIST_KEY, type: 'active' })
-    .flatMap(([, list]) => list?.pages.flatMap((page) => page.items) ?? [])
+    .flatMap(([, list]) => listLoadedItems(list))
     .find(({ id }) => id === rentalRequestId);
 }
 
-function storeRentalRequest(rentalRequest: RentalRequest): void {
+function cacheRentalRequest(rentalRequest: RentalRequest): void {
   queryClient.setQueryData(getDetailKey(rentalRequest.id), rentalRequest);
   void invalidateResources('rentalRequests');
 }
@@ -52,7 +52,7 @@ export function useTenantRentalRequestsQuery(): PagedQuery<Page<RentalRequest>> 
   return usePagedQuery({
     queryKey: [...LIST_KEY, 'tenant'],
     url: '/me/rental-requests',
-    enabled: useCurrentUser() !== undefined,
+    enabled: useIsSignedIn(),
     meta: { persist: true },
   });
 }
@@ -92,7 +92,7 @@ export function useCreateRentalRequestMutation(): UseMutationResult<
 > {
   return useMutation({
     mutationFn: (input) => sendRequest<RentalRequest>('POST', '/rental-requests', { data: input }),
-    onSuccess: storeRentalRequest,
+    onSuccess: cacheRentalRequest,
   });
 }
 
@@ -102,7 +102,7 @@ export function useCloseRentalRequestMutation(
   return useMutation({
     mutationFn: () =>
       sendRequest<RentalRequest>('POST', `/rental-requests/${rentalRequestId}/close`),
-    onSuccess: storeRentalRequest,
+    onSuccess: cacheRentalRequest,
   });
 }
 

@@ -2,7 +2,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { Page } from '@zaure/domain/pagination';
 import type { SavedSearch, SavedSearchInput, SavedSearchUpdate } from '@zaure/domain/savedSearches';
 import { showErrorToast } from '../lib/toasts';
-import { useCurrentUser } from '../stores/sessionStore';
+import { useIsSignedIn } from '../stores/sessionStore';
 import { sendRequest } from './httpClient';
 import { usePagedQuery, type PagedQuery } from './pagination';
 import { invalidateResources } from './queryClient';
@@ -11,7 +11,7 @@ export function useSavedSearchesQuery(): PagedQuery<Page<SavedSearch>> {
   return usePagedQuery({
     queryKey: ['savedSearches'],
     url: '/saved-searches',
-    enabled: useCurrentUser() !== undefined,
+    enabled: useIsSignedIn(),
     meta: { persist: true },
   });
 }

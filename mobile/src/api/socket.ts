@@ -48,7 +48,7 @@ export function startSocket(serverUrl: string): () => void {
   }
 
   function handleConnectionLoss(): void {
-    // Socket.IO retries a transport failure with backoff, and gives up when the server refuses.
+    // Socket.IO retries a transport failure with backoff, but not a refused handshake.
     if (socket.active) {
       void checkServerHealth();
       return;
@@ -64,7 +64,7 @@ export function startSocket(serverUrl: string): () => void {
   socket.on('connect', () => {
     reauthenticationDelayMs = FIRST_REAUTHENTICATION_DELAY_MS;
     useSocketStore.setState({ connectedSocket: socket });
-    // Events sent while the socket was down are lost.
+    // Events sent while the socket was disconnected are lost.
     if (hasConnected) void queryClient.invalidateQueries({}, { cancelRefetch: false });
     hasConnected = true;
   });

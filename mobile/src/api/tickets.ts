@@ -14,7 +14,7 @@ import type {
   TicketMessage,
   TicketQueue,
 } from '@zaure/domain/support';
-import { useCurrentUser } from '../stores/sessionStore';
+import { useIsSignedIn } from '../stores/sessionStore';
 import { sendRequest } from './httpClient';
 import { usePagedQuery, type PagedQuery } from './pagination';
 import { invalidateResources } from './queryClient';
@@ -25,7 +25,7 @@ export type TicketViewer = 'user' | 'support';
 const REFETCH_INTERVAL_MS = 15_000;
 const CONTACT_STALE_TIME_MS = 24 * 60 * 60 * 1000;
 
-/** Admins read other users' words, which are not stored on the phone. */
+/** The support viewer reads other users' messages, which are not persisted. */
 function getTicketQueryOptions(viewer: TicketViewer): { refetchInterval: number; meta: QueryMeta } {
   return {
     refetchInterval: REFETCH_INTERVAL_MS,
@@ -48,7 +48,7 @@ export function useTicketsQuery(): PagedQuery<Page<Ticket>> {
   return usePagedQuery({
     queryKey: ['tickets', 'list'],
     url: '/tickets',
-    enabled: useCurrentUser() !== undefined,
+    enabled: useIsSignedIn(),
     meta: { persist: true },
   });
 }

@@ -3,7 +3,7 @@ import type { ListingSummary } from '@zaure/domain/listings';
 import type { Page } from '@zaure/domain/pagination';
 import type { WishlistIds } from '@zaure/domain/wishlist';
 import { showErrorToast } from '../lib/toasts';
-import { useCurrentUser } from '../stores/sessionStore';
+import { useIsSignedIn } from '../stores/sessionStore';
 import { sendRequest } from './httpClient';
 import { usePagedQuery, type PagedQuery } from './pagination';
 import { invalidateResources, queryClient } from './queryClient';
@@ -27,7 +27,7 @@ export function useWishlistQuery(): PagedQuery<Page<ListingSummary>> {
   return usePagedQuery({
     queryKey: ['wishlist', 'listings'],
     url: '/wishlist',
-    enabled: useCurrentUser() !== undefined,
+    enabled: useIsSignedIn(),
     meta: { persist: true },
   });
 }
@@ -36,7 +36,7 @@ export function useWishlistQuery(): PagedQuery<Page<ListingSummary>> {
 export function useIsInWishlist(listingId: string): boolean {
   const { data: isSaved = false } = useQuery({
     ...wishlistIdsOptions,
-    enabled: useCurrentUser() !== undefined,
+    enabled: useIsSignedIn(),
     // Without it, every unsaved card would re-render when its data changes from undefined to false.
     placeholderData: { listingIds: [] },
     select: ({ listingIds }) => listingIds.includes(listingId),

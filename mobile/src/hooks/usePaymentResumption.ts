@@ -4,13 +4,12 @@ import type { Booking } from '@zaure/domain/bookings';
 import type { Page } from '@zaure/domain/pagination';
 import { useEffect, useEffectEvent } from 'react';
 import { useBookingsQuery } from '../api/bookings';
+import { listLoadedItems } from '../api/pagination';
 
 function findBookingWithPendingPayment(
   bookings?: InfiniteData<Page<Booking>>
 ): Booking | undefined {
-  return bookings?.pages
-    .flatMap((page) => page.items)
-    .find(({ payment }) => payment?.status === 'pending');
+  return listLoadedItems(bookings).find(({ payment }) => payment?.status === 'pending');
 }
 
 /** Reopens a pending payment at launch, since a tenant leaves the app to make a transfer. */

@@ -4,7 +4,7 @@ import type { Message } from '@zaure/domain/messages';
 import type { Page } from '@zaure/domain/pagination';
 import { useEffect, useSyncExternalStore } from 'react';
 import { sendReadReceipt } from '../api/messages';
-import type { PagedQuery } from '../api/pagination';
+import { listLoadedItems, type PagedQuery } from '../api/pagination';
 import { useIsOnline } from '../stores/connectionStore';
 import { useCurrentUser } from '../stores/sessionStore';
 
@@ -14,9 +14,9 @@ export function useReadReceipts({ data, dataUpdatedAt }: PagedQuery<Page<Message
   const isScreenFocused = useIsFocused();
   const isAppActive = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
   const canReport = useIsOnline() && isScreenFocused && isAppActive && viewerId !== undefined;
-  const newestUnread = data?.pages
-    .flatMap((page) => page.items)
-    .find((message) => message.senderId !== viewerId && !message.readAt);
+  const newestUnread = listLoadedItems(data).find(
+    (message) => message.senderId !== viewerId && !message.readAt
+  );
 
   // dataUpdatedAt changes with every refetch, which repeats a receipt that failed.
   useEffect(() => {

@@ -24,7 +24,7 @@ function isSingleCharacterEdit(firstText: string, secondText: string): boolean {
 
 /**
  * Groups the digits of nextText. Only commas that this function inserted are moved: one that the
- * user typed or pasted may be a decimal mark ("1,5m"), so that text is left for parseAmount to judge.
+ * user typed or pasted may be a decimal mark ("1,5m"), so that text is left for parseAmount to check.
  */
 export function groupAmountText(previousText: string, nextText: string): string {
   const hasOnlyInsertedCommas =

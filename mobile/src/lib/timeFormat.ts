@@ -1,7 +1,27 @@
-import { countNights, formatLagosTime, getLagosDate } from '@zaure/domain/calendarDates';
+import {
+  countNights,
+  formatLagosTime,
+  getLagosDate,
+  type CalendarDate,
+} from '@zaure/domain/calendarDates';
 import { formatCount } from '@zaure/domain/text';
 import dayjs from 'dayjs';
 import { getCurrentTime, getToday } from './clock';
+
+/** Negative for a date before today. */
+export function countDaysUntil(date: CalendarDate): number {
+  return countNights({ startDate: getToday(), endDate: date });
+}
+
+/** Counts calendar days in Lagos, so the result is 1 from the next midnight. */
+export function countDaysSince(instant: string): number {
+  return countNights({ startDate: getLagosDate(instant), endDate: getToday() });
+}
+
+/** "2:00 pm" in Lagos time. */
+export function formatTimeOfDay(instant: Date | string): string {
+  return formatLagosTime(instant, 'h:mm a');
+}
 
 function getDayTemplate(instant: Date | string): string {
   const isCurrentYear = getToday().startsWith(formatLagosTime(instant, 'YYYY'));
@@ -15,7 +35,7 @@ export function formatDateTime(instant: Date | string): string {
 
 /** "Today", "Yesterday" or "4 Mar". */
 export function formatRelativeDay(instant: string): string {
-  const dayCount = countNights({ startDate: getLagosDate(instant), endDate: getToday() });
+  const dayCount = countDaysSince(instant);
   if (dayCount === 0) return 'Today';
   if (dayCount === 1) return 'Yesterday';
   return formatLagosTime(instant, getDayTemplate(instant));

@@ -2,9 +2,7 @@ import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { getErrorMessage } from './errors';
 
-export type ToastType = 'success' | 'info' | 'error';
-
-export function showToast(type: ToastType, message: string): void {
+export function showToast(type: 'success' | 'info' | 'error', message: string): void {
   Toast.show({ type, text1: message });
   AccessibilityInfo.announceForAccessibility(message);
 }

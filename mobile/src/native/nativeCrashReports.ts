@@ -21,7 +21,7 @@ function removePersonalData(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
   delete event.extra;
   delete event.request;
   delete event.breadcrumbs;
-  // People name their phones after themselves.
+  // device.name often contains the user's name.
   delete event.contexts?.device?.name;
   for (const exception of event.exception?.values ?? []) {
     exception.value &&= redactText(exception.value);

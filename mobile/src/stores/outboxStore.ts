@@ -38,7 +38,7 @@ function clearOutbox(): void {
   useOutboxStore.setState({ queue: [] });
 }
 
-/** Call it after restoreSession. A queue that outlived its session must not go out as the next user. */
+/** Call it after restoreSession. A queue that outlived its session must not be sent as the next user. */
 export async function restoreOutbox(): Promise<void> {
   await useOutboxStore.persist.rehydrate();
   if (!getSession()) clearOutbox();

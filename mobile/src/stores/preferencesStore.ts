@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { BookingRole } from '@zaure/domain/bookings';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import type { ColorScheme } from '../theme/colors';
@@ -33,6 +34,11 @@ export function useActiveMode(): AppMode {
   const mode = usePreferencesStore((preferences) => preferences.mode);
   if (!user || (mode === 'admin' && !user.roles.includes('admin'))) return 'tenant';
   return mode;
+}
+
+/** The role whose bookings and inspections are listed. It is tenant in admin mode. */
+export function useActiveRole(): BookingRole {
+  return useActiveMode() === 'owner' ? 'owner' : 'tenant';
 }
 
 subscribeToSignOut(() => updatePreferences({ mode: 'tenant' }));

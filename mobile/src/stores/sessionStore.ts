@@ -42,6 +42,10 @@ export function useCurrentUser(): User | undefined {
   return useSessionStore((state) => state.session?.user);
 }
 
+export function useIsSignedIn(): boolean {
+  return useSessionStore((state) => state.session !== null);
+}
+
 /** Calls `listener` on sign-in and on sign-out. Returns the function that unsubscribes. */
 export function subscribeToUserChange(listener: () => void): () => void {
   return useSessionStore.subscribe((state, previousState) => {

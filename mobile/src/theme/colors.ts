@@ -71,9 +71,9 @@ export const PALETTES: Record<ColorScheme, Palette> = { light: LIGHT_PALETTE, da
 export const GRADIENTS = {
   brand: [FIXED_COLORS.azure, FIXED_COLORS.mint],
   /** The bottom of a card's photo, from clear mint to 30% azure. */
-  photoWash: ['#01E8AD00', '#10A0F74D'],
+  photoTint: ['#01E8AD00', '#10A0F74D'],
   /** The top of a full-bleed photo, behind light status bar text. */
-  photoShade: ['#0F172A80', '#0F172A00'],
+  photoScrim: ['#0F172A80', '#0F172A00'],
   /** The bottom of a photo, behind a white caption. */
   photoCaption: ['#0F172A00', '#0F172AB3', '#0F172AE6'],
 } as const;

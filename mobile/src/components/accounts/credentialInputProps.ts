@@ -15,8 +15,9 @@ export const NAME_INPUT_PROPS: InputProps = {
   hint: 'Owners and tenants see this name.',
 };
 
-export const IDENTIFIER_INPUT_PROPS: InputProps = {
+export const IDENTIFIER_INPUT_PROPS: TextFieldProps = {
   ...VERBATIM_INPUT_PROPS,
+  label: 'Email or phone number',
   keyboardType: 'email-address',
   autoComplete: 'username',
 };

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { RECORD_KIND_BY_AUDIT_ACTION, type AuditEntry } from '@zaure/domain/audit';
-import { formatLagosTime } from '@zaure/domain/calendarDates';
 import { formatNaira } from '@zaure/domain/money';
 import type { ReactElement } from 'react';
+import { formatTimeOfDay } from '../../lib/timeFormat';
 import { AppText } from '../common/AppText';
 import { IconCircle } from '../common/IconCircle';
 import { ListRow } from '../common/ListRow';
@@ -46,7 +46,7 @@ export function AuditEntryRow({ entry }: { entry: AuditEntry }): ReactElement {
       onPress={openRecord}
       className="py-2.5">
       <AppText variant="caption" color="textMuted">
-        By {entry.admin.displayName} at {formatLagosTime(entry.createdAt, 'h:mm a')}
+        By {entry.admin.displayName} at {formatTimeOfDay(entry.createdAt)}
       </AppText>
     </ListRow>
   );

@@ -13,10 +13,9 @@ import { showToast } from '../../lib/toasts';
 import { AmountField } from '../common/AmountField';
 import { AppText } from '../common/AppText';
 import { Chip } from '../common/Chip';
-import { FormErrorNotice } from '../common/FormErrorNotice';
+import { FormSubmitButton } from '../common/FormSubmitButton';
 import { FormTextField } from '../common/FormTextField';
 import { Sheet } from '../common/Sheet';
-import { SubmitButton } from '../common/SubmitButton';
 
 const formSchema = supportRefundInputSchema.pick(['note']).shape({
   /** The amount as typed. It has the name of the request's field, so the server's error shows on it. */
@@ -97,12 +96,11 @@ export function SupportRefundSheet({
         label="Reason (optional)"
         hint="The tenant and the owner both see it."
       />
-      <FormErrorNotice control={form.control} />
-      <SubmitButton
+      <FormSubmitButton
+        control={form.control}
         variant="danger"
         label={formatSubmitLabel(amounts)}
         offlineAction="send a refund"
-        isLoading={form.formState.isSubmitting}
         onPress={handleSubmit}
       />
     </Sheet>

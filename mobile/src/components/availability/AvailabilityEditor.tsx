@@ -23,12 +23,14 @@ import { getOwnerDayDisplay } from './ownerDayDisplay';
 import { RangeActions } from './RangeActions';
 import { SelectionModeControl, type SelectionMode } from './SelectionModeControl';
 
-const SKELETON = (
-  <SkeletonGroup className="gap-4">
-    <SkeletonBlock className="h-16 rounded-field" />
-    <SkeletonRow />
-  </SkeletonGroup>
-);
+function CalendarDetailsSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup className="gap-4">
+      <SkeletonBlock className="h-16 rounded-field" />
+      <SkeletonRow />
+    </SkeletonGroup>
+  );
+}
 
 interface AvailabilityEditorProps {
   listingId: string;
@@ -124,7 +126,7 @@ export function AvailabilityEditor({ listingId, header }: AvailabilityEditorProp
           />
         </>
       ) : (
-        <QueryFallback query={calendarQuery} skeleton={SKELETON} />
+        <QueryFallback query={calendarQuery} skeleton={<CalendarDetailsSkeleton />} />
       )}
     </ScrollBody>
   );

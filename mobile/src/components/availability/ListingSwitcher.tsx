@@ -2,6 +2,7 @@ import type { OwnerListingSummary } from '@zaure/domain/listingDrafts';
 import type { ListingSummary } from '@zaure/domain/listings';
 import { useState, type ReactElement } from 'react';
 import { useOwnerListingsQuery } from '../../api/ownerListings';
+import { listLoadedItems } from '../../api/pagination';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Sheet } from '../common/Sheet';
@@ -24,7 +25,7 @@ export function ListingSwitcher({ listing, onChange }: ListingSwitcherProps): Re
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (!isSubmitted(listing)) return null;
 
-  const options = listingsQuery.data?.pages.flatMap((page) => page.items).filter(isSubmitted) ?? [];
+  const options = listLoadedItems(listingsQuery.data).filter(isSubmitted);
   if (options.length <= 1 && !listingsQuery.hasNextPage) {
     return (
       <Card className="p-2">

@@ -11,9 +11,8 @@ import { formatCount } from '@zaure/domain/text';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useOwnerCalendarQuery } from '../../api/ownerCalendar';
-import { getErrorMessage } from '../../lib/errors';
 import { AppText } from '../common/AppText';
-import { Notice } from '../common/Notice';
+import { ErrorNotice } from '../common/Notice';
 import { PillButton } from '../common/PillButton';
 
 interface RangeActionsProps {
@@ -50,7 +49,7 @@ export function RangeActions({ listingId, range, onChange }: RangeActionsProps):
           </AppText>
         )}
       </View>
-      {error && <Notice tone="danger" message={getErrorMessage(error)} />}
+      {error && <ErrorNotice error={error} />}
       <View className="flex-row gap-3">
         <PillButton
           variant="tint"

@@ -8,6 +8,7 @@ import { formatNaira } from '@zaure/domain/money';
 import { getFirstName } from '@zaure/domain/text';
 import { useState, type ReactElement } from 'react';
 import { useCancelBookingMutation } from '../../api/bookings';
+import { useMutationSheet } from '../../hooks/useMutationSheet';
 import { getCurrentTime } from '../../lib/clock';
 import { formatDateTime } from '../../lib/timeFormat';
 import { showToast } from '../../lib/toasts';
@@ -39,16 +40,15 @@ interface CancellationRowProps {
 /** The "Cancel booking" menu row with its sheet, which shows the exact refund first. */
 export function CancellationRow({ booking, viewerRole }: CancellationRowProps): ReactElement {
   const cancelMutation = useCancelBookingMutation(booking.id);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const sheet = useMutationSheet(cancelMutation);
   const [reason, setReason] = useState('');
   // Fixed while the sheet is open, so a deadline that passes gets refund_changed instead of going unnoticed.
   const [quoteTime, setQuoteTime] = useState(getCurrentTime);
   const { refundKobo } = calculateCancellation(booking, viewerRole, quoteTime);
 
   function openSheet(): void {
-    cancelMutation.reset();
     setQuoteTime(getCurrentTime());
-    setIsSheetOpen(true);
+    sheet.open();
   }
 
   function cancelBooking(): void {
@@ -70,14 +70,12 @@ export function CancellationRow({ booking, viewerRole }: CancellationRowProps): 
         onPress={openSheet}
       />
       <ConfirmationSheet
-        isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
+        {...sheet.props}
         title="Cancel this booking?"
         message={getConsequence(booking, viewerRole, refundKobo)}
         confirmLabel="Yes, cancel it"
         cancelLabel="Keep booking"
-        onConfirm={cancelBooking}
-        mutation={cancelMutation}>
+        onConfirm={cancelBooking}>
         {booking.isPayoutFrozen && refundKobo < booking.totalKobo && (
           <Notice
             tone="warning"

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Booking } from '@zaure/domain/bookings';
-import { formatLagosTime } from '@zaure/domain/calendarDates';
 import { getCheckInTime } from '@zaure/domain/stays';
 import { getFirstName } from '@zaure/domain/text';
 import type { ReactElement } from 'react';
 import { getCurrentTime } from '../../lib/clock';
-import { formatDateTime } from '../../lib/timeFormat';
+import { formatDateTime, formatTimeOfDay } from '../../lib/timeFormat';
 import { Notice } from '../common/Notice';
 import { PillButton } from '../common/PillButton';
 import { formatDaysUntil, formatRefund } from './bookingLabels';
@@ -17,7 +16,7 @@ export function TenantNextAction({ booking }: { booking: Booking }): ReactElemen
   const latestRefund = booking.refunds.at(-1);
 
   if (status === 'pending_payment') {
-    const label = `Finish paying by ${formatLagosTime(booking.holdExpiresAt, 'h:mm a')}`;
+    const label = `Finish paying by ${formatTimeOfDay(booking.holdExpiresAt)}`;
     return (
       <PillButton
         isCompact

@@ -1,9 +1,16 @@
-import type { BookingSummary } from '@zaure/domain/bookings';
-import { countNights, type CalendarDate } from '@zaure/domain/calendarDates';
+import type { BookingSegment, BookingSummary } from '@zaure/domain/bookings';
+import type { CalendarDate } from '@zaure/domain/calendarDates';
 import { formatNaira } from '@zaure/domain/money';
 import type { Refund, RefundStatus } from '@zaure/domain/payments';
 import { formatCount } from '@zaure/domain/text';
-import { getToday } from '../../lib/clock';
+import { countDaysUntil } from '../../lib/timeFormat';
+
+export const BOOKING_SEGMENT_LABELS: Record<BookingSegment, string> = {
+  upcoming: 'Upcoming',
+  pending: 'Pending',
+  confirmed: 'Confirmed',
+  past: 'Past',
+};
 
 const REFUND_STATUS_LABELS: Record<RefundStatus, string> = {
   pending: 'refund on its way',
@@ -18,7 +25,7 @@ export function formatStaySize({ periodCount, priceUnit, guestCount }: BookingSu
 
 /** "Today", "Tomorrow" or "In 7 days". */
 export function formatDaysUntil(date: CalendarDate): string {
-  const dayCount = countNights({ startDate: getToday(), endDate: date });
+  const dayCount = countDaysUntil(date);
   if (dayCount <= 0) return 'Today';
   return dayCount === 1 ? 'Tomorrow' : `In ${formatCount(dayCount, 'day')}`;
 }

@@ -1,7 +1,8 @@
 import type { CalendarExport } from '@zaure/domain/calendarSync';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Share, View } from 'react-native';
 import { useResetExportMutation } from '../../api/calendarSync';
+import { useMutationSheet } from '../../hooks/useMutationSheet';
 import { showErrorToast, showToast } from '../../lib/toasts';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -21,15 +22,10 @@ interface ExportSectionProps {
 export function ExportSection({ listingId, calendarExport }: ExportSectionProps): ReactElement {
   const { url, lastReadAt } = calendarExport;
   const resetMutation = useResetExportMutation(listingId);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-  function openSheet(): void {
-    resetMutation.reset();
-    setIsSheetOpen(true);
-  }
+  const sheet = useMutationSheet(resetMutation);
 
   function handleResetSuccess(): void {
-    setIsSheetOpen(false);
+    sheet.close();
     showToast('success', 'Your new link is ready. The old one has stopped working.');
   }
 
@@ -60,16 +56,14 @@ export function ExportSection({ listingId, calendarExport }: ExportSectionProps)
             label="Share link"
             onPress={() => Share.share({ message: url }).catch(showErrorToast)}
           />
-          <TextButton color="danger" label="Reset link" onPress={openSheet} />
+          <TextButton color="danger" label="Reset link" onPress={sheet.open} />
         </View>
       </Card>
       <ConfirmationSheet
-        isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
+        {...sheet.props}
         title="Reset your link?"
         message="The current link stops working at once. Other sites will not see new Zaure bookings until you give them the new link."
         confirmLabel="Make a new link"
-        mutation={resetMutation}
         onConfirm={() => resetMutation.mutate(undefined, { onSuccess: handleResetSuccess })}
       />
     </Section>

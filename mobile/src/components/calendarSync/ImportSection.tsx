@@ -5,6 +5,7 @@ import {
 } from '@zaure/domain/calendarSync';
 import { useState, type ReactElement } from 'react';
 import { useRemoveFeedMutation } from '../../api/calendarSync';
+import { useMutationSheet } from '../../hooks/useMutationSheet';
 import { AppText } from '../common/AppText';
 import { ConfirmationSheet } from '../common/ConfirmationSheet';
 import { IconCard } from '../common/IconCard';
@@ -19,15 +20,13 @@ interface ImportSectionProps {
 
 export function ImportSection({ listingId, feeds }: ImportSectionProps): ReactElement {
   const removeMutation = useRemoveFeedMutation(listingId);
-  // selectedFeed outlives isSheetOpen, so the sheet keeps its text while it closes.
+  const sheet = useMutationSheet(removeMutation);
+  // selectedFeed is not cleared, so the sheet keeps its text while it closes.
   const [selectedFeed, setSelectedFeed] = useState<CalendarFeed>();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const closeSheet = (): void => setIsSheetOpen(false);
 
   function openSheet(feed: CalendarFeed): void {
-    removeMutation.reset();
     setSelectedFeed(feed);
-    setIsSheetOpen(true);
+    sheet.open();
   }
 
   return (
@@ -58,13 +57,11 @@ export function ImportSection({ listingId, feeds }: ImportSectionProps): ReactEl
       )}
       {selectedFeed && (
         <ConfirmationSheet
-          isOpen={isSheetOpen}
-          onClose={closeSheet}
+          {...sheet.props}
           title={`Remove ${selectedFeed.name}?`}
           message="Its nights will open for booking on Zaure, and we will stop checking it. Nothing changes in the calendar itself."
           confirmLabel="Remove calendar"
-          mutation={removeMutation}
-          onConfirm={() => removeMutation.mutate(selectedFeed.id, { onSuccess: closeSheet })}
+          onConfirm={() => removeMutation.mutate(selectedFeed.id, { onSuccess: sheet.close })}
         />
       )}
     </Section>

@@ -1,7 +1,8 @@
-import { formatDate, formatLagosTime, type CalendarDate } from '@zaure/domain/calendarDates';
+import { formatDate, type CalendarDate } from '@zaure/domain/calendarDates';
 import type { PriceUnit } from '@zaure/domain/pricing';
 import { calculateEndDate, getCheckInTime, type Stay } from '@zaure/domain/stays';
 import { getToday } from '../../lib/clock';
+import { formatTimeOfDay } from '../../lib/timeFormat';
 
 /** "Fri 12 Mar", or "12 Mar 2028" outside the current year. */
 export function formatStayDate(date: CalendarDate): string {
@@ -17,5 +18,5 @@ export function formatStayDates(stay: Stay, priceUnit: PriceUnit): string {
 }
 
 export function formatCheckInHour(startDate: CalendarDate): string {
-  return formatLagosTime(getCheckInTime(startDate), 'h:mm a');
+  return formatTimeOfDay(getCheckInTime(startDate));
 }

@@ -13,7 +13,7 @@ interface ChipProps {
   icon?: IconName;
   /** Makes the chip a checkbox. Without it the chip is a button. */
   isSelected?: boolean;
-  /** The selected look, for a button chip whose filter is in use. */
+  /** The selected style, for a button chip whose filter is in use. */
   isHighlighted?: boolean;
   className?: string;
 }

@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { getErrorMessage } from '../../lib/errors';
 import { AppText } from './AppText';
-import { Notice } from './Notice';
+import { ErrorNotice } from './Notice';
 import { PillButton, type PillButtonProps } from './PillButton';
 import { Sheet } from './Sheet';
 import { SubmitButton } from './SubmitButton';
@@ -40,7 +39,7 @@ export function ConfirmationSheet({
     <Sheet isOpen={isOpen} onClose={onClose} title={title}>
       <AppText color="textMuted">{message}</AppText>
       {children}
-      {mutation?.error && <Notice tone="danger" message={getErrorMessage(mutation.error)} />}
+      {mutation?.error && <ErrorNotice error={mutation.error} />}
       <View className="gap-3 pt-2">
         {mutation ? (
           <SubmitButton {...confirmProps} isLoading={mutation.isPending} offlineAction="continue" />

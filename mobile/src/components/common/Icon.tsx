@@ -18,6 +18,11 @@ export function Icon({ name, size = 22, color = 'text' }: IconProps): ReactEleme
   return <Ionicons aria-hidden name={name} size={size} color={usePalette()[color]} />;
 }
 
+/** Ends a row or a card that opens a screen or a sheet. */
+export function DisclosureIcon(): ReactElement {
+  return <Icon name="chevron-forward" size={18} color="textMuted" />;
+}
+
 export function GradientIcon({ name, size = 22 }: Omit<IconProps, 'color'>): ReactElement {
   return (
     <MaskedView

@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { DisclosureIcon } from './Icon';
 
 export interface ListRowProps {
   title: string;
@@ -43,7 +43,7 @@ export function ListRow({
         ) : null}
         {children}
       </View>
-      {trailing ?? (onPress && <Icon name="chevron-forward" size={18} color="textMuted" />)}
+      {trailing ?? (onPress && <DisclosureIcon />)}
     </>
   );
 

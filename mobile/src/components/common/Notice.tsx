@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { getErrorMessage } from '../../lib/errors';
 import { TONES, type Tone } from '../../theme/colors';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -37,4 +38,8 @@ export function Notice({
       </AppText>
     </View>
   );
+}
+
+export function ErrorNotice({ error }: { error: Error }): ReactElement {
+  return <Notice tone="danger" message={getErrorMessage(error)} />;
 }

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { Page } from '@zaure/domain/pagination';
 import { useMemo, type ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import type { PagedQuery } from '../../api/pagination';
+import { listLoadedItems, type PagedQuery } from '../../api/pagination';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
@@ -12,7 +12,7 @@ import { QueryFallback } from './QueryFallback';
 import { ScrollBody } from './ScrollBody';
 import { TextButton } from './TextButton';
 
-interface PagedListProps<Item> {
+export interface PagedListProps<Item> {
   query: PagedQuery<Page<Item>>;
   /** previousItem lets a row decide whether it starts a group, such as a day or a month. */
   renderItem(item: Item, previousItem: Item | undefined): ReactElement;
@@ -31,7 +31,7 @@ function CardGap(): ReactElement {
 
 const SEPARATORS = { gap: CardGap, divider: Divider, none: undefined };
 
-export function NextPageStatus({ query }: { query: PagedQuery<unknown> }): ReactElement | null {
+function NextPageStatus({ query }: { query: PagedQuery<unknown> }): ReactElement | null {
   const palette = usePalette();
   if (query.isFetchingNextPage)
     return <ActivityIndicator aria-label="Loading more" color={palette.brand} className="py-6" />;
@@ -56,7 +56,7 @@ export function PagedList<Item extends { id: string }>({
   separator = 'gap',
   extraBottomPadding = 0,
 }: PagedListProps<Item>): ReactElement {
-  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items), [query.data]);
+  const items = useMemo(() => query.data && listLoadedItems(query.data), [query.data]);
   const paddingBottom = useBottomPadding(false) + extraBottomPadding;
   const refreshControl = useRefreshControl(query.refetch);
   useRefetchOnFocus(query);

@@ -11,7 +11,7 @@ import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { ScreenFooter } from './ScreenFooter';
 
 // Leaves room for a focused field's error message above the keyboard.
-const FIELD_CLEARANCE = 56;
+const FIELD_BOTTOM_OFFSET = 56;
 
 interface ScrollBodyProps {
   children: ReactNode;
@@ -40,7 +40,7 @@ export function ScrollBody({
     <>
       <KeyboardAwareScrollView
         ref={scrollRef}
-        bottomOffset={FIELD_CLEARANCE + (footer ? footerHeight - insets.bottom : 0)}
+        bottomOffset={FIELD_BOTTOM_OFFSET + (footer ? footerHeight - insets.bottom : 0)}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         contentContainerStyle={{ flexGrow: 1 }}>

@@ -5,7 +5,7 @@ import { playSelectionHaptic } from '../../lib/haptics';
 import { SHADOWS } from '../../theme/shadows';
 import { AppText } from './AppText';
 
-interface SegmentedControlProps<Value extends string> {
+export interface SegmentedControlProps<Value extends string> {
   /** Names the group for screen readers. */
   label: string;
   options: readonly Value[];

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 import { AppText } from './AppText';
 import { FieldLayout, type FieldProps } from './FieldLayout';
-import { Icon, type IconName } from './Icon';
+import { DisclosureIcon, Icon, type IconName } from './Icon';
 
 interface SelectFieldProps extends FieldProps {
   icon: IconName;
@@ -36,7 +36,7 @@ export function SelectField({
         <AppText color={valueText ? 'text' : 'textMuted'} className="flex-1">
           {text}
         </AppText>
-        <Icon name="chevron-forward" size={18} color="textMuted" />
+        <DisclosureIcon />
       </Pressable>
     </FieldLayout>
   );

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useSignInGuard } from '../../hooks/useSignInGuard';
 import { EmptyView, type EmptyViewProps } from './EmptyView';
 
-/** Says what a screen is for and offers sign-in, which returns to the same screen. */
+/** Offers sign-in. The empty pending action makes sign-in return to this screen instead of Home. */
 export function SignedOutView(props: Omit<EmptyViewProps, 'action'>): ReactElement {
   const runSignedIn = useSignInGuard();
 

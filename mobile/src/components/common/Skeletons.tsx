@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Fragment, useEffect, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -37,6 +37,21 @@ export function SkeletonGroup({
   );
 }
 
+/** A SkeletonGroup that repeats `children` itemCount times. */
+export function SkeletonList({
+  itemCount,
+  children,
+  className,
+}: SkeletonGroupProps & { itemCount: number }): ReactElement {
+  return (
+    <SkeletonGroup className={className}>
+      {Array.from({ length: itemCount }, (_, index) => (
+        <Fragment key={index}>{children}</Fragment>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
 /** className sets the size and the corner radius. */
 export function SkeletonBlock({ className }: { className: string }): ReactElement {
   return <View className={clsx('bg-border', className)} />;
@@ -57,24 +72,20 @@ export function SkeletonRow(): ReactElement {
 
 export function RowListSkeleton(): ReactElement {
   return (
-    <SkeletonGroup className="gap-6 px-6 pt-5">
-      {Array.from({ length: 7 }, (_, index) => (
-        <SkeletonRow key={index} />
-      ))}
-    </SkeletonGroup>
+    <SkeletonList itemCount={7} className="gap-6 px-6 pt-5">
+      <SkeletonRow />
+    </SkeletonList>
   );
 }
 
 export function CardListSkeleton(): ReactElement {
   return (
-    <SkeletonGroup>
-      {Array.from({ length: 3 }, (_, index) => (
-        <View key={index} className="gap-4 rounded-card border border-border p-4">
-          <SkeletonRow />
-          <SkeletonBlock className="h-3 rounded-full" />
-          <SkeletonBlock className="h-11 rounded-full" />
-        </View>
-      ))}
-    </SkeletonGroup>
+    <SkeletonList itemCount={3}>
+      <View className="gap-4 rounded-card border border-border p-4">
+        <SkeletonRow />
+        <SkeletonBlock className="h-3 rounded-full" />
+        <SkeletonBlock className="h-11 rounded-full" />
+      </View>
+    </SkeletonList>
   );
 }

@@ -2,8 +2,9 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { clsx } from 'clsx';
 import { use, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { useActiveColorScheme, usePalette } from '../../theme/PaletteProvider';
-import { FONT_FAMILIES, MAX_FONT_SCALE } from '../../theme/typography';
+import { useTextInputTheme } from '../../hooks/useTextInputTheme';
+import { usePalette } from '../../theme/PaletteProvider';
+import { FONT_FAMILIES } from '../../theme/typography';
 import { CircleButton } from './CircleButton';
 import { FieldLayout, type FieldProps } from './FieldLayout';
 import { IsInSheetContext } from './Sheet';
@@ -31,7 +32,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const palette = usePalette();
-  const colorScheme = useActiveColorScheme();
+  const themeProps = useTextInputTheme();
   const [isFocused, setIsFocused] = useState(false);
   const [isTextRevealed, setIsTextRevealed] = useState(false);
   // A sheet rises above the keyboard only for its own input component.
@@ -57,10 +58,7 @@ export function TextField({
           ref={inputRef}
           aria-label={label}
           secureTextEntry={secureTextEntry && !isTextRevealed}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          placeholderTextColor={palette.textMuted}
-          cursorColor={palette.brand}
-          keyboardAppearance={colorScheme}
+          {...themeProps}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           style={[

@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { playSelectionHaptic } from '../../lib/haptics';
 
-const THUMB_TRAVEL = 20;
+const THUMB_ON_OFFSET = 20;
 
 interface ToggleProps {
   label: string;
@@ -15,7 +15,7 @@ interface ToggleProps {
 
 export function Toggle({ label, isOn, isDisabled = false, onChange }: ToggleProps): ReactElement {
   const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 200 }) }],
+    transform: [{ translateX: withTiming(isOn ? THUMB_ON_OFFSET : 0, { duration: 200 }) }],
   }));
 
   function handlePress(): void {

@@ -2,9 +2,8 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ResolvedAccountName } from '@zaure/domain/payouts';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { getErrorMessage } from '../../lib/errors';
 import { IconCard } from '../common/IconCard';
-import { Notice } from '../common/Notice';
+import { ErrorNotice, Notice } from '../common/Notice';
 import { TextButton } from '../common/TextButton';
 
 export function AccountNameStatus({
@@ -28,7 +27,7 @@ export function AccountNameStatus({
   if (!query.error) return null;
   return (
     <View>
-      <Notice tone="danger" message={getErrorMessage(query.error)} />
+      <ErrorNotice error={query.error} />
       <TextButton icon="refresh" label="Check again" onPress={query.refetch} />
     </View>
   );

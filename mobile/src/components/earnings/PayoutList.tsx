@@ -5,6 +5,7 @@ import { formatNaira } from '@zaure/domain/money';
 import type { Payout } from '@zaure/domain/payouts';
 import { formatCount } from '@zaure/domain/text';
 import { Fragment, type ReactElement } from 'react';
+import { listLoadedItems } from '../../api/pagination';
 import { usePayoutsQuery } from '../../api/payouts';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { AppText } from '../common/AppText';
@@ -12,16 +13,17 @@ import { Divider } from '../common/Divider';
 import { ListRow } from '../common/ListRow';
 import { QueryFallback } from '../common/QueryFallback';
 import { ShowMoreButton } from '../common/ShowMoreButton';
-import { SkeletonGroup, SkeletonRow } from '../common/Skeletons';
+import { SkeletonList, SkeletonRow } from '../common/Skeletons';
 import { AmountWithStatus } from '../transactions/AmountWithStatus';
 import { PayoutStatusBadge } from '../transactions/StatusBadges';
 
-const SKELETON = (
-  <SkeletonGroup className="gap-6">
-    <SkeletonRow />
-    <SkeletonRow />
-  </SkeletonGroup>
-);
+function PayoutListSkeleton(): ReactElement {
+  return (
+    <SkeletonList itemCount={2} className="gap-6">
+      <SkeletonRow />
+    </SkeletonList>
+  );
+}
 
 /** "Amaka Obi · 3 nights" or "2 bookings". */
 function formatBookings({ bookings }: Payout): string {
@@ -33,10 +35,10 @@ function formatBookings({ bookings }: Payout): string {
 export function PayoutList({ month }: { month: CalendarMonth }): ReactElement {
   const navigation = useNavigation();
   const payoutsQuery = usePayoutsQuery(month);
-  const payouts = payoutsQuery.data?.pages.flatMap((page) => page.items);
+  const payouts = payoutsQuery.data && listLoadedItems(payoutsQuery.data);
   useRefetchOnFocus(payoutsQuery);
 
-  if (!payouts) return <QueryFallback query={payoutsQuery} skeleton={SKELETON} />;
+  if (!payouts) return <QueryFallback query={payoutsQuery} skeleton={<PayoutListSkeleton />} />;
   if (payouts.length === 0) {
     return (
       <AppText color="textMuted">

@@ -8,9 +8,9 @@ import { LocationField } from '../locations/LocationField';
 import { PinField } from './PinField';
 
 /** A pin this close to a newly chosen area stays, since neighbouring area names overlap. */
-const NEARBY_PIN_KM = 2;
+const PIN_RETENTION_DISTANCE_KM = 2;
 /** A pin this far from its area was probably set while the owner was somewhere else. */
-const DISTANT_PIN_KM = 25;
+const PIN_WARNING_DISTANCE_KM = 25;
 
 export function LocationStep({ form }: { form: ListingForm }): ReactElement {
   const { location, pin } = form.values;
@@ -21,7 +21,8 @@ export function LocationStep({ form }: { form: ListingForm }): ReactElement {
     const { latitude, longitude } = nextLocation;
     const isPinKept =
       pin !== null &&
-      (nextLocation.id === location?.id || calculateDistanceKm(nextLocation, pin) < NEARBY_PIN_KM);
+      (nextLocation.id === location?.id ||
+        calculateDistanceKm(nextLocation, pin) < PIN_RETENTION_DISTANCE_KM);
     form.changeValues({ location: nextLocation, pin: isPinKept ? pin : { latitude, longitude } });
   }
 
@@ -51,7 +52,7 @@ export function LocationStep({ form }: { form: ListingForm }): ReactElement {
       ) : (
         <Notice icon="map-outline" message="Choose the area, then place the pin on the map." />
       )}
-      {pinDistanceKm > DISTANT_PIN_KM && (
+      {pinDistanceKm > PIN_WARNING_DISTANCE_KM && (
         <Notice
           tone="warning"
           message={`The pin is ${Math.round(pinDistanceKm)} km from ${location?.name}. Check that it is on the property.`}

@@ -1,3 +1,4 @@
+import { OWNER_RESPONSE_HOURS } from '@zaure/domain/bookings';
 import { LISTING_TYPES, type ListingType } from '@zaure/domain/listings';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -12,7 +13,7 @@ const TYPE_EXPLANATIONS: Record<ListingType, { summary: string; bookingRule: str
   },
   apartment: {
     summary: 'A flat, house or self-contain to live in',
-    bookingRule: 'Tenants pay first. You then have 48 hours to accept or decline.',
+    bookingRule: `Tenants pay first. You then have ${OWNER_RESPONSE_HOURS} hours to accept or decline.`,
   },
   hotel: {
     summary: 'One type of room in your hotel',

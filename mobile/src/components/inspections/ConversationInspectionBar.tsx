@@ -13,7 +13,7 @@ import { useCurrentUser } from '../../stores/sessionStore';
 import { TONES, type Tone } from '../../theme/colors';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
-import { getStatusBadge } from './inspectionLabels';
+import { getInspectionBadge } from './inspectionLabels';
 import { InspectionRequestSheet } from './InspectionRequestSheet';
 
 interface BarButtonProps {
@@ -51,7 +51,7 @@ function OpenInspectionButton({ inspection }: { inspection: Inspection }): React
   return (
     <BarButton
       label={`${prefix}: ${formatInspectionTime(inspection.startsAt)}`}
-      tone={getStatusBadge(state).tone}
+      tone={getInspectionBadge(state).tone}
       onPress={() =>
         navigation.navigate('Inspection', { inspectionId: inspection.id }, { pop: true })
       }

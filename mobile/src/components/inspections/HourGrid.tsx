@@ -1,7 +1,8 @@
-import { formatLagosTime, getLagosInstant, type CalendarDate } from '@zaure/domain/calendarDates';
+import { getLagosInstant, type CalendarDate } from '@zaure/domain/calendarDates';
 import { INSPECTION_HOURS } from '@zaure/domain/inspectionSlots';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { formatTimeOfDay } from '../../lib/timeFormat';
 import { AppText } from '../common/AppText';
 import { SlotOption } from './SlotOption';
 
@@ -19,7 +20,7 @@ export function HourGrid({
   onSelect,
 }: HourGridProps): ReactElement {
   function renderHour(hour: number): ReactElement {
-    const label = formatLagosTime(getLagosInstant(date, hour), 'h:mm a');
+    const label = formatTimeOfDay(getLagosInstant(date, hour));
     const isSelected = hour === selectedHour;
 
     return (

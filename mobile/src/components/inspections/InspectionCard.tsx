@@ -6,7 +6,7 @@ import { useInspectionState } from '../../hooks/useInspectionState';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { FactLabel } from '../common/FactLabel';
-import { Icon } from '../common/Icon';
+import { DisclosureIcon, Icon } from '../common/Icon';
 import { InspectionActions } from './InspectionActions';
 import { describeStatus } from './inspectionLabels';
 import { InspectionSummary } from './InspectionSummary';
@@ -41,11 +41,7 @@ export function InspectionCard({ inspection, variant }: InspectionCardProps): Re
             </AppText>
           </View>
         )}
-        <InspectionSummary
-          startsAt={startsAt}
-          state={state}
-          trailing={<Icon name="chevron-forward" size={18} color="textMuted" />}
-        />
+        <InspectionSummary startsAt={startsAt} state={state} trailing={<DisclosureIcon />} />
         <View className="gap-1">
           {isInline ? (
             <AppText variant="small" color="textMuted">

@@ -1,11 +1,10 @@
 import type { InspectionSlot } from '@zaure/domain/inspectionSlots';
 import type { ReactElement } from 'react';
 import { useRequestInspectionMutation } from '../../api/inspections';
-import { getErrorMessage } from '../../lib/errors';
 import { playSuccessHaptic } from '../../lib/haptics';
 import { showToast } from '../../lib/toasts';
 import { offerPushPermission } from '../../stores/pushOfferStore';
-import { Notice } from '../common/Notice';
+import { ErrorNotice } from '../common/Notice';
 import { Sheet } from '../common/Sheet';
 import { FreeInspectionNotice } from './FreeInspectionNotice';
 import { SlotForm } from './SlotForm';
@@ -46,7 +45,7 @@ export function InspectionRequestSheet({
         isSubmitting={requestMutation.isPending}
         onSubmit={requestSlot}>
         {requestMutation.error ? (
-          <Notice tone="danger" message={getErrorMessage(requestMutation.error)} />
+          <ErrorNotice error={requestMutation.error} />
         ) : (
           <FreeInspectionNotice viewerRole="tenant" />
         )}

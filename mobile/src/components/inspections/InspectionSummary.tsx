@@ -6,7 +6,7 @@ import type { InspectionState } from '../../hooks/useInspectionState';
 import { TONES } from '../../theme/colors';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
-import { getStatusBadge } from './inspectionLabels';
+import { getInspectionBadge } from './inspectionLabels';
 
 // The no-break space keeps "pm" with its hour when the line wraps.
 const DAY_AND_TIME_TEMPLATE = 'dddd, h:mm\u00A0a';
@@ -23,7 +23,7 @@ export function InspectionSummary({
   state,
   trailing,
 }: InspectionSummaryProps): ReactElement {
-  const badge = getStatusBadge(state);
+  const badge = getInspectionBadge(state);
   const { color, backgroundClassName } = TONES[badge.tone];
 
   return (

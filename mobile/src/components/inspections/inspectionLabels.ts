@@ -14,7 +14,7 @@ const STATUS_BADGES: Record<InspectionStatus, BadgeProps> = {
   completed: { label: 'Ended', tone: 'neutral' },
 };
 
-export function getStatusBadge({ status, canApply }: InspectionState): BadgeProps {
+export function getInspectionBadge({ status, canApply }: InspectionState): BadgeProps {
   return canApply('accept') ? UNANSWERED_BADGE : STATUS_BADGES[status];
 }
 

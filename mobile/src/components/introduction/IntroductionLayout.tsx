@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { updatePreferences, usePreferencesStore } from '../../stores/preferencesStore';
-import { useCurrentUser } from '../../stores/sessionStore';
+import { useIsSignedIn } from '../../stores/sessionStore';
 import { IntroductionPager } from './IntroductionPager';
 
 function markIntroductionSeen(): void {
@@ -10,7 +10,7 @@ function markIntroductionSeen(): void {
 /** Replaces only the tabs on first launch, so the screen that a link opens still appears on top. */
 export function IntroductionLayout({ children }: { children: ReactElement }): ReactElement {
   const hasSeenIntroduction = usePreferencesStore((preferences) => preferences.hasSeenIntroduction);
-  const isSignedIn = useCurrentUser() !== undefined;
+  const isSignedIn = useIsSignedIn();
 
   useEffect(() => {
     if (isSignedIn) markIntroductionSeen();

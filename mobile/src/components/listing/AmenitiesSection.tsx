@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
 import { Section } from '../common/Section';
-import { AMENITY_DISPLAY, FURNISHING_LABELS } from '../listings/listingLabels';
+import { AMENITY_DISPLAY, formatFurnishing } from '../listings/listingLabels';
 
 interface AmenitiesSectionProps {
   listing: Pick<Listing, 'amenities' | 'isFurnished'>;
@@ -20,12 +20,10 @@ function AmenityItem({ icon, label }: { icon: IconName; label: string }): ReactE
 }
 
 export function AmenitiesSection({ listing }: AmenitiesSectionProps): ReactElement {
-  const furnishingLabel = FURNISHING_LABELS[listing.isFurnished ? 'furnished' : 'unfurnished'];
-
   return (
     <Section title="Amenities">
       <View className="flex-row flex-wrap gap-y-3.5">
-        <AmenityItem icon="home-outline" label={furnishingLabel} />
+        <AmenityItem icon="home-outline" label={formatFurnishing(listing)} />
         {listing.amenities.map((amenity) => (
           <AmenityItem key={amenity} {...AMENITY_DISPLAY[amenity]} />
         ))}

@@ -9,6 +9,7 @@ import { formatCount } from '@zaure/domain/text';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useBookingsQuery } from '../../api/bookings';
+import { listLoadedItems } from '../../api/pagination';
 import type { StayChoice } from '../../hooks/useStayChoice';
 import { useIsOnline } from '../../stores/connectionStore';
 import { useCurrentUser } from '../../stores/sessionStore';
@@ -37,10 +38,10 @@ function getStayPrice(rate: Pick<Listing, 'priceKobo' | 'priceUnit'>, stay?: Sta
 
 /** The viewer's booking that makes the selection unavailable or, with no selection, their hold. */
 function useOwnBooking(listing: Listing, { selection, isTaken }: StayChoice): Booking | undefined {
-  const pages = useBookingsQuery('tenant', 'upcoming').data?.pages ?? [];
-  const bookings = pages
-    .flatMap((page) => page.items)
-    .filter(({ listingId }) => listingId === listing.id);
+  const bookingsQuery = useBookingsQuery('tenant', 'upcoming');
+  const bookings = listLoadedItems(bookingsQuery.data).filter(
+    ({ listingId }) => listingId === listing.id
+  );
   const { startDate, periodCount = listing.minPeriodCount } = selection;
   if (!startDate) return bookings.find(({ status }) => status === 'pending_payment');
   if (!isTaken) return undefined;

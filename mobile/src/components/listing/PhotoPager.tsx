@@ -83,7 +83,7 @@ export function PhotoPager({ listing }: { listing: Listing }): ReactElement {
         )}
       />
       <View className="pointer-events-none absolute inset-x-0 top-0 h-32">
-        <LinearGradient colors={GRADIENTS.photoShade} className="flex-1" />
+        <LinearGradient colors={GRADIENTS.photoScrim} className="flex-1" />
       </View>
       {tourUrl && (
         <PagerPill

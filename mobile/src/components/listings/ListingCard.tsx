@@ -9,7 +9,7 @@ import { StayRuleBadges } from '../minimumStay/StayRuleBadges';
 import { ListingCardFrame, type RequestedStay } from './ListingCardFrame';
 import { ListingCardPhoto } from './ListingCardPhoto';
 import { ListingCardPrice } from './ListingCardPrice';
-import { formatBedroomCount, FURNISHING_LABELS, LISTING_TYPE_DISPLAY } from './listingLabels';
+import { formatBedroomCount, formatFurnishing, formatListingSubtitle } from './listingLabels';
 import { RatingLabel } from './RatingLabel';
 
 /** The stated power or, without it, what tenants of that price unit ask about next. */
@@ -19,8 +19,7 @@ function FeaturedFact({ listing }: { listing: ListingSummary }): ReactElement {
   if (listing.priceUnit === 'night') {
     return <FactLabel icon="people-outline" text={formatCount(listing.maxGuests, 'guest')} />;
   }
-  const furnishing = listing.isFurnished ? 'furnished' : 'unfurnished';
-  return <FactLabel icon="cube-outline" text={FURNISHING_LABELS[furnishing]} />;
+  return <FactLabel icon="cube-outline" text={formatFurnishing(listing)} />;
 }
 
 interface ListingCardProps {
@@ -47,7 +46,7 @@ export function ListingCardContent({ listing, stay, distanceKm }: ListingCardPro
           )}
         </View>
         <AppText variant="small" color="textMuted" numberOfLines={1}>
-          {LISTING_TYPE_DISPLAY[listing.type].label} · {listing.location.name}
+          {formatListingSubtitle(listing)}
         </AppText>
         <View className="flex-row flex-wrap gap-x-3 pb-1">
           <FactLabel icon="bed-outline" text={formatBedroomCount(listing.bedroomCount)} />

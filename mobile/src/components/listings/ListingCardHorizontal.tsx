@@ -8,7 +8,7 @@ import { findPowerLabel } from '../livingConditions/powerLabels';
 import { AvailableFromCaption } from '../minimumStay/StayRuleBadges';
 import { ListingCardFrame, type RequestedStay } from './ListingCardFrame';
 import { ListingCardPrice } from './ListingCardPrice';
-import { LISTING_TYPE_DISPLAY } from './listingLabels';
+import { formatListingSubtitle } from './listingLabels';
 import { RatingLabel } from './RatingLabel';
 
 interface ListingCardHorizontalProps {
@@ -16,7 +16,7 @@ interface ListingCardHorizontalProps {
   stay?: RequestedStay;
 }
 
-/** A low card with the photo beside the text, which leaves the map visible. */
+/** A short card with the photo beside the text, which leaves the map visible. */
 export function ListingCardHorizontal({ listing, stay }: ListingCardHorizontalProps): ReactElement {
   const powerLabel = findPowerLabel(listing);
 
@@ -26,7 +26,7 @@ export function ListingCardHorizontal({ listing, stay }: ListingCardHorizontalPr
       <ListRow
         title={listing.title}
         maxTitleLines={1}
-        subtitle={`${LISTING_TYPE_DISPLAY[listing.type].label} · ${listing.location.name}`}
+        subtitle={formatListingSubtitle(listing)}
         className="flex-1 px-3 py-4">
         <View className="items-start gap-0.5 pt-0.5">
           <View className="flex-row flex-wrap items-center gap-x-3">

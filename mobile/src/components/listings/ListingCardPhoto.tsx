@@ -51,7 +51,7 @@ export function ListingCardPhoto({
       variant={isLarge ? 'card' : 'thumbnail'}
       className={isLarge ? 'aspect-[1.61] w-full' : 'h-[140px]'}>
       {isListed ? (
-        <LinearGradient colors={GRADIENTS.photoWash} className="absolute inset-x-0 bottom-0 h-9" />
+        <LinearGradient colors={GRADIENTS.photoTint} className="absolute inset-x-0 bottom-0 h-9" />
       ) : (
         <View className="absolute inset-0 bg-scrim" />
       )}

@@ -1,21 +1,19 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { SkeletonBlock, SkeletonGroup } from '../common/Skeletons';
+import { SkeletonBlock, SkeletonList } from '../common/Skeletons';
 
 export function ListingCardsSkeleton(): ReactElement {
   return (
-    <SkeletonGroup className="gap-4 px-6 pt-4">
-      {Array.from({ length: 3 }, (_, index) => (
-        <View key={index} className="overflow-hidden rounded-sheet border border-border">
-          <SkeletonBlock className="aspect-[1.61] w-full" />
-          <View className="gap-3 p-4">
-            <SkeletonBlock className="h-4 w-3/4 rounded-full" />
-            <SkeletonBlock className="h-3 w-1/2 rounded-full" />
-            <SkeletonBlock className="h-3 w-4/5 rounded-full" />
-            <SkeletonBlock className="h-5 w-2/5 rounded-full" />
-          </View>
+    <SkeletonList itemCount={3} className="gap-4 px-6 pt-4">
+      <View className="overflow-hidden rounded-sheet border border-border">
+        <SkeletonBlock className="aspect-[1.61] w-full" />
+        <View className="gap-3 p-4">
+          <SkeletonBlock className="h-4 w-3/4 rounded-full" />
+          <SkeletonBlock className="h-3 w-1/2 rounded-full" />
+          <SkeletonBlock className="h-3 w-4/5 rounded-full" />
+          <SkeletonBlock className="h-5 w-2/5 rounded-full" />
         </View>
-      ))}
-    </SkeletonGroup>
+      </View>
+    </SkeletonList>
   );
 }

@@ -3,7 +3,7 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { ListRow, type ListRowProps } from '../common/ListRow';
 import { PhotoImage } from '../common/PhotoImage';
-import { LISTING_TYPE_DISPLAY } from './listingLabels';
+import { formatListingSubtitle } from './listingLabels';
 
 interface ListingRowProps extends Pick<
   ListRowProps,
@@ -13,7 +13,7 @@ interface ListingRowProps extends Pick<
   isLarge?: boolean;
 }
 
-/** A listing's thumbnail, title, type and area, for screens that are about something else. */
+/** A ListRow with a listing's thumbnail, title, type and location. */
 export function ListingRow({
   listing,
   isLarge = false,
@@ -24,7 +24,7 @@ export function ListingRow({
       {...rowProps}
       title={listing.title}
       maxTitleLines={2}
-      subtitle={`${LISTING_TYPE_DISPLAY[listing.type].label} · ${listing.location.name}`}
+      subtitle={formatListingSubtitle(listing)}
       leading={
         <PhotoImage
           photo={listing.coverPhoto}

@@ -1,3 +1,4 @@
+import type { OwnerListingSummary } from '@zaure/domain/listingDrafts';
 import type { Amenity, Furnishing, ListingType } from '@zaure/domain/listings';
 import type { PriceUnit } from '@zaure/domain/pricing';
 import { formatCount } from '@zaure/domain/text';
@@ -50,4 +51,16 @@ export const FURNISHING_LABELS: Record<Furnishing, string> = {
 
 export function formatBedroomCount(bedroomCount: number): string {
   return bedroomCount === 0 ? 'Self-contain' : formatCount(bedroomCount, 'bedroom');
+}
+
+export function formatFurnishing({ isFurnished }: { isFurnished: boolean }): string {
+  return FURNISHING_LABELS[isFurnished ? 'furnished' : 'unfurnished'];
+}
+
+/** "Short-let · Ikeja", without the parts that a draft does not have yet. */
+export function formatListingSubtitle({
+  type,
+  location,
+}: Pick<OwnerListingSummary, 'type' | 'location'>): string {
+  return [type && LISTING_TYPE_DISPLAY[type].label, location?.name].filter(Boolean).join(' · ');
 }

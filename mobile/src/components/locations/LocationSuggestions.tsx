@@ -4,13 +4,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useLocationSuggestionsQuery } from '../../api/locations';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { getErrorMessage } from '../../lib/errors';
 import { AppText } from '../common/AppText';
 import type { IconName } from '../common/Icon';
 import { IconCircle } from '../common/IconCircle';
 import { ListRow } from '../common/ListRow';
-import { Notice } from '../common/Notice';
-import { SkeletonGroup, SkeletonRow } from '../common/Skeletons';
+import { ErrorNotice, Notice } from '../common/Notice';
+import { SkeletonList, SkeletonRow } from '../common/Skeletons';
 import { TextButton } from '../common/TextButton';
 
 const LOCATION_KIND_DISPLAY: Record<LocationKind, { label: string; icon: IconName }> = {
@@ -63,18 +62,16 @@ export function LocationSuggestions({
   if (!locations && suggestionsQuery.error) {
     return (
       <View>
-        <Notice tone="danger" message={getErrorMessage(suggestionsQuery.error)} />
+        <ErrorNotice error={suggestionsQuery.error} />
         <TextButton icon="refresh" label="Try again" onPress={suggestionsQuery.refetch} />
       </View>
     );
   }
   if (!locations || (locations.length === 0 && isOutdated)) {
     return (
-      <SkeletonGroup className="gap-4 py-2">
+      <SkeletonList itemCount={3} className="gap-4 py-2">
         <SkeletonRow />
-        <SkeletonRow />
-        <SkeletonRow />
-      </SkeletonGroup>
+      </SkeletonList>
     );
   }
   if (locations.length === 0) {

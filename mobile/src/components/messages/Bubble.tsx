@@ -1,8 +1,8 @@
-import { formatLagosTime } from '@zaure/domain/calendarDates';
 import { clsx } from 'clsx';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ChatMessage } from '../../lib/chatMessages';
+import { formatTimeOfDay } from '../../lib/timeFormat';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { DELIVERY_DISPLAY } from './deliveryDisplay';
@@ -21,7 +21,7 @@ function Caption({ sentAt, status }: Pick<ChatMessage, 'sentAt' | 'status'>): Re
   return (
     <View className="flex-row items-center gap-1 pt-1">
       <AppText variant="caption" color="textMuted" className="px-1">
-        {formatLagosTime(sentAt, 'h:mm a')}
+        {formatTimeOfDay(sentAt)}
       </AppText>
       {delivery && (
         <>

@@ -10,8 +10,9 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
+import { useTextInputTheme } from '../../hooks/useTextInputTheme';
 import { playSelectionHaptic } from '../../lib/haptics';
-import { useActiveColorScheme, usePalette } from '../../theme/PaletteProvider';
+import { usePalette } from '../../theme/PaletteProvider';
 import { FONT_FAMILIES, MAX_FONT_SCALE, TEXT_VARIANTS } from '../../theme/typography';
 import { AppText } from '../common/AppText';
 import { BrandGradient } from '../common/BrandGradient';
@@ -64,7 +65,7 @@ export function Composer({
   isSendDisabled = false,
 }: ComposerProps): ReactElement {
   const palette = usePalette();
-  const colorScheme = useActiveColorScheme();
+  const themeProps = useTextInputTheme();
   const singleLineHeight = useSingleLineHeight();
   const body = value.trim();
   const isBlocked = isSendDisabled || body.length > maxLength;
@@ -84,10 +85,7 @@ export function Composer({
           placeholder="Message"
           value={value}
           onChangeText={onChangeText}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          placeholderTextColor={palette.textMuted}
-          cursorColor={palette.brand}
-          keyboardAppearance={colorScheme}
+          {...themeProps}
           style={[
             styles.input,
             { color: palette.text, backgroundColor: palette.surfaceSubtle },

@@ -1,8 +1,10 @@
+import type { InfiniteData } from '@tanstack/react-query';
 import type { Conversation, Message } from '@zaure/domain/messages';
 import type { Page } from '@zaure/domain/pagination';
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useMessagesQuery } from '../../api/messages';
+import { listLoadedItems } from '../../api/pagination';
 import { useChatMessages } from '../../hooks/useChatMessages';
 import { useConversationInspection } from '../../hooks/useConversationInspection';
 import { useOtherParticipant } from '../../hooks/useOtherParticipant';
@@ -19,12 +21,12 @@ import { SuggestedQuestions } from './SuggestedQuestions';
 
 const SAFETY_NOTE = 'Stay safe: pay only in Zaure, and never pay for an inspection.';
 
-/** Without pages, the message from the inbox still lets the user read and reply offline. */
+/** Without history, the message from the inbox still lets the user read and reply offline. */
 function listStoredMessages(
-  pages: Page<Message>[] | undefined,
+  history: InfiniteData<Page<Message>> | undefined,
   lastMessage: Message | null
 ): Message[] {
-  if (pages) return pages.flatMap((page) => page.items);
+  if (history) return listLoadedItems(history);
   return lastMessage ? [lastMessage] : [];
 }
 
@@ -37,13 +39,13 @@ export function ConversationHistory({
   const otherParticipant = useOtherParticipant(conversation);
   const inspection = useConversationInspection(conversation);
   const messagesQuery = useMessagesQuery(conversationId);
-  const pages = messagesQuery.data?.pages;
+  const history = messagesQuery.data;
   const storedMessages = useMemo(
-    () => listStoredMessages(pages, lastMessage),
-    [pages, lastMessage]
+    () => listStoredMessages(history, lastMessage),
+    [history, lastMessage]
   );
   const messages = useChatMessages(conversationId, storedMessages);
-  const hasOlderMessages = pages ? messagesQuery.hasNextPage : lastMessage !== null;
+  const hasOlderMessages = history ? messagesQuery.hasNextPage : lastMessage !== null;
   const hasQueuedMessages = messages.length > storedMessages.length;
 
   useRefetchOnFocus(messagesQuery);

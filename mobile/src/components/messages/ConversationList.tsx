@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useInboxQuery } from '../../api/conversations';
+import { listLoadedItems } from '../../api/pagination';
 import { useUnsentConversations } from '../../hooks/useUnsentConversations';
-import { useActiveMode } from '../../stores/preferencesStore';
+import { useActiveRole } from '../../stores/preferencesStore';
 import { Divider } from '../common/Divider';
 import { EmptyView } from '../common/EmptyView';
 import { PagedList } from '../common/PagedList';
@@ -25,7 +26,7 @@ const EMPTY_STATES = {
 
 function EmptyInboxView(): ReactElement {
   const navigation = useNavigation();
-  const { message, label, screen } = EMPTY_STATES[useActiveMode() === 'owner' ? 'owner' : 'tenant'];
+  const { message, label, screen } = EMPTY_STATES[useActiveRole()];
 
   return (
     <EmptyView
@@ -39,7 +40,7 @@ function EmptyInboxView(): ReactElement {
 
 export function ConversationList(): ReactElement {
   const inboxQuery = useInboxQuery();
-  const listedConversations = inboxQuery.data?.pages.flatMap((page) => page.items) ?? [];
+  const listedConversations = listLoadedItems(inboxQuery.data);
   const unsentConversations = useUnsentConversations(listedConversations);
 
   return (

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatLagosTime, getLagosDate } from '@zaure/domain/calendarDates';
+import { getLagosDate } from '@zaure/domain/calendarDates';
 import type { Conversation } from '@zaure/domain/messages';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
@@ -7,7 +7,7 @@ import { useChatMessages } from '../../hooks/useChatMessages';
 import { useOtherParticipant } from '../../hooks/useOtherParticipant';
 import type { ChatMessage } from '../../lib/chatMessages';
 import { getToday } from '../../lib/clock';
-import { formatRelativeDay } from '../../lib/timeFormat';
+import { formatRelativeDay, formatTimeOfDay } from '../../lib/timeFormat';
 import { useMessageDraft } from '../../stores/messageDraftsStore';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
@@ -23,9 +23,7 @@ interface PreviewProps {
 }
 
 function formatMessageTime(sentAt: string): string {
-  return getLagosDate(sentAt) === getToday()
-    ? formatLagosTime(sentAt, 'h:mm a')
-    : formatRelativeDay(sentAt);
+  return getLagosDate(sentAt) === getToday() ? formatTimeOfDay(sentAt) : formatRelativeDay(sentAt);
 }
 
 function Thumbnail({ conversation }: { conversation: Conversation }): ReactElement {

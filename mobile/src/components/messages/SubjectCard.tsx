@@ -8,11 +8,11 @@ import { BookingStatusBadge } from '../bookings/BookingStatusBadge';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
-import { Icon } from '../common/Icon';
+import { DisclosureIcon } from '../common/Icon';
 import { IconCircle } from '../common/IconCircle';
 import type { ListRowProps } from '../common/ListRow';
 import { PhotoImage } from '../common/PhotoImage';
-import { LISTING_TYPE_DISPLAY } from '../listings/listingLabels';
+import { formatListingSubtitle } from '../listings/listingLabels';
 import { formatRequestTitle } from '../rentalRequests/rentalRequestLabels';
 
 type SubjectLayoutProps = Pick<
@@ -44,7 +44,7 @@ function SubjectLayout({
           {subtitle}
         </AppText>
       </View>
-      {trailing || <Icon name="chevron-forward" size={18} color="textMuted" />}
+      {trailing || <DisclosureIcon />}
     </Card>
   );
 }
@@ -63,7 +63,7 @@ function ListingSubject({ listing, booking }: ListingSubjectProps): ReactElement
   return (
     <SubjectLayout
       title={listing.title}
-      subtitle={`${LISTING_TYPE_DISPLAY[listing.type].label} · ${listing.location.name}`}
+      subtitle={formatListingSubtitle(listing)}
       leading={
         <PhotoImage
           photo={listing.coverPhoto}

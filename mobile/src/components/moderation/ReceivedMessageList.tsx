@@ -4,7 +4,7 @@ import { listCachedMessages } from '../../api/messageCache';
 import { formatDateTime } from '../../lib/timeFormat';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
-import { Icon } from '../common/Icon';
+import { DisclosureIcon } from '../common/Icon';
 import { Notice } from '../common/Notice';
 
 interface ReceivedMessageListProps {
@@ -43,7 +43,7 @@ export function ReceivedMessageList({
               {formatDateTime(sentAt)}
             </AppText>
           </View>
-          <Icon name="chevron-forward" size={18} color="textMuted" />
+          <DisclosureIcon />
         </Card>
       ))}
     </View>

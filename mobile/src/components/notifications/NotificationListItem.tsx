@@ -1,10 +1,9 @@
-import { formatLagosTime, getLagosDate } from '@zaure/domain/calendarDates';
 import type { Notification } from '@zaure/domain/notifications';
-import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { formatRelativeDay } from '../../lib/timeFormat';
+import { formatTimeOfDay } from '../../lib/timeFormat';
 import { AppText } from '../common/AppText';
+import { DayHeading } from '../common/DayHeading';
 import { IconCircle } from '../common/IconCircle';
 import { ListRow } from '../common/ListRow';
 import { getNotificationIcon } from './notificationIcons';
@@ -27,20 +26,10 @@ export function NotificationListItem({
   onPress,
 }: NotificationListItemProps): ReactElement {
   const { kind, payload, createdAt, readAt } = notification;
-  const isFirstOfDay =
-    !previousNotification ||
-    getLagosDate(previousNotification.createdAt) !== getLagosDate(createdAt);
 
   return (
     <View>
-      {isFirstOfDay && (
-        <AppText
-          role="heading"
-          variant="subheading"
-          className={clsx('pb-1', previousNotification && 'pt-4')}>
-          {formatRelativeDay(createdAt)}
-        </AppText>
-      )}
+      <DayHeading instant={createdAt} previousInstant={previousNotification?.createdAt} />
       <ListRow
         title={payload.title}
         subtitle={payload.body}
@@ -53,7 +42,7 @@ export function NotificationListItem({
         onPress={onPress}
         className="py-3">
         <AppText variant="caption" color="textMuted" className="pt-1">
-          {formatLagosTime(createdAt, 'h:mm a')}
+          {formatTimeOfDay(createdAt)}
         </AppText>
       </ListRow>
     </View>

@@ -1,8 +1,7 @@
 import type { Payment } from '@zaure/domain/payments';
 import type { ReactElement } from 'react';
 import { useAbandonPaymentMutation } from '../../api/payments';
-import { getErrorMessage } from '../../lib/errors';
-import { Notice } from '../common/Notice';
+import { ErrorNotice } from '../common/Notice';
 import { SubmitButton } from '../common/SubmitButton';
 
 /** Abandons a pending payment, with the server's refusal above the button. */
@@ -11,9 +10,7 @@ export function ChangeMethodButton({ payment }: { payment: Payment }): ReactElem
 
   return (
     <>
-      {abandonMutation.error && (
-        <Notice tone="danger" message={getErrorMessage(abandonMutation.error)} />
-      )}
+      {abandonMutation.error && <ErrorNotice error={abandonMutation.error} />}
       <SubmitButton
         variant="secondary"
         label="Pay another way"

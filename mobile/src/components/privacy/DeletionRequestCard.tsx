@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { countNights, getLagosDate } from '@zaure/domain/calendarDates';
+import { getLagosDate } from '@zaure/domain/calendarDates';
 import { getErasureTime, type DeletionRequest } from '@zaure/domain/privacy';
 import { formatCount, getFirstName } from '@zaure/domain/text';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useEraseUserMutation } from '../../api/privacy';
 import { useMutationSheet } from '../../hooks/useMutationSheet';
-import { getToday } from '../../lib/clock';
-import { formatDateTime } from '../../lib/timeFormat';
+import { countDaysUntil, formatDateTime } from '../../lib/timeFormat';
 import { showToast } from '../../lib/toasts';
 import { Avatar } from '../common/Avatar';
 import { Badge } from '../common/Badge';
@@ -20,7 +19,7 @@ const WARNING_DAY_COUNT = 7;
 
 function DaysLeftBadge({ requestedAt }: { requestedAt: string }): ReactElement {
   const erasureDate = getLagosDate(getErasureTime(requestedAt));
-  const dayCount = countNights({ startDate: getToday(), endDate: erasureDate });
+  const dayCount = countDaysUntil(erasureDate);
   if (dayCount < 0) return <Badge icon="alert-circle-outline" tone="danger" label="Overdue" />;
 
   return (

@@ -1,17 +1,13 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useCloseRentalRequestMutation } from '../../api/rentalRequests';
+import { useMutationSheet } from '../../hooks/useMutationSheet';
 import { ConfirmationSheet } from '../common/ConfirmationSheet';
 import { SubmitButton } from '../common/SubmitButton';
 
 /** Its parent unmounts it when the request is closed, which also dismisses the sheet. */
 export function CloseRequestButton({ rentalRequestId }: { rentalRequestId: string }): ReactElement {
   const closeMutation = useCloseRentalRequestMutation(rentalRequestId);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-  function openSheet(): void {
-    closeMutation.reset();
-    setIsSheetOpen(true);
-  }
+  const sheet = useMutationSheet(closeMutation);
 
   return (
     <>
@@ -19,16 +15,14 @@ export function CloseRequestButton({ rentalRequestId }: { rentalRequestId: strin
         variant="secondary"
         label="Close request"
         offlineAction="close this request"
-        onPress={openSheet}
+        onPress={sheet.open}
       />
       <ConfirmationSheet
-        isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
+        {...sheet.props}
         title="Close this request?"
         message="Owners will no longer find it or respond to it. You keep the responses and chats that you already have."
         confirmLabel="Yes, close it"
         cancelLabel="Keep it open"
-        mutation={closeMutation}
         onConfirm={closeMutation.mutate}
       />
     </>

@@ -2,6 +2,7 @@ import type { OwnerListingSummary } from '@zaure/domain/listingDrafts';
 import type { ListingSummary } from '@zaure/domain/listings';
 import { useState, type ReactElement } from 'react';
 import { useOwnerListingsQuery } from '../../api/ownerListings';
+import { listLoadedItems } from '../../api/pagination';
 import { Card } from '../common/Card';
 import { CircleButton } from '../common/CircleButton';
 import { FieldLayout } from '../common/FieldLayout';
@@ -10,18 +11,19 @@ import { QueryFallback } from '../common/QueryFallback';
 import { SelectField } from '../common/SelectField';
 import { Sheet } from '../common/Sheet';
 import { ShowMoreButton } from '../common/ShowMoreButton';
-import { SkeletonGroup, SkeletonRow } from '../common/Skeletons';
+import { SkeletonList, SkeletonRow } from '../common/Skeletons';
 import { ListingCardPrice } from '../listings/ListingCardPrice';
 import { ListingRow } from '../listings/ListingRow';
 
 const LABEL = 'Listing (optional)';
 
-const SKELETON = (
-  <SkeletonGroup className="gap-6">
-    <SkeletonRow />
-    <SkeletonRow />
-  </SkeletonGroup>
-);
+function ListingOptionsSkeleton(): ReactElement {
+  return (
+    <SkeletonList itemCount={2} className="gap-6">
+      <SkeletonRow />
+    </SkeletonList>
+  );
+}
 
 type VerifiedListing = OwnerListingSummary &
   Pick<ListingSummary, 'title' | 'type' | 'location' | 'priceKobo' | 'priceUnit'>;
@@ -46,7 +48,7 @@ export function LinkedListingField({
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   // Kept in state, so a listing that has since left the verified list can still be removed.
   const [selectedListing, setSelectedListing] = useState<VerifiedListing>();
-  const listings = listingsQuery.data?.pages.flatMap((page) => page.items).filter(isVerified);
+  const listings = listingsQuery.data && listLoadedItems(listingsQuery.data).filter(isVerified);
 
   function selectListing(listing: VerifiedListing): void {
     setIsSheetOpen(false);
@@ -101,7 +103,7 @@ export function LinkedListingField({
             onPress={() => selectListing(listing)}>
             <ListingCardPrice listing={listing} />
           </ListingRow>
-        )) ?? <QueryFallback query={listingsQuery} skeleton={SKELETON} />}
+        )) ?? <QueryFallback query={listingsQuery} skeleton={<ListingOptionsSkeleton />} />}
         <ShowMoreButton query={listingsQuery} />
       </Sheet>
     </>

@@ -8,7 +8,11 @@ import { Badge } from '../common/Badge';
 import { Icon, type IconName } from '../common/Icon';
 import { Menu } from '../common/Menu';
 import { FURNISHING_LABELS } from '../listings/listingLabels';
-import { formatPostingTime, formatRequestTitle, getStatusBadge } from './rentalRequestLabels';
+import {
+  formatPostingTime,
+  formatRequestTitle,
+  getRentalRequestBadge,
+} from './rentalRequestLabels';
 
 interface RequestProps {
   rentalRequest: RentalRequest;
@@ -20,7 +24,7 @@ export function RequestHeadline({ rentalRequest }: RequestProps): ReactElement {
   return (
     <View className="gap-1">
       <View className="flex-row flex-wrap items-center justify-between gap-2 pb-1">
-        <Badge {...getStatusBadge(rentalRequest)} />
+        <Badge {...getRentalRequestBadge(rentalRequest)} />
         <AppText variant="small" color="textMuted">
           {formatPostingTime(createdAt)}
         </AppText>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatCount } from '@zaure/domain/text';
 import type { ReactElement } from 'react';
+import { listLoadedItems } from '../../api/pagination';
 import { useTenantRentalRequestsQuery } from '../../api/rentalRequests';
 import { useSignInGuard } from '../../hooks/useSignInGuard';
 import { IconCard } from '../common/IconCard';
@@ -10,8 +11,7 @@ export function RequestInvitationCard(): ReactElement {
   const navigation = useNavigation();
   const runSignedIn = useSignInGuard();
   const { data } = useTenantRentalRequestsQuery();
-  const openRequests =
-    data?.pages.flatMap((page) => page.items).filter(({ status }) => status === 'open') ?? [];
+  const openRequests = listLoadedItems(data).filter(({ status }) => status === 'open');
 
   if (openRequests.length === 0) {
     return (

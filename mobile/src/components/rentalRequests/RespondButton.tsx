@@ -5,7 +5,7 @@ import { PillButton } from '../common/PillButton';
 
 interface RespondButtonProps {
   rentalRequest: RentalRequest;
-  /** The quieter look for a card in a list. */
+  /** Selects the low-emphasis variant, for a card in a list. */
   isCompact?: boolean;
 }
 

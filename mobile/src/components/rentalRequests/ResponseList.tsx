@@ -2,21 +2,23 @@ import { useNavigation } from '@react-navigation/native';
 import type { RentalRequest } from '@zaure/domain/rentalRequests';
 import { getFirstName } from '@zaure/domain/text';
 import type { ReactElement } from 'react';
+import { listLoadedItems } from '../../api/pagination';
 import { useRentalResponsesQuery } from '../../api/rentalRequests';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { IconCard } from '../common/IconCard';
 import { PillButton } from '../common/PillButton';
 import { QueryFallback } from '../common/QueryFallback';
 import { ShowMoreButton } from '../common/ShowMoreButton';
-import { SkeletonGroup, SkeletonRow } from '../common/Skeletons';
+import { SkeletonList, SkeletonRow } from '../common/Skeletons';
 import { ResponseCard } from './ResponseCard';
 
-const SKELETON = (
-  <SkeletonGroup className="gap-4 rounded-card border border-border p-4">
-    <SkeletonRow />
-    <SkeletonRow />
-  </SkeletonGroup>
-);
+function ResponseListSkeleton(): ReactElement {
+  return (
+    <SkeletonList itemCount={2} className="gap-4 rounded-card border border-border p-4">
+      <SkeletonRow />
+    </SkeletonList>
+  );
+}
 
 function NoResponsesCard({ isOpen }: { isOpen: boolean }): ReactElement {
   if (!isOpen) return <IconCard icon="chatbox-outline" tone="neutral" title="No owner responded" />;
@@ -33,7 +35,7 @@ export function ResponseList({ rentalRequest }: { rentalRequest: RentalRequest }
   const navigation = useNavigation();
   const responsesQuery = useRentalResponsesQuery(rentalRequest.id);
   useRefetchOnFocus(responsesQuery);
-  const responses = responsesQuery.data?.pages.flatMap((page) => page.items);
+  const responses = responsesQuery.data && listLoadedItems(responsesQuery.data);
 
   function openConversation(conversationId: string): void {
     navigation.navigate('Conversation', { conversationId }, { pop: true });
@@ -42,7 +44,8 @@ export function ResponseList({ rentalRequest }: { rentalRequest: RentalRequest }
   if ((responses?.length ?? rentalRequest.responseCount) === 0) {
     return <NoResponsesCard isOpen={rentalRequest.status === 'open'} />;
   }
-  if (!responses) return <QueryFallback query={responsesQuery} skeleton={SKELETON} />;
+  if (!responses)
+    return <QueryFallback query={responsesQuery} skeleton={<ResponseListSkeleton />} />;
   return (
     <>
       {responses.map((response) => (

@@ -8,7 +8,7 @@ import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
 import { Divider } from '../common/Divider';
 import { Icon } from '../common/Icon';
-import { getStatusBadge } from './rentalRequestLabels';
+import { getRentalRequestBadge } from './rentalRequestLabels';
 import { RequestSummary } from './RequestSummary';
 
 /** A request in its tenant's own list. */
@@ -28,7 +28,7 @@ export function TenantRequestCard({
       <RequestSummary rentalRequest={rentalRequest} />
       <Divider />
       <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <Badge {...getStatusBadge(rentalRequest)} />
+        <Badge {...getRentalRequestBadge(rentalRequest)} />
         <View className="flex-row items-center gap-0.5">
           <AppText variant="small" weight="bold" color={countColor}>
             {responseCount > 0 ? formatCount(responseCount, 'response') : 'No responses'}

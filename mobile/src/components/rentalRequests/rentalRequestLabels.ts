@@ -1,4 +1,4 @@
-import { countNights, formatLagosTime, getLagosDate } from '@zaure/domain/calendarDates';
+import { formatLagosTime, getLagosDate } from '@zaure/domain/calendarDates';
 import type { Location } from '@zaure/domain/locations';
 import {
   MAX_UNANSWERED_COUNT,
@@ -7,8 +7,7 @@ import {
   type RentalRequest,
 } from '@zaure/domain/rentalRequests';
 import { formatCount } from '@zaure/domain/text';
-import { getToday } from '../../lib/clock';
-import { formatElapsedTime } from '../../lib/timeFormat';
+import { countDaysSince, countDaysUntil, formatElapsedTime } from '../../lib/timeFormat';
 import type { BadgeProps } from '../common/Badge';
 import { FURNISHING_LABELS, LISTING_TYPE_DISPLAY } from '../listings/listingLabels';
 
@@ -33,17 +32,21 @@ export function formatRequestedArea({ location, locationText }: RentalRequest): 
 
 /** "4 days ago", since a date would be mistaken for the move-in date beside it. */
 export function formatPostingTime(instant: string): string {
-  const dayCount = countNights({ startDate: getLagosDate(instant), endDate: getToday() });
+  const dayCount = countDaysSince(instant);
   if (dayCount < 2 || dayCount > RENTAL_REQUEST_LIFETIME_DAYS) return formatElapsedTime(instant);
   return `${dayCount} days ago`;
 }
 
-export function getStatusBadge({ status, closesAt, takedownReason }: RentalRequest): BadgeProps {
+export function getRentalRequestBadge({
+  status,
+  closesAt,
+  takedownReason,
+}: RentalRequest): BadgeProps {
   if (takedownReason) return { tone: 'danger', label: 'Removed' };
   if (status === 'closed') {
     return { tone: 'neutral', label: `Closed ${formatLagosTime(closesAt, 'D MMM')}` };
   }
-  const dayCount = countNights({ startDate: getToday(), endDate: getLagosDate(closesAt) });
+  const dayCount = countDaysUntil(getLagosDate(closesAt));
   if (dayCount < 1) return { tone: 'warning', label: 'Closes today' };
   return { tone: 'success', label: `Open · ${formatCount(dayCount, 'day')} left` };
 }

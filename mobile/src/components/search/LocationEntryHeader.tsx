@@ -3,8 +3,8 @@ import { MAX_SEARCH_TEXT_LENGTH } from '@zaure/domain/search';
 import type { ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useActiveColorScheme, usePalette } from '../../theme/PaletteProvider';
-import { FONT_FAMILIES, MAX_FONT_SCALE, TEXT_VARIANTS } from '../../theme/typography';
+import { useTextInputTheme } from '../../hooks/useTextInputTheme';
+import { FONT_FAMILIES, TEXT_VARIANTS } from '../../theme/typography';
 import { CircleButton } from '../common/CircleButton';
 import { Icon } from '../common/Icon';
 import { ScreenStatusBar } from '../common/ScreenStatusBar';
@@ -23,8 +23,7 @@ export function LocationEntryHeader({
   onSubmit,
 }: LocationEntryHeaderProps): ReactElement {
   const navigation = useNavigation();
-  const palette = usePalette();
-  const colorScheme = useActiveColorScheme();
+  const themeProps = useTextInputTheme();
 
   return (
     <View
@@ -45,10 +44,7 @@ export function LocationEntryHeader({
           autoCapitalize="words"
           returnKeyType="search"
           maxLength={MAX_SEARCH_TEXT_LENGTH}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          placeholderTextColor={palette.textMuted}
-          cursorColor={palette.brand}
-          keyboardAppearance={colorScheme}
+          {...themeProps}
           style={INPUT_FONT}
           className="min-h-12 min-w-0 flex-1 px-2.5 text-text"
         />

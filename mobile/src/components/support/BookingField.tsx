@@ -8,7 +8,8 @@ import type { TicketBooking } from '@zaure/domain/support';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useBookingsQuery } from '../../api/bookings';
-import { useActiveMode } from '../../stores/preferencesStore';
+import { listLoadedItems } from '../../api/pagination';
+import { useActiveRole } from '../../stores/preferencesStore';
 import { OfflineHint } from '../common/OfflineHint';
 import { OptionRow } from '../common/OptionRow';
 import { SelectField } from '../common/SelectField';
@@ -34,7 +35,7 @@ function BookingOptions({
   onSelect,
 }: BookingOptionsProps): ReactElement {
   const bookingsQuery = useBookingsQuery(viewerRole, segment);
-  const bookings = bookingsQuery.data?.pages.flatMap((page) => page.items);
+  const bookings = bookingsQuery.data && listLoadedItems(bookingsQuery.data);
 
   if (bookingsQuery.isLoading) {
     return (
@@ -65,7 +66,7 @@ function BookingOptions({
 
 /** Chooses one of the user's bookings in the active mode, or none. */
 export function BookingField({ selectedBooking, onSelect }: BookingFieldProps): ReactElement {
-  const viewerRole = useActiveMode() === 'owner' ? 'owner' : 'tenant';
+  const viewerRole = useActiveRole();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function handleSelect(booking: TicketBooking | undefined): void {

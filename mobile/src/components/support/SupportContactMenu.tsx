@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useSupportContactQuery } from '../../api/tickets';
 import { useSignInGuard } from '../../hooks/useSignInGuard';
 import { showToast } from '../../lib/toasts';
-import { useCurrentUser } from '../../stores/sessionStore';
+import { useIsSignedIn } from '../../stores/sessionStore';
 import { CopyButton } from '../common/CopyButton';
 import { Menu, MenuRow } from '../common/Menu';
 
@@ -51,7 +51,7 @@ export function SupportEmailRow(): ReactElement {
 export function SupportContactMenu(): ReactElement {
   const navigation = useNavigation();
   const runSignedIn = useSignInGuard();
-  const isSignedIn = useCurrentUser() !== undefined;
+  const isSignedIn = useIsSignedIn();
 
   return (
     <Menu>

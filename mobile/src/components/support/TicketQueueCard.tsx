@@ -7,7 +7,7 @@ import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
-import { Icon } from '../common/Icon';
+import { DisclosureIcon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { WaitingTimeBadge } from '../common/WaitingTimeBadge';
 import { TicketStatusBadge } from './TicketStatusBadge';
@@ -26,7 +26,7 @@ export function TicketQueueCard({ ticket }: { ticket: Ticket }): ReactElement {
         maxTitleLines={2}
         subtitle={booking ? `${user.displayName} · ${booking.reference}` : user.displayName}
         leading={<Avatar user={user} />}
-        trailing={<Icon name="chevron-forward" size={18} color="textMuted" />}
+        trailing={<DisclosureIcon />}
       />
       <AppText variant="small" numberOfLines={2}>
         {lastMessage.sender === 'support' ? `Support: ${lastMessage.body}` : lastMessage.body}

@@ -1,6 +1,7 @@
 import type { Ticket, TicketMessage } from '@zaure/domain/support';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { listLoadedItems } from '../../api/pagination';
 import {
   useTicketMessagesQuery,
   useTicketReplyMutation,
@@ -61,7 +62,7 @@ function TicketMessages({ ticket, viewer }: TicketThreadProps): ReactElement {
   }
 
   if (!data) return <QueryFallback query={messagesQuery} skeleton={<BubblesSkeleton />} />;
-  const messages = data.pages.flatMap((page) => page.items);
+  const messages = listLoadedItems(data);
   return (
     <BubbleList
       messages={messages.map((message) => toChatMessage(message, viewer))}

@@ -9,7 +9,7 @@ interface AmountWithStatusProps {
   badge: ReactElement;
 }
 
-/** The end of a row about money. */
+/** The trailing column of a transaction, payout or booking row. */
 export function AmountWithStatus({
   amountText,
   color,

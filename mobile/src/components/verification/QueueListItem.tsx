@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
-import { Icon } from '../common/Icon';
+import { DisclosureIcon } from '../common/Icon';
 import { WaitingTimeBadge } from '../common/WaitingTimeBadge';
 import { ListingRow } from '../listings/ListingRow';
 
@@ -16,10 +16,7 @@ export function QueueListItem({ listing }: { listing: VerificationQueueItem }): 
     <Card
       onPress={() => navigation.navigate('Verification', { listingId: listing.id })}
       className="gap-3 p-3">
-      <ListingRow
-        isLarge
-        listing={listing}
-        trailing={<Icon name="chevron-forward" size={18} color="textMuted" />}>
+      <ListingRow isLarge listing={listing} trailing={<DisclosureIcon />}>
         <AppText variant="small" weight="semibold" numberOfLines={1}>
           {listing.owner.displayName}
         </AppText>

@@ -9,10 +9,9 @@ import { useDecisionMutation } from '../../api/verification';
 import { createSubmitHandler } from '../../lib/forms';
 import { AppText } from '../common/AppText';
 import { Chip } from '../common/Chip';
-import { FormErrorNotice } from '../common/FormErrorNotice';
+import { FormSubmitButton } from '../common/FormSubmitButton';
 import { FormTextField } from '../common/FormTextField';
 import { Sheet } from '../common/Sheet';
-import { SubmitButton } from '../common/SubmitButton';
 import { VERIFICATION_CHECKS } from './verificationChecks';
 
 const formSchema = rejectionInputSchema.pick(['reason']);
@@ -67,12 +66,11 @@ export function RejectionSheet({
         label="Reason"
         placeholder="Say what needs to change"
       />
-      <FormErrorNotice control={form.control} />
-      <SubmitButton
+      <FormSubmitButton
+        control={form.control}
         variant="danger"
         label="Reject listing"
         offlineAction="reject it"
-        isLoading={form.formState.isSubmitting}
         onPress={handleSubmit}
       />
     </Sheet>

@@ -7,7 +7,7 @@ import type { ListingApproval } from '@zaure/domain/verification';
 import {
   AMENITY_DISPLAY,
   formatBedroomCount,
-  FURNISHING_LABELS,
+  formatFurnishing,
   LISTING_TYPE_DISPLAY,
 } from '../listings/listingLabels';
 import { CONDITION_DISPLAYS, NOT_STATED_LABEL } from '../livingConditions/conditionLabels';
@@ -44,7 +44,7 @@ const FORMATTERS_BY_LABEL: Record<string, (content: ListingContent) => string | 
   Title: ({ title }) => title,
   Type: ({ type }) => type && LISTING_TYPE_DISPLAY[type].label,
   Size: formatListingSize,
-  Furnishing: ({ isFurnished }) => FURNISHING_LABELS[isFurnished ? 'furnished' : 'unfurnished'],
+  Furnishing: formatFurnishing,
   Amenities: ({ amenities }) =>
     amenities
       .map((amenity) => AMENITY_DISPLAY[amenity].label)

@@ -36,7 +36,6 @@ export function ResetCodeRequestScreen({
         {...IDENTIFIER_INPUT_PROPS}
         control={form.control}
         name="identifier"
-        label="Email or phone number"
         returnKeyType="send"
         onSubmitEditing={handleSubmit}
       />

@@ -52,7 +52,6 @@ export function SignInScreen(): ReactElement {
         {...NEXT_KEY_PROPS}
         control={form.control}
         name="identifier"
-        label="Email or phone number"
         onSubmitEditing={() => form.setFocus('password')}
       />
       <FormTextField

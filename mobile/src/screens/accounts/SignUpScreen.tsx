@@ -50,7 +50,6 @@ export function SignUpScreen(): ReactElement {
         {...NEXT_KEY_PROPS}
         control={form.control}
         name="identifier"
-        label="Email or phone number"
         onSubmitEditing={() => form.setFocus('password')}
       />
       <FormTextField

@@ -5,21 +5,12 @@ import {
   type BookingSegment,
 } from '@zaure/domain/bookings';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useAccountBookingsQuery } from '../../api/adminAccounts';
 import { AdminBookingCard } from '../../components/admin/AdminBookingCard';
+import { BOOKING_SEGMENT_LABELS } from '../../components/bookings/bookingLabels';
 import { EmptyView } from '../../components/common/EmptyView';
-import { PagedList } from '../../components/common/PagedList';
-import { SegmentedControl } from '../../components/common/SegmentedControl';
-import { CardListSkeleton } from '../../components/common/Skeletons';
+import { SegmentedList } from '../../components/common/SegmentedList';
 import { StackHeader } from '../../components/common/StackHeader';
-
-const SEGMENT_LABELS: Record<BookingSegment, string> = {
-  upcoming: 'Upcoming',
-  pending: 'Pending',
-  confirmed: 'Confirmed',
-  past: 'Past',
-};
 
 export function AccountBookingsScreen({
   route,
@@ -32,20 +23,17 @@ export function AccountBookingsScreen({
   return (
     <>
       <StackHeader title={isOwner ? 'Guests’ bookings' : 'Stays'} />
-      <View className="px-6 pb-1 pt-4">
-        <SegmentedControl
-          label="Bookings to show"
-          options={SEGMENTS_BY_BOOKING_ROLE[role]}
-          optionLabels={SEGMENT_LABELS}
-          value={segment}
-          onChange={setSegment}
-        />
-      </View>
-      <PagedList
-        key={segment}
+      <SegmentedList
+        segments={{
+          label: 'Bookings to show',
+          options: SEGMENTS_BY_BOOKING_ROLE[role],
+          optionLabels: BOOKING_SEGMENT_LABELS,
+          value: segment,
+          onChange: setSegment,
+        }}
+        className="pt-4"
         query={bookingsQuery}
         renderItem={(booking) => <AdminBookingCard booking={booking} />}
-        skeleton={<CardListSkeleton />}
         emptyView={
           <EmptyView
             icon="calendar"

@@ -9,10 +9,8 @@ import { PagedList } from '../../components/common/PagedList';
 import { PhotoImage } from '../../components/common/PhotoImage';
 import { RowListSkeleton } from '../../components/common/Skeletons';
 import { StackHeader } from '../../components/common/StackHeader';
-import {
-  formatListingSubtitle,
-  formatListingTitle,
-} from '../../components/ownerListings/draftLabels';
+import { formatListingSubtitle } from '../../components/listings/listingLabels';
+import { formatListingTitle } from '../../components/ownerListings/draftLabels';
 import { ListingStatusBadge } from '../../components/ownerListings/ListingStatusBadge';
 
 function AccountListingRow({ listing }: { listing: OwnerListingSummary }): ReactElement {

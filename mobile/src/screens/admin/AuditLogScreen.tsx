@@ -3,27 +3,16 @@ import type { AuditEntry } from '@zaure/domain/audit';
 import type { ReactElement } from 'react';
 import { useAuditEntriesQuery } from '../../api/adminAccounts';
 import { AuditEntryRow } from '../../components/admin/AuditEntryRow';
-import { AppText } from '../../components/common/AppText';
+import { DayHeading } from '../../components/common/DayHeading';
 import { EmptyView } from '../../components/common/EmptyView';
 import { PagedList } from '../../components/common/PagedList';
 import { RowListSkeleton } from '../../components/common/Skeletons';
 import { StackHeader } from '../../components/common/StackHeader';
-import { formatRelativeDay } from '../../lib/timeFormat';
 
 function renderEntry(entry: AuditEntry, previousEntry: AuditEntry | undefined): ReactElement {
-  const dayText = formatRelativeDay(entry.createdAt);
-  const isNewDay = !previousEntry || formatRelativeDay(previousEntry.createdAt) !== dayText;
-
   return (
     <>
-      {isNewDay && (
-        <AppText
-          role="heading"
-          variant="subheading"
-          className={previousEntry ? 'pb-1 pt-4' : 'pb-1'}>
-          {dayText}
-        </AppText>
-      )}
+      <DayHeading instant={entry.createdAt} previousInstant={previousEntry?.createdAt} />
       <AuditEntryRow entry={entry} />
     </>
   );

@@ -7,13 +7,15 @@ import { QueryFallback } from '../../components/common/QueryFallback';
 import { SkeletonBlock, SkeletonGroup, SkeletonRow } from '../../components/common/Skeletons';
 import { StackHeader } from '../../components/common/StackHeader';
 
-const SKELETON = (
-  <SkeletonGroup>
-    <SkeletonBlock className="h-[70px] rounded-card" />
-    <SkeletonBlock className="h-80 rounded-card" />
-    <SkeletonRow />
-  </SkeletonGroup>
-);
+function AvailabilitySkeleton(): ReactElement {
+  return (
+    <SkeletonGroup>
+      <SkeletonBlock className="h-[70px] rounded-card" />
+      <SkeletonBlock className="h-80 rounded-card" />
+      <SkeletonRow />
+    </SkeletonGroup>
+  );
+}
 
 export function AvailabilityScreen({
   route,
@@ -36,7 +38,7 @@ export function AvailabilityScreen({
           header={<ListingSwitcher listing={listing} onChange={switchListing} />}
         />
       ) : (
-        <QueryFallback query={listingQuery} skeleton={SKELETON} />
+        <QueryFallback query={listingQuery} skeleton={<AvailabilitySkeleton />} />
       )}
     </>
   );

@@ -1,13 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { OWNER_RESPONSE_HOURS, type Booking } from '@zaure/domain/bookings';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useBookingsQuery } from '../../api/bookings';
+import { BOOKING_SEGMENT_LABELS } from '../../components/bookings/bookingLabels';
 import { BookingListItem } from '../../components/bookings/BookingListItem';
 import { EmptyView, type EmptyViewProps } from '../../components/common/EmptyView';
-import { PagedList } from '../../components/common/PagedList';
-import { SegmentedControl } from '../../components/common/SegmentedControl';
-import { CardListSkeleton } from '../../components/common/Skeletons';
+import { SegmentedList } from '../../components/common/SegmentedList';
 import { TabHeader } from '../../components/common/TabHeader';
 import { BookingRequestCard } from '../../components/ownerBookings/BookingRequestCard';
 import {
@@ -17,9 +15,7 @@ import {
   type OwnerSegment,
 } from '../../stores/ownerSegmentStore';
 
-const SEGMENT_LABELS = { pending: 'Pending', confirmed: 'Confirmed', past: 'Past' };
-
-const EMPTY_VIEWS: Record<OwnerSegment, EmptyViewProps> = {
+const EMPTY_STATES: Record<OwnerSegment, EmptyViewProps> = {
   pending: {
     icon: 'checkmark-done-circle',
     title: 'Nothing to answer',
@@ -55,21 +51,17 @@ export function OwnerBookingsScreen(): ReactElement {
   return (
     <>
       <TabHeader title="Bookings" />
-      <View className="px-6 pb-1">
-        <SegmentedControl
-          label="Bookings to show"
-          options={OWNER_SEGMENTS}
-          optionLabels={SEGMENT_LABELS}
-          value={segment}
-          onChange={setOwnerSegment}
-        />
-      </View>
-      <PagedList
-        key={segment}
+      <SegmentedList
+        segments={{
+          label: 'Bookings to show',
+          options: OWNER_SEGMENTS,
+          optionLabels: BOOKING_SEGMENT_LABELS,
+          value: segment,
+          onChange: setOwnerSegment,
+        }}
         query={bookingsQuery}
         renderItem={renderBooking}
-        skeleton={<CardListSkeleton />}
-        emptyView={<EmptyView action={defaultAction} {...EMPTY_VIEWS[segment]} />}
+        emptyView={<EmptyView action={defaultAction} {...EMPTY_STATES[segment]} />}
       />
     </>
   );

@@ -1,22 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
+import type { Booking } from '@zaure/domain/bookings';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useBookingsQuery } from '../../api/bookings';
+import { BOOKING_SEGMENT_LABELS } from '../../components/bookings/bookingLabels';
 import { BookingListItem } from '../../components/bookings/BookingListItem';
 import { TenantNextAction } from '../../components/bookings/TenantNextAction';
 import { EmptyView, type EmptyViewProps } from '../../components/common/EmptyView';
-import { PagedList } from '../../components/common/PagedList';
-import { SegmentedControl } from '../../components/common/SegmentedControl';
+import { SegmentedList } from '../../components/common/SegmentedList';
 import { SignedOutView } from '../../components/common/SignedOutView';
-import { CardListSkeleton } from '../../components/common/Skeletons';
 import { TabHeader } from '../../components/common/TabHeader';
 import { TenantInspectionsCard } from '../../components/inspections/TenantInspectionsCard';
-import { useCurrentUser } from '../../stores/sessionStore';
+import { useIsSignedIn } from '../../stores/sessionStore';
 
 const SEGMENTS = ['upcoming', 'past'] as const;
 type TenantSegment = (typeof SEGMENTS)[number];
 
-const SEGMENT_LABELS: Record<TenantSegment, string> = { upcoming: 'Upcoming', past: 'Past' };
 const EMPTY_STATES: Record<TenantSegment, EmptyViewProps> = {
   upcoming: {
     icon: 'calendar',
@@ -37,39 +35,33 @@ function TenantBookingList(): ReactElement {
   const openSearch = (): void => navigation.navigate('Tabs', { screen: 'Search' });
 
   return (
-    <>
-      <View className="px-6 pb-1">
-        <SegmentedControl
-          label="Bookings to show"
-          options={SEGMENTS}
-          optionLabels={SEGMENT_LABELS}
-          value={segment}
-          onChange={setSegment}
+    <SegmentedList<Booking, TenantSegment>
+      segments={{
+        label: 'Bookings to show',
+        options: SEGMENTS,
+        optionLabels: BOOKING_SEGMENT_LABELS,
+        value: segment,
+        onChange: setSegment,
+      }}
+      query={bookingsQuery}
+      header={segment === 'upcoming' ? <TenantInspectionsCard /> : undefined}
+      emptyView={
+        <EmptyView
+          {...EMPTY_STATES[segment]}
+          action={{ label: 'Find a place', onPress: openSearch }}
         />
-      </View>
-      <PagedList
-        key={segment}
-        query={bookingsQuery}
-        header={segment === 'upcoming' ? <TenantInspectionsCard /> : undefined}
-        skeleton={<CardListSkeleton />}
-        emptyView={
-          <EmptyView
-            {...EMPTY_STATES[segment]}
-            action={{ label: 'Find a place', onPress: openSearch }}
-          />
-        }
-        renderItem={(booking) => (
-          <BookingListItem booking={booking} viewerRole="tenant">
-            <TenantNextAction booking={booking} />
-          </BookingListItem>
-        )}
-      />
-    </>
+      }
+      renderItem={(booking) => (
+        <BookingListItem booking={booking} viewerRole="tenant">
+          <TenantNextAction booking={booking} />
+        </BookingListItem>
+      )}
+    />
   );
 }
 
 export function TenantBookingsScreen(): ReactElement {
-  const isSignedIn = useCurrentUser() !== undefined;
+  const isSignedIn = useIsSignedIn();
 
   return (
     <>

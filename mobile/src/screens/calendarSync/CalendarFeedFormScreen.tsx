@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { useAddFeedMutation } from '../../api/calendarSync';
+import { NEXT_KEY_PROPS } from '../../components/accounts/credentialInputProps';
 import {
   CALENDAR_SOURCES,
   type CalendarSource,
@@ -65,6 +66,7 @@ export function CalendarFeedFormScreen({
         />
       </Section>
       <FormTextField
+        {...NEXT_KEY_PROPS}
         control={form.control}
         name="url"
         label="Calendar link"
@@ -74,8 +76,6 @@ export function CalendarFeedFormScreen({
         inputMode="url"
         autoCapitalize="none"
         autoCorrect={false}
-        returnKeyType="next"
-        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('name')}
       />
       <FormTextField

@@ -14,15 +14,17 @@ import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { getToday } from '../../lib/clock';
 import { useCurrentUser } from '../../stores/sessionStore';
 
-const SKELETON = (
-  <SkeletonGroup className="gap-4 px-6 pt-4">
-    <SkeletonBlock className="h-[116px] rounded-sheet" />
-    <SkeletonBlock className="h-6 w-44 rounded-full" />
-    <SkeletonBlock className="h-40 rounded-card" />
-    <SkeletonBlock className="h-[70px] rounded-card" />
-    <SkeletonBlock className="h-[70px] rounded-card" />
-  </SkeletonGroup>
-);
+function DashboardSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup className="gap-4 px-6 pt-4">
+      <SkeletonBlock className="h-[116px] rounded-sheet" />
+      <SkeletonBlock className="h-6 w-44 rounded-full" />
+      <SkeletonBlock className="h-40 rounded-card" />
+      <SkeletonBlock className="h-[70px] rounded-card" />
+      <SkeletonBlock className="h-[70px] rounded-card" />
+    </SkeletonGroup>
+  );
+}
 
 export function OwnerDashboardScreen(): ReactElement {
   const user = useCurrentUser();
@@ -46,7 +48,7 @@ export function OwnerDashboardScreen(): ReactElement {
           <DashboardContent dashboard={dashboard} />
         </ScrollBody>
       ) : (
-        <QueryFallback query={dashboardQuery} skeleton={SKELETON} />
+        <QueryFallback query={dashboardQuery} skeleton={<DashboardSkeleton />} />
       )}
     </>
   );

@@ -9,16 +9,18 @@ import { EarningsOverview } from '../../components/earnings/EarningsOverview';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { getToday } from '../../lib/clock';
 
-const SKELETON = (
-  <SkeletonGroup>
-    <SkeletonBlock className="h-4 w-24 rounded-full" />
-    <SkeletonBlock className="h-10 w-48 rounded-field" />
-    <SkeletonBlock className="h-40 rounded-card" />
-    <SkeletonBlock className="h-[70px] rounded-card" />
-    <SkeletonRow />
-    <SkeletonRow />
-  </SkeletonGroup>
-);
+function EarningsSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup>
+      <SkeletonBlock className="h-4 w-24 rounded-full" />
+      <SkeletonBlock className="h-10 w-48 rounded-field" />
+      <SkeletonBlock className="h-40 rounded-card" />
+      <SkeletonBlock className="h-[70px] rounded-card" />
+      <SkeletonRow />
+      <SkeletonRow />
+    </SkeletonGroup>
+  );
+}
 
 export function EarningsScreen(): ReactElement {
   const earningsQuery = useEarningsQuery();
@@ -38,7 +40,7 @@ export function EarningsScreen(): ReactElement {
       {earnings ? (
         <EarningsOverview earnings={earnings} month={month} onMonthChange={setSelectedMonth} />
       ) : (
-        <QueryFallback query={earningsQuery} skeleton={SKELETON} />
+        <QueryFallback query={earningsQuery} skeleton={<EarningsSkeleton />} />
       )}
     </>
   );

@@ -5,14 +5,16 @@ import { SkeletonBlock, SkeletonGroup } from '../../components/common/Skeletons'
 import { StackHeader } from '../../components/common/StackHeader';
 import { PayoutAccountForm } from '../../components/earnings/PayoutAccountForm';
 
-const SKELETON = (
-  <SkeletonGroup className="gap-8 px-6 pt-5">
-    <SkeletonBlock className="h-20 rounded-field" />
-    <SkeletonBlock className="h-[52px] rounded-field" />
-    <SkeletonBlock className="h-[52px] rounded-field" />
-    <SkeletonBlock className="h-[52px] rounded-field" />
-  </SkeletonGroup>
-);
+function PayoutAccountSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup className="gap-8 px-6 pt-5">
+      <SkeletonBlock className="h-20 rounded-field" />
+      <SkeletonBlock className="h-[52px] rounded-field" />
+      <SkeletonBlock className="h-[52px] rounded-field" />
+      <SkeletonBlock className="h-[52px] rounded-field" />
+    </SkeletonGroup>
+  );
+}
 
 export function PayoutAccountScreen(): ReactElement {
   const accountQuery = usePayoutAccountQuery();
@@ -27,7 +29,10 @@ export function PayoutAccountScreen(): ReactElement {
           currentAccount={accountQuery.data.account}
         />
       ) : (
-        <QueryFallback query={accountQuery.data ? banksQuery : accountQuery} skeleton={SKELETON} />
+        <QueryFallback
+          query={accountQuery.data ? banksQuery : accountQuery}
+          skeleton={<PayoutAccountSkeleton />}
+        />
       )}
     </>
   );

@@ -7,13 +7,15 @@ import { StackHeader } from '../../components/common/StackHeader';
 import { InspectionDetails } from '../../components/inspections/InspectionDetails';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 
-const SKELETON = (
-  <SkeletonGroup className="gap-4 px-6 pt-5">
-    <SkeletonBlock className="h-36 rounded-card" />
-    <SkeletonBlock className="h-16 rounded-field" />
-    <SkeletonBlock className="h-40 rounded-card" />
-  </SkeletonGroup>
-);
+function InspectionSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup className="gap-4 px-6 pt-5">
+      <SkeletonBlock className="h-36 rounded-card" />
+      <SkeletonBlock className="h-16 rounded-field" />
+      <SkeletonBlock className="h-40 rounded-card" />
+    </SkeletonGroup>
+  );
+}
 
 export function InspectionScreen({
   route,
@@ -27,7 +29,7 @@ export function InspectionScreen({
       {inspectionQuery.data ? (
         <InspectionDetails inspection={inspectionQuery.data} onRefresh={inspectionQuery.refetch} />
       ) : (
-        <QueryFallback query={inspectionQuery} skeleton={SKELETON} />
+        <QueryFallback query={inspectionQuery} skeleton={<InspectionSkeleton />} />
       )}
     </>
   );

@@ -1,18 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { InspectionRole } from '@zaure/domain/inspections';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useInspectionsQuery } from '../../api/inspections';
 import { EmptyView } from '../../components/common/EmptyView';
-import { PagedList } from '../../components/common/PagedList';
 import type { PillButtonProps } from '../../components/common/PillButton';
-import { SegmentedControl } from '../../components/common/SegmentedControl';
+import { SegmentedList } from '../../components/common/SegmentedList';
 import { SignedOutView } from '../../components/common/SignedOutView';
-import { CardListSkeleton } from '../../components/common/Skeletons';
 import { StackHeader } from '../../components/common/StackHeader';
 import { InspectionCard } from '../../components/inspections/InspectionCard';
-import { useActiveMode } from '../../stores/preferencesStore';
-import { useCurrentUser } from '../../stores/sessionStore';
+import { useActiveRole } from '../../stores/preferencesStore';
+import { useIsSignedIn } from '../../stores/sessionStore';
 
 const SEGMENTS = ['upcoming', 'past'] as const;
 type Segment = (typeof SEGMENTS)[number];
@@ -25,7 +22,7 @@ const EMPTY_MESSAGES: Record<InspectionRole, string> = {
 
 function InspectionList(): ReactElement {
   const navigation = useNavigation();
-  const role = useActiveMode() === 'owner' ? 'owner' : 'tenant';
+  const role = useActiveRole();
   const [segment, setSegment] = useState<Segment>('upcoming');
   const inspectionsQuery = useInspectionsQuery(role, segment);
   const searchAction: PillButtonProps = {
@@ -34,36 +31,31 @@ function InspectionList(): ReactElement {
   };
 
   return (
-    <>
-      <View className="px-6 pb-1 pt-4">
-        <SegmentedControl
-          label="Inspections to show"
-          options={SEGMENTS}
-          optionLabels={SEGMENT_LABELS}
-          value={segment}
-          onChange={setSegment}
+    <SegmentedList
+      segments={{
+        label: 'Inspections to show',
+        options: SEGMENTS,
+        optionLabels: SEGMENT_LABELS,
+        value: segment,
+        onChange: setSegment,
+      }}
+      className="pt-4"
+      query={inspectionsQuery}
+      emptyView={
+        <EmptyView
+          icon="eye"
+          title={`No ${segment} inspections`}
+          message={EMPTY_MESSAGES[role]}
+          action={role === 'tenant' ? searchAction : undefined}
         />
-      </View>
-      <PagedList
-        key={segment}
-        query={inspectionsQuery}
-        skeleton={<CardListSkeleton />}
-        emptyView={
-          <EmptyView
-            icon="eye"
-            title={`No ${segment} inspections`}
-            message={EMPTY_MESSAGES[role]}
-            action={role === 'tenant' ? searchAction : undefined}
-          />
-        }
-        renderItem={(inspection) => <InspectionCard variant="list" inspection={inspection} />}
-      />
-    </>
+      }
+      renderItem={(inspection) => <InspectionCard variant="list" inspection={inspection} />}
+    />
   );
 }
 
 export function InspectionsScreen(): ReactElement {
-  const isSignedIn = useCurrentUser() !== undefined;
+  const isSignedIn = useIsSignedIn();
 
   return (
     <>

@@ -1,10 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useConversationQuery } from '../../api/conversations';
-import { AppText } from '../../components/common/AppText';
-import { QueryFallback } from '../../components/common/QueryFallback';
-import { BubblesSkeleton } from '../../components/messages/BubblesSkeleton';
-import { ChatHeaderBar } from '../../components/messages/ChatHeaderBar';
+import { ChatFallback } from '../../components/messages/ChatFallback';
 import { ConversationComposer } from '../../components/messages/ConversationComposer';
 import { ConversationHeader } from '../../components/messages/ConversationHeader';
 import { ConversationHistory } from '../../components/messages/ConversationHistory';
@@ -18,18 +15,7 @@ export function ConversationScreen({
   const conversation = conversationQuery.data;
   useRefetchOnFocus(conversationQuery);
 
-  if (!conversation) {
-    return (
-      <>
-        <ChatHeaderBar>
-          <AppText role="heading" weight="bold">
-            Conversation
-          </AppText>
-        </ChatHeaderBar>
-        <QueryFallback query={conversationQuery} skeleton={<BubblesSkeleton />} />
-      </>
-    );
-  }
+  if (!conversation) return <ChatFallback title="Conversation" query={conversationQuery} />;
   return (
     <>
       <ConversationHeader conversation={conversation} />

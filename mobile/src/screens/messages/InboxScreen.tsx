@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { SignedOutView } from '../../components/common/SignedOutView';
 import { TabHeader } from '../../components/common/TabHeader';
 import { ConversationList } from '../../components/messages/ConversationList';
-import { useCurrentUser } from '../../stores/sessionStore';
+import { useIsSignedIn } from '../../stores/sessionStore';
 
 /** Lists the user's conversations as a tenant and as an owner, in either mode. */
 export function InboxScreen(): ReactElement {
-  const isSignedIn = useCurrentUser() !== undefined;
+  const isSignedIn = useIsSignedIn();
 
   return (
     <>

@@ -10,15 +10,17 @@ import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { hasErrorCode } from '../../lib/errors';
 import { useCurrentUser } from '../../stores/sessionStore';
 
-const SKELETON = (
-  <SkeletonGroup>
-    <SkeletonBlock className="h-6 w-32 rounded-full" />
-    <SkeletonBlock className="h-6 w-3/4 rounded-full" />
-    <SkeletonBlock className="h-5 w-1/2 rounded-full" />
-    <SkeletonRow />
-    <SkeletonBlock className="h-72 rounded-card" />
-  </SkeletonGroup>
-);
+function RentalRequestSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup>
+      <SkeletonBlock className="h-6 w-32 rounded-full" />
+      <SkeletonBlock className="h-6 w-3/4 rounded-full" />
+      <SkeletonBlock className="h-5 w-1/2 rounded-full" />
+      <SkeletonRow />
+      <SkeletonBlock className="h-72 rounded-card" />
+    </SkeletonGroup>
+  );
+}
 
 export function RentalRequestScreen({
   route,
@@ -39,7 +41,7 @@ export function RentalRequestScreen({
       {rentalRequest ? (
         <RequestView key={rentalRequest.id} rentalRequest={rentalRequest} />
       ) : (
-        <QueryFallback query={requestQuery} skeleton={SKELETON} />
+        <QueryFallback query={requestQuery} skeleton={<RentalRequestSkeleton />} />
       )}
     </>
   );

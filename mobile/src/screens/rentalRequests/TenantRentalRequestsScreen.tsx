@@ -9,7 +9,7 @@ import { SignedOutView } from '../../components/common/SignedOutView';
 import { CardListSkeleton } from '../../components/common/Skeletons';
 import { StackHeader } from '../../components/common/StackHeader';
 import { TenantRequestCard } from '../../components/rentalRequests/TenantRequestCard';
-import { useCurrentUser } from '../../stores/sessionStore';
+import { useIsSignedIn } from '../../stores/sessionStore';
 
 function TenantRequestList(): ReactElement {
   const navigation = useNavigation();
@@ -46,12 +46,12 @@ function TenantRequestList(): ReactElement {
 }
 
 export function TenantRentalRequestsScreen(): ReactElement {
-  const user = useCurrentUser();
+  const isSignedIn = useIsSignedIn();
 
   return (
     <>
       <StackHeader title="My rental requests" />
-      {user ? (
+      {isSignedIn ? (
         <TenantRequestList />
       ) : (
         <SignedOutView

@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 import { SignedOutView } from '../../components/common/SignedOutView';
 import { StackHeader } from '../../components/common/StackHeader';
 import { SavedSearchList } from '../../components/savedSearches/SavedSearchList';
-import { useCurrentUser } from '../../stores/sessionStore';
+import { useIsSignedIn } from '../../stores/sessionStore';
 
 export function SavedSearchesScreen(): ReactElement {
-  const user = useCurrentUser();
+  const isSignedIn = useIsSignedIn();
 
   return (
     <>
       <StackHeader title="Saved searches" />
-      {user ? (
+      {isSignedIn ? (
         <SavedSearchList />
       ) : (
         <SignedOutView

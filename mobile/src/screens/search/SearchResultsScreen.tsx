@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { listLoadedItems } from '../../api/pagination';
 import { useSearchResultsQuery } from '../../api/search';
 import { ResultsMap } from '../../components/search/map/ResultsMap';
 import { ResultsHeader } from '../../components/search/results/ResultsHeader';
@@ -10,8 +11,7 @@ export function SearchResultsScreen(): ReactElement {
   const search = useActiveSearch();
   const resultsQuery = useSearchResultsQuery(search);
   const [isMapShown, setIsMapShown] = useState(false);
-  const pages = resultsQuery.data?.pages ?? [];
-  const [firstPage] = pages;
+  const firstPage = resultsQuery.data?.pages[0];
 
   // A search becomes recent once it has results, under the corrected spelling of its area.
   useEffect(() => {
@@ -31,7 +31,7 @@ export function SearchResultsScreen(): ReactElement {
         <View className="absolute inset-0 bg-background">
           <ResultsHeader search={search} />
           <ResultsMap
-            loadedListings={pages.flatMap((page) => page.items)}
+            loadedListings={listLoadedItems(resultsQuery.data)}
             onShowList={() => setIsMapShown(false)}
           />
         </View>

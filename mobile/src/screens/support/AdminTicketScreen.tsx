@@ -4,11 +4,9 @@ import { useAdminBookingQuery } from '../../api/adminPayments';
 import { useTicketQuery } from '../../api/tickets';
 import { DisputeActions } from '../../components/admin/DisputeActions';
 import { TransferStartedNotice } from '../../components/admin/TransferStartedNotice';
-import { AppText } from '../../components/common/AppText';
 import { Avatar } from '../../components/common/Avatar';
 import { ListRow } from '../../components/common/ListRow';
-import { QueryFallback } from '../../components/common/QueryFallback';
-import { BubblesSkeleton } from '../../components/messages/BubblesSkeleton';
+import { ChatFallback } from '../../components/messages/ChatFallback';
 import { ChatHeaderBar } from '../../components/messages/ChatHeaderBar';
 import { ResolveButton } from '../../components/support/ResolveButton';
 import { TicketBookingCard } from '../../components/support/TicketBookingCard';
@@ -35,18 +33,7 @@ export function AdminTicketScreen({
   const ticket = ticketQuery.data;
   useRefetchOnFocus(ticketQuery);
 
-  if (!ticket) {
-    return (
-      <>
-        <ChatHeaderBar>
-          <AppText role="heading" weight="bold">
-            Ticket
-          </AppText>
-        </ChatHeaderBar>
-        <QueryFallback query={ticketQuery} skeleton={<BubblesSkeleton />} />
-      </>
-    );
-  }
+  if (!ticket) return <ChatFallback title="Ticket" query={ticketQuery} />;
 
   const { user, booking } = ticket;
   return (

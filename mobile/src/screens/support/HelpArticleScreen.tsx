@@ -10,10 +10,10 @@ import { Section } from '../../components/common/Section';
 import { StackHeader } from '../../components/common/StackHeader';
 import { HELP_ARTICLES, type HelpArticle } from '../../components/support/helpArticles';
 import { SupportContactMenu, SupportEmailRow } from '../../components/support/SupportContactMenu';
-import { useCurrentUser } from '../../stores/sessionStore';
+import { useIsSignedIn } from '../../stores/sessionStore';
 
 function ArticleBody({ article }: { article: HelpArticle }): ReactElement {
-  const isSignedIn = useCurrentUser() !== undefined;
+  const isSignedIn = useIsSignedIn();
 
   return (
     <ScrollBody>

@@ -1,11 +1,8 @@
 import { TICKET_QUEUES, type TicketQueue } from '@zaure/domain/support';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTicketQueueQuery } from '../../api/tickets';
 import { EmptyView, type EmptyViewProps } from '../../components/common/EmptyView';
-import { PagedList } from '../../components/common/PagedList';
-import { SegmentedControl } from '../../components/common/SegmentedControl';
-import { CardListSkeleton } from '../../components/common/Skeletons';
+import { SegmentedList } from '../../components/common/SegmentedList';
 import { TabHeader } from '../../components/common/TabHeader';
 import { TicketQueueCard } from '../../components/support/TicketQueueCard';
 
@@ -43,19 +40,16 @@ export function TicketQueueScreen(): ReactElement {
         title="Tickets"
         overline={queue === 'resolved' ? 'Support, newest first' : 'Support, oldest first'}
       />
-      <View className="px-6 py-1">
-        <SegmentedControl
-          label="Tickets to show"
-          options={TICKET_QUEUES}
-          optionLabels={QUEUE_LABELS}
-          value={queue}
-          onChange={setQueue}
-        />
-      </View>
-      <PagedList
-        key={queue}
+      <SegmentedList
+        segments={{
+          label: 'Tickets to show',
+          options: TICKET_QUEUES,
+          optionLabels: QUEUE_LABELS,
+          value: queue,
+          onChange: setQueue,
+        }}
+        className="pt-1"
         query={queueQuery}
-        skeleton={<CardListSkeleton />}
         renderItem={(ticket) => <TicketQueueCard ticket={ticket} />}
         emptyView={
           <EmptyView

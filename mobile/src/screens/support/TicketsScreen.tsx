@@ -7,7 +7,7 @@ import { SignedOutView } from '../../components/common/SignedOutView';
 import { CardListSkeleton } from '../../components/common/Skeletons';
 import { StackHeader } from '../../components/common/StackHeader';
 import { TicketCard } from '../../components/support/TicketCard';
-import { useCurrentUser } from '../../stores/sessionStore';
+import { useIsSignedIn } from '../../stores/sessionStore';
 
 function TicketList(): ReactElement {
   const navigation = useNavigation();
@@ -31,7 +31,7 @@ function TicketList(): ReactElement {
 }
 
 export function TicketsScreen(): ReactElement {
-  const isSignedIn = useCurrentUser() !== undefined;
+  const isSignedIn = useIsSignedIn();
 
   return (
     <>

@@ -10,7 +10,7 @@ import { FurnishingField } from '../../listings/FurnishingField';
 import { CONSTANT_POWER_LABEL } from '../../livingConditions/powerLabels';
 import type { FilterFieldProps } from './filterForm';
 
-const MAX_GUEST_COUNT = 20;
+const MAX_FILTER_GUEST_COUNT = 20;
 const BEDROOM_LABELS: Record<string, string> = { 0: 'Any', 1: '1+', 2: '2+', 3: '3+', 4: '4+' };
 
 export function FurnishingFilter({ control }: FilterFieldProps): ReactElement {
@@ -60,7 +60,7 @@ export function GuestsFilter({ control }: FilterFieldProps): ReactElement {
       subtitle="Everyone who will stay"
       value={field.value}
       min={1}
-      max={MAX_GUEST_COUNT}
+      max={MAX_FILTER_GUEST_COUNT}
       onChange={field.onChange}
     />
   );

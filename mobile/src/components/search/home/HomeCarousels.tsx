@@ -9,7 +9,7 @@ import {
   type SearchCriteria,
 } from '../../../lib/searchCriteria';
 import { EmptyView } from '../../common/EmptyView';
-import { SkeletonBlock, SkeletonGroup } from '../../common/Skeletons';
+import { SkeletonBlock, SkeletonList } from '../../common/Skeletons';
 import { ListingCardCompact } from '../../listings/ListingCardCompact';
 import { RequestInvitationCard } from '../../rentalRequests/RequestInvitationCard';
 import { Carousel } from './Carousel';
@@ -98,13 +98,11 @@ export function HomeCarouselsSkeleton(): ReactElement {
   ));
 
   return (
-    <SkeletonGroup className="gap-8 pl-6 pt-3">
-      {Array.from({ length: 2 }, (_, index) => (
-        <View key={index} className="gap-4">
-          <SkeletonBlock className="h-5 w-36 rounded-full" />
-          <View className="flex-row gap-4">{cards}</View>
-        </View>
-      ))}
-    </SkeletonGroup>
+    <SkeletonList itemCount={2} className="gap-8 pl-6 pt-3">
+      <View className="gap-4">
+        <SkeletonBlock className="h-5 w-36 rounded-full" />
+        <View className="flex-row gap-4">{cards}</View>
+      </View>
+    </SkeletonList>
   );
 }

@@ -1,10 +1,9 @@
 import type { ListingSummary } from '@zaure/domain/listings';
 import type { ReactElement } from 'react';
 import { useListingQuery } from '../../../api/listings';
-import { getErrorMessage } from '../../../lib/errors';
 import { useActiveSearch } from '../../../stores/searchStore';
 import { Card } from '../../common/Card';
-import { Notice } from '../../common/Notice';
+import { ErrorNotice, Notice } from '../../common/Notice';
 import { SkeletonGroup, SkeletonRow } from '../../common/Skeletons';
 import { ListingCardHorizontal } from '../../listings/ListingCardHorizontal';
 
@@ -23,7 +22,7 @@ export function SelectedListingCard({
 
   if (listing) return <ListingCardHorizontal listing={listing} stay={filters} />;
   if (isPaused) return <Notice message="Connect to the internet to see this place." />;
-  if (error) return <Notice tone="danger" message={getErrorMessage(error)} />;
+  if (error) return <ErrorNotice error={error} />;
   return (
     <Card>
       <SkeletonGroup className="px-4 py-9">

@@ -14,7 +14,7 @@ import { FloatingButton } from '../FloatingButton';
 import { formatResultCount } from '../searchLabels';
 import { NoResultsView } from './NoResultsView';
 
-const MAP_BUTTON_CLEARANCE = 52;
+const MAP_BUTTON_INSET = 52;
 
 interface ResultsListProps {
   search: SearchCriteria;
@@ -53,7 +53,7 @@ export function ResultsList({ search, query, onShowMap }: ResultsListProps): Rea
         )}
         skeleton={<ListingCardsSkeleton />}
         emptyView={<NoResultsView location={firstPage?.location ?? null} />}
-        extraBottomPadding={MAP_BUTTON_CLEARANCE}
+        extraBottomPadding={MAP_BUTTON_INSET}
       />
       {firstPage && firstPage.totalCount > 0 && (
         <View style={{ bottom: insets.bottom + 12 }} className="absolute self-center">
