@@ -1,5 +1,6 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { setCameraStop } from '@maplibre/maplibre-react-native';
+import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { BaseMap } from '@zaure/mobile/src/components/map/BaseMap';
 import { DeviceContext } from '@zaure/mobile/src/lib/device';
@@ -17,9 +18,11 @@ function renderMap(props = {}, colorScheme = 'light') {
   render(
     <DeviceContext value={{ Map: NativeMap }}>
       <PaletteProvider colorScheme={colorScheme}>
-        <BottomSheetModalProvider>
-          <BaseMap className="flex-1" initialCamera={{ center: IKEJA, zoom: 12 }} {...props} />
-        </BottomSheetModalProvider>
+        <NavigationContainer>
+          <BottomSheetModalProvider>
+            <BaseMap className="flex-1" initialCamera={{ center: IKEJA, zoom: 12 }} {...props} />
+          </BottomSheetModalProvider>
+        </NavigationContainer>
       </PaletteProvider>
     </DeviceContext>,
     { wrapper: GestureHandlerRootView }

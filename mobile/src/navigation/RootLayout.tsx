@@ -8,6 +8,7 @@ import { useCurrentUserSync } from '../api/profile';
 import { useSessionRevocation } from '../api/signOut';
 import { useSupportContactQuery } from '../api/tickets';
 import { ModeTransition } from '../components/accounts/ModeTransition';
+import { AccessibilityLayer } from '../components/common/AccessibilityLayer';
 import { PushOfferSheet } from '../components/notifications/PushOfferSheet';
 import { usePaymentResumption } from '../hooks/usePaymentResumption';
 import { usePushNotifications } from '../hooks/usePushNotifications';
@@ -26,7 +27,7 @@ export function RootLayout({ children }: { children: ReactNode }): ReactElement 
 
   return (
     <BottomSheetModalProvider>
-      {children}
+      <AccessibilityLayer className="flex-1">{children}</AccessibilityLayer>
       <PushOfferSheet />
       <ModeTransition />
     </BottomSheetModalProvider>

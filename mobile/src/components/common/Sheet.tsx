@@ -9,13 +9,16 @@ import {
   createContext,
   useEffect,
   useEffectEvent,
+  useId,
   useRef,
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { BackHandler, Keyboard, View } from 'react-native';
+import { BackHandler, Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { registerOpenSheet } from '../../stores/sheetStore';
 import { usePalette } from '../../theme/PaletteProvider';
+import { AccessibilityLayer } from './AccessibilityLayer';
 import { AppText } from './AppText';
 import { CircleButton } from './CircleButton';
 import { ScreenFooter } from './ScreenFooter';
@@ -60,6 +63,7 @@ export function Sheet({
   const navigation = useNavigation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const sheetId = useId();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
   const closeSheet = useEffectEvent(() => onClose());
@@ -83,6 +87,11 @@ export function Sheet({
     };
   }, [isOpen]);
 
+  useEffect(() => {
+    if (!isOpen) return;
+    return registerOpenSheet(sheetId);
+  }, [isOpen, sheetId]);
+
   // The portal would cover the screen that a link or a tapped push opens.
   useEffect(() => {
     if (!isOpen) return;
@@ -102,13 +111,13 @@ export function Sheet({
   }
 
   const header = (
-    <View className="flex-row items-center gap-3 pb-3 pl-6 pr-4">
+    <AccessibilityLayer sheetId={sheetId} className="flex-row items-center gap-3 pb-3 pl-6 pr-4">
       <AppText role="heading" variant="heading" className="flex-1">
         {title}
       </AppText>
       {headerAction}
       <CircleButton icon="close" label="Close" onPress={onClose} />
-    </View>
+    </AccessibilityLayer>
   );
 
   return (
@@ -132,16 +141,23 @@ export function Sheet({
         {isScrollable ? (
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             {!isFullHeight && header}
-            <View
+            <AccessibilityLayer
+              sheetId={sheetId}
               style={{ paddingBottom: footer ? 24 : insets.bottom + 16 }}
               className="gap-4 px-6">
               {children}
-            </View>
+            </AccessibilityLayer>
           </BottomSheetScrollView>
         ) : (
-          <View className="flex-1">{children}</View>
+          <AccessibilityLayer sheetId={sheetId} className="flex-1">
+            {children}
+          </AccessibilityLayer>
         )}
-        {footer && <ScreenFooter>{footer}</ScreenFooter>}
+        {footer && (
+          <AccessibilityLayer sheetId={sheetId}>
+            <ScreenFooter>{footer}</ScreenFooter>
+          </AccessibilityLayer>
+        )}
       </IsInSheetContext>
     </BottomSheetModal>
   );
