@@ -1,5 +1,4 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useNavigation } from '@react-navigation/native';
 import {
   ACCOUNT_CHANGE_DELAY_HOURS,
   payoutAccountInputSchema,
@@ -9,9 +8,8 @@ import {
 import type { ReactElement } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useAccountNameQuery, useSavePayoutAccountMutation } from '../../api/payoutAccount';
+import { useFormCompletion } from '../../hooks/useFormCompletion';
 import { createSubmitHandler } from '../../lib/forms';
-import { playSuccessHaptic } from '../../lib/haptics';
-import { showToast } from '../../lib/toasts';
 import { FormErrorNotice } from '../common/FormErrorNotice';
 import { FormTextField } from '../common/FormTextField';
 import { Notice } from '../common/Notice';
@@ -31,7 +29,7 @@ interface PayoutAccountFormProps {
 }
 
 export function PayoutAccountForm({ banks, currentAccount }: PayoutAccountFormProps): ReactElement {
-  const navigation = useNavigation();
+  const completeForm = useFormCompletion();
   const saveMutation = useSavePayoutAccountMutation();
   const form = useForm({
     resolver: yupResolver(payoutAccountInputSchema),
@@ -45,9 +43,7 @@ export function PayoutAccountForm({ banks, currentAccount }: PayoutAccountFormPr
 
   const handleSubmit = createSubmitHandler(form, async (input) => {
     await saveMutation.mutateAsync(input);
-    playSuccessHaptic();
-    showToast('success', 'Your bank account is saved.');
-    navigation.goBack();
+    completeForm('Your bank account is saved.');
   });
 
   // The owner must see the resolved name before saving. Incomplete input gets field errors instead.

@@ -7,6 +7,7 @@ import { useSubmitListingMutation } from '../../api/ownerListings';
 import type { ListingForm } from '../../hooks/useListingForm';
 import { createSubmitHandler } from '../../lib/forms';
 import { playSuccessHaptic } from '../../lib/haptics';
+import { showToast } from '../../lib/toasts';
 import { offerPushPermission } from '../../stores/pushOfferStore';
 import { CheckboxRow } from '../common/CheckboxRow';
 import { FormErrorNotice } from '../common/FormErrorNotice';
@@ -30,7 +31,12 @@ export function SubmissionFooter({ form, onInvalid }: SubmissionFooterProps): Re
     await form.saveStep('review');
     await submitMutation.mutateAsync({ listingId, ...confirmation });
     playSuccessHaptic();
-    navigation.dispatch(StackActions.replace('ListingSubmitted', { listingId }));
+    // replace() acts on the top screen, which is another one if the editor closed during the request.
+    if (navigation.isFocused()) {
+      navigation.dispatch(StackActions.replace('ListingSubmitted', { listingId }));
+    } else {
+      showToast('success', 'Your listing is sent for verification.');
+    }
     offerPushPermission('listing');
   });
 

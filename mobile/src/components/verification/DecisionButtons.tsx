@@ -1,10 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { Listing } from '@zaure/domain/listings';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useDecisionMutation } from '../../api/verification';
-import { playSuccessHaptic } from '../../lib/haptics';
-import { showErrorToast, showToast } from '../../lib/toasts';
+import { useFormCompletion } from '../../hooks/useFormCompletion';
+import { showErrorToast } from '../../lib/toasts';
 import { useIsOnline } from '../../stores/connectionStore';
 import { OfflineHint } from '../common/OfflineHint';
 import { PillButton } from '../common/PillButton';
@@ -19,22 +18,16 @@ export function DecisionButtons({
   listing,
   isChecklistComplete,
 }: DecisionButtonsProps): ReactElement {
-  const navigation = useNavigation();
+  const completeForm = useFormCompletion();
   const isOnline = useIsOnline();
   const verifyMutation = useDecisionMutation(listing.id, 'verify');
   const [isRejectionOpen, setIsRejectionOpen] = useState(false);
-
-  function returnToQueue(message: string): void {
-    playSuccessHaptic();
-    showToast('success', message);
-    navigation.goBack();
-  }
 
   function handleVerify(): void {
     verifyMutation.mutate(
       { revision: listing.revision },
       {
-        onSuccess: () => returnToQueue('Listing verified. It is now in search.'),
+        onSuccess: () => completeForm('Listing verified. It is now in search.'),
         onError: showErrorToast,
       }
     );
@@ -62,7 +55,7 @@ export function DecisionButtons({
         listing={listing}
         isOpen={isRejectionOpen}
         onClose={() => setIsRejectionOpen(false)}
-        onRejected={() => returnToQueue('Listing rejected. The owner has been told why.')}
+        onRejected={() => completeForm('Listing rejected. The owner has been told why.')}
       />
     </>
   );
