@@ -75,6 +75,15 @@ test('loads the second page of results at the end of the first', async ({ page }
   expect(items).toMatchObject([{ title: 'Last flat' }]);
 });
 
+test('mounts only the results near the viewport', async ({ page }) => {
+  await createListings(20);
+  await openApp(page, { path: 'search' });
+
+  await scrollToResult(page, 'Last flat');
+
+  expect(await page.getByRole('button', { name: /^Verified/ }).count()).toBeLessThan(12);
+});
+
 test('keeps the scroll position of the list while the map is shown', async ({ page }) => {
   await createListings(6);
   await openApp(page, { path: 'search' });
