@@ -8,10 +8,9 @@ const RECORD_CONCURRENCY = 2;
 export async function processRecords(
   context: ServerContext,
   records: { id: string }[],
-  processRecord: (context: ServerContext, recordId: string) => Promise<void>,
-  concurrency = RECORD_CONCURRENCY
+  processRecord: (context: ServerContext, recordId: string) => Promise<void>
 ): Promise<void> {
-  await pLimit(concurrency).map(records, ({ id }) =>
+  await pLimit(RECORD_CONCURRENCY).map(records, ({ id }) =>
     processRecord(context, id).catch((error: unknown) => {
       context.logger.error({ err: error }, `${processRecord.name} failed for recordId ${id}`);
     })

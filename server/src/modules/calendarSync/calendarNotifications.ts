@@ -7,7 +7,7 @@ import type { LockedListing } from '../bookings/transitions.service';
 import { notifyUser } from '../notifications/delivery.service';
 import type { FeedRow } from './feeds.repository';
 
-function getSyncScreen(listingId: string): Omit<NotificationPayload, 'title' | 'body'> {
+function getNotificationTarget(listingId: string): Omit<NotificationPayload, 'title' | 'body'> {
   return { path: `owner/listings/${listingId}/calendar-sync`, mode: 'owner', listingId };
 }
 
@@ -18,7 +18,7 @@ export function notifySyncFailed(
   failure: FeedFailure
 ): Promise<void> {
   return notifyUser(context, transaction, listing.ownerId, 'calendar_sync_failed', {
-    ...getSyncScreen(listing.id),
+    ...getNotificationTarget(listing.id),
     title: `${feed.name} is not syncing`,
     body: `${FEED_FAILURE_MESSAGES[failure]} Its nights stay blocked on ${listing.title ?? 'your listing'}.`,
   });
@@ -31,7 +31,7 @@ export function notifyConflict(
   booking: BookingSummaryRow
 ): Promise<void> {
   return notifyUser(context, transaction, listing.ownerId, 'calendar_conflict', {
-    ...getSyncScreen(listing.id),
+    ...getNotificationTarget(listing.id),
     bookingId: booking.id,
     title: `Possible double booking, ${formatDateRange(booking)}`,
     body: `${feed.name} clashes with a Zaure booking at ${listing.title}. Nothing has been cancelled.`,
@@ -46,7 +46,7 @@ export function notifyMatchingDates(
   booking: BookingSummaryRow
 ): Promise<void> {
   return notifyUser(context, transaction, listing.ownerId, 'calendar_conflict', {
-    ...getSyncScreen(listing.id),
+    ...getNotificationTarget(listing.id),
     bookingId: booking.id,
     title: `Check ${formatDateRange(booking)} on your other calendar`,
     body: `${feed.name} now shows these nights as taken. That is probably your Zaure booking at ${listing.title}. Make sure it is not another guest.`,

@@ -1,13 +1,28 @@
-import type { Insertable, Selectable, Updateable } from 'kysely';
+import { sql, type Insertable, type RawBuilder, type Selectable, type Updateable } from 'kysely';
 import type { Database, Transaction } from '../../lib/database';
 import type { CalendarFeeds } from '../../lib/database.generated';
 
 export type FeedRow = Selectable<CalendarFeeds>;
 
-export function findFeed(database: Database, feedId: string): Promise<FeedRow | undefined> {
+interface OwnedFeedRow extends FeedRow {
+  ownerId: string;
+}
+
+interface ClaimOptions {
+  now: Date;
+  nextSyncAt: Date;
+  excludedOwnerIds: string[];
+}
+
+function selectOwnerId(): RawBuilder<string> {
+  return sql`(SELECT owner_id FROM listings WHERE listings.id = calendar_feeds.listing_id)`;
+}
+
+export function findFeed(database: Database, feedId: string): Promise<OwnedFeedRow | undefined> {
   return database
     .selectFrom('calendarFeeds')
     .selectAll()
+    .select(selectOwnerId().as('ownerId'))
     .where('id', '=', feedId)
     .executeTakeFirst();
 }
@@ -45,26 +60,27 @@ export async function deleteFeed(transaction: Transaction, feedId: string): Prom
   await transaction.deleteFrom('calendarFeeds').where('id', '=', feedId).execute();
 }
 
-/** Reschedules the most overdue feeds and returns them. Concurrent callers get different feeds. */
-export function claimDueFeeds(
+/** Reschedules the most overdue feed and returns it. Concurrent callers get different feeds. */
+export function claimDueFeed(
   database: Database,
-  { now, nextSyncAt, limit }: { now: Date; nextSyncAt: Date; limit: number }
-): Promise<{ id: string }[]> {
+  { now, nextSyncAt, excludedOwnerIds }: ClaimOptions
+): Promise<Pick<OwnedFeedRow, 'id' | 'ownerId'> | undefined> {
   return database
-    .with('dueFeeds', (query) =>
+    .with('dueFeed', (query) =>
       query
         .selectFrom('calendarFeeds')
         .select('id')
         .where('nextSyncAt', '<=', now)
+        .where(sql<boolean>`${selectOwnerId()} <> ALL (${excludedOwnerIds})`)
         .orderBy('nextSyncAt')
-        .limit(limit)
+        .limit(1)
         .forNoKeyUpdate()
         .skipLocked()
     )
     .updateTable('calendarFeeds')
-    .from('dueFeeds')
+    .from('dueFeed')
     .set({ nextSyncAt })
-    .whereRef('calendarFeeds.id', '=', 'dueFeeds.id')
-    .returning('calendarFeeds.id')
-    .execute();
+    .whereRef('calendarFeeds.id', '=', 'dueFeed.id')
+    .returning(['calendarFeeds.id', selectOwnerId().as('ownerId')])
+    .executeTakeFirst();
 }

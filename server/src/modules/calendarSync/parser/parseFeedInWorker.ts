@@ -4,25 +4,26 @@ import pLimit from 'p-limit';
 import type { FeedResult, ParseRequest } from './parseFeed';
 
 const PARSE_TIMEOUT_MS = 5_000;
+const MAX_WORKER_COUNT = 2;
 const MAX_WORKER_HEAP_MEGABYTES = 256;
 
-// One request at a time, so the worker's next message is the result of that request.
-const runExclusively = pLimit(1);
-let worker: Worker | undefined;
+const limitConcurrency = pLimit(MAX_WORKER_COUNT);
+const idleWorkers: Worker[] = [];
 
 /** Runs parseFeed on a thread that can be terminated, so no feed can stall the server. */
 export function parseFeedInWorker(request: ParseRequest): Promise<FeedResult> {
-  return runExclusively(async (): Promise<FeedResult> => {
-    worker ??= await startWorker();
+  return limitConcurrency(async (): Promise<FeedResult> => {
+    // A worker has one request at a time, so its next message is the result of that request.
+    const worker = idleWorkers.pop() ?? (await startWorker());
     worker.postMessage(request);
     try {
       const signal = AbortSignal.timeout(PARSE_TIMEOUT_MS);
       const [result] = await once(worker, 'message', { signal });
+      idleWorkers.push(worker);
       return result;
     } catch {
       // The worker exceeded PARSE_TIMEOUT_MS or MAX_WORKER_HEAP_MEGABYTES.
       await worker.terminate();
-      worker = undefined;
       return { failure: 'too_complex' };
     }
   });
