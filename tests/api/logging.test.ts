@@ -46,11 +46,13 @@ test('logs only the id, method and path of a request', async () => {
 
 test('omits the token of a calendar link', async () => {
   const { url } = await getCalendarExport(await createVerifiedListing());
+  const { pathname, search, searchParams } = new URL(url);
   const { agent, entries } = createLoggedApp();
 
-  await agent.get(new URL(url).pathname);
+  await agent.get(pathname + search);
 
-  expect(entries).toMatchObject([{ req: { path: '/calendars/[redacted]' } }]);
+  expect(entries).toMatchObject([{ res: { statusCode: 200 } }]);
+  expect(JSON.stringify(entries)).not.toContain(searchParams.get('token'));
 });
 
 test('logs an unhandled error with the id of its request', async () => {

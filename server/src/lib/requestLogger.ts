@@ -4,9 +4,8 @@ import type { Logger, SerializedRequest, SerializedResponse } from 'pino';
 import { pinoHttp } from 'pino-http';
 import { selectErrorFields } from './logger';
 
-/** The file name of an exported calendar is the token that grants access to it. */
-function redactUrl(url: string): string {
-  return url.replace(/\?.*/, '').replace(/\/calendars\/.*/i, '/calendars/[redacted]');
+function removeQueryString(url: string): string {
+  return url.replace(/\?.*/, '');
 }
 
 /** Logs one line per request. Headers, query strings and bodies can hold secrets and are omitted. */
@@ -19,7 +18,11 @@ export function createRequestLogger(logger: Logger): RequestHandler {
       return requestId;
     },
     serializers: {
-      req: ({ id, method, url }: SerializedRequest) => ({ id, method, path: redactUrl(url) }),
+      req: ({ id, method, url }: SerializedRequest) => ({
+        id,
+        method,
+        path: removeQueryString(url),
+      }),
       res: ({ statusCode }: SerializedResponse) => ({ statusCode }),
       err: selectErrorFields,
     },
