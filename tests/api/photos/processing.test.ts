@@ -97,3 +97,11 @@ test('keeps the thumbnail of a detailed photo under 30 kB', async () => {
 
   expect(thumbnail.length).toBeLessThan(30_000);
 });
+
+test('serves a photo as immutable for a year', async () => {
+  const photo = await uploadToNewDraft(await createImage(40, 30).jpeg().toBuffer());
+
+  const { headers } = await fetch(photo.thumbnailUrl, { method: 'HEAD' });
+
+  expect(headers.get('Cache-Control')).toBe('public, max-age=31536000, immutable');
+});
