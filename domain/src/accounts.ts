@@ -4,7 +4,7 @@ import { createTextSchema } from './validation';
 
 export type Role = 'tenant' | 'owner' | 'admin';
 
-/** What any user may know about another. It has no contact details. */
+/** The fields of a user that any other user may read. Contact details are excluded. */
 export interface PublicUser {
   id: string;
   displayName: string;
@@ -46,7 +46,7 @@ export const identifierSchema = createTextSchema('your email or phone number', 2
 
 export const passwordSchema = string().label('your password').required().max(200);
 export const newPasswordSchema = passwordSchema.min(MIN_PASSWORD_LENGTH);
-export const displayNameSchema = createTextSchema('your name', 60).required();
+const displayNameSchema = createTextSchema('your name', 60).required();
 
 export const signUpInputSchema = object({
   displayName: displayNameSchema,

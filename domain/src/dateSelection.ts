@@ -1,11 +1,11 @@
-import { addToDate, type CalendarDate, type DateRange } from './calendarDates';
+import { addToDate, includesNight, type CalendarDate, type DateRange } from './calendarDates';
 import { MAX_PERIOD_COUNTS } from './stays';
 
 /** A range that is being chosen: empty, a start date alone, or both dates. */
 export type DateSelection = Partial<DateRange>;
 
 export function isRangeAvailable(range: DateRange, unavailableDates: CalendarDate[]): boolean {
-  return !unavailableDates.some((date) => date >= range.startDate && date < range.endDate);
+  return !unavailableDates.some((date) => includesNight(range, date));
 }
 
 /** endDate is exclusive, so the first unavailable date after startDate can end a range. */

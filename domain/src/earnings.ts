@@ -7,7 +7,7 @@ import { createTextSchema } from './validation';
 export type CalendarMonth = string;
 
 /** Payout amounts by status. */
-export interface EarningsTotals {
+interface EarningsTotals {
   paidKobo: number;
   scheduledKobo: number;
   failedKobo: number;

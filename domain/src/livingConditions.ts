@@ -1,7 +1,7 @@
 import { object, type NumberSchema } from 'yup';
 import { createEnumSchema, createIntegerSchema } from './validation';
 
-export const HOURS_PER_DAY = 24;
+const HOURS_PER_DAY = 24;
 const MIN_POWER_REPORT_COUNT = 3;
 
 export const BACKUP_POWER_SOURCES = [

@@ -31,7 +31,7 @@ export function formatLocation({ name, lga, state }: Location): string {
 
 const EARTH_RADIUS_KM = 6371;
 
-function toRadians(degrees: number): number {
+export function toRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;
 }
 

@@ -45,7 +45,7 @@ export interface ReadReceipt {
 }
 
 export interface UnreadMessageCount {
-  /** Capped at 100, since a badge shows "99+" above 99. */
+  /** At most MAX_UNREAD_COUNT. */
   unreadCount: number;
 }
 

@@ -70,8 +70,11 @@ export interface Notification extends NotificationContent {
   createdAt: string;
 }
 
+// A badge shows "99+" for any count above 99, so counting stops here.
+export const MAX_UNREAD_COUNT = 100;
+
 export interface UnreadNotificationCount {
-  /** Capped at 100, since a badge shows "99+" above 99. */
+  /** At most MAX_UNREAD_COUNT. */
   unreadCount: number;
 }
 

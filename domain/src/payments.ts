@@ -13,7 +13,7 @@ export type PaymentStatus = 'pending' | 'succeeded' | 'failed' | 'refunded';
 /** `abandoned`: the tenant chose another method, or never completed the attempt. */
 export type PaymentFailureReason = 'declined' | 'abandoned' | 'provider_unavailable';
 
-export interface CardInstructions {
+interface CardInstructions {
   method: 'card';
   /** The provider's card page, for a web view. */
   checkoutUrl: string;
@@ -26,7 +26,7 @@ export interface BankTransferInstructions {
   accountName: string;
 }
 
-export interface UssdInstructions {
+interface UssdInstructions {
   method: 'ussd';
   /** The whole string to dial: "*737*000*4821#". */
   code: string;
@@ -47,7 +47,7 @@ export interface Payment {
   /** Null until the provider has accepted the attempt. */
   instructions: PaymentInstructions | null;
   failureReason: PaymentFailureReason | null;
-  /** True while a pending payment's latest status query got no answer from the provider. */
+  /** True while a pending payment's latest status query got no response from the provider. */
   isOutcomeUnknown: boolean;
   createdAt: string;
   paidAt: string | null;

@@ -43,7 +43,7 @@ export interface DeletionRequest extends User {
 }
 
 export function getErasureTime(deletionRequestedAt: Date | string): Date {
-  return addToInstant(new Date(deletionRequestedAt), ERASURE_DELAY_DAYS, 'day');
+  return addToInstant(deletionRequestedAt, ERASURE_DELAY_DAYS, 'day');
 }
 
 /** "1 March 2027". */

@@ -2,7 +2,7 @@ import type { ErrorBody } from './errors';
 import type { Message, MessageInput, ReadReceipt } from './messages';
 import type { NotificationContent } from './notifications';
 
-export type Acknowledge<Result = object> = (response: Result | { error: ErrorBody }) => void;
+type Acknowledge<Result = object> = (response: Result | { error: ErrorBody }) => void;
 
 export interface ListingEvent {
   listingId: string;

@@ -50,7 +50,7 @@ export const staySchema = object({
   periodCount: createIntegerSchema('the length of stay', 1, MAX_PERIOD_COUNTS.night).required(),
 });
 
-export interface StayError {
+interface StayError {
   field: keyof Stay;
   message: string;
 }

@@ -19,7 +19,7 @@ export interface ServerConfig {
   logLevel: string;
 }
 
-export interface ProductionConfig extends ServerConfig {
+interface ProductionConfig extends ServerConfig {
   smtpUrl: string;
   mailFrom: string;
 }

@@ -1,6 +1,6 @@
 import type { PushSender } from '@zaure/server/lib/pushSender';
 
-export interface RecordedPush {
+interface RecordedPush {
   userId: string;
   title: string;
   body: string;

@@ -2,7 +2,7 @@ import escapeHtml from 'escape-html';
 import type { Response } from 'express';
 
 /** Markup in which all text is already escaped. Only the `html` tag creates it. */
-export interface Html {
+interface Html {
   markup: string;
 }
 

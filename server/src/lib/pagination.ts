@@ -8,6 +8,7 @@ export const timeCursorSchema = object({
   time: date().min('2000-01-01').max('3000-01-01').required(),
   id: createUuidSchema('id').required(),
 });
+export type TimeKeyset = InferType<typeof timeCursorSchema>;
 
 /** The keyset of a list ordered by an identity column. */
 export const sequenceCursorSchema = object({
@@ -18,6 +19,7 @@ export const sequenceCursorSchema = object({
 export const timeSequenceCursorSchema = timeCursorSchema
   .pick(['time'])
   .concat(sequenceCursorSchema);
+export type TimeSequenceKeyset = InferType<typeof timeSequenceCursorSchema>;
 
 /** A cursor is client input, so its keyset is validated before it reaches a query. */
 export function decodeCursor<Schema extends AnyObjectSchema>(

@@ -4,7 +4,7 @@ import type { Sessions } from '../../lib/database.generated';
 import { prepareQuery } from '../../lib/preparedQuery';
 import type { UserRow } from './users.repository';
 
-export type SessionRow = Selectable<Sessions>;
+type SessionRow = Selectable<Sessions>;
 
 export interface AuthenticatedUser extends UserRow {
   sessionId: string;

@@ -33,6 +33,14 @@ export function selectPublicUser(userIdColumn: string): RawBuilder<PublicUserRow
   ).$notNull();
 }
 
+/** False when the user in `userIdColumn` is suspended, has requested deletion or was erased. */
+export function isUserActive(userIdColumn: string): RawBuilder<boolean> {
+  return sql`(
+    SELECT num_nonnulls(suspended_at, deletion_requested_at, erased_at) = 0
+    FROM users WHERE users.id = ${sql.ref(userIdColumn)}
+  )`;
+}
+
 /** Returns undefined when another account has the same email or phone. */
 export function insertUser(
   database: Database,

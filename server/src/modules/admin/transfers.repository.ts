@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
 import type { Database } from '../../lib/database';
+import type { TimeKeyset } from '../../lib/pagination';
 import type { BankAccount } from '../../lib/payoutProvider';
 import { selectPublicUser, type PublicUserRow } from '../accounts/users.repository';
 
@@ -13,15 +14,10 @@ export interface FailedTransferRow {
   destination?: BankAccount | null;
 }
 
-interface TransferKeyset {
-  time: Date;
-  id: string;
-}
-
 /** Oldest first. */
 export function listFailedRefundRows(
   database: Database,
-  after: TransferKeyset | undefined,
+  after: TimeKeyset | undefined,
   rowCount: number
 ): Promise<FailedTransferRow[]> {
   let query = database
@@ -46,7 +42,7 @@ export function listFailedRefundRows(
 /** Oldest first. */
 export function listFailedPayoutRows(
   database: Database,
-  after: TransferKeyset | undefined,
+  after: TimeKeyset | undefined,
   rowCount: number
 ): Promise<FailedTransferRow[]> {
   let query = database

@@ -1,6 +1,7 @@
 import { sql, type Insertable, type Selectable } from 'kysely';
 import type { Database, Transaction } from '../../lib/database';
 import type { AuditEntries } from '../../lib/database.generated';
+import type { TimeSequenceKeyset } from '../../lib/pagination';
 import { selectPublicUser, type PublicUserRow } from '../accounts/users.repository';
 
 export interface AuditEntryRow extends Selectable<AuditEntries> {
@@ -10,7 +11,7 @@ export interface AuditEntryRow extends Selectable<AuditEntries> {
 
 interface AuditListOptions {
   userId: string | undefined;
-  before: { time: Date; sequenceNumber: number } | undefined;
+  before: TimeSequenceKeyset | undefined;
   rowCount: number;
 }
 

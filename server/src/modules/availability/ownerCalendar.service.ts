@@ -3,6 +3,7 @@ import {
   addToDate,
   formatDate,
   getLagosDate,
+  includesNight,
   type CalendarDate,
   type DateRange,
 } from '@zaure/domain/calendarDates';
@@ -54,7 +55,7 @@ export async function setOwnerBlocks(
     const occupiedDays = await listOccupiedDays(transaction, listingId, bookableRange, now);
     // A hotel can close its remaining rooms on a night that already has guests.
     const fullDay = occupiedDays.find(
-      (day) => countTakenRooms(day) >= listing.roomCount && dates.includes(day.date)
+      (day) => countOccupiedRooms(day) >= listing.roomCount && dates.includes(day.date)
     );
     if (fullDay) throw createFullDayError(fullDay);
     return insertOwnerBlocks(transaction, listingId, dates);
@@ -63,20 +64,20 @@ export async function setOwnerBlocks(
   context.realtime.publishAvailabilityChange(listingId);
 }
 
-function countTakenRooms(day: OccupiedDayRow): number {
+function countOccupiedRooms(day: OccupiedDayRow): number {
   return day.bookedRoomCount + day.heldRoomCount;
 }
 
 function toCalendarDay(day: OccupiedDayRow, roomCount: number): CalendarDay {
   const isBlocked = day.hasOwnerBlock || day.hasExternalBlock;
   // A past night can have more bookings than the current roomCount.
-  const freeRoomCount = Math.max(0, roomCount - countTakenRooms(day));
+  const freeRoomCount = Math.max(0, roomCount - countOccupiedRooms(day));
   return { ...day, availableRoomCount: isBlocked ? 0 : freeRoomCount };
 }
 
-function assertDatesInRange(dates: CalendarDate[], { startDate, endDate }: DateRange): void {
-  if (dates.every((date) => date >= startDate && date < endDate)) return;
-  const lastDateText = formatDate(addToDate(endDate, -1, 'day'), 'D MMM YYYY');
+function assertDatesInRange(dates: CalendarDate[], range: DateRange): void {
+  if (dates.every((date) => includesNight(range, date))) return;
+  const lastDateText = formatDate(addToDate(range.endDate, -1, 'day'), 'D MMM YYYY');
   throw createFieldError('dates', `Choose days from today to ${lastDateText}.`);
 }
 

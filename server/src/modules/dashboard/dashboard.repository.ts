@@ -15,10 +15,7 @@ import { selectBookingDetails, type BookingDetailRow } from '../bookings/booking
 const MAX_REQUEST_COUNT = 3;
 const MAX_STAY_COUNT = 20;
 
-export interface OwnerTotalsRow extends Pick<
-  Dashboard,
-  'hasListings' | 'nextPayout' | 'failedPayout'
-> {
+interface OwnerTotalsRow extends Pick<Dashboard, 'hasListings' | 'nextPayout' | 'failedPayout'> {
   /** Null when the owner has no payout account. */
   payoutsResumeAt: Date | null;
   /** Null when no payout is due in the month. */

@@ -2,6 +2,7 @@ import type { InspectionKey, InspectionsQuery } from '@zaure/domain/inspections'
 import { sql, type NotNull, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../lib/database';
 import type { DB } from '../../lib/database.generated';
+import type { TimeSequenceKeyset } from '../../lib/pagination';
 import { selectPublicUser, type PublicUserRow } from '../accounts/users.repository';
 import type { SubmittedListingRow } from '../listings/listings.repository';
 import { selectListingSummary, type ListingSummaryRow } from '../listings/summaries.repository';
@@ -17,7 +18,7 @@ export interface InspectionDetailRow
 interface InspectionsFilter extends Pick<InspectionsQuery, 'role' | 'segment'> {
   now: Date;
   rowCount: number;
-  keyset?: { time: Date; sequenceNumber: number };
+  keyset?: TimeSequenceKeyset;
 }
 
 function buildDetailQuery(

@@ -1,13 +1,9 @@
-import type { Coordinates } from '@zaure/domain/locations';
+import { toRadians, type Coordinates } from '@zaure/domain/locations';
 import { randomInt } from 'node:crypto';
 
 const MIN_OFFSET_METRES = 150;
 const MAX_OFFSET_METRES = 350;
 const METRES_PER_DEGREE = 111_195;
-
-function toRadians(degrees: number): number {
-  return (degrees * Math.PI) / 180;
-}
 
 /** Five decimal places are about one metre. More digits would identify the integer offset. */
 function roundCoordinate(degrees: number): number {

@@ -1,4 +1,5 @@
 import type { ReadReceipt } from '@zaure/domain/messages';
+import { MAX_UNREAD_COUNT } from '@zaure/domain/notifications';
 import type { Insertable, Selectable } from 'kysely';
 import type { Database, Transaction } from '../../lib/database';
 import type { Messages } from '../../lib/database.generated';
@@ -10,8 +11,6 @@ export interface NestedMessageRow extends Omit<MessageRow, 'sentAt' | 'readAt'> 
   sentAt: Date | string;
   readAt: Date | string | null;
 }
-
-const MAX_UNREAD_COUNT = 100;
 
 /** Returns undefined when the sender has already used clientId. */
 export function insertMessage(

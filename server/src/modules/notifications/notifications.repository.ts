@@ -1,18 +1,18 @@
+import { MAX_UNREAD_COUNT } from '@zaure/domain/notifications';
 import { sql, type Selectable } from 'kysely';
 import type { Database } from '../../lib/database';
 import type { Notifications } from '../../lib/database.generated';
 import { createNotFoundError } from '../../lib/httpError';
+import type { TimeSequenceKeyset } from '../../lib/pagination';
 
 export type NotificationRow = Selectable<Notifications>;
-
-const MAX_UNREAD_COUNT = 100;
 
 /** Newest first. */
 export function listNotifications(
   database: Database,
   userId: string,
   rowCount: number,
-  keyset?: { time: Date; sequenceNumber: number }
+  keyset?: TimeSequenceKeyset
 ): Promise<NotificationRow[]> {
   const query = database
     .selectFrom('notifications')

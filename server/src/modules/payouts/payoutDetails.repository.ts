@@ -3,6 +3,7 @@ import { sql, type NotNull, type SelectQueryBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../lib/database';
 import type { DB } from '../../lib/database.generated';
+import type { TimeKeyset } from '../../lib/pagination';
 import {
   BOOKING_SUMMARY_SELECTION,
   type BookingSummaryRow,
@@ -45,7 +46,7 @@ export function findPayoutDetail(
 interface PayoutListOptions {
   /** `YYYY-MM`. */
   month: string | undefined;
-  before: { time: Date; id: string } | undefined;
+  before: TimeKeyset | undefined;
   rowCount: number;
 }
 

@@ -1,6 +1,7 @@
 import { sql, type NotNull, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { Database, Transaction } from '../../lib/database';
 import type { DB, PendingErasures } from '../../lib/database.generated';
+import type { TimeKeyset } from '../../lib/pagination';
 import type { UserRow } from '../accounts/users.repository';
 
 interface DeletionRequestRow extends UserRow {
@@ -24,7 +25,7 @@ function selectDeletionRequests(
 export function listDeletionRequests(
   database: Database,
   rowCount: number,
-  after: { time: Date; id: string } | undefined
+  after: TimeKeyset | undefined
 ): Promise<DeletionRequestRow[]> {
   let query = selectDeletionRequests(database);
   if (after) {

@@ -1,7 +1,7 @@
 import type { Location } from '@zaure/domain/locations';
 import type { Database, Transaction } from '../../lib/database';
+import { isUserActive } from '../accounts/users.repository';
 import { selectLocation } from '../locations/locations.repository';
-import { isAuthorVisible } from './rentalRequests.repository';
 
 export function listExpiredRentalRequests(
   database: Database,
@@ -19,7 +19,7 @@ export function listExpiredRentalRequests(
 export function markRentalRequestExpired(
   transaction: Transaction,
   rentalRequestId: string
-): Promise<{ tenantId: string; location: Location; isTenantVisible: boolean } | undefined> {
+): Promise<{ tenantId: string; location: Location; isTenantActive: boolean } | undefined> {
   return transaction
     .updateTable('rentalRequests')
     .set((builder) => ({ closedAt: builder.ref('expiresAt') }))
@@ -28,7 +28,7 @@ export function markRentalRequestExpired(
     .returning([
       'tenantId',
       selectLocation('rentalRequests.locationId').$notNull().as('location'),
-      isAuthorVisible('rentalRequests.tenantId').as('isTenantVisible'),
+      isUserActive('rentalRequests.tenantId').as('isTenantActive'),
     ])
     .executeTakeFirst();
 }

@@ -18,7 +18,7 @@ async function expireRentalRequests(context: ServerContext): Promise<void> {
 function expireRentalRequest(context: ServerContext, rentalRequestId: string): Promise<void> {
   return context.database.transaction().execute(async (transaction) => {
     const row = await markRentalRequestExpired(transaction, rentalRequestId);
-    if (!row?.isTenantVisible) return;
+    if (!row?.isTenantActive) return;
 
     await notifyUser(context, transaction, row.tenantId, 'rental_request_expired', {
       title: `Your request for ${row.location.name} has closed`,

@@ -2,23 +2,16 @@ import { sql, type Insertable, type RawBuilder, type Selectable } from 'kysely';
 import type { Database, Transaction } from '../../lib/database';
 import type { RentalRequests } from '../../lib/database.generated';
 import { createNotFoundError } from '../../lib/httpError';
+import { isUserActive } from '../accounts/users.repository';
 import { hasBlockBetween } from '../moderation/blocks.repository';
 
 export type RentalRequestRow = Selectable<RentalRequests>;
-
-/** False when the author is suspended, has asked for deletion or was erased. */
-export function isAuthorVisible(authorIdColumn: string): RawBuilder<boolean> {
-  return sql`(
-    SELECT num_nonnulls(suspended_at, deletion_requested_at, erased_at) = 0
-    FROM users WHERE users.id = ${sql.ref(authorIdColumn)}
-  )`;
-}
 
 /** A tenant always sees their own requests. */
 export function isRequestVisible(viewerId: string): RawBuilder<boolean> {
   return sql`(rental_requests.tenant_id = ${viewerId} OR (
     rental_requests.takedown_reason IS NULL
-    AND ${isAuthorVisible('rentalRequests.tenantId')}
+    AND ${isUserActive('rentalRequests.tenantId')}
     AND NOT ${hasBlockBetween(viewerId, 'rentalRequests.tenantId')}
   ))`;
 }

@@ -8,9 +8,8 @@ import {
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database, Transaction } from '../../lib/database';
 import type { DB, RentalResponses } from '../../lib/database.generated';
-import { selectPublicUser, type PublicUserRow } from '../accounts/users.repository';
+import { isUserActive, selectPublicUser, type PublicUserRow } from '../accounts/users.repository';
 import { selectListingSummary, type ListingSummaryRow } from '../listings/summaries.repository';
-import { isAuthorVisible } from './rentalRequests.repository';
 
 export interface ResponseDetailRow extends Pick<
   Selectable<RentalResponses>,
@@ -66,7 +65,7 @@ export function selectOwnerResponse(
 export function selectResponseCount(): RawBuilder<number> {
   return sql`(
     SELECT count(*) FROM rental_responses
-    WHERE rental_request_id = rental_requests.id AND ${isAuthorVisible('rentalResponses.ownerId')}
+    WHERE rental_request_id = rental_requests.id AND ${isUserActive('rentalResponses.ownerId')}
   )`;
 }
 
@@ -100,7 +99,7 @@ export function listResponseDetails(
   return selectDetails(database)
     .where('rentalRequestId', '=', rentalRequestId)
     .where('sequenceNumber', '<', beforeSequenceNumber)
-    .where(isAuthorVisible('rentalResponses.ownerId'))
+    .where(isUserActive('rentalResponses.ownerId'))
     .orderBy('sequenceNumber', 'desc')
     .limit(rowCount)
     .execute();

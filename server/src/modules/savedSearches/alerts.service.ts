@@ -1,6 +1,6 @@
+import { getDisplayedPrice } from '@zaure/domain/displayedPrice';
 import { formatNaira } from '@zaure/domain/money';
 import type { NotificationPayload } from '@zaure/domain/notifications';
-import { calculatePrice } from '@zaure/domain/pricing';
 import type { ServerContext } from '../../lib/context';
 import type { Database } from '../../lib/database';
 import type { Job } from '../../lib/jobQueue';
@@ -21,10 +21,10 @@ async function createAlertPayload(
   listing: SubmittedListingRow
 ): Promise<NotificationPayload> {
   const location = await findLocation(database, listing.locationId);
-  const price = formatNaira(calculatePrice(listing.priceKobo, 1).totalKobo);
+  const { totalKobo, periodLabel } = getDisplayedPrice(listing);
   return {
     title: `New match in ${location?.name ?? 'your saved search'}`,
-    body: `${listing.title} · ${price} a ${listing.priceUnit}, with fees`,
+    body: `${listing.title} · ${formatNaira(totalKobo)} ${periodLabel}, with fees`,
     path: `listings/${listing.id}`,
     mode: 'tenant',
     listingId: listing.id,

@@ -3,6 +3,7 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../lib/database';
 import type { DB } from '../../lib/database.generated';
+import type { TimeSequenceKeyset } from '../../lib/pagination';
 import { selectPublicUser, type PublicUserRow } from '../accounts/users.repository';
 import { selectListingSummary, type ListingSummaryRow } from '../listings/summaries.repository';
 import { COLUMNS_BY_QUEUE } from './ticketQueues';
@@ -12,11 +13,6 @@ export interface TicketDetailRow extends TicketRow {
   user: PublicUserRow;
   booking: (Omit<TicketBooking, 'listing'> & { listing: ListingSummaryRow }) | null;
   lastMessage: TicketMessage;
-}
-
-interface TicketKeyset {
-  time: Date;
-  sequenceNumber: number;
 }
 
 function selectTicketDetails(
@@ -65,7 +61,7 @@ export function findTicketDetail(
 export function listUserTicketDetails(
   database: Database,
   userId: string,
-  before: TicketKeyset | undefined,
+  before: TimeSequenceKeyset | undefined,
   rowCount: number
 ): Promise<TicketDetailRow[]> {
   let query = selectTicketDetails(database).where('userId', '=', userId);
@@ -85,7 +81,7 @@ export function listUserTicketDetails(
 export function listQueuedTicketDetails(
   database: Database,
   queue: TicketQueue,
-  after: TicketKeyset | undefined,
+  after: TimeSequenceKeyset | undefined,
   rowCount: number
 ): Promise<TicketDetailRow[]> {
   const direction = queue === 'resolved' ? 'desc' : 'asc';

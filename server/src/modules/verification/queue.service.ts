@@ -7,12 +7,7 @@ import type {
 import type { ServerContext } from '../../lib/context';
 import type { Database } from '../../lib/database';
 import { createNotFoundError } from '../../lib/httpError';
-import {
-  createPage,
-  decodeCursor,
-  sequenceCursorSchema,
-  timeCursorSchema,
-} from '../../lib/pagination';
+import { createPage, decodeCursor, timeSequenceCursorSchema } from '../../lib/pagination';
 import { toPublicUser, toUser } from '../accounts/users.mapper';
 import { getUser } from '../accounts/users.repository';
 import { findListingDetail } from '../listings/details.repository';
@@ -27,8 +22,6 @@ import {
   type QueueRow,
 } from './verification.repository';
 
-const queueCursorSchema = timeCursorSchema.pick(['time']).concat(sequenceCursorSchema);
-
 function toQueueItem(context: ServerContext, row: QueueRow): VerificationQueueItem {
   return {
     ...toListingSummary(context, row.listing),
@@ -42,7 +35,7 @@ export async function listVerificationQueue(
   context: ServerContext,
   { cursor, limit }: PageQuery
 ): Promise<Page<VerificationQueueItem>> {
-  const keyset = decodeCursor(queueCursorSchema, cursor);
+  const keyset = decodeCursor(timeSequenceCursorSchema, cursor);
   return createPage(
     await listPendingListings(context.database, keyset, limit + 1),
     limit,

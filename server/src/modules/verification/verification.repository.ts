@@ -2,13 +2,9 @@ import { MAX_VERIFIED_LISTING_COUNT } from '@zaure/domain/verification';
 import { sql, type Insertable, type NotNull, type Selectable } from 'kysely';
 import type { Database, Transaction } from '../../lib/database';
 import type { ListingApprovals } from '../../lib/database.generated';
-import { selectPublicUser, type PublicUserRow } from '../accounts/users.repository';
+import type { TimeSequenceKeyset } from '../../lib/pagination';
+import { isUserActive, selectPublicUser, type PublicUserRow } from '../accounts/users.repository';
 import { selectListingSummary, type ListingSummaryRow } from '../listings/summaries.repository';
-
-interface QueueKeyset {
-  time: Date;
-  sequenceNumber: number;
-}
 
 export interface QueueRow {
   sequenceNumber: number;
@@ -18,10 +14,10 @@ export interface QueueRow {
   owner: PublicUserRow;
 }
 
-/** Oldest first. Leaves out the listings of inactive owners, which cannot be verified. */
+/** Oldest first. Excludes the listings of inactive owners, which cannot be verified. */
 export function listPendingListings(
   database: Database,
-  after: QueueKeyset | undefined,
+  after: TimeSequenceKeyset | undefined,
   rowCount: number
 ): Promise<QueueRow[]> {
   let query = database
@@ -34,12 +30,7 @@ export function listPendingListings(
       selectPublicUser('listings.ownerId').as('owner'),
     ])
     .where('status', '=', 'pending')
-    .where(
-      sql<boolean>`(
-        SELECT num_nonnulls(suspended_at, deletion_requested_at, erased_at) = 0
-        FROM users WHERE users.id = listings.owner_id
-      )`
-    )
+    .where(isUserActive('listings.ownerId'))
     .$narrowType<{ submittedAt: NotNull }>();
   if (after) {
     query = query.where(
