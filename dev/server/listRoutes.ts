@@ -4,7 +4,7 @@ function isRouter(handler: object): handler is Router {
   return 'stack' in handler;
 }
 
-/** Lists routes as 'GET /listings/:id'. The mount path of a nested router is left out. */
+/** Lists routes as 'GET /listings/:id'. The mount path of a nested router is omitted. */
 export function listRoutes(router: Router, basePath = ''): string[] {
   return router.stack.flatMap(({ route, handle }) => {
     if (!route) return isRouter(handle) ? listRoutes(handle, basePath) : [];

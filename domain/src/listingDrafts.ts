@@ -98,12 +98,12 @@ function createDraftTextSchema(
     .transform((value: unknown) => (value === '' ? null : value));
 }
 
-/** For a number whose limits mean nothing to users in their stored unit. */
+/** `message` replaces the default one, which would show min and max in their stored unit. */
 function createRangeSchema(label: string, min: number, max: number, message: string): NumberSchema {
   return createNumberSchema(label, min, max).min(min, message).max(max, message);
 }
 
-/** Adds the scheme that people omit, and lowers the one that a keyboard capitalized. */
+/** Prepends a missing scheme, and converts a capitalized https scheme to lower case. */
 function normalizeTourUrl(value: unknown): unknown {
   if (typeof value !== 'string') return value;
   const hasScheme = /^[a-z]+:/i.test(value);

@@ -7,7 +7,7 @@ export const RESET_CODE_LIFETIME_MINUTES = 15;
 
 /** The same for every identifier, so it does not reveal whether an account exists. */
 export interface ResetCodeReceipt {
-  /** Where a user whose account has no email address asks for a code. */
+  /** The address from which a user whose account has no email address requests a code. */
   supportEmail: string;
 }
 

@@ -54,7 +54,7 @@ export interface RentalRequest {
   /** Why an admin removed the request. Only its tenant can read a removed request. */
   takedownReason: string | null;
   responseCount: number;
-  /** The response of the user who asked for this record. */
+  /** The viewer's own response to the request. */
   viewerResponse: RentalResponse | null;
   createdAt: string;
   /** When the request closed or, while it is open, when it will close by itself. */

@@ -15,12 +15,12 @@ export interface SavedSearch {
   createdAt: string;
 }
 
-const alertSwitchSchema = createBooleanSchema('the alert setting');
+const alertSettingSchema = createBooleanSchema('the alert setting');
 
 export const savedSearchInputSchema = searchFiltersSchema.shape({
-  isAlertEnabled: alertSwitchSchema.default(true),
+  isAlertEnabled: alertSettingSchema.default(true),
 });
 export type SavedSearchInput = InferType<typeof savedSearchInputSchema>;
 
-export const savedSearchUpdateSchema = object({ isAlertEnabled: alertSwitchSchema.required() });
+export const savedSearchUpdateSchema = object({ isAlertEnabled: alertSettingSchema.required() });
 export type SavedSearchUpdate = InferType<typeof savedSearchUpdateSchema>;

@@ -49,7 +49,7 @@ export interface Ticket {
   booking: TicketBooking | null;
   /** Null unless the ticket is a reported problem. */
   problemKind: ProblemKind | null;
-  /** An automatic message only while nobody has written one. */
+  /** A system message only if the ticket has no user or support message. */
   lastMessage: TicketMessage;
   createdAt: string;
   /** When the ticket entered its current queue. */

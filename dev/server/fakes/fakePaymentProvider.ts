@@ -38,7 +38,7 @@ function createInstructions(
         accountName: 'Zaure Checkout',
       };
     case 'ussd':
-      // No bank answers on *000, so dialling the code on a real phone moves no money.
+      // No bank uses the prefix *000, so dialling the code on a real phone moves no money.
       return { method, code: `*000*${digits.slice(-4)}#` };
   }
 }

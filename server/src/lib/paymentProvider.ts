@@ -28,7 +28,7 @@ export interface RefundRequest {
 export interface PaymentProvider {
   /** Idempotent on request.ref. */
   createPayment(bookingId: string, request: PaymentRequest): Promise<PaymentInstructions>;
-  /** A ref that the provider does not know is pending. */
+  /** The status of an unknown ref is pending. */
   getStatus(ref: string): Promise<ProviderPayment>;
   /** A repeated idempotencyKey reports that refund's status, and tries it again if it failed. */
   refund(ref: string, request: RefundRequest): Promise<ProviderStatus>;

@@ -80,7 +80,7 @@ async function runStatement(
   }
 }
 
-function toNamingClient(client: PoolClient): PostgresPoolClient {
+function toPreparedStatementClient(client: PoolClient): PostgresPoolClient {
   function query<Row>(text: string, values: readonly unknown[]): Promise<PostgresQueryResult<Row>>;
   function query<Row>(cursor: PostgresCursor<Row>): PostgresCursor<Row>;
   function query(text: unknown, values: readonly unknown[] = []): unknown {
@@ -92,5 +92,8 @@ function toNamingClient(client: PoolClient): PostgresPoolClient {
 
 /** pg prepares a statement only when it has a name, and Kysely passes none. */
 export function enablePreparedQueries(pool: Pool): PostgresPool {
-  return { connect: async () => toNamingClient(await pool.connect()), end: () => pool.end() };
+  return {
+    connect: async () => toPreparedStatementClient(await pool.connect()),
+    end: () => pool.end(),
+  };
 }

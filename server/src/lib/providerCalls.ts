@@ -4,7 +4,7 @@ import { waitWithTimeout } from './timeout';
 /** Shorter than the app's request timeout of 15 seconds. */
 export const PROVIDER_TIMEOUT_MS = 10_000;
 
-/** Returns undefined when the provider does not answer, which leaves the call's outcome unknown. */
+/** Returns undefined when `call` rejects or times out, which leaves its outcome unknown. */
 export async function callProvider<Result>(
   { logger }: ServerContext,
   description: string,

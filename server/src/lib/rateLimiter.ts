@@ -6,7 +6,7 @@ export interface RateLimit {
   name: string;
   maxCount: number;
   windowSeconds: number;
-  /** Tells the user the limit and when to try again. */
+  /** The user-facing text of the 429. It states the limit and when to retry. */
   message: string;
 }
 

@@ -5,7 +5,7 @@ import type { Logger } from 'pino';
 
 interface SocketAdapter {
   adapter: ReturnType<typeof createAdapter>;
-  /** Emits `listening` after each LISTEN, from when on other processes' events arrive. */
+  /** Emits `listening` after each LISTEN. Other processes' events arrive only after it. */
   listenerEvents: EventEmitter<{ listening: [] }>;
 }
 

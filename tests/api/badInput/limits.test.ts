@@ -51,7 +51,7 @@ test('refuses a binary socket payload without reading each byte', async () => {
 test.each([
   ['Range', 'bytes=99999999-', 416],
   ['If-Match', '"another-version"', 412],
-])('answers a photo request whose %s is %s with %i', async (header, value, expectedStatus) => {
+])('responds to a photo request whose %s is %s with %i', async (header, value, expectedStatus) => {
   const [photo] = await addPhotos(await createDraftListing(), 1);
 
   const response = await supertest(photo.url).get('').set(header, value);

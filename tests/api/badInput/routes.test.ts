@@ -108,7 +108,7 @@ describe.each(ROUTES)('$name', (route) => {
     if (DESTRUCTIVE_ROUTE_PATTERN.test(route.name)) await replaceRecords();
   });
 
-  test('answers generated input without a 5xx', () => {
+  test('responds to generated input without a 5xx', () => {
     expect([...pathResults, ...inputResults].filter(({ status }) => status >= 500)).toEqual([]);
   });
 

@@ -20,7 +20,7 @@ test.each(['listing:subscribe', 'listing:unsubscribe', 'message:send'])(
     const conversation = await createConversation();
     const socket = await connectSocket(conversation.tenant);
     const validPayload = createValidPayloads(conversation)[event];
-    // The server would answer a repeated clientId without storing the body.
+    // The server would acknowledge a repeated clientId without storing the body.
     const payloads = generateInputs(event, validPayload, Object.keys(validPayload)).map(
       (payload, index) =>
         payload.clientId === 'client-id' ? { ...payload, clientId: `client-${index}` } : payload
@@ -37,7 +37,7 @@ test.each(['listing:subscribe', 'listing:unsubscribe', 'message:send'])(
   }
 );
 
-test('the handshake answers generated tokens without an internal error', async () => {
+test('the handshake responds to generated tokens without an internal error', async () => {
   const authInputs = generateInputs('handshake', {}, ['token']);
 
   const results = await Promise.allSettled(

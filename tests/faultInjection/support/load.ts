@@ -16,7 +16,7 @@ const CHAT_CLIENT_COUNT = 3;
 const STEP_INTERVAL_MS = 500;
 const SOCKET_TIMEOUT_MS = 10_000;
 
-/** Every client asks for the same sequence of stays, so they compete for each night. */
+/** Every client requests the same sequence of stays, so they compete for each night. */
 function createCheckoutStep(listing, paidBookingIds: string[]) {
   let idleTenant;
   let stayIndex = 0;

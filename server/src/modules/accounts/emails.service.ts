@@ -20,7 +20,7 @@ export async function enqueueEmail(
   await enqueueJob(transaction, SEND_EMAIL_JOB, email.id);
 }
 
-/** Tells user.email, if set, that a credential changed. `user` is the row before the change. */
+/** Reports a credential change to user.email, if set. `user` is the row before the change. */
 export async function enqueueCredentialChangeEmail(
   context: ServerContext,
   transaction: Transaction,

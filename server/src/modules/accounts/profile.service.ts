@@ -18,8 +18,9 @@ async function updateContact(
   try {
     return await updateUser(transaction, userId, { [kind]: identifier });
   } catch (error) {
-    const isTaken = error instanceof DatabaseError && error.constraint === `users_${kind}_key`;
-    if (!isTaken) throw error;
+    const isUniqueViolation =
+      error instanceof DatabaseError && error.constraint === `users_${kind}_key`;
+    if (!isUniqueViolation) throw error;
     const message = `Another account already uses that ${CONTACT_NOUNS[kind]}.`;
     throw new HttpError(409, 'identifier_taken', message, { identifier: message });
   }

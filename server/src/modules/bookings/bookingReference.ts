@@ -4,7 +4,7 @@ import { randomInt } from 'node:crypto';
 const ALPHABET = '23456789BCDFGHJKMNPQRSTVWXYZ';
 const CODE_LENGTH = 6;
 const CODE_PATTERN = `[${ALPHABET}]{${CODE_LENGTH}}`;
-const TYPED_REFERENCE_PATTERN = new RegExp(`(?<=ZR)${CODE_PATTERN}|^${CODE_PATTERN}$`);
+const REFERENCE_INPUT_PATTERN = new RegExp(`(?<=ZR)${CODE_PATTERN}|^${CODE_PATTERN}$`);
 
 /** "ZR-7K4M2Q". */
 export function generateBookingReference(): string {
@@ -17,6 +17,6 @@ export function generateBookingReference(): string {
 
 /** Accepts any case and separators ("zr 7k4 m2q", "Ref: ZR–7K4M2Q"), and the code alone. */
 export function parseBookingReference(text: string): string | undefined {
-  const match = TYPED_REFERENCE_PATTERN.exec(text.toUpperCase().replace(/[^A-Z0-9]/g, ''));
+  const match = REFERENCE_INPUT_PATTERN.exec(text.toUpperCase().replace(/[^A-Z0-9]/g, ''));
   return match ? `ZR-${match[0]}` : undefined;
 }

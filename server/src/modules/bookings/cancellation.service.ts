@@ -72,7 +72,7 @@ export async function cancelBookingAsSupport(
   await applyCancellation(context, locked, { ...amounts, reason: 'support_cancelled', note });
 }
 
-/** Closes the booking, frees its dates, starts the refund and notifies the people concerned. */
+/** Closes the booking, frees its dates, starts the refund and notifies the affected parties. */
 export async function applyCancellation(
   context: ServerContext,
   locked: LockedBooking,

@@ -47,9 +47,9 @@ export function createInspectionsRouter(context: ServerContext): Router {
     router.post(`/inspections/:id/${action}`, async (request, response: Response<Inspection>) => {
       const user = await authenticateRequest(context, request);
       const inspectionId = validateId(request.params.id, 'inspection');
-      const answer = await validateInput(inspectionAnswerSchema, request.body);
+      const input = await validateInput(inspectionAnswerSchema, request.body);
       response.json(
-        await transitionInspection(context, user.id, inspectionId, { action, ...answer })
+        await transitionInspection(context, user.id, inspectionId, { action, ...input })
       );
     });
   }

@@ -53,7 +53,7 @@ export async function applyListingInput(
   if (changedFields.length === 0) return [];
   await assertValidFields(transaction, listing, fields);
   if (fields.roomCount < listing.roomCount) {
-    await assertBookedRoomsFit(transaction, listing.id, fields.roomCount, now);
+    await assertRoomCountCoversBookings(transaction, listing.id, fields.roomCount, now);
   }
   if (fields.roomCount > listing.roomCount) await assertNoFeeds(transaction, listing.id);
 
@@ -95,7 +95,7 @@ async function assertValidFields(
   }
 }
 
-async function assertBookedRoomsFit(
+async function assertRoomCountCoversBookings(
   transaction: Transaction,
   listingId: string,
   roomCount: number,

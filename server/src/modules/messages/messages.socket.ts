@@ -8,7 +8,7 @@ import { validateInput } from '../../lib/validation';
 import { authenticateSocket } from '../accounts/authentication.service';
 import { sendMessage } from './sending.service';
 
-// Bounds the memory of messages that wait for their turn, which the rate limit has not yet counted.
+// Bounds the memory of queued messages, which the rate limit has not yet counted.
 const MAX_QUEUED_MESSAGE_COUNT = 200;
 
 export function registerMessageEvents(context: ServerContext, socket: ServerSocket): void {

@@ -48,13 +48,15 @@ export async function startPayment(
 
   const payment = await database
     .transaction()
-    .execute((transaction) => openAttempt(transaction, bookingId, method, clock.getCurrentTime()));
+    .execute((transaction) =>
+      findOrInsertAttempt(transaction, bookingId, method, clock.getCurrentTime())
+    );
   return toPayment(
     payment.instructions ? payment : await addInstructions(context, tenant, payment)
   );
 }
 
-async function openAttempt(
+async function findOrInsertAttempt(
   transaction: Transaction,
   bookingId: string,
   method: PaymentMethod,
@@ -108,8 +110,10 @@ async function assertPayable(
   if (booking.paidAt) throw new HttpError(409, 'already_paid', 'This booking is already paid for.');
 
   const listing = await findListing(transaction, booking.listingId);
-  const takenDates = listing ? await listUnavailableDates(transaction, listing, booking, now) : [];
-  if (takenDates.length > 0) throw createDateConflictError();
+  const unavailableDates = listing
+    ? await listUnavailableDates(transaction, listing, booking, now)
+    : [];
+  if (unavailableDates.length > 0) throw createDateConflictError();
   const message = 'Your dates are no longer held, but they are still free. Book them again.';
   throw new HttpError(409, 'hold_expired', message);
 }

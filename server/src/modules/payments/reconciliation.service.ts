@@ -59,7 +59,7 @@ async function setOutcomeUnknown(
   isOutcomeUnknown: boolean
 ): Promise<void> {
   if (isOutcomeUnknown === payment.isOutcomeUnknown) return;
-  // A webhook is not sent again, so an unanswered query restarts checks that may have ended.
+  // A webhook is not sent again, so a failed status query restarts checks that may have ended.
   const nextCheckAt = isOutcomeUnknown ? clock.getCurrentTime() : undefined;
   await updatePayment(database, payment.id, { isOutcomeUnknown, nextCheckAt });
 }

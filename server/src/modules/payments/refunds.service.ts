@@ -44,7 +44,7 @@ export async function retryRefund(transaction: Transaction, refundId: string): P
   await enqueueJob(transaction, SEND_REFUND_JOB, refundId);
 }
 
-/** Follows up refunds that the provider left pending, and those whose job a killed worker held. */
+/** Retries refunds that the provider left pending, and those whose job a killed worker held. */
 export async function sendPendingRefunds(context: ServerContext): Promise<void> {
   await processRecords(context, await listPendingRefunds(context.database), sendRefund);
 }
@@ -54,7 +54,7 @@ async function sendRefund(context: ServerContext, refundId: string): Promise<voi
   if (refund?.status !== 'pending') return;
 
   const payment = await getPayment(context.database, { id: refund.paymentId });
-  // With no answer the refund stays pending, and the key makes the next call safe.
+  // With no response the refund stays pending, and idempotencyKey makes the retry safe.
   const request = { amountKobo: refund.amountKobo, idempotencyKey: refund.id };
   const status = await callProvider(context, `refund for refundId ${refundId}`, () =>
     getPaymentProvider(context).refund(payment.providerRef, request)

@@ -17,7 +17,7 @@ import { notifyAccountSaved } from './payoutNotifications';
 import { toPayoutAccount } from './payouts.mapper';
 import { queryPayoutProvider } from './providerAccess';
 
-// A lookup reveals a stranger's name, so one user cannot enumerate account numbers.
+// A lookup reveals the holder's name. The limit prevents enumeration of account numbers.
 const ACCOUNT_LOOKUP_LIMIT: RateLimit = {
   name: 'bank_account_lookup',
   maxCount: 30,
@@ -29,7 +29,7 @@ export function listBanks(context: ServerContext): Promise<Bank[]> {
   return queryPayoutProvider(context, (provider) => provider.listBanks());
 }
 
-/** Adds the bank's name and the holder's name, as the provider knows them. */
+/** Adds the bankName and accountName that the provider returns. */
 export async function resolveBankAccount(
   context: ServerContext,
   userId: string,
@@ -71,7 +71,7 @@ export async function savePayoutAccount(
       return previous;
     }
 
-    // The delay gives the owner time to notice a change that somebody else made.
+    // The delay gives the owner time to detect an unauthorized change.
     const payoutsResumeAt = previous ? addToInstant(now, ACCOUNT_CHANGE_DELAY_HOURS, 'hour') : now;
     const account = { ...bankAccount, ownerId: owner.id, payoutsResumeAt };
     await upsertPayoutAccount(transaction, account);

@@ -8,7 +8,7 @@ import type { PayoutAccountRow } from './payoutAccounts.repository';
 import { toMaskedBankAccount } from './payouts.mapper';
 import type { PayoutRow } from './payouts.repository';
 
-const ACCOUNT_SCREEN = { path: 'owner/bank-account', mode: 'owner' } as const;
+const ACCOUNT_TARGET = { path: 'owner/bank-account', mode: 'owner' } as const;
 
 function describeAccount(account: BankAccount): string {
   const { bankName, accountNumberSuffix } = toMaskedBankAccount(account);
@@ -21,17 +21,17 @@ export function notifyTransferOutcome(
   payout: PayoutRow,
   destination: BankAccount
 ): Promise<void> {
-  const screen = { path: `owner/payouts/${payout.id}`, mode: 'owner' } as const;
+  const target = { path: `owner/payouts/${payout.id}`, mode: 'owner' } as const;
   const amountText = formatNaira(payout.amountKobo);
   if (payout.status === 'paid') {
     return notifyUser(context, transaction, payout.ownerId, 'payout_paid', {
-      ...screen,
+      ...target,
       title: `You were paid ${amountText}`,
       body: `We sent it to your ${describeAccount(destination)}.`,
     });
   }
   return notifyUser(context, transaction, payout.ownerId, 'payout_failed', {
-    ...screen,
+    ...target,
     title: `Your ${amountText} payout failed`,
     body: `It did not reach your ${describeAccount(destination)}. Check the account, then retry.`,
   });
@@ -43,7 +43,7 @@ export function notifyAccountRequired(
   payout: PayoutRow
 ): Promise<void> {
   return notifyUser(context, transaction, payout.ownerId, 'payout_account_required', {
-    ...ACCOUNT_SCREEN,
+    ...ACCOUNT_TARGET,
     title: `${formatNaira(payout.amountKobo)} is waiting for you`,
     body: 'Add your bank account and we will send it.',
   });
@@ -57,7 +57,7 @@ export function notifyAccountSaved(
 ): Promise<void> {
   const delayText = isReplacement ? ` after a ${ACCOUNT_CHANGE_DELAY_HOURS}-hour pause` : '';
   return notifyUser(context, transaction, account.ownerId, 'payout_account_changed', {
-    ...ACCOUNT_SCREEN,
+    ...ACCOUNT_TARGET,
     title: isReplacement ? 'Your bank account was changed' : 'Your bank account was added',
     body: `Payouts go to the ${describeAccount(account)}${delayText}. If this was not you, contact support now.`,
   });

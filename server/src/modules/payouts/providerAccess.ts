@@ -4,7 +4,7 @@ import type { PayoutProvider } from '../../lib/payoutProvider';
 import { PROVIDER_TIMEOUT_MS } from '../../lib/providerCalls';
 import { waitWithTimeout } from '../../lib/timeout';
 
-/** For requests. Throws a 503 when there is no provider or it does not answer. */
+/** For requests. Throws a 503 when there is no provider or `query` rejects or times out. */
 export async function queryPayoutProvider<Result>(
   { payoutProvider, logger }: ServerContext,
   query: (provider: PayoutProvider) => Promise<Result>

@@ -13,7 +13,7 @@ import { listDuePayouts, lockPayout, updatePayout, type PayoutRow } from './payo
 
 export const SEND_PAYOUT_JOB: Job = { name: 'send_payout', run: sendPayout };
 
-/** Starts the transfers that are due, and follows up those that have no outcome yet. */
+/** Starts the transfers that are due, and polls those that have no outcome yet. */
 export async function sendDuePayouts(context: ServerContext): Promise<void> {
   const payouts = await listDuePayouts(context.database, context.clock.getCurrentTime());
   await processRecords(context, payouts, sendPayout);
@@ -42,7 +42,7 @@ async function sendPayout(context: ServerContext, payoutId: string): Promise<voi
   });
   if (!transfer) return;
 
-  // With no answer the payout stays scheduled, and the next run asks about the same ref.
+  // With no response the payout stays scheduled, and the next run queries the same ref.
   const status = await callProvider(context, `transfer for payoutId ${payoutId}`, async () => {
     const knownStatus = await payoutProvider.getTransferStatus(transfer.ref);
     return knownStatus ?? payoutProvider.createTransfer(transfer);

@@ -5,15 +5,15 @@ import { toHttpError } from '../../lib/errorHandler';
 import { sendHtmlPage } from '../../lib/htmlPage';
 import { validateInput } from '../../lib/validation';
 import { IP_ADDRESS_LIMIT, verifyCredentials } from '../accounts/credentials.service';
-import { createDeletionFormPage, createDeletionReceiptPage } from './deletionPage';
+import { createDeletionFormPage, createDeletionConfirmationPage } from './deletionPage';
 import { requestDeletion } from './deletionRequests.service';
 
-function getTypedIdentifier(request: Request): string {
+function getSubmittedIdentifier(request: Request): string {
   const identifier: unknown = request.body?.identifier;
   return typeof identifier === 'string' ? identifier : '';
 }
 
-/** Serves people who no longer have the app, and suspended users, who cannot sign in to it. */
+/** Serves users who no longer have the app, and suspended users, who cannot sign in to it. */
 export function createDeletionPageRouter(context: ServerContext): Router {
   const { supportEmail } = context.config;
   const router = Router();
@@ -28,10 +28,13 @@ export function createDeletionPageRouter(context: ServerContext): Router {
       await context.rateLimiter.countAttempt(IP_ADDRESS_LIMIT, String(request.ip));
       const input = await validateInput(signInInputSchema, request.body);
       const user = await verifyCredentials(context, input);
-      sendHtmlPage(response, createDeletionReceiptPage(await requestDeletion(context, user.id)));
+      sendHtmlPage(
+        response,
+        createDeletionConfirmationPage(await requestDeletion(context, user.id))
+      );
     } catch (error) {
       const { status, message } = toHttpError(error, request.log);
-      const failure = { identifier: getTypedIdentifier(request), errorMessage: message };
+      const failure = { identifier: getSubmittedIdentifier(request), errorMessage: message };
       sendHtmlPage(response.status(status), createDeletionFormPage(supportEmail, failure));
     }
   });

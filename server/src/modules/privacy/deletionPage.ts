@@ -117,7 +117,7 @@ export function createDeletionFormPage(supportEmail: string, failure?: FailedSub
   };
 }
 
-export function createDeletionReceiptPage({ deletionRequestedAt }: DeletionRequest): HtmlPage {
+export function createDeletionConfirmationPage({ deletionRequestedAt }: DeletionRequest): HtmlPage {
   return {
     title: 'Request logged',
     head: STYLES,

@@ -42,7 +42,7 @@ function startDueErasure({ database, clock }: ServerContext, userId: string): Pr
   });
 }
 
-/** Throws a 404 unless userId has asked for deletion and is not yet erased. */
+/** Throws a 404 unless userId has requested deletion and is not yet erased. */
 export async function eraseUserNow(
   context: ServerContext,
   adminId: string,

@@ -8,7 +8,7 @@ const NATIONAL_NUMBER_LENGTH = 10;
 // The ranges are accented letters and tone marks, which [:alnum:] omits in some database locales.
 const WORD_CHARACTER_PATTERN = String.raw`[[:alnum:]\u00C0-\u02AF\u0300-\u036F\u1E00-\u1EFF]`;
 
-// Parts of personal and business names that are also capitalized in text that is about nobody.
+// Parts of personal and business names that are also capitalized in text that identifies no user.
 const COMMON_WORDS = new Set(
   `monday tuesday wednesday thursday friday saturday sunday march april may june august
    the and not god good best great nice new thank welcome lagos abuja nigeria`.split(/\s+/)

@@ -12,7 +12,7 @@ export async function insertSearchAlerts(
   listingId: string,
   now: Date
 ): Promise<string[]> {
-  // is_similar_street spares most saved searches the slower list_similar_street_ids.
+  // is_similar_street excludes most saved searches before the slower list_similar_street_ids.
   const { rows } = await sql<{ userId: string }>`
     WITH scopes AS (
       SELECT scope_id, streets.name AS street_name

@@ -5,7 +5,7 @@ import { toListingSummary } from '../listings/listings.mapper';
 import type { TicketDetailRow } from './ticketDetails.repository';
 import type { TicketMessageRow } from './ticketMessages.repository';
 
-/** Leaves out authorId, so that a user cannot tell which admin answered. */
+/** Omits authorId, so that a user cannot identify the admin who replied. */
 export function toTicketMessage(row: TicketMessageRow | TicketMessage): TicketMessage {
   return {
     id: row.id,

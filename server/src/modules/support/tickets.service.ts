@@ -52,7 +52,7 @@ export async function openTicket(
     const ticket =
       (await lockMatchingOpenTicket(transaction, fields)) ??
       (await insertTicket(transaction, fields, now));
-    await appendUnlessRepeated({ transaction, ticket, now }, body);
+    await appendMessageUnlessRepeated({ transaction, ticket, now }, body);
     return ticket.id;
   });
   return getTicket(context, user, ticketId);
@@ -77,7 +77,7 @@ export async function replyAsUser(
 ): Promise<Ticket> {
   await context.rateLimiter.countAttempt(TICKET_MESSAGE_LIMIT, user.id);
   await runWithOwnTicket(context, user.id, ticketId, (locked) =>
-    appendUnlessRepeated(locked, body)
+    appendMessageUnlessRepeated(locked, body)
   );
   return getTicket(context, user, ticketId);
 }
@@ -105,7 +105,7 @@ function runWithOwnTicket(
   });
 }
 
-async function appendUnlessRepeated(locked: LockedTicket, body: string): Promise<void> {
+async function appendMessageUnlessRepeated(locked: LockedTicket, body: string): Promise<void> {
   const message = { authorId: locked.ticket.userId, body };
   if (await isRepeatedMessage(locked, message)) return;
   await appendUserMessage(locked, message);
