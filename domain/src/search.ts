@@ -25,7 +25,7 @@ export type SearchSort = (typeof SEARCH_SORTS)[number];
 
 export const MAX_SEARCH_TEXT_LENGTH = 200;
 export const DEFAULT_RADIUS_KM = 10;
-export const MAX_RADIUS_KM = 100;
+const MAX_RADIUS_KM = 100;
 export const MAX_TOTAL_COUNT = 100;
 
 const latitudeSchema = createNumberSchema('the latitude', -90, 90);

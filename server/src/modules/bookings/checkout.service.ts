@@ -107,8 +107,8 @@ async function createHold(
     createdAt: now,
     holdExpiresAt: addToInstant(now, HOLD_DURATION_MINUTES, 'minute'),
   });
-  const hasTakenDates = await insertBookingBlocks(transaction, listing, booking, now);
-  if (!hasTakenDates) throw createDateConflictError();
+  const hasInsertedBlocks = await insertBookingBlocks(transaction, listing, booking, now);
+  if (!hasInsertedBlocks) throw createDateConflictError();
   return booking;
 }
 

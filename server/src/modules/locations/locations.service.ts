@@ -7,7 +7,7 @@ import {
   type LocationMatch,
 } from './matches.repository';
 
-export interface LocationResolution {
+interface LocationResolution {
   /** Equally good matches, those with the most listings first. */
   locations: LocationSuggestion[];
   /** True when a comma-separated part of the text is an exact name. */

@@ -4,7 +4,19 @@ import { createNotFoundError } from '../../lib/httpError';
 import type { RentalRequestRow } from '../rentalRequests/rentalRequests.repository';
 import type { ReviewRow } from '../reviews/reviews.repository';
 
-export function lockReview(transaction: Transaction, reviewId: string): Promise<ReviewRow> {
+export async function lockReview(transaction: Transaction, reviewId: string): Promise<ReviewRow> {
+  // Erasure locks a listing before its reviews, and the reverse order could deadlock with it.
+  const listingId = transaction
+    .selectFrom('reviews')
+    .select('listingId')
+    .where('id', '=', reviewId);
+  await transaction
+    .selectFrom('listings')
+    .select('id')
+    .where('id', '=', listingId)
+    .forNoKeyUpdate()
+    .execute();
+
   return transaction
     .selectFrom('reviews')
     .selectAll()
