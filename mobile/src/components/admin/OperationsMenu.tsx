@@ -43,7 +43,7 @@ export function OperationsMenu(): ReactElement {
           <MenuRow
             icon="trash-outline"
             title="Deletion requests"
-            subtitle="Who is waiting to be erased"
+            subtitle="Data due to be erased"
             onPress={() => navigation.navigate('DeletionQueue')}
           />
           <MenuRow

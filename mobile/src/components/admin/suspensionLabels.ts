@@ -4,6 +4,6 @@ export const SUSPENSION_REASON_LABELS: Record<SuspensionReason, string> = {
   fraud: 'Fraud or a fake listing',
   extra_fees: 'Asking for extra fees',
   abuse: 'Abuse or harassment',
-  compromised: 'Someone else got in',
+  compromised: 'Account was hacked',
   other: 'Another breach of the terms',
 };

@@ -37,7 +37,7 @@ export function LocationStep({ form }: { form: ListingForm }): ReactElement {
       <TextField
         {...form.bindText('address')}
         label="Street address"
-        placeholder="12 Admiralty Way"
+        placeholder="House number and street"
         autoComplete="street-address"
         autoCapitalize="words"
         returnKeyType="done"

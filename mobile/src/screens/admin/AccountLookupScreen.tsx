@@ -15,7 +15,7 @@ export function AccountLookupScreen(): ReactElement {
       <TabHeader title="Accounts" overline="People, bookings and money" />
       <TextField
         label="Find a person or a booking"
-        placeholder="Name, email, phone or reference"
+        placeholder="Name, email, phone or ref."
         leading={<Icon name="search" size={20} color="brand" />}
         value={text}
         onChangeText={setText}

@@ -21,7 +21,7 @@ export function DeletionQueueScreen(): ReactElement {
         header={
           <View className="pb-4">
             <Notice
-              message={`Zaure erases each account by itself ${ERASURE_DELAY_DAYS} days after the request.`}
+              message={`Zaure erases each account automatically ${ERASURE_DELAY_DAYS} days after the request.`}
             />
           </View>
         }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { useNearbySearch } from '../../../hooks/useNearbySearch';
 import { useOpenSearch } from '../../../hooks/useOpenSearch';
 import { DEFAULT_CRITERIA } from '../../../lib/searchCriteria';
@@ -10,10 +10,14 @@ import { AppText } from '../../common/AppText';
 import { Icon } from '../../common/Icon';
 import { PillButton } from '../../common/PillButton';
 
+// In a narrower window, the full placeholder is truncated beside the "Near me" button.
+const MIN_REGULAR_WINDOW_WIDTH = 360;
+
 /** Overlaps the bottom edge of HomeHero. */
 export function HomeSearchBox(): ReactElement {
   const navigation = useNavigation();
   const { isAvailable, isLocating, searchNearby } = useNearbySearch(useOpenSearch());
+  const isCompact = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
 
   function openLocationEntry(): void {
     updateActiveSearch(DEFAULT_CRITERIA);
@@ -31,7 +35,7 @@ export function HomeSearchBox(): ReactElement {
         className="min-h-[60px] flex-1 flex-row items-center gap-2.5 pl-4 pr-1 active:opacity-60">
         <Icon name="search" color="brand" />
         <AppText color="textMuted" numberOfLines={1} className="flex-1">
-          Area, LGA or city
+          {isCompact ? 'Area or city' : 'Area, LGA or city'}
         </AppText>
       </Pressable>
       {isAvailable && (
