@@ -1,16 +1,20 @@
+import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconIllustration } from './IconIllustration';
 import { PillButton, type PillButtonProps } from './PillButton';
+
+// In a shorter window, the regular spacing pushes the action under the tab bar.
+const MIN_REGULAR_WINDOW_HEIGHT = 700;
 
 export interface EmptyViewProps {
   /** A filled icon. */
   icon: IconName;
   title: string;
   message: string;
-  action?: PillButtonProps;
+  action?: Omit<PillButtonProps, 'className'>;
   /** Secondary actions. */
   children?: ReactNode;
 }
@@ -23,11 +27,16 @@ export function EmptyView({
   action,
   children,
 }: EmptyViewProps): ReactElement {
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
+
   return (
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerClassName="grow items-center justify-center gap-6 px-8 py-8">
+      contentContainerClassName={clsx(
+        'grow items-center justify-center',
+        isCompact ? 'gap-4 px-6 py-3' : 'gap-6 px-8 py-8'
+      )}>
       <IconIllustration icon={icon} />
       <View className="max-w-full gap-2">
         <AppText role="heading" variant="heading" className="text-center">
@@ -38,7 +47,7 @@ export function EmptyView({
         </AppText>
       </View>
       <View className="max-w-full items-center gap-2">
-        {action && <PillButton {...action} />}
+        {action && <PillButton {...action} className="min-w-44" />}
         {children}
       </View>
     </ScrollView>

@@ -9,11 +9,7 @@ export function SignedOutView(props: Omit<EmptyViewProps, 'action'>): ReactEleme
   return (
     <EmptyView
       {...props}
-      action={{
-        label: 'Sign in',
-        className: 'min-w-44',
-        onPress: () => runSignedIn(() => undefined),
-      }}
+      action={{ label: 'Sign in', onPress: () => runSignedIn(() => undefined) }}
     />
   );
 }

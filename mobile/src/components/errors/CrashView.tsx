@@ -24,7 +24,7 @@ export function CrashView({ onRecover }: { onRecover(): void }): ReactElement {
         icon="construct"
         title="Something went wrong"
         message="Zaure could not show this screen. Your bookings, payments and messages are safe."
-        action={{ label: 'Go home', className: 'min-w-44', onPress: restartOnHome }}
+        action={{ label: 'Go home', onPress: restartOnHome }}
       />
     </View>
   );

@@ -15,7 +15,7 @@ export function UnknownLinkScreen(): ReactElement {
         icon="compass"
         title="We could not find that page"
         message="The link may be incomplete, or it may need a newer version of Zaure."
-        action={{ label: 'Go home', className: 'min-w-44', onPress: openHome }}
+        action={{ label: 'Go home', onPress: openHome }}
       />
     </>
   );

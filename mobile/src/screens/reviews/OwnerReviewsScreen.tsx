@@ -1,10 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useOwnerReviewsQuery } from '../../api/reviews';
 import { StackHeader } from '../../components/common/StackHeader';
 import { ReviewList } from '../../components/reviews/ReviewList';
 
 export function OwnerReviewsScreen(): ReactElement {
+  const navigation = useNavigation();
   const reviewsQuery = useOwnerReviewsQuery();
+  const openEditor = (): void => navigation.navigate('ListingEditor', {});
 
   return (
     <>
@@ -13,6 +16,7 @@ export function OwnerReviewsScreen(): ReactElement {
         isListingShown
         query={reviewsQuery}
         emptyMessage="We ask each tenant for a review the day after they check out."
+        emptyAction={{ label: 'List a property', onPress: openEditor }}
       />
     </>
   );
