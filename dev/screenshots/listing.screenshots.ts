@@ -61,7 +61,7 @@ scenario('listing photos and tour', async ({ page }) => {
 scenario('listing seen by its owner', async ({ page }) => {
   const listing = await getShowcaseListing('Serviced 3-bed flat');
   await openApp(page, { user: listing.owner, path: `listings/${listing.id}` });
-  await page.getByText('Edit your listing').waitFor();
+  await page.getByText('Edit listing').waitFor();
   await captureScreen(page, 'listing-own');
 });
 

@@ -61,6 +61,7 @@ export function PayoutDetails({ payout }: { payout: Payout }): ReactElement {
             key={booking.id}
             booking={booking}
             listingTitle={booking.listingTitle}
+            isAvatarShown={false}
             trailing={
               <AmountWithStatus
                 amountText={formatNaira(booking.ownerAmountKobo)}

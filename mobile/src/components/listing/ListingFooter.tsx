@@ -86,7 +86,7 @@ export function ListingFooter({ listing, choice, onBook }: ListingFooterProps): 
     return (
       <PriceBar
         price={price}
-        action={{ variant: 'tint', label: 'Edit your listing', onPress: openEditor }}
+        action={{ variant: 'tint', label: 'Edit listing', onPress: openEditor }}
       />
     );
   }

@@ -10,12 +10,15 @@ interface GuestRowProps extends Pick<ListRowProps, 'trailing'> {
   booking: BookingSummary;
   /** For a list that spans several listings. */
   listingTitle?: string;
+  /** False leaves more width for the text beside a wide `trailing`. */
+  isAvatarShown?: boolean;
   onOpenBooking(bookingId: string): void;
 }
 
 export function GuestRow({
   booking,
   listingTitle,
+  isAvatarShown = true,
   onOpenBooking,
   ...rowProps
 }: GuestRowProps): ReactElement {
@@ -25,7 +28,7 @@ export function GuestRow({
       title={booking.tenant.displayName}
       maxTitleLines={2}
       subtitle={`${formatDateRange(booking)} · ${formatCount(booking.guestCount, 'guest')}`}
-      leading={<Avatar user={booking.tenant} />}
+      leading={isAvatarShown && <Avatar user={booking.tenant} />}
       onPress={() => onOpenBooking(booking.id)}>
       {listingTitle !== undefined && (
         <AppText variant="small" color="textMuted" numberOfLines={1}>
