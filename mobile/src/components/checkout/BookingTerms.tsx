@@ -23,7 +23,7 @@ export function BookingTerms({ listing, startDate }: BookingTermsProps): ReactEl
       {requiresOwnerApproval(listing.type) && (
         <ListRow
           title={`${ownerName} answers within ${OWNER_RESPONSE_HOURS} hours`}
-          subtitle="You get a full refund unless your request is accepted."
+          subtitle="Full refund if declined or not answered."
           leading={<IconCircle icon="time-outline" tone="warning" />}
         />
       )}

@@ -14,6 +14,12 @@ interface OptionRowProps {
   onSelect(): void;
 }
 
+function getColorClassName(isSelected: boolean, isDisabled: boolean): string {
+  // A disabled row keeps its text opaque, because the subtitle gives the reason.
+  if (isDisabled) return 'border-surfaceSubtle bg-surfaceSubtle';
+  return isSelected ? 'border-brand bg-brandTint' : 'border-border bg-surface';
+}
+
 /** One choice of a radio group. */
 export function OptionRow({
   title,
@@ -23,6 +29,8 @@ export function OptionRow({
   isDisabled = false,
   onSelect,
 }: OptionRowProps): ReactElement {
+  const radioIcon = isSelected ? 'radio-button-on' : 'radio-button-off';
+
   function handlePress(): void {
     playSelectionHaptic();
     onSelect();
@@ -37,8 +45,7 @@ export function OptionRow({
       className={clsx(
         'rounded-card border-[1.5px] px-4 active:opacity-70',
         subtitle ? 'py-3' : 'py-1.5',
-        isSelected ? 'border-brand bg-brandTint' : 'border-border bg-surface',
-        isDisabled && 'opacity-60'
+        getColorClassName(isSelected, isDisabled)
       )}>
       <ListRow
         title={title}
@@ -46,7 +53,7 @@ export function OptionRow({
         leading={icon && <Icon name={icon} size={24} color={isSelected ? 'brand' : 'text'} />}
         trailing={
           <Icon
-            name={isSelected ? 'radio-button-on' : 'radio-button-off'}
+            name={isDisabled ? 'ban-outline' : radioIcon}
             color={isSelected ? 'brand' : 'inputBorder'}
           />
         }

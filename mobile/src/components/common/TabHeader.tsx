@@ -16,7 +16,7 @@ export function TabHeader({ title, overline, action }: TabHeaderProps): ReactEle
   return (
     <View style={{ paddingTop: useSafeAreaInsets().top }}>
       <ScreenStatusBar backdrop="background" />
-      <View className="min-h-[68px] flex-row items-center gap-3 px-6 pt-2">
+      <View className="min-h-[72px] flex-row items-center gap-3 px-6 py-2">
         <View className="flex-1">
           {overline && (
             <AppText variant="small" color="textMuted">

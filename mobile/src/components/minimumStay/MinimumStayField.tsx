@@ -21,7 +21,7 @@ export function MinimumStayField({
       <Card className="px-4 py-3">
         <StepperRow
           title={PERIOD_COUNT_LABELS[priceUnit]}
-          subtitle="At least"
+          subtitle="Shortest booking"
           value={minPeriodCount}
           min={1}
           max={MAX_PERIOD_COUNTS[priceUnit]}

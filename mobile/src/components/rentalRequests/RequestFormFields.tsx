@@ -30,7 +30,7 @@ export function AreaField({
   return (
     <LocationField
       label="LGA or area"
-      placeholder="Lekki, Ikeja, Wuse 2…"
+      placeholder="Such as Lekki or Ikeja"
       value={value}
       error={fieldState.error?.message}
       onChange={onChange}

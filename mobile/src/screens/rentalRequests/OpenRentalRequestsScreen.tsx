@@ -48,7 +48,8 @@ export function OpenRentalRequestsScreen({
         title="Rental requests"
         action={
           <CircleButton
-            variant="onGradient"
+            variant="plain"
+            color="navy"
             icon="search-outline"
             label="Search by area"
             onPress={openSheet}
