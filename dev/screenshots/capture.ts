@@ -4,7 +4,7 @@ import { test as endToEndTest } from '../../tests/e2e/support/fixtures';
 
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../screenshots');
 // Reanimated drives its animations from JavaScript, so the browser cannot report their end.
-const ANIMATION_DURATION_MS = 450;
+const ANIMATION_DURATION_MS = 300;
 
 // The default variant comes last, so the scenario continues in it.
 const VARIANTS = [
@@ -24,6 +24,20 @@ export function scrollToElement(locator: Locator) {
   });
 }
 
+function readControlPositions(page: Page) {
+  return page
+    .locator('[role=button]')
+    .evaluateAll((controls) => controls.map((control) => control.getBoundingClientRect().y).join());
+}
+
+async function waitForStableLayout(page: Page) {
+  await expect(async () => {
+    const previousPositions = await readControlPositions(page);
+    await page.waitForTimeout(ANIMATION_DURATION_MS);
+    expect(await readControlPositions(page)).toBe(previousPositions);
+  }).toPass({ intervals: [0] });
+}
+
 /** Writes screenshots/<variant>/<name>.png for each variant. Wait for the state's content first. */
 export async function captureScreen(page: Page, name: string) {
   await expect
@@ -36,7 +50,7 @@ export async function captureScreen(page: Page, name: string) {
   for (const { name: variantName, colorScheme, viewport } of VARIANTS) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize(viewport);
-    await page.waitForTimeout(ANIMATION_DURATION_MS);
+    await waitForStableLayout(page);
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, variantName, `${name}.png`) });
   }
 }
