@@ -1,12 +1,9 @@
+import './polyfills';
 import './preview.css';
 import { App } from '@zaure/mobile/src/App';
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
-import { TextInput } from 'react-native';
 import { previewDevice } from './previewDevice';
-
-// @gorhom/bottom-sheet calls this React Native function, which react-native-web lacks.
-Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
 
 // React Navigation writes the route name, such as /Checkout, for a screen that has no link.
 // A reload there starts on Home, as a restart on the phone does.
