@@ -24,12 +24,17 @@ export function CalendarSyncContent({ listingId, header }: CalendarSyncContentPr
   useAvailabilitySubscription(listingId);
   useRefetchOnFocus(feedsQuery);
 
-  const refetch = (): Promise<unknown> =>
+  const refetchCalendars = (): Promise<unknown> =>
     Promise.all([feedsQuery.refetch(), exportQuery.refetch()]);
 
   if (!feedsQuery.data || !exportQuery.data) {
     const { error, isPaused } = feedsQuery.data ? exportQuery : feedsQuery;
-    return <QueryFallback query={{ error, isPaused, refetch }} skeleton={<CardListSkeleton />} />;
+    return (
+      <QueryFallback
+        query={{ error, isPaused, refetch: refetchCalendars }}
+        skeleton={<CardListSkeleton />}
+      />
+    );
   }
 
   const footer = feedsQuery.data.length < MAX_FEED_COUNT && (
@@ -42,7 +47,7 @@ export function CalendarSyncContent({ listingId, header }: CalendarSyncContentPr
   );
 
   return (
-    <ScrollBody onRefresh={refetch} footer={footer} className="gap-6 px-6 pt-5">
+    <ScrollBody onRefresh={refetchCalendars} footer={footer} className="gap-6 px-6 pt-5">
       {header}
       <ImportSection listingId={listingId} feeds={feedsQuery.data} />
       <ExportSection listingId={listingId} calendarExport={exportQuery.data} />
