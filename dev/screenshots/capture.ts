@@ -1,17 +1,13 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import path from 'node:path';
 import { test as endToEndTest } from '../../tests/e2e/support/fixtures';
+import { listAccessibilityViolations } from './accessibilityAudit';
+import { listLayoutViolations } from './layoutAudit';
+import { applyVariant, VARIANTS } from './variants';
 
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../screenshots');
 // Reanimated drives its animations from JavaScript, so the browser cannot report their end.
 const ANIMATION_DURATION_MS = 300;
-
-// The default variant comes last, so the scenario continues in it.
-const VARIANTS = [
-  { name: 'narrow', colorScheme: 'light', viewport: { width: 320, height: 640 } },
-  { name: 'dark', colorScheme: 'dark', viewport: { width: 390, height: 844 } },
-  { name: 'light', colorScheme: 'light', viewport: { width: 390, height: 844 } },
-] as const;
 
 /** Each scenario gets its own copy of the sample data, whose dates follow the real clock. */
 export const scenario = endToEndTest.extend({ startTime: null });
@@ -38,7 +34,10 @@ async function waitForStableLayout(page: Page) {
   }).toPass({ intervals: [0] });
 }
 
-/** Writes screenshots/<variant>/<name>.png for each variant. Wait for the state's content first. */
+/**
+ * Writes screenshots/<variant>/<name>.png for each variant, and fails the scenario at its end for
+ * each audit violation. Wait for the state's content first.
+ */
 export async function captureScreen(page: Page, name: string) {
   await expect
     .poll(() =>
@@ -47,11 +46,18 @@ export async function captureScreen(page: Page, name: string) {
       )
     )
     .toBe(true);
-  for (const { name: variantName, colorScheme, viewport } of VARIANTS) {
-    await page.emulateMedia({ colorScheme });
-    await page.setViewportSize(viewport);
+  for (const variant of VARIANTS) {
+    const fileName = `${variant.name}/${name}.png`;
+    await applyVariant(page, variant);
     await waitForStableLayout(page);
-    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, variantName, `${name}.png`) });
+    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
+
+    const violations = await listLayoutViolations(page);
+    // Colours, roles and labels do not depend on the viewport or the font scale.
+    if (variant.name === 'light' || variant.name === 'dark') {
+      violations.push(...(await listAccessibilityViolations(page)));
+    }
+    expect.soft(violations, fileName).toEqual([]);
   }
 }
 
