@@ -1,9 +1,4 @@
-import {
-  BottomSheetBackdrop,
-  BottomSheetModal,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-} from '@gorhom/bottom-sheet';
+import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import {
   createContext,
@@ -17,11 +12,11 @@ import {
 import { BackHandler, Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { registerOpenSheet } from '../../stores/sheetStore';
-import { usePalette } from '../../theme/PaletteProvider';
 import { AccessibilityLayer } from './AccessibilityLayer';
 import { AppText } from './AppText';
 import { CircleButton } from './CircleButton';
 import { ScreenFooter } from './ScreenFooter';
+import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetDecorations';
 
 export const IsInSheetContext = createContext(false);
 
@@ -43,12 +38,6 @@ interface SheetProps {
   footer?: ReactNode;
 }
 
-function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
-  return (
-    <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />
-  );
-}
-
 /** Its content renders in a portal above the navigator, outside the contexts of the screen. */
 export function Sheet({
   isOpen,
@@ -61,7 +50,6 @@ export function Sheet({
   footer,
 }: SheetProps): ReactElement {
   const navigation = useNavigation();
-  const palette = usePalette();
   const insets = useSafeAreaInsets();
   const sheetId = useId();
   const modalRef = useRef<BottomSheetModal>(null);
@@ -124,6 +112,8 @@ export function Sheet({
     <BottomSheetModal
       ref={modalRef}
       accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
       stackBehavior="push"
       topInset={insets.top + 12}
       snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
@@ -132,8 +122,8 @@ export function Sheet({
       keyboardBlurBehavior="restore"
       animationConfigs={ANIMATION_CONFIG}
       backdropComponent={SheetBackdrop}
-      backgroundStyle={{ backgroundColor: palette.surface, borderRadius: 24 }}
-      handleIndicatorStyle={{ backgroundColor: palette.border, width: 44 }}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
       onChange={handleSnap}
       onDismiss={handleDismiss}>
       <IsInSheetContext value>
