@@ -19,7 +19,6 @@ import type { InspectionAction } from '@zaure/domain/inspectionTransitions';
 import type { Page } from '@zaure/domain/pagination';
 import type { ListingEvent } from '@zaure/domain/socketEvents';
 import { useEffect } from 'react';
-import { playSuccessHaptic } from '../lib/haptics';
 import { showErrorToast, showToast } from '../lib/toasts';
 import { useIsSignedIn } from '../stores/sessionStore';
 import { CHAT_REFETCH_INTERVAL_MS } from './conversations';
@@ -135,7 +134,6 @@ export function useInspectionActionMutation({
       }),
     onSuccess: (inspection, { action }) => {
       cacheInspection(inspection);
-      playSuccessHaptic();
       showToast('success', SUCCESS_MESSAGES[action]);
     },
     onError: (error) => {

@@ -1,6 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
-import { playSelectionHaptic } from '../../lib/haptics';
 import { showErrorToast, showToast } from '../../lib/toasts';
 import { CircleButton } from './CircleButton';
 
@@ -12,7 +11,6 @@ interface CopyButtonProps {
 
 export function CopyButton({ name, text }: CopyButtonProps): ReactElement {
   function copyText(): void {
-    playSelectionHaptic();
     setStringAsync(text).then(() => showToast('success', `Copied the ${name}.`), showErrorToast);
   }
 

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import type { ListingForm } from '../../hooks/useListingForm';
 import type { EditorStep } from '../../lib/editorSteps';
 import { parseEdits } from '../../lib/editorValidation';
-import { playSuccessHaptic } from '../../lib/haptics';
 import { showErrorToast, showToast } from '../../lib/toasts';
 import { useIsOnline } from '../../stores/connectionStore';
 import { ConfirmationSheet } from '../common/ConfirmationSheet';
@@ -40,7 +39,6 @@ export function SaveFooter({
       return showErrorToast(error);
     }
     if (form.listing.status !== 'draft' && form.hasChanges(step)) {
-      playSuccessHaptic();
       showToast('success', 'Changes saved.');
     }
     onSave?.();

@@ -1,7 +1,6 @@
 import type { InspectionSlot } from '@zaure/domain/inspectionSlots';
 import type { ReactElement } from 'react';
 import { useRequestInspectionMutation } from '../../api/inspections';
-import { playSuccessHaptic } from '../../lib/haptics';
 import { showToast } from '../../lib/toasts';
 import { offerPushPermission } from '../../stores/pushOfferStore';
 import { ErrorNotice } from '../common/Notice';
@@ -29,7 +28,6 @@ export function InspectionRequestSheet({
 
   function handleSuccess(): void {
     onClose();
-    playSuccessHaptic();
     showToast('success', 'Request sent. We will tell you when the owner answers.');
     offerPushPermission('inspection');
   }

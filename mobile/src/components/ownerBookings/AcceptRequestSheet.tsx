@@ -6,7 +6,6 @@ import { getFirstName } from '@zaure/domain/text';
 import type { ReactElement } from 'react';
 import { useAcceptBookingMutation } from '../../api/bookings';
 import { getCurrentTime } from '../../lib/clock';
-import { playSuccessHaptic } from '../../lib/haptics';
 import { formatDateTime } from '../../lib/timeFormat';
 import { showToast } from '../../lib/toasts';
 import { Card } from '../common/Card';
@@ -26,7 +25,6 @@ export function AcceptRequestSheet({ booking, isOpen, onClose }: RequestSheetPro
   const payoutDueTime = calculatePayoutDueTime(booking.startDate, getCurrentTime());
 
   function handleSuccess(): void {
-    playSuccessHaptic();
     showToast('success', `Booking confirmed. ${firstName} has been told.`);
     onClose();
   }

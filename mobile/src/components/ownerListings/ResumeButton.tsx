@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useListingActionMutation } from '../../api/ownerListings';
-import { playSuccessHaptic } from '../../lib/haptics';
 import { showErrorToast, showToast } from '../../lib/toasts';
 import { SubmitButton } from '../common/SubmitButton';
 
@@ -8,7 +7,6 @@ export function ResumeButton({ listingId }: { listingId: string }): ReactElement
   const resumeMutation = useListingActionMutation('resume');
 
   function handleResumed(): void {
-    playSuccessHaptic();
     showToast('success', 'Your listing is back in search.');
   }
 

@@ -4,14 +4,12 @@ import type { SearchFilters } from '@zaure/domain/search';
 import type { ReactElement } from 'react';
 import { useSavedSearchesQuery, useSaveSearchMutation } from '../../api/savedSearches';
 import { useSignInGuard } from '../../hooks/useSignInGuard';
-import { playSuccessHaptic } from '../../lib/haptics';
 import { showToast } from '../../lib/toasts';
 import { useIsOnline } from '../../stores/connectionStore';
 import { offerPushPermission } from '../../stores/pushOfferStore';
 import { TextButton } from '../common/TextButton';
 
 function confirmSavedSearch(): void {
-  playSuccessHaptic();
   showToast('success', 'Search saved. We will tell you about new places.');
   offerPushPermission('savedSearch');
 }

@@ -19,7 +19,6 @@ import {
   MoveInDateField,
 } from '../../components/rentalRequests/RequestFormFields';
 import { createSubmitHandler } from '../../lib/forms';
-import { playSuccessHaptic } from '../../lib/haptics';
 import {
   rentalRequestFormSchema,
   toRentalRequestFormValues,
@@ -57,7 +56,6 @@ export function RentalRequestFormScreen({
 
   const submitRequest = createSubmitHandler(form, async (values) => {
     const { id } = await createMutation.mutateAsync(toRentalRequestInput(values));
-    playSuccessHaptic();
     showToast('success', 'Your request is posted.');
     offerPushPermission('rentalRequest');
     if (navigation.isFocused()) {
