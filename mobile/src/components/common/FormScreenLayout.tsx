@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import type { ReactElement, ReactNode, RefObject } from 'react';
 import type { Control, FieldValues } from 'react-hook-form';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { FormSubmitButton } from './FormSubmitButton';
@@ -13,7 +13,7 @@ interface FormScreenLayoutProps<Values extends FieldValues, Output> {
   /** Completes "Connect to the internet to …". */
   offlineAction: string;
   onSubmit(): void;
-  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+  scrollRef?: RefObject<KeyboardAwareScrollViewRef | null>;
   children: ReactNode;
 }
 

@@ -1,6 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { Page } from '@zaure/domain/pagination';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useRef, type ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { listLoadedItems, type PagedQuery } from '../../api/pagination';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
@@ -59,6 +60,8 @@ export function PagedList<Item extends { id: string }>({
   const items = useMemo(() => query.data && listLoadedItems(query.data), [query.data]);
   const paddingBottom = useBottomPadding(false) + extraBottomPadding;
   const refreshControl = useRefreshControl(query.refetch);
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
   useRefetchOnFocus(query);
 
   function loadNextPage(): void {
@@ -77,6 +80,7 @@ export function PagedList<Item extends { id: string }>({
   }
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => renderItem(item, items[index - 1])}

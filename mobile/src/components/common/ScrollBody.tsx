@@ -1,4 +1,5 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, useState, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { View } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -18,7 +19,7 @@ interface ScrollBodyProps {
   /** Pinned to the bottom, and above the keyboard when it is open. */
   footer?: ReactNode;
   onRefresh?(): Promise<unknown>;
-  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+  scrollRef?: RefObject<KeyboardAwareScrollViewRef | null>;
   /** Replaces the default gutters and gap. */
   className?: string;
 }
@@ -35,11 +36,13 @@ export function ScrollBody({
   const paddingBottom = useBottomPadding(Boolean(footer));
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
+  const defaultScrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  useScrollToTop(scrollRef ?? defaultScrollRef);
 
   return (
     <>
       <KeyboardAwareScrollView
-        ref={scrollRef}
+        ref={scrollRef ?? defaultScrollRef}
         bottomOffset={FIELD_BOTTOM_OFFSET + (footer ? footerHeight - insets.bottom : 0)}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
