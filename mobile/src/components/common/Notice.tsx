@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useScreenReaderAnnouncement } from '../../hooks/useScreenReaderAnnouncement';
 import { getErrorMessage } from '../../lib/errors';
 import { TONES, type Tone } from '../../theme/colors';
 import { AppText } from './AppText';
@@ -26,11 +27,13 @@ export function Notice({
   icon = DEFAULT_ICONS[tone],
 }: NoticeProps): ReactElement {
   const { color, backgroundClassName } = TONES[tone];
+  const isAlert = tone === 'danger';
+  useScreenReaderAnnouncement(isAlert ? message : undefined);
 
   return (
     <View
       accessible
-      role={tone === 'danger' ? 'alert' : undefined}
+      role={isAlert ? 'alert' : undefined}
       className={clsx('flex-row gap-2.5 rounded-field px-3.5 py-3', backgroundClassName)}>
       <Icon name={icon} size={20} color={color} />
       <AppText variant="small" weight="semibold" color={color} className="flex-1">

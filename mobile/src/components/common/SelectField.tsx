@@ -27,6 +27,7 @@ export function SelectField({
       <Pressable
         role="button"
         aria-label={`${fieldProps.label}: ${text}`}
+        accessibilityHint={fieldProps.error ?? fieldProps.hint}
         onPress={() => onPress()}
         className={clsx(
           'min-h-[52px] flex-row items-center gap-2.5 rounded-field border bg-surface px-4 py-2 active:opacity-70',

@@ -57,6 +57,7 @@ export function TextField({
           {...inputProps}
           ref={inputRef}
           aria-label={label}
+          accessibilityHint={error ?? hint}
           secureTextEntry={secureTextEntry && !isTextRevealed}
           {...themeProps}
           onFocus={() => setIsFocused(true)}
