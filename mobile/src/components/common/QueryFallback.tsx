@@ -4,6 +4,8 @@ import { getErrorMessage, hasErrorCode } from '../../lib/errors';
 import { EmptyView } from './EmptyView';
 import { SignedOutView } from './SignedOutView';
 
+const SERVER_FAULT_MESSAGE = 'The problem is on our side, not with your phone or your network.';
+
 interface QueryFallbackProps {
   query: { error: Error | null; isPaused: boolean; refetch(): Promise<unknown> };
   skeleton: ReactElement;
@@ -49,7 +51,7 @@ export function QueryFallback({ query, skeleton }: QueryFallbackProps): ReactEle
     <EmptyView
       icon="alert-circle"
       title="This did not load"
-      message={message}
+      message={hasErrorCode(query.error, 'internal_error') ? SERVER_FAULT_MESSAGE : message}
       action={{ label: 'Try again', onPress: query.refetch }}
     />
   );

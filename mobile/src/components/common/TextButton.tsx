@@ -37,7 +37,7 @@ export function TextButton({
         className
       )}>
       {icon && <Icon name={icon} size={17} color={color} />}
-      <AppText variant="small" weight="bold" color={color}>
+      <AppText variant="small" weight="bold" color={color} className="shrink">
         {label}
       </AppText>
     </Pressable>
