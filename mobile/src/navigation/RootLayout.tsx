@@ -4,6 +4,7 @@ import { useInspectionSubscription } from '../api/inspections';
 import { useMessageSubscription } from '../api/messages';
 import { useNotificationSubscription } from '../api/notifications';
 import { useOutboxDelivery } from '../api/outboxDelivery';
+import { usePhotoUploadQueue } from '../api/photoUploadQueue';
 import { useCurrentUserSync } from '../api/profile';
 import { useSessionRevocation } from '../api/signOut';
 import { useSupportContactQuery } from '../api/tickets';
@@ -21,6 +22,7 @@ export function RootLayout({ children }: { children: ReactNode }): ReactElement 
   useMessageSubscription();
   useInspectionSubscription();
   useOutboxDelivery();
+  usePhotoUploadQueue();
   usePushNotifications();
   usePaymentResumption();
   useSupportContactQuery();

@@ -1,10 +1,12 @@
 import { createStackNavigator } from '@react-navigation/stack';
+import { useReducedMotion } from 'react-native-reanimated';
 import { CrashBoundary } from '../components/errors/CrashBoundary';
 import { IntroductionLayout } from '../components/introduction/IntroductionLayout';
 import { UnknownLinkScreen } from '../screens/errors/UnknownLinkScreen';
 import { ModeTabs } from './ModeTabs';
 import { RootLayout } from './RootLayout';
 import { ACCOUNT_ROUTES } from './routes/accountRoutes';
+import { ADMIN_ROUTES } from './routes/adminRoutes';
 import { BOOKING_ROUTES } from './routes/bookingRoutes';
 import { CALENDAR_ROUTES } from './routes/calendarRoutes';
 import { EDITOR_ROUTES } from './routes/editorRoutes';
@@ -18,7 +20,6 @@ import { RENTAL_REQUEST_ROUTES } from './routes/rentalRequestRoutes';
 import { REVIEW_ROUTES } from './routes/reviewRoutes';
 import { SEARCH_ROUTES } from './routes/searchRoutes';
 import { SUPPORT_ROUTES } from './routes/supportRoutes';
-import { VERIFICATION_ROUTES } from './routes/verificationRoutes';
 
 export const RootStack = createStackNavigator({
   // CrashBoundary is inside the navigator, because a remounted one would reopen the launch link.
@@ -34,6 +35,7 @@ export const RootStack = createStackNavigator({
       layout: ({ children }) => <IntroductionLayout>{children}</IntroductionLayout>,
     },
     ...ACCOUNT_ROUTES,
+    ...ADMIN_ROUTES,
     ...BOOKING_ROUTES,
     ...CALENDAR_ROUTES,
     ...EDITOR_ROUTES,
@@ -47,9 +49,11 @@ export const RootStack = createStackNavigator({
     ...REVIEW_ROUTES,
     ...SEARCH_ROUTES,
     ...SUPPORT_ROUTES,
-    ...VERIFICATION_ROUTES,
     UnknownLink: { screen: UnknownLinkScreen, linking: '*' },
   },
+}).with(function RootNavigator({ Navigator }) {
+  // Unlike Reanimated, the stack's transitions do not follow the system setting by themselves.
+  return <Navigator screenOptions={useReducedMotion() ? { animation: 'none' } : {}} />;
 });
 
 // Types useNavigation() from the StaticScreenProps of each screen above.
