@@ -4,6 +4,7 @@ import { SafeAreaInsetsContext, SafeAreaProvider } from 'react-native-safe-area-
 import { createPreviewPhotoForm } from './createPreviewPhotoForm';
 import { downloadPreviewFile } from './downloadPreviewFile';
 import { PreviewDatePickerDialog } from './PreviewDatePickerDialog';
+import { previewFileStorage } from './previewFileStorage';
 import { PreviewMap } from './PreviewMap';
 import { PreviewPhotoViewer } from './PreviewPhotoViewer';
 import { previewPush } from './previewPush';
@@ -21,6 +22,9 @@ function PreviewSafeAreaProvider({ children }: PropsWithChildren): ReactElement 
 
 export const previewDevice: Device = {
   tokenStorage: localStorage,
+  fileStorage: previewFileStorage,
+  // A browser needs no permission. A screenshot scenario stores a denial.
+  requestPhotoAccess: async () => localStorage.getItem('photoPermission') !== 'denied',
   shareFile: downloadPreviewFile,
   createPhotoForm: createPreviewPhotoForm,
   reportRenderError: console.error,

@@ -8,6 +8,7 @@ import { startSocket } from '../api/socket';
 import type { Device } from '../lib/device';
 import { useMessageDraftsStore } from '../stores/messageDraftsStore';
 import { restoreOutbox } from '../stores/outboxStore';
+import { restorePhotoUploads } from '../stores/photoUploadsStore';
 import { usePreferencesStore } from '../stores/preferencesStore';
 import { restoreSession } from '../stores/sessionStore';
 import { FONT_SOURCES } from '../theme/typography';
@@ -19,6 +20,7 @@ async function restoreStoredState(device: Device): Promise<void> {
     usePreferencesStore.persist.rehydrate(),
     restoreQueryCache(),
     restoreOutbox(),
+    restorePhotoUploads(device.fileStorage),
     useMessageDraftsStore.persist.rehydrate(),
   ]);
 }

@@ -7,7 +7,9 @@ import {
   type ReactElement,
 } from 'react';
 import type { StateStorage } from 'zustand/middleware';
+import type { FileStorage } from './fileStorage';
 import type { MapProps } from './mapTypes';
+import type { PhotoSource } from './photoPicker';
 import type { PushService } from './pushTypes';
 import type { SharedFile } from './sharedFile';
 
@@ -39,6 +41,9 @@ export interface PhotoViewerProps {
 /** The capabilities that need a phone. The entry point supplies their implementations. */
 export interface Device {
   tokenStorage: StateStorage;
+  fileStorage: FileStorage;
+  /** Returns whether the user allows access to `source`. */
+  requestPhotoAccess(source: PhotoSource): Promise<boolean>;
   shareFile(file: SharedFile): Promise<void>;
   /** Returns a multipart body with the local JPEG in its `photo` field. */
   createPhotoForm(jpegUri: string): Promise<FormData>;

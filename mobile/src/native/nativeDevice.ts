@@ -1,9 +1,11 @@
 import * as SecureStore from 'expo-secure-store';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Device } from '../lib/device';
+import { requestPhotoAccess } from '../lib/photoPicker';
 import { createNativePhotoForm } from './createNativePhotoForm';
 import { reportNativeRenderError } from './nativeCrashReports';
 import { NativeDatePickerDialog } from './NativeDatePickerDialog';
+import { nativeFileStorage } from './nativeFileStorage';
 import { NativeMap } from './NativeMap';
 import { NativePhotoViewer } from './NativePhotoViewer';
 import { nativePush } from './nativePush';
@@ -21,6 +23,8 @@ export const nativeDevice: Device = {
     setItem: (key, value) => SecureStore.setItemAsync(key, value, TOKEN_STORAGE_OPTIONS),
     removeItem: SecureStore.deleteItemAsync,
   },
+  fileStorage: nativeFileStorage,
+  requestPhotoAccess,
   shareFile: shareNativeFile,
   createPhotoForm: createNativePhotoForm,
   reportRenderError: reportNativeRenderError,

@@ -1,25 +1,49 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
 import { useShallow } from 'zustand/react/shallow';
-import { subscribeToSignOut } from './sessionStore';
+import type { FileStorage } from '../lib/fileStorage';
+import { getSession, subscribeToSignOut } from './sessionStore';
 
 /** A listing photo that the server does not have yet. */
 export interface PhotoUpload {
   /** Sent as clientId, so that a retry cannot add the photo twice. */
   id: string;
   listingId: string;
-  photoUri: string;
-  /** A failed upload can be retried. A refused one has a file that would be refused again. */
-  status: 'pending' | 'failed' | 'refused';
-  abortController: AbortController;
+  /** The photo's name in FileStorage. */
+  fileName: string;
+  fileUri: string;
+  /** A failed upload can be retried. An invalid one has a file that cannot be used as a photo. */
+  status: 'pending' | 'failed' | 'invalid';
 }
 
-interface PhotoUploadsState {
-  uploads: PhotoUpload[];
-  /** The upload being sent. It is separate so that progress re-renders only one tile. */
-  transfer?: { uploadId: string; progress: number };
+// `uploads` is in the order of selection, across all listings.
+const usePhotoUploadsStore = create(
+  persist<{ uploads: PhotoUpload[] }>(() => ({ uploads: [] }), {
+    name: 'photoUploads',
+    storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
+  })
+);
+
+// A separate store, so that a progress event writes nothing to AsyncStorage.
+const useProgressStore = create<{ uploadId?: string; progress: number }>(() => ({ progress: 0 }));
+
+function updateUploads(getNextUploads: (uploads: PhotoUpload[]) => PhotoUpload[]): void {
+  usePhotoUploadsStore.setState(({ uploads }) => ({ uploads: getNextUploads(uploads) }));
 }
 
-const usePhotoUploadsStore = create<PhotoUploadsState>(() => ({ uploads: [] }));
+/** Call it after restoreSession. Uploads that outlived their session are deleted. */
+export async function restorePhotoUploads(fileStorage: FileStorage): Promise<void> {
+  await usePhotoUploadsStore.persist.rehydrate();
+  const uploads: PhotoUpload[] = [];
+  for (const upload of usePhotoUploadsStore.getState().uploads) {
+    if (!getSession()) await fileStorage.deleteFile(upload.fileName);
+    else uploads.push({ ...upload, fileUri: await fileStorage.getFileUri(upload.fileName) });
+  }
+  usePhotoUploadsStore.setState({ uploads });
+}
 
 export function usePhotoUploads(listingId: string): PhotoUpload[] {
   return usePhotoUploadsStore(
@@ -27,33 +51,59 @@ export function usePhotoUploads(listingId: string): PhotoUpload[] {
   );
 }
 
+export function useNextPendingUpload(): PhotoUpload | undefined {
+  return usePhotoUploadsStore(({ uploads }) => uploads.find(({ status }) => status === 'pending'));
+}
+
 /** The sent fraction, from 0 to 1. */
 export function useUploadProgress(uploadId: string): number {
-  return usePhotoUploadsStore(({ transfer }) =>
-    transfer?.uploadId === uploadId ? transfer.progress : 0
-  );
-}
-
-export function addUpload(upload: PhotoUpload): void {
-  usePhotoUploadsStore.setState(({ uploads }) => ({ uploads: [...uploads, upload] }));
-}
-
-export function setUploadStatus(uploadId: string, status: PhotoUpload['status']): void {
-  usePhotoUploadsStore.setState(({ uploads }) => ({
-    uploads: uploads.map((upload) => (upload.id === uploadId ? { ...upload, status } : upload)),
-  }));
+  return useProgressStore((state) => (state.uploadId === uploadId ? state.progress : 0));
 }
 
 export function setUploadProgress(uploadId: string, progress: number): void {
-  usePhotoUploadsStore.setState({ transfer: { uploadId, progress } });
+  useProgressStore.setState({ uploadId, progress });
 }
 
-/** Also cancels the upload if it is queued or being sent. */
-export function removeUpload({ id, abortController }: PhotoUpload): void {
-  abortController.abort();
-  usePhotoUploadsStore.setState(({ uploads }) => ({
-    uploads: uploads.filter((upload) => upload.id !== id),
-  }));
+/** Rejects at the first of photoUris that fileStorage cannot save. */
+export async function enqueueUploads(
+  fileStorage: FileStorage,
+  listingId: string,
+  photoUris: string[]
+): Promise<void> {
+  for (const photoUri of photoUris) {
+    const fileName = await fileStorage.saveFile(photoUri);
+    const fileUri = await fileStorage.getFileUri(fileName);
+    updateUploads((uploads) => [
+      ...uploads,
+      { id: randomUUID(), listingId, fileName, fileUri, status: 'pending' },
+    ]);
+  }
 }
 
-subscribeToSignOut(() => usePhotoUploadsStore.getState().uploads.forEach(removeUpload));
+export function setUploadStatus(uploadId: string, status: PhotoUpload['status']): void {
+  updateUploads((uploads) =>
+    uploads.map((upload) => (upload.id === uploadId ? { ...upload, status } : upload))
+  );
+}
+
+export function retryFailedUploads(): void {
+  for (const { id, status } of usePhotoUploadsStore.getState().uploads) {
+    if (status === 'failed') setUploadStatus(id, 'pending');
+  }
+}
+
+/** usePhotoUploadQueue then aborts their requests and deletes their files. */
+export function removeUploads(shouldRemove: (upload: PhotoUpload) => boolean): void {
+  updateUploads((uploads) => uploads.filter((upload) => !shouldRemove(upload)));
+}
+
+/** Returns the function that unsubscribes. */
+export function subscribeToUploadRemoval(listener: (upload: PhotoUpload) => void): () => void {
+  return usePhotoUploadsStore.subscribe((state, previousState) => {
+    for (const upload of previousState.uploads) {
+      if (!state.uploads.some(({ id }) => id === upload.id)) listener(upload);
+    }
+  });
+}
+
+subscribeToSignOut(() => usePhotoUploadsStore.setState({ uploads: [] }));

@@ -1,7 +1,8 @@
 // The test file mocks expo-image-picker and expo-image-manipulator, which need a phone.
+import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
-import { pathToFileURL } from 'node:url';
+import { readFileSync } from 'node:fs';
 import { pressButton } from './app';
 
 export const resizeImage = jest.fn();
@@ -16,9 +17,16 @@ function createManipulatorContext(uri: string) {
   };
 }
 
+/** Copies a sample image into the preset's in-memory cache directory, as the picker does. */
+function createPickerAsset(fileName: string) {
+  const file = new File(Paths.cache, fileName);
+  file.write(readFileSync(`dev/seed/images/${fileName}`));
+  return { uri: file.uri };
+}
+
 /** Picks files of dev/seed/images from the photo library, on the editor's photo step. */
 export async function pickPhotos(fileNames: string[], { isAccessGranted = true } = {}) {
-  const assets = fileNames.map((name) => ({ uri: pathToFileURL(`dev/seed/images/${name}`).href }));
+  const assets = fileNames.map(createPickerAsset);
   ImagePicker.requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: isAccessGranted });
   ImagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets });
   ImageManipulator.manipulate.mockImplementation(createManipulatorContext);

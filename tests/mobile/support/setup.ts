@@ -1,7 +1,6 @@
 import { configure } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
 import NodeFormData from 'form-data';
-import { readFileSync } from 'node:fs';
-import { fileURLToPath } from 'node:url';
 import NativeFormData from 'react-native/Libraries/Network/FormData';
 
 configure({ asyncUtilTimeout: 20_000 });
@@ -37,7 +36,7 @@ const sendWithNode = jest.requireActual('axios/dist/node/axios.cjs').getAdapter(
 function convertFormData(nativeFormData) {
   const formData = new NodeFormData();
   for (const { fieldName, string, uri, name, type } of nativeFormData.getParts()) {
-    formData.append(fieldName, string ?? readFileSync(fileURLToPath(uri)), {
+    formData.append(fieldName, string ?? Buffer.from(new File(uri).bytesSync()), {
       filename: name,
       contentType: type,
     });

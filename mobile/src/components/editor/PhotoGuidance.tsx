@@ -1,9 +1,7 @@
 import { MAX_PHOTO_COUNT, MIN_PHOTO_COUNT } from '@zaure/domain/listingDrafts';
 import { formatCount } from '@zaure/domain/text';
 import type { ReactElement } from 'react';
-import { enqueueUpload } from '../../api/photos';
-import { useDevice } from '../../lib/device';
-import type { PhotoUpload } from '../../stores/photoUploadsStore';
+import { retryFailedUploads, type PhotoUpload } from '../../stores/photoUploadsStore';
 import { Notice } from '../common/Notice';
 import { SubmitButton } from '../common/SubmitButton';
 
@@ -40,19 +38,18 @@ interface PhotoGuidanceProps {
 
 /** What to do next on the photo step. */
 export function PhotoGuidance({ photoCount, uploads }: PhotoGuidanceProps): ReactElement {
-  const device = useDevice();
-  const failedUploads = uploads.filter(({ status }) => status === 'failed');
+  const failedCount = uploads.filter(({ status }) => status === 'failed').length;
 
   return (
     <>
-      {failedUploads.length > 1 && (
+      {failedCount > 1 && (
         <SubmitButton
           isCompact
           variant="tint"
           icon="refresh"
-          label={`Retry ${failedUploads.length} uploads`}
+          label={`Retry ${failedCount} uploads`}
           offlineAction="upload photos"
-          onPress={() => failedUploads.forEach((upload) => enqueueUpload(device, upload))}
+          onPress={retryFailedUploads}
         />
       )}
       <PhotoCountNotice photoCount={photoCount} />

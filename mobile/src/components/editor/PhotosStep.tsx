@@ -1,11 +1,10 @@
 import { MAX_PHOTO_COUNT } from '@zaure/domain/listingDrafts';
 import type { Photo } from '@zaure/domain/listings';
 import { useState, type ReactElement } from 'react';
-import { startUpload } from '../../api/photos';
 import type { ListingForm } from '../../hooks/useListingForm';
 import { useDevice } from '../../lib/device';
 import { showToast } from '../../lib/toasts';
-import { usePhotoUploads } from '../../stores/photoUploadsStore';
+import { enqueueUploads, usePhotoUploads } from '../../stores/photoUploadsStore';
 import { PhotoSourceSheet } from '../photos/PhotoSourceSheet';
 import { AddPhotosTile } from './AddPhotosTile';
 import { PhotoDeletionSheet } from './PhotoDeletionSheet';
@@ -18,7 +17,7 @@ import { UploadTile } from './UploadTile';
 type SheetName = 'source' | 'order' | 'deletion';
 
 export function PhotosStep({ form: { listing } }: { form: ListingForm }): ReactElement {
-  const device = useDevice();
+  const { fileStorage } = useDevice();
   const uploads = usePhotoUploads(listing.id);
   const [openSheetName, setOpenSheetName] = useState<SheetName>();
   const [selectedPhoto, setSelectedPhoto] = useState<Photo>();
@@ -31,7 +30,9 @@ export function PhotosStep({ form: { listing } }: { form: ListingForm }): ReactE
   }
 
   function addPhotos(photoUris: string[]): void {
-    for (const uri of photoUris.slice(0, remainingCount)) startUpload(device, listing.id, uri);
+    enqueueUploads(fileStorage, listing.id, photoUris.slice(0, remainingCount)).catch(() =>
+      showToast('error', 'Some photos were not added. Free some space on your phone and try again.')
+    );
     if (photoUris.length > remainingCount) {
       showToast('info', `A listing holds ${MAX_PHOTO_COUNT} photos, so we left out the rest.`);
     }

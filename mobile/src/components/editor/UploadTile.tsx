@@ -1,10 +1,13 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { enqueueUpload } from '../../api/photos';
-import { useDevice } from '../../lib/device';
 import { useIsOnline } from '../../stores/connectionStore';
-import { removeUpload, useUploadProgress, type PhotoUpload } from '../../stores/photoUploadsStore';
+import {
+  removeUploads,
+  setUploadStatus,
+  useUploadProgress,
+  type PhotoUpload,
+} from '../../stores/photoUploadsStore';
 import { AppText } from '../common/AppText';
 import { BrandGradient } from '../common/BrandGradient';
 import { Icon, type IconName } from '../common/Icon';
@@ -38,29 +41,35 @@ function UploadMessage({ icon, text }: { icon: IconName; text: string }): ReactE
   );
 }
 
-export function UploadTile({ upload }: { upload: PhotoUpload }): ReactElement {
-  const device = useDevice();
+function UploadStatus({ upload }: { upload: PhotoUpload }): ReactElement {
   const isOnline = useIsOnline();
 
+  if (upload.status === 'invalid') {
+    return <UploadMessage icon="alert-circle-outline" text="We cannot use this file" />;
+  }
+  if (!isOnline) return <UploadMessage icon="cloud-offline-outline" text="Waiting for network" />;
+  if (upload.status === 'pending') return <UploadProgress uploadId={upload.id} />;
+  return (
+    <Pressable
+      role="button"
+      onPress={() => setUploadStatus(upload.id, 'pending')}
+      className="flex-1 justify-center active:opacity-60">
+      <UploadMessage icon="refresh" text="Upload failed. Retry" />
+    </Pressable>
+  );
+}
+
+export function UploadTile({ upload }: { upload: PhotoUpload }): ReactElement {
   return (
     <View className="flex-1 overflow-hidden rounded-field">
-      <Image source={upload.photoUri} accessibilityLabel="" className="absolute inset-0" />
+      <Image source={upload.fileUri} accessibilityLabel="" className="absolute inset-0" />
       <View className="flex-1 justify-center bg-scrim">
-        {upload.status === 'pending' && <UploadProgress uploadId={upload.id} />}
-        {upload.status === 'refused' && (
-          <UploadMessage icon="alert-circle-outline" text="We cannot use this file" />
-        )}
-        {upload.status === 'failed' && (
-          <Pressable
-            role="button"
-            disabled={!isOnline}
-            onPress={() => enqueueUpload(device, upload)}
-            className="flex-1 justify-center active:opacity-60">
-            <UploadMessage icon="refresh" text="Upload failed. Retry" />
-          </Pressable>
-        )}
+        <UploadStatus upload={upload} />
       </View>
-      <RemovePhotoButton label="Cancel upload" onPress={() => removeUpload(upload)} />
+      <RemovePhotoButton
+        label="Cancel upload"
+        onPress={() => removeUploads(({ id }) => id === upload.id)}
+      />
     </View>
   );
 }

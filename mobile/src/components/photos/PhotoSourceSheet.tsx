@@ -1,6 +1,7 @@
 import { openSettings } from 'expo-linking';
 import { useState, type ReactElement } from 'react';
-import { pickPhotos, requestPhotoAccess, type PhotoSource } from '../../lib/photoPicker';
+import { useDevice } from '../../lib/device';
+import { pickPhotos, type PhotoSource } from '../../lib/photoPicker';
 import { showToast } from '../../lib/toasts';
 import { Menu, MenuRow } from '../common/Menu';
 import { Notice } from '../common/Notice';
@@ -36,6 +37,7 @@ export function PhotoSourceSheet({
   selectionLimit,
   onPick,
 }: PhotoSourceSheetProps): ReactElement {
+  const { requestPhotoAccess } = useDevice();
   const [deniedSource, setDeniedSource] = useState<PhotoSource>();
 
   function closeSheet(): void {
