@@ -1,18 +1,12 @@
 import type { Booking, BookingRole, BookingStatus } from '@zaure/domain/bookings';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withDelay,
-  withTiming,
-} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ColorName } from '../../theme/colors';
 import { AppText } from '../common/AppText';
 import { BrandGradient } from '../common/BrandGradient';
 import { Icon, type IconName } from '../common/Icon';
+import { PopInView } from '../common/PopInView';
 import { Skyline } from '../common/Skyline';
 
 interface StatusIconProps {
@@ -59,24 +53,12 @@ const STATUS_DISPLAY: Record<BookingStatus, StatusIconProps & Record<BookingRole
   },
 };
 
-// The icon appears once the payment sheet has closed.
-const ICON_DELAY_MS = 200;
-
 function StatusIcon({ icon, color }: StatusIconProps): ReactElement {
-  const scale = useSharedValue(0);
-  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
-
-  useEffect(() => {
-    scale.set(
-      withDelay(ICON_DELAY_MS, withTiming(1, { duration: 300, easing: Easing.out(Easing.back(3)) }))
-    );
-  }, [scale]);
-
   return (
     <View className="mb-2 h-[60px] w-[60px] items-center justify-center rounded-full bg-white">
-      <Animated.View style={scaleStyle}>
+      <PopInView>
         <Icon name={icon} size={34} color={color} />
-      </Animated.View>
+      </PopInView>
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import type { ListingSummary } from '@zaure/domain/listings';
+import type { OwnerListingSummary } from '@zaure/domain/listingDrafts';
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { ListRow, type ListRowProps } from '../common/ListRow';
@@ -9,7 +9,7 @@ interface ListingRowProps extends Pick<
   ListRowProps,
   'trailing' | 'children' | 'onPress' | 'className'
 > {
-  listing: Pick<ListingSummary, 'title' | 'type' | 'location' | 'coverPhoto'>;
+  listing: Pick<OwnerListingSummary, 'type' | 'location' | 'coverPhoto'> & { title: string };
   isLarge?: boolean;
 }
 
