@@ -1,13 +1,11 @@
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconIllustration } from './IconIllustration';
 import { PillButton, type PillButtonProps } from './PillButton';
-
-// In a shorter window, the regular spacing pushes the action under the tab bar.
-const MIN_REGULAR_WINDOW_HEIGHT = 700;
 
 export interface EmptyViewProps {
   /** A filled icon. */
@@ -27,7 +25,7 @@ export function EmptyView({
   action,
   children,
 }: EmptyViewProps): ReactElement {
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
+  const isCompact = useIsShortWindow();
 
   return (
     <ScrollView

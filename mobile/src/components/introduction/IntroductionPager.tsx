@@ -42,6 +42,11 @@ export function IntroductionPager({ onFinish }: { onFinish(): void }): ReactElem
     scrollViewRef.current?.scrollTo({ x: (pageIndex + 1) * pageWidth, animated: !isMotionReduced });
   }
 
+  // A resized window changes pageWidth and keeps the scroll offset, which is then between pages.
+  function alignCurrentPage(): void {
+    scrollViewRef.current?.scrollTo({ x: pageIndex * pageWidth, animated: false });
+  }
+
   return (
     <View style={{ paddingTop: insets.top, paddingBottom: insets.bottom }} className="flex-1">
       <ScreenStatusBar backdrop="background" />
@@ -56,6 +61,7 @@ export function IntroductionPager({ onFinish }: { onFinish(): void }): ReactElem
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={16}
         onLayout={({ nativeEvent }) => setPageWidth(nativeEvent.layout.width)}
+        onContentSizeChange={alignCurrentPage}
         onScroll={({ nativeEvent }) =>
           setPageIndex(Math.round(nativeEvent.contentOffset.x / pageWidth))
         }

@@ -1,12 +1,17 @@
+import type { ComponentType } from 'react';
+import type { SvgProps } from 'react-native-svg';
+import ProtectedPaymentArtwork from '../../../assets/introduction/protected-payment.svg';
+import VerifiedHomeArtwork from '../../../assets/introduction/verified-home.svg';
+import WholePriceArtwork from '../../../assets/introduction/whole-price.svg';
 import type { IconName } from '../common/Icon';
 
-interface Highlight {
+export interface Highlight {
   icon: IconName;
   label: string;
 }
 
 export interface IntroductionPageContent {
-  icon: IconName;
+  Artwork: ComponentType<SvgProps>;
   title: string;
   message: string;
   highlights: [Highlight, Highlight];
@@ -14,17 +19,17 @@ export interface IntroductionPageContent {
 
 export const INTRODUCTION_PAGES: IntroductionPageContent[] = [
   {
-    icon: 'home',
+    Artwork: VerifiedHomeArtwork,
     title: 'Homes we have checked',
     message:
       'Our team verifies every apartment, hotel and short-let before it appears in your search.',
     highlights: [
-      { icon: 'shield-checkmark', label: 'Verified' },
+      { icon: 'shield-checkmark', label: 'Verified by our team' },
       { icon: 'star', label: 'Reviews from real stays' },
     ],
   },
   {
-    icon: 'pricetag',
+    Artwork: WholePriceArtwork,
     title: 'The price is the whole price',
     message: 'What you see includes our 5% service fee. Nothing is added after checkout.',
     highlights: [
@@ -33,7 +38,7 @@ export const INTRODUCTION_PAGES: IntroductionPageContent[] = [
     ],
   },
   {
-    icon: 'lock-closed',
+    Artwork: ProtectedPaymentArtwork,
     title: 'Your money is protected',
     message: 'Pay in the app. We hold your money until a day after you check in.',
     highlights: [
