@@ -1,11 +1,13 @@
 import { addToDate, formatDate, type CalendarDate } from '@zaure/domain/calendarDates';
-import { createContext, use, type ReactElement } from 'react';
+import { createContext, use, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
 import { playSelectionHaptic } from '../../lib/haptics';
 import { AppText } from '../common/AppText';
 import { CircleButton } from '../common/CircleButton';
 import { DayCell, type DayDisplay } from './DayCell';
+import { MonthGrid } from './MonthGrid';
+import { MonthTitleButton } from './MonthTitleButton';
 
 const WEEKDAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
 // DayCell draws every colour, so one theme serves both colour schemes.
@@ -67,8 +69,15 @@ export function MonthCalendar({
   maxDate,
   ...dayCallbacks
 }: MonthCalendarProps): ReactElement {
+  const [isMonthGridShown, setIsMonthGridShown] = useState(false);
   const monthStart = getMonthStart(month);
   const nextMonthStart = addToDate(monthStart, 1, 'month');
+
+  function selectMonth(selectedMonth: CalendarDate): void {
+    playSelectionHaptic();
+    setIsMonthGridShown(false);
+    onMonthChange(selectedMonth);
+  }
 
   return (
     <View>
@@ -79,13 +88,11 @@ export function MonthCalendar({
           isDisabled={monthStart <= minDate}
           onPress={() => onMonthChange(addToDate(monthStart, -1, 'month'))}
         />
-        <AppText
-          aria-live="polite"
-          variant="subheading"
-          weight="bold"
-          className="flex-1 text-center">
-          {formatDate(monthStart, 'MMMM YYYY')}
-        </AppText>
+        <MonthTitleButton
+          month={monthStart}
+          isExpanded={isMonthGridShown}
+          onPress={() => setIsMonthGridShown(!isMonthGridShown)}
+        />
         <CircleButton
           icon="chevron-forward"
           label="Next month"
@@ -93,18 +100,27 @@ export function MonthCalendar({
           onPress={() => onMonthChange(nextMonthStart)}
         />
       </View>
-      <DayCallbacksContext value={dayCallbacks}>
-        <Calendar
-          key={monthStart}
-          current={monthStart}
-          firstDay={1}
-          hideExtraDays
-          customHeader={WeekdayRow}
-          dayComponent={CalendarDay}
-          theme={CALENDAR_THEME}
-          style={CALENDAR_STYLE}
+      {isMonthGridShown ? (
+        <MonthGrid
+          firstMonth={getMonthStart(minDate)}
+          lastMonth={getMonthStart(maxDate)}
+          selectedMonth={monthStart}
+          onSelect={selectMonth}
         />
-      </DayCallbacksContext>
+      ) : (
+        <DayCallbacksContext value={dayCallbacks}>
+          <Calendar
+            key={monthStart}
+            current={monthStart}
+            firstDay={1}
+            hideExtraDays
+            customHeader={WeekdayRow}
+            dayComponent={CalendarDay}
+            theme={CALENDAR_THEME}
+            style={CALENDAR_STYLE}
+          />
+        </DayCallbacksContext>
+      )}
     </View>
   );
 }
