@@ -8,9 +8,9 @@ import { AppText } from '../common/AppText';
 import type { IconName } from '../common/Icon';
 import { IconCircle } from '../common/IconCircle';
 import { ListRow } from '../common/ListRow';
-import { ErrorNotice, Notice } from '../common/Notice';
+import { Notice } from '../common/Notice';
+import { SectionFallback } from '../common/SectionFallback';
 import { SkeletonList, SkeletonRow } from '../common/Skeletons';
-import { TextButton } from '../common/TextButton';
 
 const LOCATION_KIND_DISPLAY: Record<LocationKind, { label: string; icon: IconName }> = {
   state: { label: 'State', icon: 'earth-outline' },
@@ -27,6 +27,14 @@ function describeLocation({ name, kind, lga, state }: Location): string {
   // A city spans several LGAs.
   const isLgaOmitted = lga === name || kind === 'city';
   return isLgaOmitted ? `${label} in ${state}` : `${label} in ${lga}, ${state}`;
+}
+
+function SuggestionsSkeleton(): ReactElement {
+  return (
+    <SkeletonList itemCount={3} className="gap-4 py-2">
+      <SkeletonRow />
+    </SkeletonList>
+  );
 }
 
 interface LocationSuggestionsProps {
@@ -50,28 +58,13 @@ export function LocationSuggestions({
   );
 
   if (query === '' && !locations?.length) return null;
-  if (suggestionsQuery.isPaused) {
+  if (!locations || suggestionsQuery.isPaused || (locations.length === 0 && isOutdated)) {
     return (
-      <Notice
-        tone="neutral"
-        icon="cloud-offline-outline"
-        message="Connect to the internet to see suggestions."
+      <SectionFallback
+        query={suggestionsQuery}
+        subject="Suggestions"
+        skeleton={<SuggestionsSkeleton />}
       />
-    );
-  }
-  if (!locations && suggestionsQuery.error) {
-    return (
-      <View>
-        <ErrorNotice error={suggestionsQuery.error} />
-        <TextButton icon="refresh" label="Try again" onPress={suggestionsQuery.refetch} />
-      </View>
-    );
-  }
-  if (!locations || (locations.length === 0 && isOutdated)) {
-    return (
-      <SkeletonList itemCount={3} className="gap-4 py-2">
-        <SkeletonRow />
-      </SkeletonList>
     );
   }
   if (locations.length === 0) {

@@ -7,10 +7,9 @@ import { useListingReviewsQuery } from '../../api/reviews';
 import { Divider } from '../common/Divider';
 import { IconCircle } from '../common/IconCircle';
 import { ListRow } from '../common/ListRow';
-import { Notice } from '../common/Notice';
 import { PillButton } from '../common/PillButton';
 import { Section } from '../common/Section';
-import { TextButton } from '../common/TextButton';
+import { SectionFallback } from '../common/SectionFallback';
 import { RatingSummaryCard } from './RatingSummaryCard';
 import { ReviewListItem } from './ReviewListItem';
 import { ReviewsSkeleton } from './ReviewsSkeleton';
@@ -23,23 +22,17 @@ interface ListingReviewsSectionProps {
 
 function RecentReviews({ listing }: ListingReviewsSectionProps): ReactElement {
   const navigation = useNavigation();
-  const { data, isPaused, isError, refetch } = useListingReviewsQuery(listing.id);
-  const firstPage = data?.pages[0];
+  const reviewsQuery = useListingReviewsQuery(listing.id);
+  const firstPage = reviewsQuery.data?.pages[0];
 
   if (!firstPage) {
-    if (isPaused)
-      return (
-        <Notice
-          tone="neutral"
-          icon="cloud-offline-outline"
-          message="Reviews will load when you are back online."
-        />
-      );
-    if (isError)
-      return (
-        <TextButton icon="refresh" label="Reviews did not load. Try again" onPress={refetch} />
-      );
-    return <ReviewsSkeleton reviewCount={RECENT_REVIEW_COUNT} className="gap-6" />;
+    return (
+      <SectionFallback
+        query={reviewsQuery}
+        subject="Reviews"
+        skeleton={<ReviewsSkeleton reviewCount={RECENT_REVIEW_COUNT} className="gap-6" />}
+      />
+    );
   }
   return (
     <View>

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useHomeQuery } from '../../api/search';
-import { QueryFallback } from '../../components/common/QueryFallback';
 import { HeroScrollView } from '../../components/search/home/HeroScrollView';
-import { HomeCarousels, HomeCarouselsSkeleton } from '../../components/search/home/HomeCarousels';
+import { HomeCarousels } from '../../components/search/home/HomeCarousels';
+import { HomeFallback } from '../../components/search/home/HomeFallback';
 import { HomeHero } from '../../components/search/home/HomeHero';
 import { HomeSearchBox } from '../../components/search/home/HomeSearchBox';
 import { ListingTypeChips } from '../../components/search/home/ListingTypeChips';
@@ -23,7 +23,7 @@ export function HomeScreen(): ReactElement {
       {homeQuery.data ? (
         <HomeCarousels content={homeQuery.data} />
       ) : (
-        <QueryFallback query={homeQuery} skeleton={<HomeCarouselsSkeleton />} />
+        <HomeFallback query={homeQuery} />
       )}
       <WishlistPrefetcher />
     </HeroScrollView>

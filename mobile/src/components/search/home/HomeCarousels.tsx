@@ -9,7 +9,6 @@ import {
   type SearchCriteria,
 } from '../../../lib/searchCriteria';
 import { EmptyView } from '../../common/EmptyView';
-import { SkeletonBlock, SkeletonList } from '../../common/Skeletons';
 import { ListingCardCompact } from '../../listings/ListingCardCompact';
 import { RequestInvitationCard } from '../../rentalRequests/RequestInvitationCard';
 import { Carousel } from './Carousel';
@@ -84,25 +83,5 @@ export function HomeCarousels({ content }: { content: HomeContent }): ReactEleme
       />
       <ListingCarousel title="Newly listed" listings={newest} search={{ sort: 'newest' }} />
     </View>
-  );
-}
-
-export function HomeCarouselsSkeleton(): ReactElement {
-  const cards = Array.from({ length: 2 }, (_, index) => (
-    <View key={index} className="w-[220px] gap-2.5">
-      <SkeletonBlock className="h-[140px] rounded-card" />
-      <SkeletonBlock className="h-4 w-4/5 rounded-full" />
-      <SkeletonBlock className="h-3 w-1/2 rounded-full" />
-      <SkeletonBlock className="h-4 w-2/3 rounded-full" />
-    </View>
-  ));
-
-  return (
-    <SkeletonList itemCount={2} className="gap-8 pl-6 pt-3">
-      <View className="gap-4">
-        <SkeletonBlock className="h-5 w-36 rounded-full" />
-        <View className="flex-row gap-4">{cards}</View>
-      </View>
-    </SkeletonList>
   );
 }
