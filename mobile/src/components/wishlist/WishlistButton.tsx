@@ -55,8 +55,9 @@ export function WishlistButton({
   return (
     <Pressable
       role="button"
-      aria-label={isSaved ? 'Remove from wishlist' : 'Save to wishlist'}
-      accessibilityHint={listing.title}
+      aria-label={
+        isSaved ? `Remove from wishlist: ${listing.title}` : `Save to wishlist: ${listing.title}`
+      }
       onPress={handlePress}
       className={clsx('h-11 w-11 items-center justify-center active:opacity-70', className)}>
       <View className={clsx('items-center justify-center rounded-full', appearance.className)}>
