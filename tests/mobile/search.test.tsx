@@ -10,6 +10,7 @@ import {
 } from './support/app';
 
 const IKEJA_POSITION = { latitude: 6.5965, longitude: 3.342 };
+const LONDON_POSITION = { latitude: 51.507, longitude: -0.128 };
 
 function setLocationPermission(status, statusAfterPrompt = status) {
   jest
@@ -130,6 +131,16 @@ test.each([
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
 
+test('opens the month that is selected in the month grid', async () => {
+  await renderApp({ path: 'search' });
+  await pressButton('Dates');
+  await pressButton('Change month: February 2027');
+
+  await pressControl('radio', 'December 2027');
+
+  expect(await screen.findByLabelText('20 December 2027')).toBeOnTheScreen();
+});
+
 test('does not prompt for the location permission before "Near me" is pressed', async () => {
   const requestPermission = setLocationPermission('undetermined');
 
@@ -166,6 +177,16 @@ test('restores "Near me" when the permission is granted in the system settings',
   await emitForegroundEvent();
 
   expect(await screen.findByText('Near me')).toBeOnTheScreen();
+});
+
+test('says that a position is outside Nigeria instead of searching near it', async () => {
+  setLocationPermission('granted');
+  jest.mocked(Location.getCurrentPositionAsync).mockResolvedValue({ coords: LONDON_POSITION });
+  await renderApp();
+
+  await pressButton('Near me');
+
+  expect(await screen.findByText(/You are outside Nigeria/)).toBeOnTheScreen();
 });
 
 test('reports a position that cannot be measured', async () => {
