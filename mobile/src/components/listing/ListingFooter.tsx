@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { calculateQuote, type Booking } from '@zaure/domain/bookings';
+import { calculateQuote } from '@zaure/domain/bookings';
 import { formatDateRange } from '@zaure/domain/calendarDates';
 import { getDisplayedPrice, type DisplayedPrice } from '@zaure/domain/displayedPrice';
 import type { Listing } from '@zaure/domain/listings';
@@ -8,8 +8,7 @@ import type { Stay } from '@zaure/domain/stays';
 import { formatCount } from '@zaure/domain/text';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useBookingsQuery } from '../../api/bookings';
-import { listLoadedItems } from '../../api/pagination';
+import { useOwnBooking } from '../../hooks/useOwnBooking';
 import type { StayChoice } from '../../hooks/useStayChoice';
 import { useIsOnline } from '../../stores/connectionStore';
 import { useCurrentUser } from '../../stores/sessionStore';
@@ -34,20 +33,6 @@ function getStayPrice(rate: Pick<Listing, 'priceKobo' | 'priceUnit'>, stay?: Sta
       ? formatDateRange(quote)
       : formatCount(stay.periodCount, rate.priceUnit);
   return { totalKobo: quote.totalKobo, periodLabel };
-}
-
-/** The viewer's booking that makes the selection unavailable or, with no selection, their hold. */
-function useOwnBooking(listing: Listing, { selection, isTaken }: StayChoice): Booking | undefined {
-  const bookingsQuery = useBookingsQuery('tenant', 'upcoming');
-  const bookings = listLoadedItems(bookingsQuery.data).filter(
-    ({ listingId }) => listingId === listing.id
-  );
-  const { startDate, periodCount = listing.minPeriodCount } = selection;
-  if (!startDate) return bookings.find(({ status }) => status === 'pending_payment');
-  if (!isTaken) return undefined;
-
-  const { endDate } = calculateQuote(listing, { startDate, periodCount });
-  return bookings.find((booking) => booking.startDate < endDate && startDate < booking.endDate);
 }
 
 interface PriceBarProps {

@@ -34,8 +34,8 @@ export function ClusterMap({
 
   // After "Search this area" the camera stays where the user put it.
   useEffect(() => {
-    if (!isMapArea && markers.length > 0)
-      mapRef.current?.moveCamera(createEnclosingCamera(markers));
+    if (isMapArea || markers.length === 0) return;
+    mapRef.current?.moveCamera(createEnclosingCamera(markers));
   }, [isMapArea, markers]);
 
   function handleViewportChange(viewport: MapViewport, isUserGesture: boolean): void {

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSearchMapQuery } from '../../../api/search';
+import { useMarkerSelection } from '../../../hooks/useMarkerSelection';
 import type { MapBounds, MapViewport } from '../../../lib/mapTypes';
 import { createMapArea } from '../../../lib/searchCriteria';
 import { updateActiveSearch, useActiveSearch } from '../../../stores/searchStore';
@@ -12,7 +13,6 @@ import { FloatingButton } from '../FloatingButton';
 import { ClusterMap } from './ClusterMap';
 import { MapSearchStatus } from './MapSearchStatus';
 import { SelectedListingCard } from './SelectedListingCard';
-import { useMarkerSelection } from './useMarkerSelection';
 
 // The attribution shares a line with the "List" button, at the top of the bottom controls.
 const LIST_BUTTON_HEIGHT = 44;

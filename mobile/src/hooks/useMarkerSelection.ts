@@ -1,6 +1,6 @@
 import type { ListingMarker } from '@zaure/domain/searchMap';
 import { useState } from 'react';
-import { playSelectionHaptic } from '../../../lib/haptics';
+import { playSelectionHaptic } from '../lib/haptics';
 
 interface MarkerSelection {
   /** The listing whose card is shown. */
