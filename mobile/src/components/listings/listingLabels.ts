@@ -62,5 +62,7 @@ export function formatListingSubtitle({
   type,
   location,
 }: Pick<OwnerListingSummary, 'type' | 'location'>): string {
-  return [type && LISTING_TYPE_DISPLAY[type].label, location?.name].filter(Boolean).join(' · ');
+  // A no-break space keeps the number of "Lekki Phase 1" from wrapping alone.
+  const locationName = location?.name.replace(/ (?=\d+$)/, '\u00A0');
+  return [type && LISTING_TYPE_DISPLAY[type].label, locationName].filter(Boolean).join(' · ');
 }
