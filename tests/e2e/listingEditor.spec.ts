@@ -64,6 +64,20 @@ test('repeats the clientId of a failed upload in its retry', async ({ page }) =>
   expect((await retryResponse).url()).toBe(expectedUrl);
 });
 
+test('uploads queued photos after a restart', async ({ page }) => {
+  const listing = await createDraftListing();
+  await openEditorStep(page, listing, /^Photos/);
+  await page.route(UPLOAD_URL_PATTERN, () => undefined, { times: 1 });
+  const stalledRequest = page.waitForRequest(UPLOAD_URL_PATTERN);
+  await pickPhotos(page, ['bedroom-01', 'kitchen-01']);
+  await stalledRequest;
+  await expect(page.getByLabel('Cancel upload')).toHaveCount(2);
+
+  await restartApp(page);
+
+  await expect.poll(async () => (await reloadListing(listing)).photos).toHaveLength(2);
+});
+
 test('sets the pin from the current position', async ({ page }) => {
   const listing = await createDraftListing();
   await grantPosition(page, { latitude: 6.6012, longitude: 3.3514 });

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { groupAmountText } from '@zaure/mobile/src/lib/amountText';
+import { Paths } from 'expo-file-system';
 import { BackHandler, Linking } from 'react-native';
 import {
   addPhotos,
@@ -27,6 +28,16 @@ async function openEditor(listing, stepName?: RegExp) {
 function expectSavedFields(listing, expectedFields) {
   return waitFor(async () => expect(await reloadListing(listing)).toMatchObject(expectedFields));
 }
+
+test('starts a new listing from a copy of another', async () => {
+  const { owner } = await createVerifiedListing({ address: '3 Bourdillon Road' });
+  await renderApp({ user: owner, mode: 'owner', path: 'owner/listings' });
+
+  await pressButton(/Copy one of your listings/);
+  await pressButton(/Bright 2-bed/);
+
+  expect(await screen.findByLabelText('Street address')).toHaveDisplayValue('3 Bourdillon Road');
+});
 
 describe('saving', () => {
   test('saves a draft without a button press', async () => {
@@ -146,6 +157,16 @@ describe('photos', () => {
 
     expect(await screen.findByText('2 photos')).toBeOnTheScreen();
     expect((await reloadListing(listing)).photos).toHaveLength(2);
+  });
+
+  test('deletes the copy of a photo on the phone after its upload', async () => {
+    await openEditor(await createDraftListing(), /^Photos/);
+    const expectedFileCount = Paths.document.list().length;
+
+    await pickPhotos(['bedroom-01.jpg']);
+    await screen.findByText('Cover');
+
+    expect(Paths.document.list()).toHaveLength(expectedFileCount);
   });
 
   test('reduces the longer side to 2,000 px before uploading', async () => {

@@ -7,8 +7,10 @@ import {
 import type { ListingInput, OwnerListing, OwnerListingSummary } from '@zaure/domain/listingDrafts';
 import type { ListingStatus } from '@zaure/domain/listings';
 import type { Page } from '@zaure/domain/pagination';
+import { discardListingEdits } from '../stores/listingEditsStore';
+import { removeUploads } from '../stores/photoUploadsStore';
 import { sendRequest } from './httpClient';
-import { usePagedQuery, type PagedQuery } from './pagination';
+import { listLoadedItems, usePagedQuery, type PagedQuery } from './pagination';
 import { invalidateResources, queryClient } from './queryClient';
 
 interface ListingUpdate {
@@ -19,6 +21,11 @@ interface ListingUpdate {
 interface ListingSubmission {
   listingId: string;
   hasNoExtraFees: boolean;
+}
+
+interface ListingDuplication {
+  listingId: string;
+  shouldCopyPhotos: boolean;
 }
 
 export function getOwnerListingKey(listingId: string | undefined): unknown[] {
@@ -51,6 +58,13 @@ export function useOwnerListingsQuery(
     params: { status },
     meta: { persist: true },
   });
+}
+
+/** The loaded listings of `query`, without the drafts. */
+export function listSubmittedListings(
+  query: PagedQuery<Page<OwnerListingSummary>>
+): OwnerListingSummary[] {
+  return listLoadedItems(query.data).filter(({ status }) => status !== 'draft');
 }
 
 /** The query is disabled while listingId is undefined. */
@@ -97,9 +111,22 @@ export function useSubmitListingMutation(): UseMutationResult<
   });
 }
 
-/** The mutation's variable is the listing id. A duplicate resolves with the new draft. */
+/** Resolves with the new draft. */
+export function useDuplicateListingMutation(): UseMutationResult<
+  OwnerListing,
+  Error,
+  ListingDuplication
+> {
+  return useMutation({
+    mutationFn: ({ listingId, ...data }) =>
+      sendRequest<OwnerListing>('POST', `/listings/${listingId}/duplicate`, { data }),
+    onSuccess: cacheListing,
+  });
+}
+
+/** The mutation's variable is the listing id. */
 export function useListingActionMutation(
-  action: 'pause' | 'resume' | 'duplicate'
+  action: 'pause' | 'resume'
 ): UseMutationResult<OwnerListing, Error, string> {
   return useMutation({
     mutationFn: (listingId) =>
@@ -112,6 +139,8 @@ export function useDeleteDraftMutation(): UseMutationResult<void, Error, string>
   return useMutation({
     mutationFn: (listingId) => sendRequest('DELETE', `/listings/${listingId}`),
     onSuccess(_body, listingId) {
+      discardListingEdits(listingId);
+      removeUploads((upload) => upload.listingId === listingId);
       queryClient.removeQueries({ queryKey: getOwnerListingKey(listingId) });
       void invalidateListings();
     },

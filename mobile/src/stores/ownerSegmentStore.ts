@@ -4,11 +4,15 @@ import { subscribeToSignOut } from './sessionStore';
 export const OWNER_SEGMENTS = ['pending', 'confirmed', 'past'] as const;
 export type OwnerSegment = (typeof OWNER_SEGMENTS)[number];
 
-/** The segment that the owner's Bookings tab shows. The Dashboard sets it before opening the tab. */
-export const useOwnerSegment = create<OwnerSegment>(() => 'pending');
+const useOwnerSegmentStore = create<{ segment?: OwnerSegment }>(() => ({}));
 
-export function setOwnerSegment(segment: OwnerSegment): void {
-  useOwnerSegment.setState(segment);
+/** The segment of the owner's Bookings tab. Undefined until that tab or the Dashboard sets it. */
+export function useOwnerSegment(): OwnerSegment | undefined {
+  return useOwnerSegmentStore(({ segment }) => segment);
 }
 
-subscribeToSignOut(() => setOwnerSegment('pending'));
+export function setOwnerSegment(segment: OwnerSegment): void {
+  useOwnerSegmentStore.setState({ segment });
+}
+
+subscribeToSignOut(() => useOwnerSegmentStore.setState({ segment: undefined }));

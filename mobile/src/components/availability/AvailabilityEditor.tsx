@@ -11,13 +11,13 @@ import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { getToday } from '../../lib/clock';
 import { useIsOnline } from '../../stores/connectionStore';
 import type { DayDisplay } from '../calendar/DayCell';
-import { getMonthStart, MonthCalendar } from '../calendar/MonthCalendar';
+import { MonthCalendar } from '../calendar/MonthCalendar';
 import { CalendarSyncRows } from '../calendarSync/CalendarSyncRows';
 import { QueryFallback } from '../common/QueryFallback';
 import { ScrollBody } from '../common/ScrollBody';
 import { SkeletonBlock, SkeletonGroup, SkeletonRow } from '../common/Skeletons';
 import { CalendarLegend } from './CalendarLegend';
-import { GuestList } from './GuestList';
+import { BookingSummaryList } from './BookingSummaryList';
 import { OccupiedDaySheet } from './OccupiedDaySheet';
 import { getOwnerDayDisplay } from './ownerDayDisplay';
 import { RangeActions } from './RangeActions';
@@ -34,15 +34,22 @@ function CalendarDetailsSkeleton(): ReactElement {
 
 interface AvailabilityEditorProps {
   listingId: string;
+  /** The first date of the visible month. */
+  month: CalendarDate;
+  onMonthChange(month: CalendarDate): void;
   /** Scrolls with the calendar. */
   header: ReactElement;
 }
 
-export function AvailabilityEditor({ listingId, header }: AvailabilityEditorProps): ReactElement {
+export function AvailabilityEditor({
+  listingId,
+  month,
+  onMonthChange,
+  header,
+}: AvailabilityEditorProps): ReactElement {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const today = getToday();
-  const [month, setMonth] = useState(getMonthStart(today));
   const [selection, setSelection] = useState<{ mode: SelectionMode; range?: DateRange }>({
     mode: 'day',
   });
@@ -101,7 +108,7 @@ export function AvailabilityEditor({ listingId, header }: AvailabilityEditorProp
       {header}
       <MonthCalendar
         month={month}
-        onMonthChange={setMonth}
+        onMonthChange={onMonthChange}
         minDate={today}
         maxDate={getLatestStartDate(today)}
         getDayDisplay={getDayDisplay}
@@ -111,7 +118,7 @@ export function AvailabilityEditor({ listingId, header }: AvailabilityEditorProp
         <>
           <CalendarLegend calendar={calendar} />
           <SelectionModeControl mode={selection.mode} onChange={(mode) => setSelection({ mode })} />
-          <GuestList
+          <BookingSummaryList
             bookings={calendar.bookings.filter((booking) => booking.endDate >= today)}
             onOpenBooking={openBooking}
           />

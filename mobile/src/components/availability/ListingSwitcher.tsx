@@ -1,52 +1,43 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { OwnerListingSummary } from '@zaure/domain/listingDrafts';
-import type { ListingSummary } from '@zaure/domain/listings';
 import { useState, type ReactElement } from 'react';
-import { useOwnerListingsQuery } from '../../api/ownerListings';
-import { listLoadedItems } from '../../api/pagination';
+import { listSubmittedListings, useOwnerListingsQuery } from '../../api/ownerListings';
+import { playSelectionHaptic } from '../../lib/haptics';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Sheet } from '../common/Sheet';
 import { ShowMoreButton } from '../common/ShowMoreButton';
-import { ListingRow } from '../listings/ListingRow';
+import { OwnerListingRow } from '../ownerListings/OwnerListingRow';
 
-type SubmittedListing = OwnerListingSummary & Pick<ListingSummary, 'title' | 'type' | 'location'>;
-
-function isSubmitted(listing: OwnerListingSummary): listing is SubmittedListing {
-  return listing.status !== 'draft';
-}
-
-interface ListingSwitcherProps {
-  listing: OwnerListingSummary;
-  onChange(listingId: string): void;
-}
-
-export function ListingSwitcher({ listing, onChange }: ListingSwitcherProps): ReactElement | null {
+/** Shows `listing`, and sets the screen's listingId parameter to another of the owner's listings. */
+export function ListingSwitcher({ listing }: { listing: OwnerListingSummary }): ReactElement {
+  const navigation = useNavigation();
   const listingsQuery = useOwnerListingsQuery();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  if (!isSubmitted(listing)) return null;
 
-  const options = listLoadedItems(listingsQuery.data).filter(isSubmitted);
+  const options = listSubmittedListings(listingsQuery);
   if (options.length <= 1 && !listingsQuery.hasNextPage) {
     return (
       <Card className="p-2">
-        <ListingRow listing={listing} />
+        <OwnerListingRow listing={listing} />
       </Card>
     );
   }
 
   function selectListing(listingId: string): void {
+    playSelectionHaptic();
     setIsSheetOpen(false);
-    onChange(listingId);
+    navigation.dispatch(CommonActions.setParams({ listingId }));
   }
 
   return (
     <>
       <Card className="p-2 pr-4" onPress={() => setIsSheetOpen(true)}>
-        <ListingRow listing={listing} trailing={<Icon name="chevron-down" size={20} />} />
+        <OwnerListingRow listing={listing} trailing={<Icon name="chevron-down" size={20} />} />
       </Card>
       <Sheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} title="Choose a listing">
         {options.map((option) => (
-          <ListingRow
+          <OwnerListingRow
             key={option.id}
             listing={option}
             trailing={option.id === listing.id && <Icon name="checkmark-circle" color="brand" />}

@@ -9,7 +9,7 @@ import { AppText } from '../common/AppText';
 import { Notice } from '../common/Notice';
 import { Sheet } from '../common/Sheet';
 import { SubmitButton } from '../common/SubmitButton';
-import { GuestList } from './GuestList';
+import { BookingSummaryList } from './BookingSummaryList';
 
 interface OccupiedDaySheetProps {
   isOpen: boolean;
@@ -33,6 +33,8 @@ export function OccupiedDaySheet({
   const day = getCalendarDay(calendar, date);
   const vacantRoomCount = calendar.roomCount - day.bookedRoomCount - day.heldRoomCount;
   const toggleVerb = day.hasOwnerBlock ? 'Unblock' : 'Block';
+  const toggleTarget =
+    calendar.roomCount === 1 ? 'on Zaure' : formatCount(vacantRoomCount, 'free room');
 
   return (
     <Sheet {...sheetProps} title={formatDate(date, 'dddd D MMMM')}>
@@ -41,7 +43,10 @@ export function OccupiedDaySheet({
           {day.bookedRoomCount} of {calendar.roomCount} rooms booked
         </AppText>
       )}
-      <GuestList bookings={listNightBookings(calendar, date)} onOpenBooking={onOpenBooking} />
+      <BookingSummaryList
+        bookings={listNightBookings(calendar, date)}
+        onOpenBooking={onOpenBooking}
+      />
       {day.heldRoomCount > 0 && (
         <Notice
           icon="time-outline"
@@ -52,7 +57,7 @@ export function OccupiedDaySheet({
       {(day.hasOwnerBlock || day.availableRoomCount > 0) && (
         <SubmitButton
           variant="secondary"
-          label={`${toggleVerb} ${formatCount(vacantRoomCount, 'free room')}`}
+          label={`${toggleVerb} ${toggleTarget}`}
           offlineAction="change your calendar"
           className="pt-2"
           onPress={() => onToggleDay(day)}

@@ -11,8 +11,8 @@ import { CircleButton } from '../common/CircleButton';
 import { Divider } from '../common/Divider';
 import { Notice } from '../common/Notice';
 import { TextButton } from '../common/TextButton';
-import { GuestRow } from '../ownerBookings/GuestRow';
-import { describeBlockedNights } from './feedLabels';
+import { BookingSummaryRow } from '../ownerBookings/BookingSummaryRow';
+import { formatBlockedNights } from './feedLabels';
 import { FeedRow } from './FeedRow';
 
 interface FeedCardProps {
@@ -56,7 +56,7 @@ export function FeedCard({ listingId, feed, onRemove }: FeedCardProps): ReactEle
           />
         )}
         {feed.conflictingBookings.map((booking) => (
-          <GuestRow
+          <BookingSummaryRow
             key={booking.id}
             booking={booking}
             onOpenBooking={(bookingId) => navigation.navigate('Booking', { bookingId })}
@@ -66,7 +66,7 @@ export function FeedCard({ listingId, feed, onRemove }: FeedCardProps): ReactEle
       <Divider />
       <View className="flex-row items-center gap-3 py-0.5">
         <AppText variant="small" color="textMuted" className="flex-1">
-          {describeBlockedNights(feed)}
+          {formatBlockedNights(feed)}
         </AppText>
         <TextButton
           icon="refresh"

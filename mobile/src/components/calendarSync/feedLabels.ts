@@ -10,7 +10,7 @@ export function formatSyncTime(instant: string): string {
 }
 
 /** "3 nights blocked". */
-export function describeBlockedNights({ blockedRanges }: CalendarFeed): string {
+export function formatBlockedNights({ blockedRanges }: CalendarFeed): string {
   const nightCount = blockedRanges.reduce((total, range) => total + countNights(range), 0);
   return nightCount === 0 ? 'No nights blocked' : `${formatCount(nightCount, 'night')} blocked`;
 }

@@ -8,9 +8,9 @@ import { IconCard } from '../common/IconCard';
 import { OwnerInspectionsSection } from '../inspections/OwnerInspectionsSection';
 import { RentalDemandCard } from '../rentalRequests/RentalDemandCard';
 import { EarningsHero } from './EarningsHero';
-import { GuestCountTile } from './GuestCountTile';
+import { BookingCountTile } from './BookingCountTile';
 import { PayoutAlert } from './PayoutAlert';
-import { RequestsSection } from './RequestsSection';
+import { BookingRequestsSection } from './BookingRequestsSection';
 import { UnverifiedListingsSection } from './UnverifiedListingsSection';
 
 function formatRating({ ratingAverage, ratingCount }: Dashboard): string {
@@ -20,6 +20,9 @@ function formatRating({ ratingAverage, ratingCount }: Dashboard): string {
 
 export function DashboardContent({ dashboard }: { dashboard: Dashboard }): ReactElement {
   const navigation = useNavigation();
+  // An owner who is not earning has no guests to expect, so the listings to finish come first.
+  const isEarning = dashboard.earnedThisMonthKobo > 0 || dashboard.nextPayout !== null;
+  const unverifiedListings = <UnverifiedListingsSection listings={dashboard.unverifiedListings} />;
 
   function openBookings(segment: OwnerSegment): void {
     setOwnerSegment(segment);
@@ -29,11 +32,15 @@ export function DashboardContent({ dashboard }: { dashboard: Dashboard }): React
   return (
     <>
       <EarningsHero dashboard={dashboard} />
-      <RequestsSection requests={dashboard.requests} onSeeAll={() => openBookings('pending')} />
+      <BookingRequestsSection
+        requests={dashboard.requests}
+        onSeeAll={() => openBookings('pending')}
+      />
       <OwnerInspectionsSection />
+      {!isEarning && unverifiedListings}
       <PayoutAlert dashboard={dashboard} />
       <View className="flex-row gap-3">
-        <GuestCountTile
+        <BookingCountTile
           icon="log-in-outline"
           tone="success"
           title="Arriving today"
@@ -41,7 +48,7 @@ export function DashboardContent({ dashboard }: { dashboard: Dashboard }): React
           group={dashboard.arrivals}
           onSeeAll={() => openBookings('confirmed')}
         />
-        <GuestCountTile
+        <BookingCountTile
           icon="log-out-outline"
           title="Leaving today"
           emptyMessage="Nobody checks out today."
@@ -57,7 +64,7 @@ export function DashboardContent({ dashboard }: { dashboard: Dashboard }): React
         subtitle={formatRating(dashboard)}
         onPress={() => navigation.navigate('OwnerReviews')}
       />
-      <UnverifiedListingsSection listings={dashboard.unverifiedListings} />
+      {isEarning && unverifiedListings}
     </>
   );
 }

@@ -8,7 +8,7 @@ import { PhotoImage } from '../common/PhotoImage';
 import { Section } from '../common/Section';
 import { formatListingTitle } from '../ownerListings/draftLabels';
 
-function getNextStep({ status, rejectionReason, missingItems }: OwnerListingSummary): string {
+function formatNextStep({ status, rejectionReason, missingItems }: OwnerListingSummary): string {
   if (status === 'rejected') return `Needs changes: ${rejectionReason}`;
   if (status === 'pending') return 'We are checking this listing.';
   return `Draft. ${missingItems[0]?.message ?? 'It is ready to submit.'}`;
@@ -43,7 +43,7 @@ export function UnverifiedListingsSection({
               variant="small"
               color={listing.status === 'rejected' ? 'danger' : 'textMuted'}
               numberOfLines={2}>
-              {getNextStep(listing)}
+              {formatNextStep(listing)}
             </AppText>
           </ListRow>
         ))}

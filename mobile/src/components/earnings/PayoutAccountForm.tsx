@@ -47,18 +47,21 @@ export function PayoutAccountForm({ banks, currentAccount }: PayoutAccountFormPr
   });
 
   // The owner must see the resolved name before saving. Incomplete input gets field errors instead.
-  const saveButton = (
-    <SubmitButton
-      label={currentAccount ? 'Change account' : 'Save account'}
-      offlineAction="save your account"
-      isLoading={form.formState.isSubmitting}
-      isDisabled={accountNameQuery.isEnabled && !accountNameQuery.data}
-      onPress={handleSubmit}
-    />
+  const footer = (
+    <>
+      <FormErrorNotice control={control} />
+      <SubmitButton
+        label={currentAccount ? 'Change account' : 'Save account'}
+        offlineAction="save your account"
+        isLoading={form.formState.isSubmitting}
+        isDisabled={accountNameQuery.isEnabled && !accountNameQuery.data}
+        onPress={handleSubmit}
+      />
+    </>
   );
 
   return (
-    <ScrollBody footer={saveButton}>
+    <ScrollBody footer={footer}>
       {currentAccount && <BankAccountCard account={currentAccount} />}
       <Notice
         icon="shield-checkmark-outline"
@@ -90,7 +93,6 @@ export function PayoutAccountForm({ banks, currentAccount }: PayoutAccountFormPr
         autoCapitalize="none"
         returnKeyType="done"
       />
-      <FormErrorNotice control={control} />
       <UnsavedChangesGuard control={control} />
     </ScrollBody>
   );

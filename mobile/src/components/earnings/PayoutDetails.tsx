@@ -11,7 +11,7 @@ import { Notice } from '../common/Notice';
 import { ScrollBody } from '../common/ScrollBody';
 import { Section } from '../common/Section';
 import { SubmitButton } from '../common/SubmitButton';
-import { GuestRow } from '../ownerBookings/GuestRow';
+import { BookingSummaryRow } from '../ownerBookings/BookingSummaryRow';
 import { AmountHeadline } from '../transactions/AmountHeadline';
 import { AmountWithStatus } from '../transactions/AmountWithStatus';
 import { PayoutStatusBadge } from '../transactions/StatusBadges';
@@ -57,7 +57,7 @@ export function PayoutDetails({ payout }: { payout: Payout }): ReactElement {
       )}
       <Section title={formatCount(payout.bookings.length, 'booking')}>
         {payout.bookings.map((booking) => (
-          <GuestRow
+          <BookingSummaryRow
             key={booking.id}
             booking={booking}
             listingTitle={booking.listingTitle}

@@ -4,13 +4,16 @@ import { useCreateListingMutation } from '../../api/ownerListings';
 import { useSignInGuard } from '../../hooks/useSignInGuard';
 import { getTypeDefaults } from '../../lib/editorValues';
 import { getErrorMessage } from '../../lib/errors';
+import { useIsSignedIn } from '../../stores/sessionStore';
 import { SubmitButton } from '../common/SubmitButton';
+import { ListingCopyCard } from './ListingCopyCard';
 import { StepLayout } from './StepLayout';
 import { TypeOptions } from './TypeOptions';
 
-/** The first step of a new listing. No draft exists until the owner moves on from it. */
+/** The first step of a new listing. No draft exists until the owner completes it. */
 export function DraftCreator({ onCreate }: { onCreate(listingId: string): void }): ReactElement {
   const createMutation = useCreateListingMutation();
+  const isSignedIn = useIsSignedIn();
   const runSignedIn = useSignInGuard();
   const [type, setType] = useState<ListingType>('shortlet');
 
@@ -33,6 +36,7 @@ export function DraftCreator({ onCreate }: { onCreate(listingId: string): void }
         error={createMutation.error ? getErrorMessage(createMutation.error) : undefined}
         onChange={setType}
       />
+      {isSignedIn && <ListingCopyCard onCreate={onCreate} />}
     </StepLayout>
   );
 }

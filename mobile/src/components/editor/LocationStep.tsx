@@ -1,7 +1,6 @@
-import type { Location } from '@zaure/domain/locations';
+import { calculateDistanceKm, type Location } from '@zaure/domain/locations';
 import type { ReactElement } from 'react';
 import type { ListingForm } from '../../hooks/useListingForm';
-import { calculateDistanceKm } from '../../lib/distance';
 import { Notice } from '../common/Notice';
 import { TextField } from '../common/TextField';
 import { LocationField } from '../locations/LocationField';

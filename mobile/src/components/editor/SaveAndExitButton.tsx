@@ -22,9 +22,11 @@ export function SaveAndExitButton({ form, onExit }: SaveAndExitButtonProps): Rea
   }
 
   async function handlePress(): Promise<void> {
-    if (await trySaveDraft()) showToast('success', 'Draft saved. Find it under Listings.');
-    else
+    if (await trySaveDraft()) {
+      showToast('success', 'Draft saved. Find it under Listings.');
+    } else {
       showToast('info', 'Your changes are kept on this phone. Open the draft later to save them.');
+    }
     onExit();
   }
 

@@ -30,6 +30,8 @@ export function SaveFooter({
 }: SaveFooterProps): ReactElement {
   const isOnline = useIsOnline();
   const [isWarningOpen, setIsWarningOpen] = useState(false);
+  const { input } = parseEdits(form.listing, form.edits, step);
+  const needsReverification = requiresReverification(form.listing, input);
 
   async function saveStep(): Promise<void> {
     setIsWarningOpen(false);
@@ -39,15 +41,14 @@ export function SaveFooter({
       return showErrorToast(error);
     }
     if (form.listing.status !== 'draft' && form.hasChanges(step)) {
-      showToast('success', 'Changes saved.');
+      showToast('success', needsReverification ? 'Saved and sent for checking.' : 'Changes saved.');
     }
     onSave?.();
   }
 
   function handlePress(): void {
     if (!form.validateStep(step)) return onInvalid?.();
-    const { input } = parseEdits(form.listing, form.edits, step);
-    if (requiresReverification(form.listing, input)) setIsWarningOpen(true);
+    if (needsReverification) setIsWarningOpen(true);
     else void saveStep();
   }
 

@@ -10,9 +10,8 @@ import { playSuccessHaptic } from '../../lib/haptics';
 import { showToast } from '../../lib/toasts';
 import { offerPushPermission } from '../../stores/pushOfferStore';
 import { CheckboxRow } from '../common/CheckboxRow';
-import { FormErrorNotice } from '../common/FormErrorNotice';
+import { FormSubmitButton } from '../common/FormSubmitButton';
 import { Notice } from '../common/Notice';
-import { SubmitButton } from '../common/SubmitButton';
 
 interface SubmissionFooterProps {
   form: ListingForm;
@@ -23,7 +22,7 @@ export function SubmissionFooter({ form, onInvalid }: SubmissionFooterProps): Re
   const navigation = useNavigation();
   const submitMutation = useSubmitListingMutation();
   const confirmationForm = useForm({ resolver: yupResolver(submissionInputSchema) });
-  const { control, formState } = confirmationForm;
+  const { control } = confirmationForm;
   const { field, fieldState } = useController({ control, name: 'hasNoExtraFees' });
 
   const handleSubmit = createSubmitHandler(confirmationForm, async (confirmation) => {
@@ -43,16 +42,15 @@ export function SubmissionFooter({ form, onInvalid }: SubmissionFooterProps): Re
   return (
     <>
       {fieldState.error?.message && <Notice tone="danger" message={fieldState.error.message} />}
-      <FormErrorNotice control={control} />
       <CheckboxRow
         label="I will not ask for any agency, legal, caution or inspection fee."
         isChecked={field.value === true}
         onChange={field.onChange}
       />
-      <SubmitButton
+      <FormSubmitButton
+        control={control}
         label={form.listing.status === 'rejected' ? 'Submit again' : 'Submit'}
         offlineAction="submit"
-        isLoading={formState.isSubmitting}
         onPress={form.submissionErrors.length > 0 ? onInvalid : handleSubmit}
       />
     </>

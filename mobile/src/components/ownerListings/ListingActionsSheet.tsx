@@ -1,16 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import type { OwnerListing, OwnerListingSummary } from '@zaure/domain/listingDrafts';
-import { useState, type ReactElement } from 'react';
-import { useListingActionMutation } from '../../api/ownerListings';
+import type { ReactElement } from 'react';
+import {
+  useDeleteDraftMutation,
+  useDuplicateListingMutation,
+  useListingActionMutation,
+} from '../../api/ownerListings';
+import { useMutationSheet } from '../../hooks/useMutationSheet';
 import { showErrorToast, showToast } from '../../lib/toasts';
+import { ConfirmationSheet } from '../common/ConfirmationSheet';
 import { Menu } from '../common/Menu';
 import { OfflineHint } from '../common/OfflineHint';
 import { Sheet } from '../common/Sheet';
-import { DeleteDraftSheet, PauseListingSheet } from './ConfirmationSheets';
 import { formatListingTitle } from './draftLabels';
 import { ListingActionRow } from './ListingActionRow';
-
-type Confirmation = 'pause' | 'delete';
+import { OwnerListingRow } from './OwnerListingRow';
 
 interface ListingActionsSheetProps {
   listing: OwnerListingSummary;
@@ -24,43 +28,59 @@ export function ListingActionsSheet({
   onClose,
 }: ListingActionsSheetProps): ReactElement {
   const navigation = useNavigation();
-  const duplicateMutation = useListingActionMutation('duplicate');
-  const [confirmation, setConfirmation] = useState<Confirmation>();
-  const closeConfirmation = (): void => setConfirmation(undefined);
+  const duplicateMutation = useDuplicateListingMutation();
+  const pauseMutation = useListingActionMutation('pause');
+  const deleteMutation = useDeleteDraftMutation();
+  const pauseSheet = useMutationSheet(pauseMutation);
+  const deleteSheet = useMutationSheet(deleteMutation);
+  const title = formatListingTitle(listing);
 
-  function openConfirmation(nextConfirmation: Confirmation): void {
+  function replaceSheet(nextSheet: { open(): void }): void {
     onClose();
-    setConfirmation(nextConfirmation);
+    nextSheet.open();
   }
 
-  function handleDuplicated(draft: OwnerListing): void {
+  function handleDuplicateSuccess(draft: OwnerListing): void {
     onClose();
     showToast('success', 'Copy saved as a draft.');
     navigation.navigate('ListingEditor', { listingId: draft.id });
   }
 
+  function duplicateListing(): void {
+    duplicateMutation.mutate(
+      { listingId: listing.id, shouldCopyPhotos: true },
+      { onSuccess: handleDuplicateSuccess, onError: showErrorToast }
+    );
+  }
+
+  function handlePauseSuccess(): void {
+    pauseSheet.close();
+    showToast('success', 'Listing paused.');
+  }
+
+  function handleDeleteSuccess(): void {
+    deleteSheet.close();
+    showToast('success', 'Draft deleted.');
+  }
+
   return (
     <>
-      <Sheet isOpen={isOpen} onClose={onClose} title={formatListingTitle(listing)}>
+      <Sheet isOpen={isOpen} onClose={onClose} title="More options">
+        <OwnerListingRow listing={listing} />
         <Menu>
           <ListingActionRow
             icon="copy-outline"
             title="Duplicate"
             subtitle="Start a draft with the same details and photos"
             isLoading={duplicateMutation.isPending}
-            onPress={() =>
-              duplicateMutation.mutate(listing.id, {
-                onSuccess: handleDuplicated,
-                onError: showErrorToast,
-              })
-            }
+            onPress={duplicateListing}
           />
           {listing.status === 'verified' && (
             <ListingActionRow
               icon="pause-circle-outline"
               title="Pause"
               subtitle="Stop taking new bookings for now"
-              onPress={() => openConfirmation('pause')}
+              onPress={() => replaceSheet(pauseSheet)}
             />
           )}
           {listing.status === 'draft' && (
@@ -69,21 +89,27 @@ export function ListingActionsSheet({
               icon="trash-outline"
               title="Delete"
               subtitle="Remove this draft and its photos"
-              onPress={() => openConfirmation('delete')}
+              onPress={() => replaceSheet(deleteSheet)}
             />
           )}
         </Menu>
         <OfflineHint action="change this listing" />
       </Sheet>
-      <PauseListingSheet
-        listing={listing}
-        isOpen={confirmation === 'pause'}
-        onClose={closeConfirmation}
+      <ConfirmationSheet
+        {...pauseSheet.props}
+        variant="primary"
+        title="Pause this listing?"
+        message={`Tenants will not find or book “${title}” until you resume it. The bookings it already has will go ahead.`}
+        confirmLabel="Pause listing"
+        onConfirm={() => pauseMutation.mutate(listing.id, { onSuccess: handlePauseSuccess })}
       />
-      <DeleteDraftSheet
-        listing={listing}
-        isOpen={confirmation === 'delete'}
-        onClose={closeConfirmation}
+      <ConfirmationSheet
+        {...deleteSheet.props}
+        title="Delete this draft?"
+        message={`“${title}” and its photos will be deleted. You cannot undo this.`}
+        confirmLabel="Delete draft"
+        cancelLabel="Keep draft"
+        onConfirm={() => deleteMutation.mutate(listing.id, { onSuccess: handleDeleteSuccess })}
       />
     </>
   );

@@ -15,6 +15,7 @@ import { ListingStatusBadge } from './ListingStatusBadge';
 import { ListingStatusNotice } from './ListingStatusNotice';
 import { OwnerPrice } from './OwnerPrice';
 import { ResumeButton } from './ResumeButton';
+import { UploadsNotice } from './UploadsNotice';
 
 const EDIT_LABELS: Partial<Record<ListingStatus, string>> = {
   draft: 'Finish listing',
@@ -56,6 +57,7 @@ export function OwnerListingCard({ listing, onOpenActions }: OwnerListingCardPro
         </View>
       </ListRow>
       <ListingStatusNotice listing={listing} />
+      <UploadsNotice listingId={listing.id} />
       {listing.status === 'paused' && <ResumeButton key={listing.id} listingId={listing.id} />}
       <View className="flex-row items-center gap-2">
         <PillButton

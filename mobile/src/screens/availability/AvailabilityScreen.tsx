@@ -1,11 +1,13 @@
-import { CommonActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
 import { useOwnerListingQuery } from '../../api/ownerListings';
 import { AvailabilityEditor } from '../../components/availability/AvailabilityEditor';
 import { ListingSwitcher } from '../../components/availability/ListingSwitcher';
+import { getMonthStart } from '../../components/calendar/MonthCalendar';
 import { QueryFallback } from '../../components/common/QueryFallback';
 import { SkeletonBlock, SkeletonGroup, SkeletonRow } from '../../components/common/Skeletons';
 import { StackHeader } from '../../components/common/StackHeader';
+import { getToday } from '../../lib/clock';
 
 function AvailabilitySkeleton(): ReactElement {
   return (
@@ -20,13 +22,10 @@ function AvailabilitySkeleton(): ReactElement {
 export function AvailabilityScreen({
   route,
 }: StaticScreenProps<{ listingId: string }>): ReactElement {
-  const navigation = useNavigation();
+  // The visible month stays when the owner switches to another listing.
+  const [month, setMonth] = useState(getMonthStart(getToday()));
   const listingQuery = useOwnerListingQuery(route.params.listingId);
   const listing = listingQuery.data;
-
-  function switchListing(listingId: string): void {
-    navigation.dispatch(CommonActions.setParams({ listingId }));
-  }
 
   return (
     <>
@@ -35,7 +34,9 @@ export function AvailabilityScreen({
         <AvailabilityEditor
           key={listing.id}
           listingId={listing.id}
-          header={<ListingSwitcher listing={listing} onChange={switchListing} />}
+          month={month}
+          onMonthChange={setMonth}
+          header={<ListingSwitcher listing={listing} />}
         />
       ) : (
         <QueryFallback query={listingQuery} skeleton={<AvailabilitySkeleton />} />

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { OWNER_RESPONSE_HOURS, type Booking } from '@zaure/domain/bookings';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useBookingsQuery } from '../../api/bookings';
+import { useDashboardQuery } from '../../api/dashboard';
 import { BOOKING_SEGMENT_LABELS } from '../../components/bookings/bookingLabels';
 import { BookingListItem } from '../../components/bookings/BookingListItem';
 import { EmptyView, type EmptyViewProps } from '../../components/common/EmptyView';
@@ -41,7 +42,11 @@ function renderBooking(booking: Booking): ReactElement {
 
 export function OwnerBookingsScreen(): ReactElement {
   const navigation = useNavigation();
-  const segment = useOwnerSegment();
+  const requestCount = useDashboardQuery().data?.requests.count;
+  // Short-lets and hotels get no requests, so their owners' Pending segment is always empty.
+  const [initialSegment] = useState<OwnerSegment>(requestCount === 0 ? 'confirmed' : 'pending');
+  const segment = useOwnerSegment() ?? initialSegment;
+  const countSuffix = requestCount ? ` (${requestCount})` : '';
   const bookingsQuery = useBookingsQuery('owner', segment);
   const defaultAction = {
     label: 'See your listings',
@@ -55,7 +60,10 @@ export function OwnerBookingsScreen(): ReactElement {
         segments={{
           label: 'Bookings to show',
           options: OWNER_SEGMENTS,
-          optionLabels: BOOKING_SEGMENT_LABELS,
+          optionLabels: {
+            ...BOOKING_SEGMENT_LABELS,
+            pending: BOOKING_SEGMENT_LABELS.pending + countSuffix,
+          },
           value: segment,
           onChange: setOwnerSegment,
         }}

@@ -10,7 +10,7 @@ import {
   CALENDAR_SOURCES,
   type CalendarSource,
 } from '../../components/calendarSync/calendarSources';
-import { describeBlockedNights } from '../../components/calendarSync/feedLabels';
+import { formatBlockedNights } from '../../components/calendarSync/feedLabels';
 import { Chip } from '../../components/common/Chip';
 import { FormScreenLayout } from '../../components/common/FormScreenLayout';
 import { FormTextField } from '../../components/common/FormTextField';
@@ -33,7 +33,7 @@ export function CalendarFeedFormScreen({
 
   const handleSubmit = createSubmitHandler(form, async (input) => {
     const feed = await addMutation.mutateAsync(input);
-    completeForm(`Calendar added. ${describeBlockedNights(feed)}.`);
+    completeForm(`Calendar added. ${formatBlockedNights(feed)}.`);
   });
 
   function selectSource(source: CalendarSource): void {

@@ -1,4 +1,4 @@
-import { CommonActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { canSyncCalendar } from '@zaure/domain/calendarSync';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -27,14 +27,10 @@ function CalendarSyncBody({ listingId }: { listingId: string }): ReactElement {
   const listing = listingQuery.data;
   if (!listing) return <QueryFallback query={listingQuery} skeleton={<CardListSkeleton />} />;
 
-  const header = (
-    <ListingSwitcher
-      listing={listing}
-      onChange={(id) => navigation.dispatch(CommonActions.setParams({ listingId: id }))}
-    />
-  );
-  if (canSyncCalendar(listing))
+  const header = <ListingSwitcher listing={listing} />;
+  if (canSyncCalendar(listing)) {
     return <CalendarSyncContent listingId={listingId} header={header} />;
+  }
 
   return (
     <>

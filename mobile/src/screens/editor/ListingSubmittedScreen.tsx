@@ -1,25 +1,31 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { usePayoutAccountQuery } from '../../api/payoutAccount';
 import { AppText } from '../../components/common/AppText';
 import { IconIllustration } from '../../components/common/IconIllustration';
 import { Menu, MenuRow } from '../../components/common/Menu';
 import { PillButton } from '../../components/common/PillButton';
+import { PopInView } from '../../components/common/PopInView';
 import { ScrollBody } from '../../components/common/ScrollBody';
 import { Section } from '../../components/common/Section';
 import { StackHeader } from '../../components/common/StackHeader';
+import { UploadsNotice } from '../../components/ownerListings/UploadsNotice';
 
 export function ListingSubmittedScreen({
   route,
 }: StaticScreenProps<{ listingId: string }>): ReactElement {
   const navigation = useNavigation();
+  const needsPayoutAccount = usePayoutAccountQuery().data?.account === null;
 
   return (
     <>
       <StackHeader title="Listing submitted" />
       <ScrollBody footer={<PillButton label="Done" onPress={navigation.goBack} />}>
         <View className="items-center gap-2 py-4">
-          <IconIllustration icon="shield-checkmark" />
+          <PopInView>
+            <IconIllustration icon="shield-checkmark" />
+          </PopInView>
           <AppText role="heading" variant="title" className="pt-3 text-center">
             Sent for verification
           </AppText>
@@ -28,8 +34,17 @@ export function ListingSubmittedScreen({
             can find and book it.
           </AppText>
         </View>
+        <UploadsNotice listingId={route.params.listingId} />
         <Section title="While you wait">
           <Menu>
+            {needsPayoutAccount && (
+              <MenuRow
+                icon="wallet-outline"
+                title="Add your bank account"
+                subtitle="Where we send your payouts"
+                onPress={() => navigation.navigate('PayoutAccount')}
+              />
+            )}
             <MenuRow
               icon="calendar-outline"
               title="Set your calendar"
@@ -37,10 +52,10 @@ export function ListingSubmittedScreen({
               onPress={() => navigation.navigate('Availability', route.params)}
             />
             <MenuRow
-              icon="wallet-outline"
-              title="Check your bank account"
-              subtitle="Where we send your payouts"
-              onPress={() => navigation.navigate('PayoutAccount')}
+              icon="add-circle-outline"
+              title="List another place"
+              subtitle="Start afresh, or copy this one"
+              onPress={() => navigation.dispatch(StackActions.replace('ListingEditor', {}))}
             />
           </Menu>
         </Section>

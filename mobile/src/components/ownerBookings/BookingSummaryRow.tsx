@@ -6,7 +6,7 @@ import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { ListRow, type ListRowProps } from '../common/ListRow';
 
-interface GuestRowProps extends Pick<ListRowProps, 'trailing'> {
+interface BookingSummaryRowProps extends Pick<ListRowProps, 'trailing'> {
   booking: BookingSummary;
   /** For a list that spans several listings. */
   listingTitle?: string;
@@ -15,13 +15,13 @@ interface GuestRowProps extends Pick<ListRowProps, 'trailing'> {
   onOpenBooking(bookingId: string): void;
 }
 
-export function GuestRow({
+export function BookingSummaryRow({
   booking,
   listingTitle,
   isAvatarShown = true,
   onOpenBooking,
   ...rowProps
-}: GuestRowProps): ReactElement {
+}: BookingSummaryRowProps): ReactElement {
   return (
     <ListRow
       {...rowProps}

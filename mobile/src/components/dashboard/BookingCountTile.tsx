@@ -7,9 +7,9 @@ import { Card } from '../common/Card';
 import { IconCircle, type IconCircleProps } from '../common/IconCircle';
 import { PillButton } from '../common/PillButton';
 import { Sheet } from '../common/Sheet';
-import { GuestRow } from '../ownerBookings/GuestRow';
+import { BookingSummaryRow } from '../ownerBookings/BookingSummaryRow';
 
-interface GuestCountTileProps extends IconCircleProps {
+interface BookingCountTileProps extends IconCircleProps {
   title: string;
   emptyMessage: string;
   group: BookingGroup;
@@ -17,13 +17,13 @@ interface GuestCountTileProps extends IconCircleProps {
 }
 
 /** Counts today's arrivals or departures, and opens a sheet that lists them. */
-export function GuestCountTile({
+export function BookingCountTile({
   title,
   emptyMessage,
   group,
   onSeeAll,
   ...iconProps
-}: GuestCountTileProps): ReactElement {
+}: BookingCountTileProps): ReactElement {
   const navigation = useNavigation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
@@ -51,7 +51,7 @@ export function GuestCountTile({
       <Sheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} title={title}>
         {group.count === 0 && <AppText color="textMuted">{emptyMessage}</AppText>}
         {group.bookings.map((booking) => (
-          <GuestRow
+          <BookingSummaryRow
             key={booking.id}
             booking={booking}
             listingTitle={booking.listing.title}

@@ -4,12 +4,15 @@ import { Section } from '../common/Section';
 import { TextButton } from '../common/TextButton';
 import { BookingRequestCard } from '../ownerBookings/BookingRequestCard';
 
-interface RequestsSectionProps {
+interface BookingRequestsSectionProps {
   requests: BookingGroup;
   onSeeAll(): void;
 }
 
-export function RequestsSection({ requests, onSeeAll }: RequestsSectionProps): ReactElement | null {
+export function BookingRequestsSection({
+  requests,
+  onSeeAll,
+}: BookingRequestsSectionProps): ReactElement | null {
   const { count, bookings } = requests;
   if (count === 0) return null;
 
