@@ -88,7 +88,10 @@ describe('PDF', () => {
 
   test.each([
     ['Ọláyẹmí Ṣóyínká', 'Tenant Ọláyẹmí Ṣóyínká'],
-    ['Ɗanjuma Ƙasimu', 'Tenant Ɗanjuma Kasimu'],
+    ['Ɗanjuma Ƙasimu', 'Tenant Ɗanjuma Ƙasimu'],
+    ['Ɓello Ɗanƙwairo', 'Tenant Ɓello Ɗanƙwairo'],
+    ['محمد موسى', 'Tenant محمد موسى'],
+    ['Wei 王', 'Tenant Wei \ufffd'],
     ['Amaka 👩🏾‍💻 Obi 🇳🇬', 'Tenant Amaka Obi'],
   ])('prints the name %s with no missing glyph', async (displayName, expectedLine) => {
     const tenant = await signUpTenant({ displayName });

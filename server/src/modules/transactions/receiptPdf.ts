@@ -7,18 +7,9 @@ import {
   RECEIPT_WARNINGS,
   type Receipt,
 } from '@zaure/domain/receipts';
-import { readFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 import PdfDocument from 'pdfkit';
-
-function readFont(weight: string): Buffer {
-  const specifier = `@expo-google-fonts/nunito/${weight}/Nunito_${weight}.ttf`;
-  return readFileSync(createRequire(import.meta.url).resolve(specifier));
-}
-
-// The standard PDF fonts have no ₦ and no Yoruba or Igbo letters.
-const FONTS = { regular: readFont('500Medium'), bold: readFont('800ExtraBold') };
+import { applyFont, BOLD_FONT, REGULAR_FONT, toPrintableText } from './receiptFonts';
 
 const COLORS = {
   text: '#0F172A',
@@ -41,24 +32,6 @@ const BANNER_HEIGHT = 96;
 const VALUE_OFFSET = 110;
 const LINE_GAP = 9;
 
-const EMOJI_PATTERN =
-  /\p{Extended_Pictographic}|\p{Emoji_Modifier}|\p{Regional_Indicator}|\u200d|\ufe0f/gu;
-
-/**
- * Replaces characters that Nunito lacks and would print as boxes: emoji, the Hausa Ƙ, and the
- * precomposed Yoruba Ǹ and Ḿ, which it can draw as a letter with a combining mark.
- */
-function toPrintableText(text: string): string {
-  return text
-    .normalize()
-    .replace(EMOJI_PATTERN, '')
-    .replaceAll('Ƙ', 'K')
-    .replaceAll('ƙ', 'k')
-    .replace(/[ǸǹḾḿ]/g, (letter) => letter.normalize('NFD'))
-    .replace(/\s+/g, ' ')
-    .trim();
-}
-
 function drawBanner(document: PDFKit.PDFDocument): void {
   const gradient = document
     .linearGradient(0, 0, PAGE_WIDTH, 0)
@@ -72,15 +45,18 @@ function drawBanner(document: PDFKit.PDFDocument): void {
     .path(LOGO_PATH)
     .fill(COLORS.text)
     .restore();
-  document.font('bold').fillColor(COLORS.text);
+  applyFont(document, BOLD_FONT).fillColor(COLORS.text);
   document.fontSize(24).text('Zaure', MARGIN + 36, 32);
   document.fontSize(16).text('Receipt', MARGIN, 38, { align: 'right' });
 }
 
 function drawHeadline(document: PDFKit.PDFDocument, receipt: Receipt): void {
-  document.font('regular').fontSize(12).fillColor(COLORS.textMuted);
+  applyFont(document, REGULAR_FONT).fontSize(12).fillColor(COLORS.textMuted);
   document.text(`Reference ${receipt.reference}`, MARGIN, BANNER_HEIGHT + 36);
-  document.font('bold').fontSize(32).fillColor(COLORS.text).text(formatNaira(receipt.totalKobo));
+  applyFont(document, BOLD_FONT)
+    .fontSize(32)
+    .fillColor(COLORS.text)
+    .text(formatNaira(receipt.totalKobo));
 
   const warning = RECEIPT_WARNINGS[receipt.bookingStatus];
   if (warning) document.fontSize(12).fillColor(COLORS.warning).text(warning);
@@ -92,13 +68,19 @@ function drawDivider(document: PDFKit.PDFDocument): void {
 }
 
 function drawLine(document: PDFKit.PDFDocument, { label, value, isTotal }: ValueLine): void {
-  const top = document.y;
-  document.fontSize(isTotal ? 15 : 12);
-  document.font(isTotal ? 'bold' : 'regular').fillColor(isTotal ? COLORS.text : COLORS.textMuted);
-  document.text(label, MARGIN, top);
-  document.font('bold').fillColor(isTotal ? COLORS.brand : COLORS.text);
-  document.text(toPrintableText(value), MARGIN + VALUE_OFFSET, top, { align: 'right' });
-  document.y += LINE_GAP;
+  const { text, font } = toPrintableText(value);
+  const fontSize = isTotal ? 15 : 12;
+  // The label and the value share a baseline, since their fonts can differ in ascent.
+  const baselineY = document.y + fontSize;
+
+  applyFont(document, isTotal ? BOLD_FONT : REGULAR_FONT)
+    .fontSize(fontSize)
+    .fillColor(isTotal ? COLORS.text : COLORS.textMuted)
+    .text(label, MARGIN, baselineY, { baseline: 'alphabetic' });
+  applyFont(document, font)
+    .fillColor(isTotal ? COLORS.brand : COLORS.text)
+    .text(text, MARGIN + VALUE_OFFSET, baselineY, { baseline: 'alphabetic', align: 'right' });
+  document.y += LINE_GAP - fontSize;
 }
 
 export function renderReceiptPdf(receipt: Receipt): Promise<Buffer> {
@@ -108,7 +90,6 @@ export function renderReceiptPdf(receipt: Receipt): Promise<Buffer> {
     lang: 'en-NG',
     info: { Title: `Zaure receipt ${receipt.reference}`, Author: 'Zaure' },
   });
-  document.registerFont('regular', FONTS.regular).registerFont('bold', FONTS.bold);
 
   drawBanner(document);
   drawHeadline(document, receipt);
@@ -117,7 +98,7 @@ export function renderReceiptPdf(receipt: Receipt): Promise<Buffer> {
     lines.forEach((line) => drawLine(document, line));
   }
   drawDivider(document);
-  document.font('regular').fontSize(10).fillColor(COLORS.textMuted);
+  applyFont(document, REGULAR_FONT).fontSize(10).fillColor(COLORS.textMuted);
   document.text(RECEIPT_FOOTNOTE, MARGIN).text(`Payment reference ${receipt.providerRef}`);
 
   document.end();
