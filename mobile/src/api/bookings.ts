@@ -86,19 +86,26 @@ export function useBookingQuery(bookingId: string): UseQueryResult<Booking> {
 }
 
 function useBookingMutation<Input>(url: string): UseMutationResult<Booking, Error, Input> {
-  return useMutation({
+  const mutation = useMutation({
     mutationFn: (input: Input) => sendRequest<Booking>('POST', url, { data: input ?? {} }),
     onSuccess: (booking) => {
       queryClient.setQueryData(getBookingQueryKey(booking.id), booking);
       void invalidateBookingResources();
     },
-    // A refusal means that the cached price, dates or status are stale. It shows with their new values.
-    onError: async (error) => {
-      // The refetched status can unmount the sheet that would show this error.
-      if (hasErrorCode(error, 'invalid_transition')) showErrorToast(error);
-      if (!hasErrorCode(error, 'unreachable')) await invalidateBookingResources();
-    },
+    onError: handleError,
   });
+
+  async function handleError(error: Error): Promise<void> {
+    if (hasErrorCode(error, 'unreachable')) return;
+    // A refusal means that the cached price, dates or status are stale.
+    await invalidateBookingResources();
+    if (!hasErrorCode(error, 'invalid_transition')) return;
+    // The new status can unmount the sheet that shows mutation.error, so a toast replaces it.
+    mutation.reset();
+    showErrorToast(error);
+  }
+
+  return mutation;
 }
 
 /** Creates the booking with its hold on the dates. */

@@ -20,7 +20,7 @@ export const CHAT_REFETCH_INTERVAL_MS = 30_000;
 const INBOX_KEY = ['conversations', 'inbox'];
 const INBOX_LIST_KEY = [...INBOX_KEY, 'list'];
 
-function getConversationKey(conversationId: string): QueryKey {
+function getConversationQueryKey(conversationId: string): QueryKey {
   return ['conversations', 'detail', conversationId];
 }
 
@@ -64,7 +64,7 @@ export function findCachedConversation(conversationId: string): Conversation | u
 
 export function useConversationQuery(conversationId: string): UseQueryResult<Conversation> {
   return useQuery({
-    queryKey: getConversationKey(conversationId),
+    queryKey: getConversationQueryKey(conversationId),
     queryFn: ({ signal }) =>
       sendRequest<Conversation>('GET', `/conversations/${conversationId}`, { signal }),
     initialData: () => findCachedConversation(conversationId),
@@ -82,7 +82,7 @@ export function useStartConversationMutation(): UseMutationResult<
   return useMutation({
     mutationFn: (input) => sendRequest<Conversation>('POST', '/conversations', { data: input }),
     onSuccess: (conversation) =>
-      queryClient.setQueryData(getConversationKey(conversation.id), conversation),
+      queryClient.setQueryData(getConversationQueryKey(conversation.id), conversation),
     onError: (error) => showErrorToast(error),
   });
 }

@@ -40,11 +40,11 @@ const SUCCESS_MESSAGES: Record<InspectionAction, string> = {
   cancel: 'Inspection cancelled.',
 };
 
-function getDetailQueryKey(inspectionId: string): QueryKey {
+function getInspectionQueryKey(inspectionId: string): QueryKey {
   return ['inspections', 'detail', inspectionId];
 }
 
-function getLatestQueryKey(key: Partial<InspectionKey>): QueryKey {
+function getLatestInspectionQueryKey(key: Partial<InspectionKey>): QueryKey {
   return ['inspections', 'latest', key];
 }
 
@@ -60,7 +60,7 @@ function findCachedInspection(inspectionId: string): Inspection | undefined {
 
 export function useInspectionQuery(inspectionId: string): UseQueryResult<Inspection> {
   return useQuery({
-    queryKey: getDetailQueryKey(inspectionId),
+    queryKey: getInspectionQueryKey(inspectionId),
     queryFn: ({ signal }) =>
       sendRequest<Inspection>('GET', `/inspections/${inspectionId}`, { signal }),
     // initialData makes the address readable offline when this query was never fetched.
@@ -75,7 +75,7 @@ export function useLatestInspectionQuery(
   key: Partial<InspectionKey>
 ): UseQueryResult<LatestInspection> {
   return useQuery({
-    queryKey: getLatestQueryKey(key),
+    queryKey: getLatestInspectionQueryKey(key),
     queryFn: ({ signal }) =>
       sendRequest<LatestInspection>('GET', '/inspections/latest', { params: key, signal }),
     enabled: Boolean(key.listingId && key.tenantId),
@@ -105,8 +105,8 @@ function invalidateInspections({ listingId }: ListingEvent): void {
 
 function cacheInspection(inspection: Inspection): void {
   const key: InspectionKey = { listingId: inspection.listing.id, tenantId: inspection.tenant.id };
-  queryClient.setQueryData(getDetailQueryKey(inspection.id), inspection);
-  queryClient.setQueryData<LatestInspection>(getLatestQueryKey(key), { inspection });
+  queryClient.setQueryData(getInspectionQueryKey(inspection.id), inspection);
+  queryClient.setQueryData<LatestInspection>(getLatestInspectionQueryKey(key), { inspection });
   invalidateInspections(key);
 }
 

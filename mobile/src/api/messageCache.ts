@@ -9,7 +9,7 @@ type MessageHistory = InfiniteData<Page<Message>>;
 // A refetch requests every cached page again.
 const RETAINED_PAGE_COUNT = 2;
 
-export function getMessagesKey(conversationId: string): QueryKey {
+export function getMessagesQueryKey(conversationId: string): QueryKey {
   return ['conversations', 'messages', conversationId];
 }
 
@@ -18,7 +18,7 @@ function updatePages(
   conversationId: string,
   getNextPages: (pages: Page<Message>[]) => Page<Message>[]
 ): void {
-  const queryKey = getMessagesKey(conversationId);
+  const queryKey = getMessagesQueryKey(conversationId);
 
   function applyUpdate(): void {
     queryClient.setQueryData<MessageHistory>(
@@ -65,7 +65,7 @@ export function cacheReadReceipt(receipt: ReadReceipt): void {
 
 export function evictOlderMessages(conversationId: string): void {
   queryClient.setQueryData<MessageHistory>(
-    getMessagesKey(conversationId),
+    getMessagesQueryKey(conversationId),
     (history) =>
       history && {
         pages: history.pages.slice(0, RETAINED_PAGE_COUNT),
@@ -76,6 +76,6 @@ export function evictOlderMessages(conversationId: string): void {
 
 /** Newest first. */
 export function listCachedMessages(conversationId: string): Message[] {
-  const history = queryClient.getQueryData<MessageHistory>(getMessagesKey(conversationId));
+  const history = queryClient.getQueryData<MessageHistory>(getMessagesQueryKey(conversationId));
   return listLoadedItems(history);
 }

@@ -4,7 +4,12 @@ import { useEffect } from 'react';
 import { getSession } from '../stores/sessionStore';
 import { CHAT_REFETCH_INTERVAL_MS, invalidateInbox, useInboxQuery } from './conversations';
 import { sendRequest } from './httpClient';
-import { cacheMessage, cacheReadReceipt, evictOlderMessages, getMessagesKey } from './messageCache';
+import {
+  cacheMessage,
+  cacheReadReceipt,
+  evictOlderMessages,
+  getMessagesQueryKey,
+} from './messageCache';
 import { usePagedQuery, type PagedQuery } from './pagination';
 import { invalidateResources } from './queryClient';
 import { useConnectedSocket } from './socket';
@@ -16,7 +21,7 @@ export function useMessagesQuery(conversationId: string): PagedQuery<Page<Messag
   useEffect(() => () => evictOlderMessages(conversationId), [conversationId]);
 
   return usePagedQuery({
-    queryKey: getMessagesKey(conversationId),
+    queryKey: getMessagesQueryKey(conversationId),
     url: `/conversations/${conversationId}/messages`,
     params: { limit: MESSAGE_PAGE_SIZE },
     refetchInterval: CHAT_REFETCH_INTERVAL_MS,

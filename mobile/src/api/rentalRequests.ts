@@ -22,7 +22,7 @@ import { invalidateResources, queryClient } from './queryClient';
 
 const LIST_KEY = ['rentalRequests', 'list'];
 
-function getDetailKey(rentalRequestId: string): QueryKey {
+function getRentalRequestQueryKey(rentalRequestId: string): QueryKey {
   return ['rentalRequests', 'detail', rentalRequestId];
 }
 
@@ -34,7 +34,7 @@ function findListedRequest(rentalRequestId: string): RentalRequest | undefined {
 }
 
 function cacheRentalRequest(rentalRequest: RentalRequest): void {
-  queryClient.setQueryData(getDetailKey(rentalRequest.id), rentalRequest);
+  queryClient.setQueryData(getRentalRequestQueryKey(rentalRequest.id), rentalRequest);
   void invalidateResources('rentalRequests');
 }
 
@@ -68,7 +68,7 @@ export function useRentalDemandQuery(): UseQueryResult<RentalDemand> {
 /** Starts with the item of a mounted list, so every listed request also opens offline. */
 export function useRentalRequestQuery(rentalRequestId: string): UseQueryResult<RentalRequest> {
   return useQuery({
-    queryKey: getDetailKey(rentalRequestId),
+    queryKey: getRentalRequestQueryKey(rentalRequestId),
     queryFn: ({ signal }) =>
       sendRequest<RentalRequest>('GET', `/rental-requests/${rentalRequestId}`, { signal }),
     initialData: () => findListedRequest(rentalRequestId),

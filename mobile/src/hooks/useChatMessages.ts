@@ -4,14 +4,14 @@ import type { ChatMessage } from '../lib/chatMessages';
 import { hasFailed, useQueuedMessages, type QueuedMessage } from '../stores/outboxStore';
 import { useCurrentUser } from '../stores/sessionStore';
 
-function convertStoredMessage(message: Message, viewerId: string): ChatMessage {
+function toStoredChatMessage(message: Message, viewerId: string): ChatMessage {
   const { id, senderId, clientId, body, sentAt, readAt } = message;
   const key = `${senderId}:${clientId}`;
   if (senderId !== viewerId) return { key, id, body, sentAt, isOwn: false };
   return { key, id, body, sentAt, isOwn: true, status: readAt ? 'read' : 'sent' };
 }
 
-function convertQueue(queue: QueuedMessage[], viewerId: string): ChatMessage[] {
+function toQueuedChatMessages(queue: QueuedMessage[], viewerId: string): ChatMessage[] {
   const pendingStatus = queue.some(hasFailed) ? 'waiting' : 'sending';
   return queue.map((message) => ({
     key: `${viewerId}:${message.clientId}`,
@@ -29,10 +29,10 @@ export function useChatMessages(conversationId: string, storedMessages: Message[
 
   return useMemo(() => {
     if (!viewerId) return [];
-    const stored = storedMessages.map((message) => convertStoredMessage(message, viewerId));
+    const stored = storedMessages.map((message) => toStoredChatMessage(message, viewerId));
     // After a lost acknowledgement, a message is stored and still queued.
     const storedKeys = new Set(stored.map(({ key }) => key));
-    const queued = convertQueue(queue, viewerId).filter(({ key }) => !storedKeys.has(key));
+    const queued = toQueuedChatMessages(queue, viewerId).filter(({ key }) => !storedKeys.has(key));
     return [...queued.reverse(), ...stored];
   }, [storedMessages, queue, viewerId]);
 }

@@ -11,8 +11,8 @@ import {
   isInspectionOpen,
   type InspectionAction,
 } from '@zaure/domain/inspectionTransitions';
-import { useCurrentUser } from '../stores/sessionStore';
 import { useCurrentTime } from './useCurrentTime';
+import { useViewerRole } from './useViewerRole';
 
 export const INSPECTION_UPDATE_INTERVAL_MS = 30_000;
 
@@ -27,7 +27,7 @@ export interface InspectionState {
 
 export function useInspectionState(inspection: Inspection): InspectionState {
   const now = useCurrentTime(INSPECTION_UPDATE_INTERVAL_MS);
-  const role = useCurrentUser()?.id === inspection.owner.id ? 'owner' : 'tenant';
+  const role = useViewerRole(inspection);
   const status = getCurrentStatus(inspection, now);
 
   return {

@@ -1,7 +1,7 @@
 import type { PublicUser } from '@zaure/domain/accounts';
 import type { Conversation } from '@zaure/domain/messages';
-import { useCurrentUser } from '../stores/sessionStore';
+import { useViewerRole } from './useViewerRole';
 
-export function useOtherParticipant({ tenant, owner }: Conversation): PublicUser {
-  return useCurrentUser()?.id === tenant.id ? owner : tenant;
+export function useOtherParticipant(conversation: Conversation): PublicUser {
+  return useViewerRole(conversation) === 'tenant' ? conversation.owner : conversation.tenant;
 }

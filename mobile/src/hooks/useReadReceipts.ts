@@ -21,8 +21,7 @@ export function useReadReceipts({ data, dataUpdatedAt }: PagedQuery<Page<Message
   // dataUpdatedAt changes with every refetch, which repeats a receipt that failed.
   useEffect(() => {
     if (!canReport || !newestUnread) return;
-    void Promise.allSettled([
-      sendReadReceipt(newestUnread.conversationId, newestUnread.sequenceNumber),
-    ]);
+    const { conversationId, sequenceNumber } = newestUnread;
+    sendReadReceipt(conversationId, sequenceNumber).catch(() => undefined);
   }, [canReport, newestUnread, dataUpdatedAt]);
 }

@@ -10,7 +10,9 @@ export function useUnsentConversations(listedConversations: Conversation[]): Con
     useShallow(({ queue }) => queue.map((message) => message.conversationId))
   );
   const draftIds = useMessageDraftsStore(
-    useShallow((state) => Object.keys(state.draftsByConversationId))
+    useShallow(({ draftsByConversationId: drafts }) =>
+      Object.keys(drafts).filter((id) => drafts[id]?.trim() !== '')
+    )
   );
 
   return [...new Set([...queuedIds, ...draftIds])]

@@ -1,15 +1,11 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { Booking } from '@zaure/domain/bookings';
-import { formatNaira } from '@zaure/domain/money';
 import { useEffect, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useViewerRole } from '../../hooks/useViewerRole';
 import { playSuccessHaptic } from '../../lib/haptics';
 import { offerPushPermission } from '../../stores/pushOfferStore';
-import { useCurrentUser } from '../../stores/sessionStore';
-import { PillButton } from '../common/PillButton';
-import { BookingMessageButton } from '../messages/MessageButtons';
-import { BookingRequestActions } from '../ownerBookings/BookingRequestActions';
 import { PaymentSheet } from '../payments/PaymentSheet';
+import { BookingActions } from './BookingActions';
 import { BookingDetails } from './BookingDetails';
 import { BookingHero } from './BookingHero';
 import { BookingLayout, type ExitAction } from './BookingLayout';
@@ -24,8 +20,8 @@ interface BookingContentProps {
 
 export function BookingContent({ booking, onRefresh }: BookingContentProps): ReactElement {
   const navigation = useNavigation();
-  const viewerRole = useCurrentUser()?.id === booking.owner.id ? 'owner' : 'tenant';
-  const { id: bookingId, listingId, status } = booking;
+  const viewerRole = useViewerRole(booking);
+  const { listingId, status } = booking;
   const [wasOpenedUnpaid] = useState(viewerRole === 'tenant' && booking.paidAt === null);
   const [isPaymentSheetOpen, setIsPaymentSheetOpen] = useState(status === 'pending_payment');
   const isJustPaid = wasOpenedUnpaid && booking.paidAt !== null;
@@ -52,38 +48,17 @@ export function BookingContent({ booking, onRefresh }: BookingContentProps): Rea
     );
   }
 
-  function renderNextAction(): ReactElement | undefined {
-    if (viewerRole === 'owner') {
-      return status === 'requested' ? <BookingRequestActions booking={booking} /> : undefined;
-    }
-    if (status === 'pending_payment') {
-      const label = `Pay ${formatNaira(booking.totalKobo)}`;
-      return (
-        <PillButton icon="lock-closed" label={label} onPress={() => setIsPaymentSheetOpen(true)} />
-      );
-    }
-    if (booking.cancellationReason === 'hold_expired')
-      return <PillButton label="Book again" onPress={reopenCheckout} />;
-    if (status === 'completed' && !booking.hasReview) {
-      const openReviewForm = (): void => navigation.navigate('ReviewForm', { bookingId });
-      return <PillButton icon="star-outline" label="Write a review" onPress={openReviewForm} />;
-    }
-    return undefined;
-  }
-
-  const nextAction = renderNextAction();
-  const footer = nextAction ? (
-    <View className="flex-row items-center gap-3">
-      <BookingMessageButton booking={booking} isIconOnly />
-      <View className="flex-1">{nextAction}</View>
-    </View>
-  ) : (
-    <BookingMessageButton booking={booking} />
+  const footer = (
+    <BookingActions
+      booking={booking}
+      onPay={() => setIsPaymentSheetOpen(true)}
+      onBookAgain={reopenCheckout}
+    />
   );
 
   return (
     <>
-      <BookingLayout exitAction={exitAction} footer={footer} onRefresh={onRefresh}>
+      <BookingLayout status={status} exitAction={exitAction} footer={footer} onRefresh={onRefresh}>
         <BookingHero booking={booking} viewerRole={viewerRole} />
         <BookingDetails booking={booking} viewerRole={viewerRole} />
       </BookingLayout>

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { Booking, BookingRole } from '@zaure/domain/bookings';
 import { canTransition } from '@zaure/domain/bookingTransitions';
 import type { ReactElement } from 'react';
@@ -8,13 +7,12 @@ import { CancellationPolicyRow } from '../checkout/CancellationPolicyRow';
 import { Avatar } from '../common/Avatar';
 import { Divider } from '../common/Divider';
 import { ListRow } from '../common/ListRow';
-import { Menu, MenuRow } from '../common/Menu';
 import { ResponseDeadlineBadge } from '../ownerBookings/ResponseDeadlineBadge';
 import { BookingSupportMenu, PayoutHoldNotice } from '../support/BookingSupport';
 import { BookingAmounts } from './BookingAmounts';
 import { formatStaySize } from './bookingLabels';
+import { BookingMenu } from './BookingMenu';
 import { BookingTimeline } from './BookingTimeline';
-import { CancellationRow } from './CancellationRow';
 import { StayCard } from './StayCard';
 import { listTimelineSteps } from './timelineSteps';
 
@@ -25,11 +23,8 @@ interface BookingDetailsProps {
 
 /** Everything under BookingHero, which its first card overlaps. */
 export function BookingDetails({ booking, viewerRole }: BookingDetailsProps): ReactElement {
-  const navigation = useNavigation();
   const now = useCurrentTime(10_000);
-  const { id: bookingId, payoutId } = booking;
   const isTenant = viewerRole === 'tenant';
-  const isPaid = booking.paidAt !== null;
   const canCancel = canTransition(booking, 'cancelled', viewerRole, now);
   const otherParty = isTenant ? booking.owner : booking.tenant;
   const otherPartyRow = (
@@ -53,25 +48,7 @@ export function BookingDetails({ booking, viewerRole }: BookingDetailsProps): Re
         <CancellationPolicyRow policy={booking.cancellationPolicy} startDate={booking.startDate} />
       )}
       <BookingAmounts booking={booking} viewerRole={viewerRole} />
-      {(isPaid || canCancel) && (
-        <Menu>
-          {isPaid && (
-            <MenuRow
-              icon="receipt-outline"
-              title="Receipt"
-              onPress={() => navigation.navigate('Receipt', { bookingId })}
-            />
-          )}
-          {payoutId && (
-            <MenuRow
-              icon="wallet-outline"
-              title="Payout"
-              onPress={() => navigation.navigate('Payout', { payoutId })}
-            />
-          )}
-          {canCancel && <CancellationRow booking={booking} viewerRole={viewerRole} />}
-        </Menu>
-      )}
+      <BookingMenu booking={booking} viewerRole={viewerRole} canCancel={canCancel} />
       <BookingSupportMenu booking={booking} viewerRole={viewerRole} />
     </View>
   );

@@ -10,8 +10,8 @@ import { useState, type ReactElement } from 'react';
 import { useCancelBookingMutation } from '../../api/bookings';
 import { useMutationSheet } from '../../hooks/useMutationSheet';
 import { getCurrentTime } from '../../lib/clock';
+import { playSuccessHaptic } from '../../lib/haptics';
 import { formatDateTime } from '../../lib/timeFormat';
-import { showToast } from '../../lib/toasts';
 import { Card } from '../common/Card';
 import { ConfirmationSheet } from '../common/ConfirmationSheet';
 import { Divider } from '../common/Divider';
@@ -42,7 +42,7 @@ export function CancellationRow({ booking, viewerRole }: CancellationRowProps): 
   const cancelMutation = useCancelBookingMutation(booking.id);
   const sheet = useMutationSheet(cancelMutation);
   const [reason, setReason] = useState('');
-  // Fixed while the sheet is open, so a deadline that passes gets refund_changed instead of going unnoticed.
+  // quoteTime is fixed while the sheet is open, so a deadline that passes causes refund_changed.
   const [quoteTime, setQuoteTime] = useState(getCurrentTime);
   const { refundKobo } = calculateCancellation(booking, viewerRole, quoteTime);
 
@@ -55,7 +55,7 @@ export function CancellationRow({ booking, viewerRole }: CancellationRowProps): 
     cancelMutation.mutate(
       { reason: reason.trim() || undefined, expectedRefundKobo: refundKobo },
       {
-        onSuccess: () => showToast('success', 'The booking is cancelled.'),
+        onSuccess: playSuccessHaptic,
         onError: () => setQuoteTime(getCurrentTime()),
       }
     );

@@ -6,7 +6,7 @@ import { getCheckInTime, getCheckOutTime } from '@zaure/domain/stays';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { SHADOWS } from '../../theme/shadows';
-import { formatStayDate } from '../checkout/stayLabels';
+import { formatStayDate, getStayEventLabels } from '../checkout/stayLabels';
 import { AppText } from '../common/AppText';
 import { CopyButton } from '../common/CopyButton';
 import { Divider } from '../common/Divider';
@@ -32,6 +32,7 @@ export function StayCard({ booking }: { booking: Booking }): ReactElement {
   const navigation = useNavigation();
   const { listing, address, cancellationReason } = booking;
   const locationText = formatLocation(listing.location);
+  const eventLabels = getStayEventLabels(booking.priceUnit);
   const addressHint = cancellationReason ? undefined : 'Full address once confirmed';
 
   return (
@@ -42,8 +43,8 @@ export function StayCard({ booking }: { booking: Booking }): ReactElement {
       />
       <Divider />
       <View className="flex-row gap-2">
-        <StayTime label="Check in" instant={getCheckInTime(booking.startDate)} />
-        <StayTime label="Check out" instant={getCheckOutTime(booking.endDate)} />
+        <StayTime label={eventLabels.start} instant={getCheckInTime(booking.startDate)} />
+        <StayTime label={eventLabels.end} instant={getCheckOutTime(booking.endDate)} />
       </View>
       <Divider />
       <ListRow

@@ -4,7 +4,7 @@ import type { Refund, RefundReason } from '@zaure/domain/payments';
 import { getCheckInTime } from '@zaure/domain/stays';
 import { getFirstName } from '@zaure/domain/text';
 import { formatDateTime } from '../../lib/timeFormat';
-import { formatStayDate } from '../checkout/stayLabels';
+import { formatStayDate, getStayEventLabels } from '../checkout/stayLabels';
 import { PAYMENT_METHOD_DISPLAY } from '../payments/paymentLabels';
 import { formatDaysUntil, formatRefund } from './bookingLabels';
 
@@ -62,7 +62,7 @@ function findConfirmationStep(booking: Booking, viewerRole: ViewerRole): Timelin
   return {
     state: 'waiting',
     title: viewerRole === 'owner' ? 'Waiting for your answer' : `Waiting for ${ownerName}`,
-    detail: `Full refund unless accepted by ${formatDateTime(responseDueAt)}`,
+    detail: `Full refund if not accepted by ${formatDateTime(responseDueAt)}`,
   };
 }
 
@@ -102,17 +102,19 @@ function getRefundStep(refund: Refund): TimelineStep {
 }
 
 function findStayStep(
-  { status, startDate, endDate }: Booking,
+  { status, startDate, endDate, priceUnit }: Booking,
   now: Date
 ): TimelineStep | undefined {
-  if (status === 'completed')
-    return { state: 'done', title: 'Checked out', detail: formatStayDate(endDate) };
+  const labels = getStayEventLabels(priceUnit);
+  if (status === 'completed') {
+    return { state: 'done', title: labels.ended, detail: formatStayDate(endDate) };
+  }
   if (status !== 'confirmed' && status !== 'requested') return undefined;
 
   const isInProgress = status === 'confirmed' && now >= getCheckInTime(startDate);
   return isInProgress
-    ? { state: 'upcoming', title: 'Check out', detail: formatDaysUntil(endDate) }
-    : { state: 'upcoming', title: 'Check in', detail: formatDaysUntil(startDate) };
+    ? { state: 'upcoming', title: labels.end, detail: formatDaysUntil(endDate) }
+    : { state: 'upcoming', title: labels.start, detail: formatDaysUntil(startDate) };
 }
 
 /** What has happened to a booking and what comes next. */

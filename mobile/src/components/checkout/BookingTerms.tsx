@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { IconCircle } from '../common/IconCircle';
 import { ListRow } from '../common/ListRow';
 import { CancellationPolicyRow } from './CancellationPolicyRow';
+import { getStayEventLabels } from './stayLabels';
 
 interface BookingTermsProps {
   listing: Listing;
@@ -16,6 +17,7 @@ interface BookingTermsProps {
 /** How a booking of this listing is confirmed, cancelled and paid out. */
 export function BookingTerms({ listing, startDate }: BookingTermsProps): ReactElement {
   const ownerName = getFirstName(listing.owner.displayName);
+  const startLabel = getStayEventLabels(listing.priceUnit).start.toLowerCase();
 
   return (
     <View className="gap-4">
@@ -29,7 +31,7 @@ export function BookingTerms({ listing, startDate }: BookingTermsProps): ReactEl
       )}
       <ListRow
         title="Your money is protected"
-        subtitle={`${ownerName} is paid a day after you check in.`}
+        subtitle={`${ownerName} is paid a day after you ${startLabel}.`}
         leading={<IconCircle icon="shield-checkmark-outline" />}
       />
     </View>

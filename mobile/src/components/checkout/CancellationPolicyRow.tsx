@@ -7,11 +7,10 @@ import { formatDateTime } from '../../lib/timeFormat';
 import { IconCircle } from '../common/IconCircle';
 import { ListRow } from '../common/ListRow';
 
-const POLICY_TEXTS: Record<CancellationPolicy, { title: string; refund: string; notice: string }> =
-  {
-    flexible: { title: 'Flexible cancellation', refund: 'Full refund', notice: '24 hours' },
-    moderate: { title: 'Moderate cancellation', refund: '50% refund', notice: '5 days' },
-  };
+const POLICY_LABELS = {
+  flexible: { title: 'Flexible cancellation', refundText: 'Full refund', noticeText: '24 hours' },
+  moderate: { title: 'Moderate cancellation', refundText: '50% refund', noticeText: '5 days' },
+};
 
 interface CancellationPolicyRowProps {
   policy: CancellationPolicy;
@@ -24,23 +23,23 @@ export function CancellationPolicyRow({
   startDate,
 }: CancellationPolicyRowProps): ReactElement {
   const now = useCurrentTime(30_000);
-  const { title, refund, notice } = POLICY_TEXTS[policy];
+  const { title, refundText, noticeText } = POLICY_LABELS[policy];
   const deadline = startDate ? getRefundDeadline(policy, startDate) : undefined;
 
   if (deadline && now > deadline) {
     return (
       <ListRow
         title="No refund if you cancel"
-        subtitle={`Check-in is less than ${notice} away.`}
+        subtitle={`Your stay starts in less than ${noticeText}.`}
         leading={<IconCircle icon="alert-circle-outline" tone="warning" />}
       />
     );
   }
-  const deadlineText = deadline ? formatDateTime(deadline) : `${notice} before check-in`;
+  const deadlineText = deadline ? formatDateTime(deadline) : `${noticeText} before your stay`;
   return (
     <ListRow
       title={title}
-      subtitle={`${refund} until ${deadlineText}.`}
+      subtitle={`${refundText} until ${deadlineText}.`}
       leading={<IconCircle icon="refresh" tone="success" />}
     />
   );

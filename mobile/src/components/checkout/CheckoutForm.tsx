@@ -3,7 +3,6 @@ import type { Listing } from '@zaure/domain/listings';
 import { formatNaira } from '@zaure/domain/money';
 import { calculatePrice } from '@zaure/domain/pricing';
 import { findStayError, type Stay } from '@zaure/domain/stays';
-import { formatCount } from '@zaure/domain/text';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useCreateBookingMutation } from '../../api/bookings';
@@ -24,7 +23,7 @@ import { ListingRow } from '../listings/ListingRow';
 import { RatingLabel } from '../listings/RatingLabel';
 import { BookingTerms } from './BookingTerms';
 import { PriceBreakdown } from './PriceBreakdown';
-import { formatCheckInHour, formatStayDates } from './stayLabels';
+import { formatStayDates, formatStayDetails } from './stayLabels';
 import { StaySheet } from './StaySheet';
 
 interface CheckoutFormProps {
@@ -100,7 +99,7 @@ export function CheckoutForm({
         <Menu>
           <ListRow
             title={formatStayDates(stay, listing.priceUnit)}
-            subtitle={`${formatCount(stay.periodCount, listing.priceUnit)} · check in from ${formatCheckInHour(stay.startDate)}`}
+            subtitle={formatStayDetails(stay, listing.priceUnit)}
             trailing={
               <TextButton
                 label="Change"

@@ -1,8 +1,21 @@
 import { formatDate, type CalendarDate } from '@zaure/domain/calendarDates';
 import type { PriceUnit } from '@zaure/domain/pricing';
 import { calculateEndDate, getCheckInTime, type Stay } from '@zaure/domain/stays';
+import { formatCount } from '@zaure/domain/text';
 import { getToday } from '../../lib/clock';
 import { formatTimeOfDay } from '../../lib/timeFormat';
+
+interface StayEventLabels {
+  start: string;
+  end: string;
+  ended: string;
+}
+
+export function getStayEventLabels(priceUnit: PriceUnit): StayEventLabels {
+  return priceUnit === 'night'
+    ? { start: 'Check in', end: 'Check out', ended: 'Checked out' }
+    : { start: 'Move in', end: 'Move out', ended: 'Moved out' };
+}
 
 /** "Fri 12 Mar", or "12 Mar 2028" outside the current year. */
 export function formatStayDate(date: CalendarDate): string {
@@ -17,6 +30,9 @@ export function formatStayDates(stay: Stay, priceUnit: PriceUnit): string {
     .join(' – ');
 }
 
-export function formatCheckInHour(startDate: CalendarDate): string {
-  return formatTimeOfDay(getCheckInTime(startDate));
+/** "3 nights · check in from 2:00 pm". */
+export function formatStayDetails({ startDate, periodCount }: Stay, priceUnit: PriceUnit): string {
+  const startLabel = getStayEventLabels(priceUnit).start.toLowerCase();
+  const timeText = formatTimeOfDay(getCheckInTime(startDate));
+  return `${formatCount(periodCount, priceUnit)} · ${startLabel} from ${timeText}`;
 }

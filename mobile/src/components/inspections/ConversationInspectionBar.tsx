@@ -8,8 +8,8 @@ import { useState, type ReactElement } from 'react';
 import { Pressable } from 'react-native';
 import { useConversationInspection } from '../../hooks/useConversationInspection';
 import { useInspectionState } from '../../hooks/useInspectionState';
+import { useViewerRole } from '../../hooks/useViewerRole';
 import { getCurrentTime } from '../../lib/clock';
-import { useCurrentUser } from '../../stores/sessionStore';
 import { TONES, type Tone } from '../../theme/colors';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
@@ -65,9 +65,9 @@ export function ConversationInspectionBar({
 }: {
   conversation: Conversation;
 }): ReactElement | null {
-  const { listing, tenant } = conversation;
+  const { listing } = conversation;
   const inspection = useConversationInspection(conversation);
-  const isTenant = useCurrentUser()?.id === tenant.id;
+  const isTenant = useViewerRole(conversation) === 'tenant';
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (!listing || conversation.restriction || inspection === undefined) return null;
 

@@ -33,28 +33,30 @@ export function SlotForm({
   children,
 }: SlotFormProps): ReactElement {
   const now = useCurrentTime(INSPECTION_UPDATE_INTERVAL_MS);
-  const [chosenDate, setChosenDate] = useState(currentStartsAt && getLagosDate(currentStartsAt));
-  const [chosenHour, setChosenHour] = useState<number>();
+  const [selectedDate, setSelectedDate] = useState(
+    currentStartsAt && getLagosDate(currentStartsAt)
+  );
+  const [selectedHour, setSelectedHour] = useState<number>();
 
   // A choice can become unavailable as time passes, or when the day changes.
   const dates = listInspectionDates(now);
   const date =
-    dates.find((option) => option === chosenDate) ?? addToDate(getLagosDate(now), 1, 'day');
+    dates.find((option) => option === selectedDate) ?? addToDate(getLagosDate(now), 1, 'day');
   const availableHours = INSPECTION_HOURS.filter(
     (hour) =>
       hasMinimumNotice({ date, hour }, now) &&
       getLagosInstant(date, hour).toISOString() !== currentStartsAt
   );
-  const hour = availableHours.find((option) => option === chosenHour);
+  const hour = availableHours.find((option) => option === selectedHour);
 
   return (
     <>
-      <DayStrip dates={dates} selectedDate={date} onSelect={setChosenDate} />
+      <DayStrip dates={dates} selectedDate={date} onSelect={setSelectedDate} />
       <HourGrid
         date={date}
         availableHours={availableHours}
         selectedHour={hour}
-        onSelect={setChosenHour}
+        onSelect={setSelectedHour}
       />
       {children}
       <SubmitButton

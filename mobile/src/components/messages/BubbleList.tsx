@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { isFirstOfDay, isLastOfGroup, type ChatMessage } from '../../lib/chatMessages';
 import { formatRelativeDay } from '../../lib/timeFormat';
 import { AppText } from '../common/AppText';
@@ -34,11 +35,12 @@ export function BubbleList({
 }: BubbleListProps): ReactElement {
   const listRef = useRef<FlatList<ChatMessage>>(null);
   const [isScrolledUp, setIsScrolledUp] = useState(false);
+  const isAnimated = !useReducedMotion();
   const newestOwnKey = messages[0]?.isOwn ? messages[0].key : undefined;
 
   useEffect(() => {
-    if (newestOwnKey) listRef.current?.scrollToOffset({ offset: 0 });
-  }, [newestOwnKey]);
+    if (newestOwnKey) listRef.current?.scrollToOffset({ offset: 0, animated: isAnimated });
+  }, [newestOwnKey, isAnimated]);
 
   function renderMessage({ item, index }: ListRenderItemInfo<ChatMessage>): ReactElement {
     return (
@@ -83,6 +85,7 @@ export function BubbleList({
         }
         // Android clips by default, which can blank the transformed rows of an inverted list.
         removeClippedSubviews={false}
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
@@ -92,7 +95,7 @@ export function BubbleList({
             variant="floating"
             icon="arrow-down"
             label="Go to the latest message"
-            onPress={() => listRef.current?.scrollToOffset({ offset: 0 })}
+            onPress={() => listRef.current?.scrollToOffset({ offset: 0, animated: isAnimated })}
           />
         </View>
       )}

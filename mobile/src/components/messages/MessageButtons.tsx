@@ -3,7 +3,7 @@ import { getFirstName } from '@zaure/domain/text';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
 import { useOpenConversation } from '../../hooks/useOpenConversation';
-import { useCurrentUser } from '../../stores/sessionStore';
+import { useViewerRole } from '../../hooks/useViewerRole';
 import { usePalette } from '../../theme/PaletteProvider';
 import { Icon } from '../common/Icon';
 import { PillButton, type PillButtonProps } from '../common/PillButton';
@@ -47,7 +47,7 @@ export function BookingMessageButton({
   isIconOnly = false,
 }: BookingMessageButtonProps): ReactElement {
   const { openConversation, isOpening } = useOpenConversation(booking.listingId, booking);
-  const isOwner = useCurrentUser()?.id === booking.owner.id;
+  const isOwner = useViewerRole(booking) === 'owner';
   const label = isOwner ? 'Message tenant' : `Message ${getFirstName(booking.owner.displayName)}`;
   const buttonProps = { label, isLoading: isOpening, onPress: openConversation };
 

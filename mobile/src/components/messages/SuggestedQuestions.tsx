@@ -1,8 +1,8 @@
 import type { Conversation } from '@zaure/domain/messages';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useViewerRole } from '../../hooks/useViewerRole';
 import { setMessageDraft, useMessageDraft } from '../../stores/messageDraftsStore';
-import { useCurrentUser } from '../../stores/sessionStore';
 import { AppText } from '../common/AppText';
 import { PillButton } from '../common/PillButton';
 
@@ -11,7 +11,7 @@ const ENQUIRY_QUESTIONS = [
   'How steady is the power supply?',
   'Is there parking?',
 ];
-const GUEST_QUESTIONS = [
+const ARRIVAL_QUESTIONS = [
   'How do I check in?',
   'What is the nearest landmark?',
   'Is there parking?',
@@ -24,12 +24,12 @@ export function SuggestedQuestions({
 }: {
   conversation: Conversation;
 }): ReactElement | null {
-  const isOwner = useCurrentUser()?.id === conversation.owner.id;
+  const isOwner = useViewerRole(conversation) === 'owner';
   const hasDraft = useMessageDraft(conversation.id) !== '';
   if (hasDraft || conversation.restriction) return null;
 
   const tenantQuestions =
-    conversation.booking?.status === 'confirmed' ? GUEST_QUESTIONS : ENQUIRY_QUESTIONS;
+    conversation.booking?.status === 'confirmed' ? ARRIVAL_QUESTIONS : ENQUIRY_QUESTIONS;
   return (
     <View className="items-center gap-2 pt-8">
       <AppText variant="small" weight="bold" color="textMuted" className="pb-1">

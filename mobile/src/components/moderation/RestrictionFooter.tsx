@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { Conversation } from '@zaure/domain/messages';
 import type { ContactRestriction } from '@zaure/domain/moderation';
 import { getFirstName } from '@zaure/domain/text';
@@ -5,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useOtherParticipant } from '../../hooks/useOtherParticipant';
 import { IconCircle } from '../common/IconCircle';
 import { ListRow } from '../common/ListRow';
+import { PillButton } from '../common/PillButton';
 import { ScreenFooter } from '../common/ScreenFooter';
 import { UnblockButton } from './UnblockButton';
 
@@ -18,6 +20,7 @@ export function RestrictionFooter({
   conversation,
   restriction,
 }: RestrictionFooterProps): ReactElement {
+  const navigation = useNavigation();
   const otherParticipant = useOtherParticipant(conversation);
   const firstName = getFirstName(otherParticipant.displayName);
   const isBlockedByViewer = restriction === 'blocked_by_viewer';
@@ -31,12 +34,20 @@ export function RestrictionFooter({
     <ScreenFooter>
       <ListRow
         title={titles[restriction]}
-        subtitle={
-          isBlockedByViewer ? 'Messages are off.' : 'Zaure support can help with a booking.'
-        }
+        subtitle={isBlockedByViewer ? 'Messages are off.' : 'We can still help with a booking.'}
         leading={<IconCircle icon="ban-outline" tone="neutral" />}
         trailing={isBlockedByViewer && <UnblockButton user={otherParticipant} />}
       />
+      {!isBlockedByViewer && (
+        <PillButton
+          isCompact
+          variant="tint"
+          icon="help-buoy-outline"
+          label="Message support"
+          onPress={() => navigation.navigate('TicketForm', { bookingId: conversation.booking?.id })}
+          className="mt-1"
+        />
+      )}
     </ScreenFooter>
   );
 }

@@ -1,6 +1,7 @@
 import type { Location } from '@zaure/domain/locations';
 import { useRef, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { Chip } from '../common/Chip';
 
 const GUTTER_WIDTH = 24;
@@ -22,12 +23,14 @@ export function AreaChips({
 }: AreaChipsProps): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   const windowWidth = useWindowDimensions().width;
+  const isAnimated = !useReducedMotion();
   const namesById = new Map(areas.map(({ id, name }) => [id, name]));
 
   // A chip is laid out again when it is selected, because it gains an icon.
   function handleChipLayout(id: number, { x, width }: LayoutRectangle): void {
     if (id !== selectedId) return;
-    scrollRef.current?.scrollTo({ x: Math.max(0, x + width + GUTTER_WIDTH - windowWidth) });
+    const offsetX = Math.max(0, x + width + GUTTER_WIDTH - windowWidth);
+    scrollRef.current?.scrollTo({ x: offsetX, animated: isAnimated });
   }
 
   return (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useCloseRentalRequestMutation } from '../../api/rentalRequests';
 import { useMutationSheet } from '../../hooks/useMutationSheet';
+import { playSuccessHaptic } from '../../lib/haptics';
 import { ConfirmationSheet } from '../common/ConfirmationSheet';
 import { SubmitButton } from '../common/SubmitButton';
 
@@ -23,7 +24,7 @@ export function CloseRequestButton({ rentalRequestId }: { rentalRequestId: strin
         message="Owners will no longer find it or respond to it. You keep the responses and chats that you already have."
         confirmLabel="Yes, close it"
         cancelLabel="Keep it open"
-        onConfirm={closeMutation.mutate}
+        onConfirm={() => closeMutation.mutate(undefined, { onSuccess: playSuccessHaptic })}
       />
     </>
   );

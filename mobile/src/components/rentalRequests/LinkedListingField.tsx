@@ -7,7 +7,7 @@ import { Card } from '../common/Card';
 import { CircleButton } from '../common/CircleButton';
 import { FieldLayout } from '../common/FieldLayout';
 import { Notice } from '../common/Notice';
-import { QueryFallback } from '../common/QueryFallback';
+import { SectionFallback } from '../common/SectionFallback';
 import { SelectField } from '../common/SelectField';
 import { Sheet } from '../common/Sheet';
 import { ShowMoreButton } from '../common/ShowMoreButton';
@@ -95,6 +95,13 @@ export function LinkedListingField({
         />
       )}
       <Sheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} title="Add a listing">
+        {!listings && (
+          <SectionFallback
+            query={listingsQuery}
+            subject="Your listings"
+            skeleton={<ListingOptionsSkeleton />}
+          />
+        )}
         {listings?.map((listing) => (
           <ListingRow
             key={listing.id}
@@ -103,7 +110,7 @@ export function LinkedListingField({
             onPress={() => selectListing(listing)}>
             <ListingCardPrice listing={listing} />
           </ListingRow>
-        )) ?? <QueryFallback query={listingsQuery} skeleton={<ListingOptionsSkeleton />} />}
+        ))}
         <ShowMoreButton query={listingsQuery} />
       </Sheet>
     </>

@@ -8,7 +8,8 @@ import { Notice } from '../common/Notice';
 import { ScrollBody } from '../common/ScrollBody';
 import { Section } from '../common/Section';
 import { ReportButton } from '../moderation/ReportButton';
-import { RequestFacts, RequestHeadline } from './RequestDetails';
+import { RequestFacts } from './RequestFacts';
+import { RequestHeadline } from './RequestHeadline';
 import { RespondButton } from './RespondButton';
 import { ResponseCard } from './ResponseCard';
 

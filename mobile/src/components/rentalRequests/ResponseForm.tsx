@@ -19,7 +19,7 @@ export function ResponseForm({ rentalRequest }: { rentalRequest: RentalRequest }
     resolver: yupResolver(rentalResponseInputSchema),
     defaultValues: { message: '', listingId: null },
   });
-  const listing = useController({ control: form.control, name: 'listingId' });
+  const { field, fieldState } = useController({ control: form.control, name: 'listingId' });
   const tenantName = getFirstName(rentalRequest.tenant.displayName);
 
   const submitResponse = createSubmitHandler(form, async (input) => {
@@ -38,9 +38,9 @@ export function ResponseForm({ rentalRequest }: { rentalRequest: RentalRequest }
         <RequestSummary isTenantShown rentalRequest={rentalRequest} />
       </Card>
       <LinkedListingField
-        listingId={listing.field.value}
-        error={listing.fieldState.error?.message}
-        onChange={listing.field.onChange}
+        listingId={field.value}
+        error={fieldState.error?.message}
+        onChange={field.onChange}
       />
       <FormTextField
         control={form.control}

@@ -7,7 +7,7 @@ import { useRentalResponsesQuery } from '../../api/rentalRequests';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { IconCard } from '../common/IconCard';
 import { PillButton } from '../common/PillButton';
-import { QueryFallback } from '../common/QueryFallback';
+import { SectionFallback } from '../common/SectionFallback';
 import { ShowMoreButton } from '../common/ShowMoreButton';
 import { SkeletonList, SkeletonRow } from '../common/Skeletons';
 import { ResponseCard } from './ResponseCard';
@@ -44,8 +44,15 @@ export function ResponseList({ rentalRequest }: { rentalRequest: RentalRequest }
   if ((responses?.length ?? rentalRequest.responseCount) === 0) {
     return <NoResponsesCard isOpen={rentalRequest.status === 'open'} />;
   }
-  if (!responses)
-    return <QueryFallback query={responsesQuery} skeleton={<ResponseListSkeleton />} />;
+  if (!responses) {
+    return (
+      <SectionFallback
+        query={responsesQuery}
+        subject="Responses"
+        skeleton={<ResponseListSkeleton />}
+      />
+    );
+  }
   return (
     <>
       {responses.map((response) => (

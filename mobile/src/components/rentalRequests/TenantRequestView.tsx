@@ -8,7 +8,8 @@ import { PillButton } from '../common/PillButton';
 import { ScrollBody } from '../common/ScrollBody';
 import { Section } from '../common/Section';
 import { CloseRequestButton } from './CloseRequestButton';
-import { RequestFacts, RequestHeadline } from './RequestDetails';
+import { RequestFacts } from './RequestFacts';
+import { RequestHeadline } from './RequestHeadline';
 import { ResponseList } from './ResponseList';
 
 /** A request as its tenant sees it. */

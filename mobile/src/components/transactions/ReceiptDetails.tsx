@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import {
   listReceiptAmounts,
   listReceiptDetails,
@@ -13,6 +14,7 @@ import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Divider } from '../common/Divider';
 import { IconCircle } from '../common/IconCircle';
+import { Menu, MenuRow } from '../common/Menu';
 import { Notice } from '../common/Notice';
 import { ScrollBody } from '../common/ScrollBody';
 import { SubmitButton } from '../common/SubmitButton';
@@ -20,7 +22,9 @@ import { ValueRow } from '../common/ValueRow';
 import { AmountHeadline } from './AmountHeadline';
 
 export function ReceiptDetails({ receipt }: { receipt: Receipt }): ReactElement {
+  const navigation = useNavigation();
   const shareMutation = useShareFileMutation();
+  const { bookingId } = receipt;
   const warning = RECEIPT_WARNINGS[receipt.bookingStatus];
 
   const shareButton = (
@@ -60,6 +64,13 @@ export function ReceiptDetails({ receipt }: { receipt: Receipt }): ReactElement 
         ))}
       </Card>
       {!warning && <Notice tone="success" message={RECEIPT_FOOTNOTE} />}
+      <Menu>
+        <MenuRow
+          icon="calendar-outline"
+          title="View booking"
+          onPress={() => navigation.navigate('Booking', { bookingId }, { pop: true })}
+        />
+      </Menu>
     </ScrollBody>
   );
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { Booking } from '@zaure/domain/bookings';
 import { useState, type ReactElement } from 'react';
 import { useBookingsQuery } from '../../api/bookings';
@@ -10,6 +9,7 @@ import { SegmentedList } from '../../components/common/SegmentedList';
 import { SignedOutView } from '../../components/common/SignedOutView';
 import { TabHeader } from '../../components/common/TabHeader';
 import { TenantInspectionsCard } from '../../components/inspections/TenantInspectionsCard';
+import { useSearchAction } from '../../hooks/useSearchAction';
 import { useIsSignedIn } from '../../stores/sessionStore';
 
 const SEGMENTS = ['upcoming', 'past'] as const;
@@ -29,10 +29,9 @@ const EMPTY_STATES: Record<TenantSegment, EmptyViewProps> = {
 };
 
 function TenantBookingList(): ReactElement {
-  const navigation = useNavigation();
   const [segment, setSegment] = useState<TenantSegment>('upcoming');
   const bookingsQuery = useBookingsQuery('tenant', segment);
-  const openSearch = (): void => navigation.navigate('Tabs', { screen: 'Search' });
+  const searchAction = useSearchAction('Find a place');
 
   return (
     <SegmentedList<Booking, TenantSegment>
@@ -45,12 +44,7 @@ function TenantBookingList(): ReactElement {
       }}
       query={bookingsQuery}
       header={segment === 'upcoming' ? <TenantInspectionsCard /> : undefined}
-      emptyView={
-        <EmptyView
-          {...EMPTY_STATES[segment]}
-          action={{ label: 'Find a place', onPress: openSearch }}
-        />
-      }
+      emptyView={<EmptyView {...EMPTY_STATES[segment]} action={searchAction} />}
       renderItem={(booking) => (
         <BookingListItem booking={booking} viewerRole="tenant">
           <TenantNextAction booking={booking} />

@@ -1,13 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import type { InspectionRole } from '@zaure/domain/inspections';
 import { useState, type ReactElement } from 'react';
 import { useInspectionsQuery } from '../../api/inspections';
 import { EmptyView } from '../../components/common/EmptyView';
-import type { PillButtonProps } from '../../components/common/PillButton';
 import { SegmentedList } from '../../components/common/SegmentedList';
 import { SignedOutView } from '../../components/common/SignedOutView';
 import { StackHeader } from '../../components/common/StackHeader';
 import { InspectionCard } from '../../components/inspections/InspectionCard';
+import { useSearchAction } from '../../hooks/useSearchAction';
 import { useActiveRole } from '../../stores/preferencesStore';
 import { useIsSignedIn } from '../../stores/sessionStore';
 
@@ -21,14 +20,10 @@ const EMPTY_MESSAGES: Record<InspectionRole, string> = {
 };
 
 function InspectionList(): ReactElement {
-  const navigation = useNavigation();
   const role = useActiveRole();
   const [segment, setSegment] = useState<Segment>('upcoming');
   const inspectionsQuery = useInspectionsQuery(role, segment);
-  const searchAction: PillButtonProps = {
-    label: 'Find a place',
-    onPress: () => navigation.navigate('Tabs', { screen: 'Search' }, { pop: true }),
-  };
+  const searchAction = useSearchAction('Find a place');
 
   return (
     <SegmentedList
@@ -46,7 +41,7 @@ function InspectionList(): ReactElement {
           icon="eye"
           title={`No ${segment} inspections`}
           message={EMPTY_MESSAGES[role]}
-          action={role === 'tenant' ? searchAction : undefined}
+          action={searchAction}
         />
       }
       renderItem={(inspection) => <InspectionCard variant="list" inspection={inspection} />}

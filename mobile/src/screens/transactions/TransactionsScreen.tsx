@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { formatLagosTime } from '@zaure/domain/calendarDates';
 import type { TransactionEntry } from '@zaure/domain/transactions';
 import type { ReactElement } from 'react';
@@ -12,7 +11,7 @@ import { RowListSkeleton } from '../../components/common/Skeletons';
 import { StackHeader } from '../../components/common/StackHeader';
 import { TransactionRow } from '../../components/transactions/TransactionRow';
 import { UpcomingPayoutsCard } from '../../components/transactions/UpcomingPayoutsCard';
-import { useActiveMode } from '../../stores/preferencesStore';
+import { useSearchAction } from '../../hooks/useSearchAction';
 import { useCurrentUser } from '../../stores/sessionStore';
 
 function formatEntryMonth(entry: TransactionEntry): string {
@@ -38,14 +37,9 @@ function renderEntry(entry: TransactionEntry, previousEntry?: TransactionEntry):
 }
 
 export function TransactionsScreen(): ReactElement {
-  const navigation = useNavigation();
   const transactionsQuery = useTransactionsQuery();
   const isOwner = useCurrentUser()?.roles.includes('owner');
-  const isTenantMode = useActiveMode() === 'tenant';
-  const searchAction = {
-    label: 'Find a place',
-    onPress: () => navigation.navigate('Tabs', { screen: 'Search' }, { pop: true }),
-  };
+  const searchAction = useSearchAction('Find a place');
 
   return (
     <>
@@ -61,7 +55,7 @@ export function TransactionsScreen(): ReactElement {
             icon="receipt"
             title="No payments yet"
             message="Your payments, refunds and payouts will show here."
-            action={isTenantMode ? searchAction : undefined}
+            action={searchAction}
           />
         }
       />

@@ -1,47 +1,12 @@
 import { formatDate } from '@zaure/domain/calendarDates';
 import { formatLocation } from '@zaure/domain/locations';
-import { formatBudget, type RentalRequest } from '@zaure/domain/rentalRequests';
+import type { RentalRequest } from '@zaure/domain/rentalRequests';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../common/AppText';
-import { Badge } from '../common/Badge';
 import { Icon, type IconName } from '../common/Icon';
 import { Menu } from '../common/Menu';
 import { FURNISHING_LABELS } from '../listings/listingLabels';
-import {
-  formatPostingTime,
-  formatRequestTitle,
-  getRentalRequestBadge,
-} from './rentalRequestLabels';
-
-interface RequestProps {
-  rentalRequest: RentalRequest;
-}
-
-export function RequestHeadline({ rentalRequest }: RequestProps): ReactElement {
-  const { budgetKobo, budgetUnit, createdAt } = rentalRequest;
-
-  return (
-    <View className="gap-1">
-      <View className="flex-row flex-wrap items-center justify-between gap-2 pb-1">
-        <Badge {...getRentalRequestBadge(rentalRequest)} />
-        <AppText variant="small" color="textMuted">
-          {formatPostingTime(createdAt)}
-        </AppText>
-      </View>
-      <AppText role="heading" variant="title">
-        {formatRequestTitle(rentalRequest)}
-      </AppText>
-      <View accessible className="flex-row flex-wrap items-baseline gap-x-1.5">
-        <AppText color="textMuted">Budget</AppText>
-        <AppText variant="heading" color={budgetKobo ? 'brand' : 'textMuted'}>
-          {formatBudget(budgetKobo)}
-        </AppText>
-        {budgetKobo !== null && <AppText color="textMuted">a {budgetUnit}</AppText>}
-      </View>
-    </View>
-  );
-}
 
 interface FactRowProps {
   icon: IconName;
@@ -65,7 +30,7 @@ function FactRow({ icon, label, value }: FactRowProps): ReactElement {
   );
 }
 
-export function RequestFacts({ rentalRequest }: RequestProps): ReactElement {
+export function RequestFacts({ rentalRequest }: { rentalRequest: RentalRequest }): ReactElement {
   const { location, locationText, moveInDate, furnishing, note } = rentalRequest;
 
   return (
