@@ -1,13 +1,19 @@
+import { addToDate } from '@zaure/domain/calendarDates';
 import {
   getButton,
   getVisibleText,
   openApp,
   openTab,
   pressButton,
+  restartApp,
 } from '../../tests/e2e/support/app';
 import { signInSeedUser, signUpTenant } from '../../tests/support/accounts';
 import { getSuccessBody } from '../../tests/support/apiClient';
-import { createConfirmedBooking } from '../../tests/support/bookings';
+import {
+  createConfirmedBooking,
+  createRequestedBooking,
+  requestDecline,
+} from '../../tests/support/bookings';
 import { setRefundOutcome } from '../../tests/support/payments';
 import { captureLoadingAndError, captureScreen, scenario } from './capture';
 import { FREE_RANGE, getShowcaseListing } from './showcaseListings';
@@ -62,8 +68,23 @@ scenario('booking cancellation', async ({ page }) => {
   await captureScreen(page, 'booking-cancel-sheet');
 
   await pressButton(page, 'Yes, cancel it');
-  await page.getByRole('heading', { name: 'Booking cancelled' }).scrollIntoViewIfNeeded();
+  await page.getByRole('heading', { name: 'Booking cancelled' }).waitFor();
   await captureScreen(page, 'booking-cancelled');
+});
+
+scenario('booking request that is declined', async ({ page }) => {
+  const listing = await getShowcaseListing('Serviced 3-bed flat');
+  const startDate = addToDate(FREE_RANGE.startDate, 12, 'month');
+  const booking = await createRequestedBooking(listing, { startDate, periodCount: 1 });
+  await openApp(page, { user: booking.tenant, path: `bookings/${booking.id}` });
+  await page.getByText('Request sent').waitFor();
+  await captureScreen(page, 'booking-requested');
+
+  await requestDecline(booking, { reason: 'Under repair' });
+  await runJobs();
+  await restartApp(page, `bookings/${booking.id}`);
+  await getButton(page, 'Find another place').waitFor();
+  await captureScreen(page, 'booking-declined');
 });
 
 scenario('booking request seen by the owner', async ({ page }) => {

@@ -96,6 +96,10 @@ scenario('checkout until the hold expires', async ({ page }) => {
   await runJobs();
   await page.getByText('Your time ran out').waitFor();
   await captureScreen(page, 'payment-expired');
+
+  await pressButton(page, 'Close');
+  await page.getByText('Booking expired').waitFor();
+  await captureScreen(page, 'booking-expired');
 });
 
 scenario('checkout refusals', async ({ page, context }) => {

@@ -86,6 +86,11 @@ scenario('past inspections', async ({ page }) => {
   await captureAfterText(page, 'Not answered', 'inspections-past');
 });
 
+scenario('inspections while signed out', async ({ page }) => {
+  await openApp(page, { path: 'inspections' });
+  await captureAfterText(page, 'See it before you pay', 'inspections-signed-out');
+});
+
 scenario('no inspections', async ({ page }) => {
   const user = await signUpTenant();
   await captureLoadingAndError(page, 'inspections', /\/inspections/, () =>

@@ -17,6 +17,7 @@ import { signInSeedUser, signUpTenant } from '../../tests/support/accounts';
 import { createConversation, sendMessage, sendMessages } from '../../tests/support/messages';
 import { createRentalRequest, createRentalResponse } from '../../tests/support/rentalRequests';
 import { captureLoadingAndError, captureScreen, scenario } from './capture';
+import { LONG_NAME } from './longContent';
 
 async function openInbox(page, options) {
   await openApp(page, options);
@@ -87,9 +88,7 @@ scenario('new chat with a failed message', async ({ page }) => {
 });
 
 scenario('long chat', async ({ page }) => {
-  const tenant = await signUpTenant({
-    displayName: 'Oluwadamilọ́lá Chukwuemeka-Abdulrahman Adébáyọ̀',
-  });
+  const tenant = await signUpTenant({ displayName: LONG_NAME });
   const conversation = await createEnquiry(tenant);
   await sendMessages(tenant, conversation, [
     'Ẹ káàárọ̀ sir.',

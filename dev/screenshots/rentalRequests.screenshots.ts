@@ -13,6 +13,7 @@ import { submitSearchText } from '../../tests/e2e/support/search';
 import { signInSeedUser, signUpOwner, signUpTenant } from '../../tests/support/accounts';
 import { closeRentalRequest, createRentalRequest } from '../../tests/support/rentalRequests';
 import { captureLoadingAndError, captureScreen, scenario } from './capture';
+import { LONG_NAME } from './longContent';
 
 scenario('posting a rental request', async ({ page }) => {
   await openApp(page, { user: await signUpTenant() });
@@ -113,9 +114,7 @@ scenario('responding to a rental request', async ({ page }) => {
 });
 
 scenario('rental requests for a new owner', async ({ page }) => {
-  const tenant = await signUpTenant({
-    displayName: 'Oluwadamilola Ọláńrewájú Adébáyọ̀-Chukwuemeka',
-  });
+  const tenant = await signUpTenant({ displayName: LONG_NAME });
   const locationText =
     'Between the second and third roundabouts, on the lagoon side of the expressway';
   const rentalRequest = await createRentalRequest(
@@ -126,7 +125,7 @@ scenario('rental requests for a new owner', async ({ page }) => {
   await openTab(page, 'Profile');
   await pressButton(page, 'Rental requests');
   await getButton(page, 'Respond').waitFor();
-  await captureScreen(page, 'requests-open-long-content');
+  await captureScreen(page, 'requests-open-long');
 
   await pressButton(page, 'Choose LGA');
   await chooseLocation(page, 'Kano Municipal');
