@@ -43,8 +43,11 @@ export const CATEGORY_BY_NOTIFICATION_KIND = {
   review_hidden: 'account',
   rental_request_taken_down: 'account',
   support_reply: 'account',
+  ticket_waiting: 'account',
 } as const satisfies Record<string, NotificationCategory>;
 export type NotificationKind = keyof typeof CATEGORY_BY_NOTIFICATION_KIND;
+
+const APP_MODES = ['tenant', 'owner', 'admin'] as const;
 
 export interface NotificationPayload {
   title: string;
@@ -52,10 +55,12 @@ export interface NotificationPayload {
   /** The app link that a tap opens, without the scheme: "bookings/<id>". */
   path: string;
   /** The mode that the app switches to before it opens path. */
-  mode?: 'tenant' | 'owner';
+  mode?: (typeof APP_MODES)[number];
   listingId?: string;
   bookingId?: string;
   conversationId?: string;
+  /** Set only on ticket_waiting, whose notifications are deleted when an admin answers. */
+  ticketId?: string;
 }
 
 /** The part of a notification that is the same for every recipient. */
@@ -99,6 +104,6 @@ export type PushTokenInput = InferType<typeof pushTokenInputSchema>;
 export const pushDataSchema = object({
   notificationId: createTextSchema('the notification', 36).required(),
   path: createTextSchema('the link', 500).defined(),
-  mode: createEnumSchema('the mode', ['tenant', 'owner']),
+  mode: createEnumSchema('the mode', APP_MODES),
 });
 export type PushData = InferType<typeof pushDataSchema>;

@@ -35,3 +35,7 @@ CREATE TABLE ticket_messages (
   sent_at timestamptz(3) NOT NULL
 );
 CREATE UNIQUE INDEX ON ticket_messages (ticket_id, sequence_number);
+
+-- The admins, and their notifications about a waiting ticket.
+CREATE INDEX ON users (id) WHERE 'admin' = ANY (roles);
+CREATE INDEX ON notifications ((payload ->> 'ticketId')) WHERE payload ->> 'ticketId' IS NOT NULL;

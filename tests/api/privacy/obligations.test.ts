@@ -1,4 +1,5 @@
-import { expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { refundBooking, restoreAccount, suspendAccount } from '../../support/admin';
 import { getSuccessBody } from '../../support/apiClient';
 import {
   completeBooking,
@@ -18,7 +19,7 @@ import {
   listPayouts,
   setTransferOutcome,
 } from '../../support/payouts';
-import { eraseUser } from '../../support/privacy';
+import { eraseUser, requestDeletion, requestErasure } from '../../support/privacy';
 import { listNotifications } from '../support/notifications';
 import { testServer } from '../support/testServer';
 import { listTablesMatching } from './tables';
@@ -215,4 +216,45 @@ test('opens a ticket when the refund to an erased tenant fails', async () => {
   expect(await listTicketBodies(booking.tenant)).toEqual([
     'We owe this tenant ₦63,000, and a refund failed.',
   ]);
+});
+
+describe('the due payout of an owner who was erased while suspended', () => {
+  let booking;
+  let accountNumber;
+
+  beforeEach(async () => {
+    booking = await createConfirmedBooking(await createVerifiedListing());
+    accountNumber = await addPayoutAccount(booking.owner);
+    await setClock('2027-03-01T14:00:00Z');
+    await requestDeletion(booking.owner);
+    await suspendAccount(booking.owner);
+    await getSuccessBody(requestErasure(booking.owner));
+    await completeBooking(booking);
+  });
+
+  test('is not sent', async () => {
+    expect(await getReceivedKobo(accountNumber)).toBe(0);
+  });
+
+  test('opens a ticket', async () => {
+    expect(await listTicketBodies(booking.owner)).toEqual([
+      expect.stringContaining('suspension holds ₦60,000'),
+    ]);
+  });
+
+  test('can be refunded to the guest', async () => {
+    await refundBooking(booking, 63_000_00);
+    await runJobs();
+
+    expect(await reloadBooking(booking)).toMatchObject({
+      refunds: [{ amountKobo: 63_000_00, status: 'succeeded' }],
+    });
+  });
+
+  test('is sent after an admin ends the suspension', async () => {
+    await restoreAccount(booking.owner);
+    await runJobs();
+
+    expect(await getReceivedKobo(accountNumber)).toBe(60_000_00);
+  });
 });

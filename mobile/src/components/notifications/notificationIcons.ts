@@ -37,6 +37,7 @@ const KIND_ICONS: Partial<Record<NotificationKind, IconCircleProps>> = {
   listing_verified: { icon: 'shield-checkmark-outline', tone: 'success' },
   listing_rejected: { icon: 'alert-circle-outline', tone: 'danger' },
   support_reply: { icon: 'help-buoy-outline', tone: 'brand' },
+  ticket_waiting: { icon: 'help-buoy-outline', tone: 'warning' },
   review_received: { icon: 'star-outline', tone: 'warning' },
   calendar_sync_failed: { icon: 'sync-outline', tone: 'danger' },
   calendar_conflict: { icon: 'calendar-outline', tone: 'danger' },

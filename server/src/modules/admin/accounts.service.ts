@@ -27,6 +27,7 @@ export async function suspendAccount(
     throw new HttpError(403, 'own_account', 'You cannot suspend your own account.');
   }
   await runWithLockedAccount(context, userId, async (transaction, user) => {
+    if (user.erasedAt) throw new HttpError(409, 'account_erased', 'This account has been deleted.');
     if (user.suspendedAt) return;
     await setSuspensionTime(transaction, userId, context.clock.getCurrentTime());
     await recordAuditEntry(context, transaction, {
@@ -40,6 +41,7 @@ export async function suspendAccount(
   return getAdminAccount(context, userId);
 }
 
+/** On an erased account, its only effect is to release the payouts that the suspension holds. */
 export async function restoreAccount(
   context: ServerContext,
   adminId: string,
@@ -81,11 +83,9 @@ async function runWithLockedAccount<Result>(
 ): Promise<Result> {
   if (!(await findAccount(context.database, 'id', userId))) throw createNotFoundError('account');
 
-  return context.database.transaction().execute(async (transaction) => {
-    const user = await lockUser(transaction, userId);
-    if (user.erasedAt) throw new HttpError(409, 'account_erased', 'This account has been deleted.');
-    return callback(transaction, user);
-  });
+  return context.database
+    .transaction()
+    .execute(async (transaction) => callback(transaction, await lockUser(transaction, userId)));
 }
 
 async function setSuspensionTime(

@@ -54,13 +54,10 @@ export function lockDeletionRequest(
     .executeTakeFirst();
 }
 
-export async function insertPendingErasure(
-  transaction: Transaction,
-  userId: string
-): Promise<void> {
+export async function insertPendingErasure(transaction: Transaction, user: UserRow): Promise<void> {
   await transaction
     .insertInto('pendingErasures')
-    .values({ userId })
+    .values({ userId: user.id, suspendedAt: user.suspendedAt })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }

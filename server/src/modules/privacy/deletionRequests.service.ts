@@ -40,7 +40,7 @@ export async function requestDeletion(
       await openSystemTicket(context, transaction, {
         userId,
         subject: 'A suspended account asked for deletion',
-        body: `Erasure on ${formatErasureDate(now)} sends any payout that the suspension holds. Refund any guest who is owed money before then.`,
+        body: `Erasure on ${formatErasureDate(now)} removes their contacts, their messages and the reports against them, so finish any investigation before then. Their payouts stay on hold.`,
       });
     }
     return toDeletionRequest(context, user, now);

@@ -6,7 +6,7 @@ import { createNotFoundError } from '../../lib/httpError';
 import type { PeriodicTask } from '../../lib/jobQueue';
 import { processRecords } from '../../lib/processRecords';
 import { revokeAllSessions } from '../accounts/sessions.service';
-import { getUser, lockUser, updateUser } from '../accounts/users.repository';
+import { getUser, lockUser, updateUser, type UserRow } from '../accounts/users.repository';
 import { recordAuditEntry } from '../audit/audit.service';
 import { cancelOpenInspections } from '../inspections/closing.service';
 import { deletePhotoFiles } from '../photos/photoFiles';
@@ -37,7 +37,7 @@ function startDueErasure({ database, clock }: ServerContext, userId: string): Pr
     // The request can have been withdrawn, or withdrawn and made again, since it was listed.
     const user = await lockDeletionRequest(transaction, userId);
     if (user && getErasureTime(user.deletionRequestedAt) <= now) {
-      await startErasure(transaction, userId, now);
+      await startErasure(transaction, user, now);
     }
   });
 }
@@ -51,16 +51,16 @@ export async function eraseUserNow(
   await context.database.transaction().execute(async (transaction) => {
     const user = await lockDeletionRequest(transaction, userId);
     if (!user) throw createNotFoundError('deletion request');
-    await startErasure(transaction, userId, context.clock.getCurrentTime());
+    await startErasure(transaction, user, context.clock.getCurrentTime());
     await recordAuditEntry(context, transaction, { adminId, action: 'account_erased', userId });
   });
   await resumeErasure(context, userId);
 }
 
 /** After the commit the request cannot be withdrawn, and the suspension prevents new writes. */
-async function startErasure(transaction: Transaction, userId: string, now: Date): Promise<void> {
-  await insertPendingErasure(transaction, userId);
-  await updateUser(transaction, userId, { suspendedAt: now });
+async function startErasure(transaction: Transaction, user: UserRow, now: Date): Promise<void> {
+  await insertPendingErasure(transaction, user);
+  await updateUser(transaction, user.id, { suspendedAt: now });
 }
 
 /** Every step is idempotent, so the next run completes an erasure that stopped at any point. */

@@ -33,6 +33,10 @@ export function createErasureStatements(
       sql`DELETE FROM notifications USING reviews
           WHERE author_id = ${userId} AND user_id = owner_id AND kind = 'review_received'
             AND payload ->> 'bookingId' = booking_id::text`,
+      sql`DELETE FROM notifications USING tickets
+          WHERE tickets.user_id = ${userId} AND payload ->> 'ticketId' = tickets.id::text`,
+      sql`DELETE FROM notifications USING tickets
+          WHERE booking_id IN ${bookingIds} AND payload ->> 'ticketId' = tickets.id::text`,
       // A guest keeps those about refunds, and those about a stay, which start with the title.
       sql`DELETE FROM notifications USING listings
           WHERE owner_id = ${userId} AND payload ->> 'listingId' = listings.id::text
@@ -130,8 +134,8 @@ export function createErasureStatements(
     users: [
       sql`UPDATE users
           SET display_name = ${ERASED_NAME}, email = NULL, phone = NULL, password_hash = NULL,
-            avatar_key = NULL, roles = array_remove(roles, 'admin'), suspended_at = NULL,
-            erased_at = ${now}
+            avatar_key = NULL, roles = array_remove(roles, 'admin'), erased_at = ${now},
+            suspended_at = (SELECT suspended_at FROM pending_erasures WHERE user_id = ${userId})
           WHERE id = ${userId}`,
     ],
 

@@ -3,6 +3,7 @@ import { canTransition } from '@zaure/domain/bookingTransitions';
 import { calculateCancellation } from '@zaure/domain/cancellation';
 import { formatNaira } from '@zaure/domain/money';
 import type { ServerContext } from '../../lib/context';
+import { getUser, type UserRow } from '../accounts/users.repository';
 import { applyCancellation } from '../bookings/cancellation.service';
 import { runWithLockedBooking, type LockedBooking } from '../bookings/transitions.service';
 import { openSystemTicket } from '../support/tickets.service';
@@ -48,8 +49,14 @@ export async function cancelUpcomingBookings(
   }
 }
 
-function describePaymentProblem(balance: OutstandingBalance): string | undefined {
+function describePaymentProblem(user: UserRow, balance: OutstandingBalance): string | undefined {
   const earningsText = formatNaira(balance.earningsKobo);
+  if (balance.earningsKobo > 0 && user.suspendedAt) {
+    const nextStepText = balance.hasPayoutAccount
+      ? 'To send the owner the rest, tap Release payouts.'
+      : 'They left no bank account for the rest.';
+    return `This owner’s suspension holds ${earningsText}. Open the account and refund any guest who is owed money. ${nextStepText}`;
+  }
   if (balance.earningsKobo > 0 && !balance.hasPayoutAccount) {
     return `We owe this owner ${earningsText}, and they left no bank account.`;
   }
@@ -78,7 +85,7 @@ export function completeErasureIfReady(context: ServerContext, userId: string): 
       return deletePendingErasure(transaction, userId);
     }
 
-    const body = describePaymentProblem(balance);
+    const body = describePaymentProblem(await getUser(transaction, userId), balance);
     if (!body || erasure.ticketOpenedAt) return;
     const subject = 'Money owed to a deleted account';
     await openSystemTicket(context, transaction, { userId, subject, body });

@@ -42,8 +42,9 @@ export async function reportProblem(
     const isFrozen = await freezeBookingPayout(context, lockedBooking);
     const locked = await saveProblemTicket(lockedBooking, kind);
     if (!(await isRepeatedMessage(locked, message))) {
-      await appendUserMessage(locked, message);
-      await appendSystemMessage(locked, isFrozen ? PAYOUT_FROZEN_REPLY : PAYOUT_STARTED_REPLY);
+      await appendUserMessage(context, locked, message);
+      const reply = isFrozen ? PAYOUT_FROZEN_REPLY : PAYOUT_STARTED_REPLY;
+      await appendSystemMessage(context, locked, reply);
     }
     return locked.ticket.id;
   });

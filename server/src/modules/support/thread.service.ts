@@ -3,6 +3,8 @@ import { getTicketQueue, type TicketQueue } from '@zaure/domain/support';
 import type { ServerContext } from '../../lib/context';
 import type { Transaction } from '../../lib/database';
 import { notifyUser } from '../notifications/delivery.service';
+import { deleteAdminNotifications } from './adminNotifications.repository';
+import { notifyAdmins } from './adminNotifications.service';
 import {
   findLastAuthoredMessage,
   insertTicketMessage,
@@ -50,13 +52,21 @@ export async function isRepeatedMessage(
 }
 
 /** Reopens a resolved ticket. */
-export function appendUserMessage(locked: LockedTicket, message: AuthoredMessage): Promise<void> {
-  return appendMessage(locked, { ...message, sender: 'user' }, 'waiting');
+export function appendUserMessage(
+  context: ServerContext,
+  locked: LockedTicket,
+  message: AuthoredMessage
+): Promise<void> {
+  return appendMessage(context, locked, { ...message, sender: 'user' }, 'waiting');
 }
 
 /** An automatic message is not an answer, so the ticket waits for an admin. */
-export function appendSystemMessage(locked: LockedTicket, body: string): Promise<void> {
-  return appendMessage(locked, { sender: 'system', authorId: null, body }, 'waiting');
+export function appendSystemMessage(
+  context: ServerContext,
+  locked: LockedTicket,
+  body: string
+): Promise<void> {
+  return appendMessage(context, locked, { sender: 'system', authorId: null, body }, 'waiting');
 }
 
 /** Also notifies the ticket's user. */
@@ -67,7 +77,7 @@ export async function appendSupportMessage(
   queue: 'answered' | 'resolved'
 ): Promise<void> {
   const { transaction, ticket } = locked;
-  await appendMessage(locked, { ...message, sender: 'support' }, queue);
+  await appendMessage(context, locked, { ...message, sender: 'support' }, queue);
   await notifyUser(context, transaction, ticket.userId, 'support_reply', {
     title: queue === 'resolved' ? 'Your ticket is resolved' : 'Zaure support replied',
     body: ticket.subject,
@@ -76,6 +86,7 @@ export async function appendSupportMessage(
 }
 
 async function appendMessage(
+  context: ServerContext,
   { transaction, ticket, now }: LockedTicket,
   message: Pick<TicketMessageRow, 'sender' | 'authorId' | 'body'>,
   queue: TicketQueue
@@ -88,4 +99,6 @@ async function appendMessage(
     lastMessageAt: now,
     hasUnreadReply: ticket.hasUnreadReply || message.sender === 'support',
   });
+  if (queue === 'waiting') await notifyAdmins(context, transaction, ticket);
+  else await deleteAdminNotifications(transaction, ticket.id);
 }
