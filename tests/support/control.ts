@@ -20,6 +20,11 @@ export function runJobs() {
   return postControl('/jobs/run');
 }
 
+export async function runJobsAt(now: Date | string) {
+  await setClock(now);
+  await runJobs();
+}
+
 export async function listPushes(user: { id: string }) {
   const { items } = await getControl('/pushes');
   return items.filter((push) => push.userId === user.id);

@@ -90,12 +90,19 @@ export async function createVerifiedListing(overrides = {}, owner?: TestUser) {
   return verifyListing(await createPendingListing(overrides, owner));
 }
 
+export function pauseListing(listing) {
+  return getSuccessBody(listing.owner.post(`/listings/${listing.id}/pause`));
+}
+
 export async function createPausedListing(overrides = {}, owner?: TestUser) {
   const listing = await createVerifiedListing(overrides, owner);
-  const request = listing.owner.post(`/listings/${listing.id}/pause`);
-  return { ...(await getSuccessBody(request)), owner: listing.owner };
+  return { ...(await pauseListing(listing)), owner: listing.owner };
 }
 
 export function editListing(listing, changes: object) {
   return listing.owner.patch(`/listings/${listing.id}`, changes);
+}
+
+export function duplicateListing(listing, input = {}) {
+  return listing.owner.post(`/listings/${listing.id}/duplicate`, input);
 }

@@ -28,6 +28,10 @@ export function takeDownListing(listing, reason = 'The photos show another house
   return postAsAdmin(`/listings/${listing.id}/take-down`, { reason });
 }
 
+export function takeDownRentalRequest(rentalRequest, reason = 'It is spam.') {
+  return postAsAdmin(`/rental-requests/${rentalRequest.id}/take-down`, { reason });
+}
+
 export function blockUser(blocker: TestUser, blocked: { id: string }) {
   return blocker.put(`/blocked-users/${blocked.id}`);
 }
