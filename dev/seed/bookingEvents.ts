@@ -7,7 +7,7 @@ import {
 } from '@zaure/domain/calendarDates';
 import { calculatePayoutDueTime } from '@zaure/domain/payouts';
 import { getUser } from '@zaure/server/modules/accounts/users.repository';
-import { cancelBooking } from '@zaure/server/modules/bookings/cancellation.service';
+import { cancelBookingAsParty } from '@zaure/server/modules/bookings/cancellation.service';
 import { createPendingBooking } from '@zaure/server/modules/bookings/checkout.service';
 import { completeEndedStays } from '@zaure/server/modules/bookings/deadlines.service';
 import { acceptBooking, declineBooking } from '@zaure/server/modules/bookings/requests.service';
@@ -90,7 +90,7 @@ export async function listBookingEvents(
       await declineBooking(context, listing.ownerId, bookingId, { reason });
     }
     if (sample.action === 'cancel') {
-      await cancelBooking(context, tenantId, bookingId, { reason: 'My plans changed.' });
+      await cancelBookingAsParty(context, tenantId, bookingId, { reason: 'My plans changed.' });
     }
     await sendPendingRefunds(context);
   }

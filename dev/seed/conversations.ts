@@ -2,7 +2,7 @@ import { addToInstant } from '@zaure/domain/calendarDates';
 import { setLastSequenceNumber } from '@zaure/server/modules/messages/conversations.repository';
 import { startConversation } from '@zaure/server/modules/messages/conversations.service';
 import { markConversationRead } from '@zaure/server/modules/messages/reading.service';
-import { sendMessage } from '@zaure/server/modules/messages/sending.service';
+import { sendChatMessage } from '@zaure/server/modules/messages/sending.service';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import type { DevServer } from '../server/devServer';
@@ -28,7 +28,7 @@ async function seedConversation(
   for (const [index, [sender, body]] of messages.entries()) {
     const [senderId, recipientId] = sender === 'tenant' ? [tenantId, ownerId] : [ownerId, tenantId];
     fakes.clock.setTime(addToInstant(startedAt, index * MESSAGE_INTERVAL_MINUTES, 'minute'));
-    const message = await sendMessage(context, senderId, {
+    const message = await sendChatMessage(context, senderId, {
       conversationId,
       clientId: randomUUID(),
       body,

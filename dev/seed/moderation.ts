@@ -1,7 +1,7 @@
 import { addToInstant } from '@zaure/domain/calendarDates';
 import type { ReportInput } from '@zaure/domain/moderation';
 import { startConversation } from '@zaure/server/modules/messages/conversations.service';
-import { sendMessage } from '@zaure/server/modules/messages/sending.service';
+import { sendChatMessage } from '@zaure/server/modules/messages/sending.service';
 import { blockUser } from '@zaure/server/modules/moderation/blocks.service';
 import { createReport } from '@zaure/server/modules/moderation/reports.service';
 import { requestDeletion } from '@zaure/server/modules/privacy/deletionRequests.service';
@@ -35,7 +35,7 @@ async function seedReports(server: DevServer, userIds: SeedUserIds): Promise<voi
 
   fakes.clock.setTime(addToInstant(new Date(), -30, 'hour'));
   const conversation = await startConversation(context, userIds.segun, { listingId: listing.id });
-  const message = await sendMessage(context, userIds.segun, {
+  const message = await sendChatMessage(context, userIds.segun, {
     conversationId: conversation.id,
     clientId: randomUUID(),
     body: 'I have sent ₦150,000 to your account by mistake. Send me the code on your phone so my bank can reverse it.',

@@ -3,7 +3,7 @@ import { findStatedPower } from '@zaure/domain/livingConditions';
 import type { Database } from '@zaure/server/lib/database';
 import { getUser } from '@zaure/server/modules/accounts/users.repository';
 import { findListing } from '@zaure/server/modules/listings/listings.repository';
-import { createReview } from '@zaure/server/modules/reviews/reviews.service';
+import { createBookingReview } from '@zaure/server/modules/reviews/reviews.service';
 import type { NotNull } from 'kysely';
 import type { DevServer } from '../server/devServer';
 import type { SeedUserIds } from './accounts';
@@ -87,7 +87,7 @@ export async function seedReviews(
       booking.listingId,
       sampleIndex
     );
-    await createReview(context, author, booking.id, { ...input, powerHours });
+    await createBookingReview(context, author, booking.id, { ...input, powerHours });
   }
   fakes.clock.setTime(null);
   await markReviewNotificationsRead(

@@ -2,7 +2,7 @@ import { addToInstant } from '@zaure/domain/calendarDates';
 import { signUp } from '@zaure/server/modules/accounts/credentials.service';
 import { getUser } from '@zaure/server/modules/accounts/users.repository';
 import { suspendAccount } from '@zaure/server/modules/admin/accounts.service';
-import { cancelBooking } from '@zaure/server/modules/bookings/cancellation.service';
+import { cancelBookingAsParty } from '@zaure/server/modules/bookings/cancellation.service';
 import { getPayment } from '@zaure/server/modules/payments/payments.repository';
 import { sendPendingRefunds } from '@zaure/server/modules/payments/refunds.service';
 import { replyAsSupport, resolveTicket } from '@zaure/server/modules/support/answering.service';
@@ -84,7 +84,7 @@ async function seedFailedRefund(server: DevServer, userIds: SeedUserIds): Promis
 
   setClockHoursAgo(server, 8);
   await updateFakePayment(fakes.providerDatabase, providerRef, { refundOutcome: 'failed' });
-  await cancelBooking(context, tenantId, bookingId, {});
+  await cancelBookingAsParty(context, tenantId, bookingId, {});
   await sendPendingRefunds(context);
 }
 

@@ -31,16 +31,19 @@ export interface Session extends SessionTokens {
 export const MIN_PASSWORD_LENGTH = 8;
 
 /** Casts any usual spelling of an email address or phone number to its stored form. */
-function normalizeIdentifier(value: unknown): unknown {
-  return typeof value === 'string' ? (parseIdentifier(value)?.value ?? value) : value;
+function normalizeIdentifier(text: string): string {
+  return parseIdentifier(text)?.value ?? text;
 }
 
-export const identifierSchema = createTextSchema('your email or phone number', 254)
+export const identifierSchema = createTextSchema(
+  'your email or phone number',
+  254,
+  normalizeIdentifier
+)
   .required()
-  .transform(normalizeIdentifier)
   .test(
     'identifier',
-    'Enter an email like amaka@example.com or a phone number like 0803 123 4567.',
+    'Enter an email like amaka@example.com or a phone number like 0803 123 4567 or +44 7400 123456.',
     (value) => !value || parseIdentifier(value) !== undefined
   );
 
@@ -81,9 +84,8 @@ function createContactInputSchema(
   invalidMessage: string
 ): ObjectSchema<ContactInput> {
   return object({
-    identifier: createTextSchema(`your ${CONTACT_NOUNS[kind]}`, 254)
+    identifier: createTextSchema(`your ${CONTACT_NOUNS[kind]}`, 254, normalizeIdentifier)
       .defined()
-      .transform(normalizeIdentifier)
       .test(kind, invalidMessage, (value) => !value || parseIdentifier(value)?.kind === kind),
     password: passwordSchema,
   });

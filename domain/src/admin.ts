@@ -10,7 +10,7 @@ export const MAX_LOOKUP_ACCOUNT_COUNT = 20;
 export const SUSPENSION_REASONS = ['fraud', 'extra_fees', 'abuse', 'compromised', 'other'] as const;
 export type SuspensionReason = (typeof SUSPENSION_REASONS)[number];
 
-/** A user as admins see one. */
+/** The admin view of a user. */
 export interface AdminAccount extends User {
   suspendedAt: string | null;
   /** Null unless the account is suspended. */
@@ -19,10 +19,10 @@ export interface AdminAccount extends User {
   payoutAccount: MaskedBankAccount | null;
 }
 
-/** Where the owner's share of a booking is. It is `none` while the owner is owed nothing. */
+/** The state of a booking's ownerAmountKobo. It is `none` while no amount is payable. */
 export type ShareStatus = 'none' | 'frozen' | 'scheduled' | 'in_progress' | 'paid' | 'failed';
 
-/** The tenant's view of a booking, with what support also needs. */
+/** The tenant's view of a booking, with the address and shareStatus. */
 export interface AdminBooking extends Booking {
   shareStatus: ShareStatus;
 }
@@ -52,11 +52,11 @@ export interface FailedTransfer {
 }
 
 export function canRefundBooking(booking: AdminBooking, now: Date): boolean {
-  const isShareHeld = booking.shareStatus === 'frozen' || booking.shareStatus === 'scheduled';
-  return isShareHeld && canTransition(booking, 'cancelled', 'support', now);
+  const isBeforeTransfer = booking.shareStatus === 'frozen' || booking.shareStatus === 'scheduled';
+  return isBeforeTransfer && canTransition(booking, 'cancelled', 'support', now);
 }
 
-/** A user with an email gets codes there, and no admin may take over another admin's account. */
+/** Only for a user with no email to receive a code. Excluding admins prevents their takeover. */
 export function canIssueResetCode(user: Pick<User, 'email' | 'phone' | 'roles'>): boolean {
   return user.phone !== null && user.email === null && !user.roles.includes('admin');
 }

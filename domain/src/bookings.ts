@@ -50,7 +50,7 @@ interface UnitPrice {
 
 export interface Quote extends Stay, DateRange, UnitPrice, PriceBreakdown {}
 
-/** What a calendar or a payout shows of a booking. */
+/** The subset of Booking that OwnerCalendar and Payout include. */
 export interface BookingSummary extends Stay, DateRange {
   id: string;
   /** The human-readable identifier that users and support exchange: "ZR-7K4M2Q". */

@@ -53,8 +53,7 @@ function normalizeFeedUrl(text: string): string {
 }
 
 export const calendarFeedInputSchema = object({
-  url: createTextSchema('the calendar link', 2000)
-    .transform((value: unknown) => (typeof value === 'string' ? normalizeFeedUrl(value) : value))
+  url: createTextSchema('the calendar link', 2000, normalizeFeedUrl)
     .required()
     .matches(/^https:\/\/[^\s/]\S*$/, {
       message: 'Paste one whole link that starts with https:// or webcal://.',

@@ -44,7 +44,7 @@ test.each([
   }
 );
 
-test('gives the odd kobo of a half refund to the tenant', () => {
+test('rounds half of an odd total in favour of the tenant', () => {
   const booking = { ...BOOKING, subtotalKobo: 1_000_01, totalKobo: 1_050_01 };
 
   const amounts = calculateCancellation(booking, 'tenant', DEADLINE);
@@ -63,7 +63,7 @@ test.each([
   });
 });
 
-test('no cancellation gives out more than the tenant paid', () => {
+test('refundKobo plus ownerAmountKobo never exceeds totalKobo', () => {
   const property = fc.property(prices, fc.maxSafeNat(), (price, randomKobo) => {
     const cancellations = [
       calculateCancellation({ ...BOOKING, ...price }, 'tenant', DEADLINE),

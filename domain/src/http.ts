@@ -1,4 +1,4 @@
 export const API_BASE_PATH = '/api/v1';
 
-/** Carries the server's clock, so that deadlines are right on a phone whose clock is wrong. */
+/** Has the server's current time, so that deadlines do not depend on the device clock. */
 export const SERVER_TIME_HEADER = 'x-server-time';

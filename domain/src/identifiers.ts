@@ -25,7 +25,7 @@ export function parseIdentifier(text: string): Identifier | undefined {
   return phoneNumber?.isValid() ? { kind: 'phone', value: phoneNumber.number } : undefined;
 }
 
-/** "0803 555 0142" for a Nigerian E.164 number, and "+44 7911 123456" for any other. */
+/** "0803 123 4567" for a Nigerian E.164 number, and "+44 7911 123456" for any other. */
 export function formatPhoneNumber(phone: string): string {
   const phoneNumber = parsePhoneNumberFromString(phone);
   if (!phoneNumber) return phone;

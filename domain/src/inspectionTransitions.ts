@@ -52,7 +52,7 @@ export function calculateClosingTime({ status, startsAt }: InspectionState): Dat
   return addToInstant(startsAt, status === 'accepted' ? GRACE_PERIOD_HOURS : 0, 'hour');
 }
 
-/** The status at `now`, which a cached response or a row can lag behind. */
+/** The status at `now`. The stored status of a row or a cached response can be stale. */
 export function getCurrentStatus(inspection: InspectionState, now: Date): InspectionStatus {
   const { status } = inspection;
   const isOverdue =

@@ -33,7 +33,7 @@ export interface Inspection {
   id: string;
   status: InspectionStatus;
   startsAt: string;
-  /** Who declined or cancelled. Null otherwise, and when a block or an erasure cancelled it. */
+  /** The role that declined or cancelled. Also null when a block or an erasure cancelled it. */
   closedBy: InspectionRole | null;
   tenant: PublicUser;
   owner: PublicUser;
@@ -68,7 +68,7 @@ export const inspectionInputSchema = inspectionSlotSchema.shape({
 });
 export type InspectionInput = InferType<typeof inspectionInputSchema>;
 
-/** expectedStartsAt is the time that the user saw when they accepted or declined. */
+/** expectedStartsAt is the startsAt that the app displayed, so a stale answer is detected. */
 export const inspectionAnswerSchema = object({
   expectedStartsAt: createTextSchema('the inspection time', 40)
     .required()

@@ -40,7 +40,7 @@ export const MAX_BEDROOM_COUNT = 20;
 export const MAX_BATHROOM_COUNT = 20;
 const MAX_ROOM_COUNT = 500;
 
-/** What an owner edits. Outside a draft, only tourUrl and the living conditions can be null. */
+/** The editable fields. Outside a draft, only tourUrl and the living conditions can be null. */
 export interface ListingFields extends LivingConditions {
   title: string | null;
   type: ListingType | null;
@@ -110,7 +110,7 @@ function normalizeTourUrl(value: unknown): unknown {
   return hasScheme ? value.replace(/^https:/i, 'https:') : `https://${value}`;
 }
 
-// The host is a domain name with no credentials, so the name that tenants see is the one loaded.
+// The host is a domain name with no credentials, so the displayed host is the one that loads.
 const HTTPS_URL_PATTERN = /^https:\/\/([a-z\d-]+\.)+[a-z]{2,}(:\d{1,4})?([/?#]\S*)?$/i;
 const PIN_MESSAGE = 'Place the pin inside Nigeria.';
 const PRICE_MESSAGE = `Enter a price from ${formatNaira(MIN_PRICE_KOBO)} to ${formatNaira(MAX_PRICE_KOBO)}.`;
@@ -153,6 +153,11 @@ export const submissionInputSchema = object({
     .isTrue(NO_EXTRA_FEES_MESSAGE),
 });
 
+export const duplicationInputSchema = object({
+  shouldCopyPhotos: createBooleanSchema('whether to copy the photos').default(true),
+});
+export type DuplicationInput = InferType<typeof duplicationInputSchema>;
+
 export const ownerListingsQuerySchema = pageQuerySchema.shape({
   status: createEnumSchema('the status', LISTING_STATUSES),
 });
@@ -182,7 +187,7 @@ export function listMissingFields(listing: ListingFields): MissingItem[] {
   return REQUIRED_FIELDS.filter(({ field }) => listing[field] === null);
 }
 
-/** Returns what the owner must add before submitting. */
+/** Returns the fields and photos that `listing` lacks for submission. */
 export function listMissingItems(listing: ListingFields, photoCount: number): MissingItem[] {
   const missingFields = listMissingFields(listing);
   if (photoCount >= MIN_PHOTO_COUNT) return missingFields;
@@ -238,7 +243,7 @@ const REVERIFIED_FIELDS: ListingFieldName[] = [
   'locationId',
 ];
 
-/** Whether saving `input` sends a verified or paused listing back to pending. */
+/** Whether saving `input` changes the status of a verified or paused listing to pending. */
 export function requiresReverification(
   listing: ListingFields & { status: ListingStatus },
   input: ListingInput

@@ -55,7 +55,7 @@ export interface Photo {
   placeholderHash: string;
 }
 
-/** What a card shows. The coordinates are the approximate pin. */
+/** The fields of a listing card. The coordinates are the approximate pin. */
 export interface ListingSummary extends Coordinates, PowerSupply {
   id: string;
   status: ListingStatus;

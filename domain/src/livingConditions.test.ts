@@ -22,7 +22,7 @@ test.each([
   }
 );
 
-test('withholds the median of two reports', () => {
+test('omits the median of two reports', () => {
   expect(toPowerReports(18, 2)).toEqual({ reportedPowerHours: null, powerReportCount: 2 });
 });
 

@@ -81,7 +81,7 @@ export function findStatedPower(supply: PowerSupply): StatedPower | undefined {
   return { hours, isLowerBound: !isComplete && hours < HOURS_PER_DAY };
 }
 
-/** Withholds medianHours until there are enough reports for one outlier not to decide it. */
+/** Omits medianHours below MIN_POWER_REPORT_COUNT, where one outlier could determine it. */
 export function toPowerReports(medianHours: number | null, reportCount: number): PowerReports {
   const isPublished = medianHours !== null && reportCount >= MIN_POWER_REPORT_COUNT;
   return {

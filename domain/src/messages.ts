@@ -49,7 +49,7 @@ export interface UnreadMessageCount {
   unreadCount: number;
 }
 
-/** A tenant names a listing; either party of a booking names the booking. */
+/** A tenant sends listingId. Either party of a booking can send bookingId instead. */
 export const conversationInputSchema = object({
   listingId: createUuidSchema('the listing'),
   bookingId: createUuidSchema('the booking'),

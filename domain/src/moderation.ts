@@ -8,7 +8,7 @@ import { createEnumSchema, createTextSchema, createUuidSchema } from './validati
 const REPORT_TARGET_TYPES = ['listing', 'review', 'rental_request', 'message', 'user'] as const;
 export type ReportTargetType = (typeof REPORT_TARGET_TYPES)[number];
 
-/** The content that an admin can take out of public view. */
+/** The target types that an admin can hide or take down. */
 export type RemovableContentType = Exclude<ReportTargetType, 'message' | 'user'>;
 
 const REPORT_REASONS = [
@@ -37,7 +37,7 @@ export type ReportedContent =
   | { type: 'message'; body: string; sentAt: string }
   | { type: 'user' };
 
-/** An open report, as admins see it. */
+/** The admin view of an open report. */
 export interface Report {
   id: string;
   targetId: string;
@@ -61,7 +61,7 @@ export interface BlockedUser extends PublicUser {
   blockedAt: string;
 }
 
-/** Why the viewer cannot write to another user. */
+/** Why the viewer cannot send messages to another user. */
 export type ContactRestriction = 'erased' | 'blocked_by_viewer' | 'blocked_by_recipient';
 
 export const reportInputSchema = object({

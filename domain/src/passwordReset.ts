@@ -1,5 +1,6 @@
 import { object, type InferType } from 'yup';
 import { identifierSchema, newPasswordSchema } from './accounts';
+import { removeSeparators } from './text';
 import { createTextSchema } from './validation';
 
 export const RESET_CODE_LENGTH = 6;
@@ -17,10 +18,7 @@ export type ResetCodeRequest = InferType<typeof resetCodeRequestSchema>;
 const INVALID_CODE_MESSAGE = `Enter the ${RESET_CODE_LENGTH} digits of your code.`;
 
 export const passwordResetInputSchema = resetCodeRequestSchema.shape({
-  code: createTextSchema('your code', 50)
-    .transform((value: unknown) =>
-      typeof value === 'string' ? value.replace(/[\s.-]/g, '') : value
-    )
+  code: createTextSchema('your code', 50, removeSeparators)
     .required(INVALID_CODE_MESSAGE)
     .matches(new RegExp(`^\\d{${RESET_CODE_LENGTH}}$`), INVALID_CODE_MESSAGE),
   newPassword: newPasswordSchema.label('your new password'),

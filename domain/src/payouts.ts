@@ -4,6 +4,7 @@ import type { BookingSummary } from './bookings';
 import { addToInstant, type CalendarDate } from './calendarDates';
 import { pageQuerySchema } from './pagination';
 import { getCheckInTime } from './stays';
+import { removeSeparators } from './text';
 import { createTextSchema } from './validation';
 
 export const ACCOUNT_CHANGE_DELAY_HOURS = 48;
@@ -17,7 +18,7 @@ export interface Bank {
   name: string;
 }
 
-/** A bank account as responses show it. The full number never leaves the server. */
+/** A bank account in a response, without the full account number. */
 export interface MaskedBankAccount {
   bankName: string;
   /** The last four digits. */
@@ -51,7 +52,7 @@ export interface Payout {
   dueAt: string;
   paidAt: string | null;
   isTransferInProgress: boolean;
-  /** Where the latest transfer was sent. Null before the first one. */
+  /** The account of the latest transfer. Null before the first one. */
   destination: MaskedBankAccount | null;
   bookingIds: string[];
   bookings: PayoutBooking[];
@@ -79,11 +80,8 @@ export type PayoutListQuery = InferType<typeof payoutListQuerySchema>;
 
 export const bankAccountInputSchema = object({
   bankCode: createTextSchema('your bank', 20).required('Choose your bank.'),
-  accountNumber: createTextSchema('the account number', 40)
+  accountNumber: createTextSchema('the account number', 40, removeSeparators)
     .required()
-    .transform((value: unknown) =>
-      typeof value === 'string' ? value.replace(/[\s-]/g, '') : value
-    )
     .matches(/^\d{10}$/, {
       message: 'Enter the 10 digits of the account number.',
       excludeEmptyString: true,

@@ -29,7 +29,7 @@ export const DELETION_EFFECTS = {
   },
 };
 
-/** What an erasure on its due date would do to the user's bookings and money. */
+/** The effects of an erasure on its due date on the user's bookings and payouts. */
 export interface ErasureImpact {
   cancelledStayCount: number;
   cancelledGuestStayCount: number;
@@ -37,7 +37,7 @@ export interface ErasureImpact {
   isBankAccountMissing: boolean;
 }
 
-/** A user whose data is waiting to be erased. */
+/** A user who has requested deletion and is not erased yet. */
 export interface DeletionRequest extends User {
   deletionRequestedAt: string;
 }

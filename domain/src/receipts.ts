@@ -26,7 +26,7 @@ export interface Receipt extends Quote {
   refunds: Refund[];
 }
 
-/** Keeps the receipt of a booking that is not in force from passing as proof of a stay. */
+/** Marks the receipt of a booking that is not confirmed, so that it is not proof of a stay. */
 export const RECEIPT_WARNINGS: Partial<Record<BookingStatus, string>> = {
   requested: 'The owner has not accepted this booking yet.',
   declined: 'This booking was declined.',

@@ -4,7 +4,7 @@ import type { PriceUnit } from './pricing';
 import { formatCount } from './text';
 import { createCalendarDateSchema, createIntegerSchema } from './validation';
 
-/** What a tenant books: a start date and a number of the listing's nights, months or years. */
+/** periodCount is in the listing's priceUnit: nights, months or years. */
 export interface Stay {
   startDate: CalendarDate;
   periodCount: number;

@@ -11,3 +11,8 @@ export function formatCount(count: number, singular: string, plural = `${singula
 export function getFirstName(displayName: string): string {
   return displayName.replace(/\s.*/s, '');
 }
+
+/** Removes the spaces, dots and hyphens that group the digits of a typed number. */
+export function removeSeparators(text: string): string {
+  return text.replace(/[\s.-]/g, '');
+}

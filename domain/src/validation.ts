@@ -34,12 +34,19 @@ export function isUuid(text: string): boolean {
 
 // In every function below, `label` completes the messages above: "the title", "your name".
 
-export function createTextSchema(label: string, maxLength: number): yup.StringSchema {
+/** The value is trimmed, and then passed to normalizeText. */
+export function createTextSchema(
+  label: string,
+  maxLength: number,
+  normalizeText = (text: string): string => text
+): yup.StringSchema {
   // yup's own trim() throws a TypeError for an array or an object.
   return yup
     .string()
     .label(label)
-    .transform((value: unknown) => (typeof value === 'string' ? value.trim() : value))
+    .transform((value: unknown) =>
+      typeof value === 'string' ? normalizeText(value.trim()) : value
+    )
     .max(maxLength);
 }
 

@@ -1,6 +1,6 @@
 export const MAX_WISHLIST_SIZE = 500;
 
-/** Every listing in the wishlist, for the hearts on cards. */
+/** Every listing in the wishlist, for the state of each card's wishlist button. */
 export interface WishlistIds {
   listingIds: string[];
 }

@@ -17,7 +17,7 @@ CREATE TABLE payouts (
   -- The sum of owner_amount_kobo over the bookings that refer to the payout.
   amount_kobo bigint NOT NULL CHECK (amount_kobo > 0),
   due_at timestamptz(3) NOT NULL,
-  -- When the owner was told that the payout waits for a bank account.
+  -- When the owner was notified that the payout requires a bank account.
   account_prompted_at timestamptz(3),
   -- The start of the first transfer, which fixes the payout's amount and bookings.
   transfer_started_at timestamptz(3),

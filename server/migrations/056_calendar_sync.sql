@@ -3,7 +3,7 @@ CREATE TABLE calendar_exports (
   -- Not hashed, because the owner copies the same URL to several sites over time.
   token text NOT NULL,
   last_read_at timestamptz(3),
-  -- The bookings in the latest response. Only these can come back through a feed.
+  -- The bookings in the latest response. A feed can contain copies of only these.
   exported_booking_ids uuid[] NOT NULL DEFAULT '{}'
 );
 
@@ -25,7 +25,7 @@ COMMENT ON COLUMN calendar_feeds.failure IS '@type import("@zaure/domain/calenda
 CREATE UNIQUE INDEX ON calendar_feeds (listing_id, md5(url));
 CREATE INDEX ON calendar_feeds (next_sync_at);
 
--- A booking that shares a night with a feed. The row keeps the owner from being alerted twice.
+-- A booking that shares a night with a feed. The row prevents a duplicate alert.
 CREATE TABLE calendar_overlaps (
   feed_id uuid REFERENCES calendar_feeds ON DELETE CASCADE,
   booking_id uuid REFERENCES bookings,

@@ -4,7 +4,7 @@ CREATE TABLE pending_erasures (
   user_id uuid PRIMARY KEY REFERENCES users,
   -- The user's suspended_at before erasure set it. An admin's suspension outlasts the erasure.
   suspended_at timestamptz(3),
-  -- When support was told about money that cannot be paid to the user.
+  -- When a ticket was opened for a balance that cannot be paid to the user.
   ticket_opened_at timestamptz(3)
 );
 

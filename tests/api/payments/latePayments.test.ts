@@ -7,11 +7,12 @@ import {
   requestCancellation,
 } from '../../support/bookings';
 import { addFeed, formatCalendar, formatStay } from '../../support/calendarSync';
-import { listPushes, runJobs, setClock } from '../../support/control';
-import { createVerifiedListing } from '../../support/listings';
+import { listPushes, runJobs, runJobsAt, setClock } from '../../support/control';
+import { createVerifiedListing, pauseListing } from '../../support/listings';
 import { getRefundedKobo, setPaymentOutcome, startPayment } from '../../support/payments';
+import { eraseUser } from '../../support/privacy';
 
-const MINUTE_22 = '2027-02-01T08:22:00Z';
+const LATE_PAYMENT_TIME = '2027-02-01T08:22:00Z';
 const ONE_NIGHT_FEED = formatCalendar(formatStay('20270302', '20270303'));
 
 let listing;
@@ -24,13 +25,8 @@ beforeEach(async () => {
   payment = await startPayment(booking);
 });
 
-async function expireHolds(now = MINUTE_22) {
-  await setClock(now);
-  await runJobs();
-}
-
-test('confirms the booking when money arrives at minute 22 for free dates', async () => {
-  await expireHolds();
+test('confirms a released hold whose dates are available', async () => {
+  await runJobsAt(LATE_PAYMENT_TIME);
 
   await setPaymentOutcome(payment, 'succeeded');
 
@@ -43,15 +39,15 @@ test('confirms the booking when money arrives at minute 22 for free dates', asyn
 });
 
 test('confirms an expired hold that no job has released yet', async () => {
-  await setClock(MINUTE_22);
+  await setClock(LATE_PAYMENT_TIME);
 
   await setPaymentOutcome(payment, 'succeeded');
 
   expect(await reloadBooking(booking)).toMatchObject({ status: 'confirmed' });
 });
 
-test("takes the dates back from another tenant's expired hold", async () => {
-  await setClock(MINUTE_22);
+test('confirms the booking although another tenant has an expired hold', async () => {
+  await setClock(LATE_PAYMENT_TIME);
   await createPendingBooking(listing);
   await setClock('2027-02-01T08:40:00Z');
 
@@ -60,29 +56,32 @@ test("takes the dates back from another tenant's expired hold", async () => {
   expect(await reloadBooking(booking)).toMatchObject({ status: 'confirmed' });
 });
 
-test("starts the owner's 48 hours when late money for an apartment arrives", async () => {
-  const request = await createPendingBooking(await createApartmentListing());
-  const requestPayment = await startPayment(request);
-  await expireHolds();
+test("counts the owner's 48 hours from a late payment for an apartment", async () => {
+  const apartmentBooking = await createPendingBooking(await createApartmentListing());
+  const apartmentPayment = await startPayment(apartmentBooking);
+  await runJobsAt(LATE_PAYMENT_TIME);
 
-  await setPaymentOutcome(requestPayment, 'succeeded');
+  await setPaymentOutcome(apartmentPayment, 'succeeded');
 
-  expect(await reloadBooking(request)).toMatchObject({
+  expect(await reloadBooking(apartmentBooking)).toMatchObject({
     status: 'requested',
     responseDueAt: '2027-02-03T08:22:00.000Z',
   });
 });
 
 test.each([
-  ['another tenant took a night', () => createPendingBooking(listing, { startDate: '2027-03-03' })],
+  [
+    'another tenant holds a night',
+    () => createPendingBooking(listing, { startDate: '2027-03-03' }),
+  ],
   ['the owner blocked a night', () => blockDates(listing, ['2027-03-02'])],
   ['another site booked a night', () => addFeed(listing, ONE_NIGHT_FEED)],
-  ['the owner paused the listing', () => listing.owner.post(`/listings/${listing.id}/pause`)],
+  ['the owner paused the listing', () => pauseListing(listing)],
   ['the tenant cancelled', () => requestCancellation(booking.tenant, booking)],
-  ['the start date passed', () => expireHolds('2027-03-02T08:00:00Z')],
-])('refunds late money once after %s', async (_name, loseDates) => {
-  await setClock(MINUTE_22);
-  await loseDates();
+  ['the start date passed', () => runJobsAt('2027-03-02T08:00:00Z')],
+])('refunds a late payment once after %s', async (_name, invalidateHold) => {
+  await setClock(LATE_PAYMENT_TIME);
+  await invalidateHold();
 
   await setPaymentOutcome(payment, 'succeeded');
   await setPaymentOutcome(payment, 'succeeded');
@@ -95,7 +94,7 @@ test.each([
   });
 });
 
-test('tells the tenant that late money is being refunded', async () => {
+test('notifies the tenant that a late payment is being refunded', async () => {
   await requestCancellation(booking.tenant, booking);
 
   await setPaymentOutcome(payment, 'succeeded');
@@ -103,4 +102,14 @@ test('tells the tenant that late money is being refunded', async () => {
 
   const pushes = await listPushes(booking.tenant);
   expect(pushes.map(({ title }) => title)).toContain('We are refunding ₦63,000');
+});
+
+test('refunds a late payment of a tenant who was erased', async () => {
+  await runJobsAt(LATE_PAYMENT_TIME);
+  await eraseUser(booking.tenant);
+
+  await setPaymentOutcome(payment, 'succeeded');
+  await runJobs();
+
+  expect(await getRefundedKobo(payment)).toBe(63_000_00);
 });

@@ -14,7 +14,7 @@ import { Router, type Response } from 'express';
 import type { ServerContext } from '../../lib/context';
 import { validateInput } from '../../lib/validation';
 import { IP_ADDRESS_LIMIT, signIn, signUp } from './credentials.service';
-import { resetPassword } from './passwords.service';
+import { resetPasswordWithCode } from './passwords.service';
 import { createProfileRouter } from './profile.routes';
 import { requestResetCode } from './resetCodes.service';
 import { refreshSession, signOut } from './sessions.service';
@@ -55,7 +55,7 @@ export function createAccountsRouter(context: ServerContext): Router {
   router.post('/auth/reset-password', async (request, response: Response<Session>) => {
     await context.rateLimiter.countAttempt(IP_ADDRESS_LIMIT, String(request.ip));
     const input = await validateInput(passwordResetInputSchema, request.body);
-    response.json(await resetPassword(context, input));
+    response.json(await resetPasswordWithCode(context, input));
   });
 
   return router.use(createProfileRouter(context));

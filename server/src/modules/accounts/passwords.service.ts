@@ -41,7 +41,7 @@ export async function changePassword(
 }
 
 /** Revokes every session and returns a new one. */
-export async function resetPassword(
+export async function resetPasswordWithCode(
   context: ServerContext,
   input: PasswordResetInput
 ): Promise<Session> {

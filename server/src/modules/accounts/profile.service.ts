@@ -44,7 +44,7 @@ export async function changeContact(
       throw createFieldError('identifier', 'You need an email or a phone number to sign in.');
     }
 
-    // A reset code that went to the previous address stops working.
+    // Invalidates a reset code that was sent to the previous address.
     await deletePasswordReset(transaction, user.id);
     await enqueueCredentialChangeEmail(context, transaction, previousUser, CONTACT_NOUNS[kind]);
     return updateContact(transaction, user.id, kind, identifier);

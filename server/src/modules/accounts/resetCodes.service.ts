@@ -32,7 +32,7 @@ export async function requestResetCode(context: ServerContext, identifier: strin
   if (user) await enqueueJob(context.database, SEND_RESET_CODE_JOB, user.id);
 }
 
-/** Replaces any earlier code and returns the new one unsent, for support or a job to pass on. */
+/** Replaces any earlier code and returns the new one unsent, for support or a job to deliver. */
 export async function issueResetCode(
   context: ServerContext,
   database: Database,
@@ -67,7 +67,7 @@ export async function verifyResetCode(
 /** The code is generated here so that its plain text is never stored, in a job payload or a row. */
 async function sendResetCode(context: ServerContext, userId: string): Promise<void> {
   const email = await context.database.transaction().execute(async (transaction) => {
-    // The row lock keeps a valid code from going to an address that was just replaced.
+    // The row lock prevents sending a valid code to an address that was just replaced.
     const user = await lockUser(transaction, userId);
     if (!user.email) return undefined;
 

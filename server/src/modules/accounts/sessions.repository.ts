@@ -100,6 +100,17 @@ export async function insertRefreshToken(
   await database.insertInto('refreshTokens').values({ sessionId, tokenHash }).execute();
 }
 
+export function findRefreshToken(
+  database: Database,
+  tokenHash: string
+): Promise<{ sessionId: string } | undefined> {
+  return database
+    .selectFrom('refreshTokens')
+    .select('sessionId')
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirst();
+}
+
 /** Returns the time of the token's first use, which is `now` unless it was used before. */
 export async function markRefreshTokenUsed(
   database: Database,

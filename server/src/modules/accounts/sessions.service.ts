@@ -4,9 +4,11 @@ import type { ServerContext } from '../../lib/context';
 import type { Transaction } from '../../lib/database';
 import { HttpError } from '../../lib/httpError';
 import {
+  deleteExpiredSessions,
   deleteSession,
   deleteUserSessions,
   extendSession,
+  findRefreshToken,
   insertRefreshToken,
   insertSession,
   lockSessionByRefreshToken,
@@ -71,10 +73,8 @@ export async function refreshSession(
 }
 
 export async function signOut(context: ServerContext, refreshToken: string): Promise<void> {
-  const session = await context.database
-    .transaction()
-    .execute((transaction) => lockSessionByRefreshToken(transaction, hashToken(refreshToken)));
-  if (session) await revokeSession(context, session.id);
+  const token = await findRefreshToken(context.database, hashToken(refreshToken));
+  if (token) await revokeSession(context, token.sessionId);
 }
 
 async function revokeSession(context: ServerContext, sessionId: string): Promise<void> {
@@ -90,6 +90,10 @@ export async function revokeAllSessions(
 ): Promise<void> {
   const sessionIds = await deleteUserSessions(context.database, userId, keptSessionId);
   for (const sessionId of sessionIds) context.realtime.disconnectSession(sessionId);
+}
+
+export function expireSessions({ database, clock }: ServerContext): Promise<void> {
+  return deleteExpiredSessions(database, clock.getCurrentTime());
 }
 
 async function issueTokens(

@@ -57,7 +57,7 @@ export async function restoreAccount(
   return getAdminAccount(context, userId);
 }
 
-/** The admin passes the code on by calling the phone number of the account. */
+/** The admin delivers the code by calling the phone number of the account. */
 export function issueSupportResetCode(
   context: ServerContext,
   adminId: string,

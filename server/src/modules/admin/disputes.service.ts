@@ -18,12 +18,12 @@ export async function releasePayout(
   adminId: string,
   bookingId: string
 ): Promise<AdminBooking> {
-  await runWithLockedBooking(context, bookingId, async (locked) => {
-    const { transaction, booking } = locked;
-    assertOtherUsersBooking(booking, adminId);
+  await runWithLockedBooking(context, bookingId, async (lockedBooking) => {
+    const { transaction, booking } = lockedBooking;
+    assertNotOwnBooking(booking, adminId);
 
-    await releaseBookingPayout(context, locked);
-    await answerProblemTicket(context, locked, adminId, RELEASE_MESSAGE);
+    await releaseBookingPayout(context, lockedBooking);
+    await answerProblemTicket(context, lockedBooking, adminId, RELEASE_MESSAGE);
     await recordAuditEntry(context, transaction, {
       adminId,
       action: 'payout_released',
@@ -42,12 +42,17 @@ export async function refundBooking(
   bookingId: string,
   input: SupportRefundInput
 ): Promise<AdminBooking> {
-  await runWithLockedBooking(context, bookingId, async (locked) => {
-    const { transaction, booking } = locked;
-    assertOtherUsersBooking(booking, adminId);
+  await runWithLockedBooking(context, bookingId, async (lockedBooking) => {
+    const { transaction, booking } = lockedBooking;
+    assertNotOwnBooking(booking, adminId);
 
-    await cancelBookingAsSupport(context, locked, input);
-    await answerProblemTicket(context, locked, adminId, formatRefundMessage(input.refundKobo));
+    await cancelBookingAsSupport(context, lockedBooking, input);
+    await answerProblemTicket(
+      context,
+      lockedBooking,
+      adminId,
+      formatRefundMessage(input.refundKobo)
+    );
     await recordAuditEntry(context, transaction, {
       adminId,
       action: 'booking_refunded',
@@ -59,7 +64,7 @@ export async function refundBooking(
   return getAdminBooking(context, bookingId);
 }
 
-function assertOtherUsersBooking({ tenantId, ownerId }: BookingRow, adminId: string): void {
+function assertNotOwnBooking({ tenantId, ownerId }: BookingRow, adminId: string): void {
   if (tenantId === adminId || ownerId === adminId) {
     throw new HttpError(403, 'own_booking', 'Another admin must decide on your own booking.');
   }

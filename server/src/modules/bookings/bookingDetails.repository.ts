@@ -78,7 +78,7 @@ const SEGMENTS: Record<BookingSegment, SegmentDefinition> = {
   pending: { predicate: sql`status = 'requested'`, sortColumn: 'responseDueAt', direction: 'asc' },
   confirmed: { predicate: sql`status = 'confirmed'`, sortColumn: 'startDate', direction: 'asc' },
   past: {
-    // A hold for which no money ever moved is left out.
+    // Omits an unpaid hold that has no refund.
     predicate: sql`closed_at IS NOT NULL AND (
       paid_at IS NOT NULL OR EXISTS (SELECT 1 FROM refunds WHERE booking_id = bookings.id)
     )`,

@@ -35,57 +35,60 @@ export function describeStay({ listing, booking }: LockedBooking): string {
 
 export async function notifyBookingPaid(
   context: ServerContext,
-  locked: LockedBooking
+  lockedBooking: LockedBooking
 ): Promise<void> {
-  const { reference, responseDueAt, ownerAmountKobo } = locked.booking;
-  if (responseDueAt) return notifyRequestSent(context, locked, responseDueAt);
+  const { reference, responseDueAt, ownerAmountKobo } = lockedBooking.booking;
+  if (responseDueAt) return notifyRequestSent(context, lockedBooking, responseDueAt);
 
-  await notifyBookingParty(context, locked, 'tenant', {
+  await notifyBookingParty(context, lockedBooking, 'tenant', {
     kind: 'booking_confirmed',
     title: 'You’re booked',
-    body: `${describeStay(locked)}. Your reference is ${reference}.`,
+    body: `${describeStay(lockedBooking)}. Your reference is ${reference}.`,
   });
-  await notifyBookingParty(context, locked, 'owner', {
+  await notifyBookingParty(context, lockedBooking, 'owner', {
     kind: 'booking_confirmed',
     title: 'New booking',
-    body: `${describeStay(locked)}. You earn ${formatNaira(ownerAmountKobo)}.`,
+    body: `${describeStay(lockedBooking)}. You earn ${formatNaira(ownerAmountKobo)}.`,
   });
 }
 
 async function notifyRequestSent(
   context: ServerContext,
-  locked: LockedBooking,
+  lockedBooking: LockedBooking,
   responseDueAt: Date
 ): Promise<void> {
   const deadlineText = formatLagosTime(responseDueAt, 'D MMM, h:mm a');
-  await notifyBookingParty(context, locked, 'tenant', {
+  await notifyBookingParty(context, lockedBooking, 'tenant', {
     kind: 'booking_requested',
     title: 'Your request is with the owner',
-    body: `${describeStay(locked)}. You get an answer by ${deadlineText}, or all your money back.`,
+    body: `${describeStay(lockedBooking)}. You get an answer by ${deadlineText}, or all your money back.`,
   });
-  await notifyBookingParty(context, locked, 'owner', {
+  await notifyBookingParty(context, lockedBooking, 'owner', {
     kind: 'booking_requested',
     title: 'New booking request',
-    body: `${describeStay(locked)}, already paid. Answer by ${deadlineText}.`,
+    body: `${describeStay(lockedBooking)}, already paid. Answer by ${deadlineText}.`,
   });
 }
 
 export function notifyRequestAccepted(
   context: ServerContext,
-  locked: LockedBooking
+  lockedBooking: LockedBooking
 ): Promise<void> {
-  return notifyBookingParty(context, locked, 'tenant', {
+  return notifyBookingParty(context, lockedBooking, 'tenant', {
     kind: 'booking_confirmed',
     title: 'Your request was accepted',
-    body: `${describeStay(locked)}. The address is now in your booking.`,
+    body: `${describeStay(lockedBooking)}. The address is now in your booking.`,
   });
 }
 
-export function notifyStayCompleted(context: ServerContext, locked: LockedBooking): Promise<void> {
-  return notifyBookingParty(context, locked, 'tenant', {
+export function notifyStayCompleted(
+  context: ServerContext,
+  lockedBooking: LockedBooking
+): Promise<void> {
+  return notifyBookingParty(context, lockedBooking, 'tenant', {
     kind: 'booking_completed',
     title: 'How was your stay?',
-    body: `Review ${locked.listing.title} to help the next tenant.`,
-    path: `bookings/${locked.booking.id}/review`,
+    body: `Review ${lockedBooking.listing.title} to help the next tenant.`,
+    path: `bookings/${lockedBooking.booking.id}/review`,
   });
 }

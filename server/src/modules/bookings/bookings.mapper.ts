@@ -21,7 +21,7 @@ export function toBookingSummary(context: ServerContext, row: BookingSummaryRow)
   };
 }
 
-/** Returns as much of the booking as its `viewerRole` may see. */
+/** Returns only the fields that are visible to viewerRole. */
 export function toBooking(
   context: ServerContext,
   row: BookingDetailRow,

@@ -12,7 +12,7 @@ import { Router, type Response } from 'express';
 import type { ServerContext } from '../../lib/context';
 import { validateId, validateInput } from '../../lib/validation';
 import { authenticateRequest } from '../accounts/authentication.service';
-import { cancelBooking } from './cancellation.service';
+import { cancelBookingAsParty } from './cancellation.service';
 import { createPendingBooking, getQuote } from './checkout.service';
 import { acceptBooking, declineBooking } from './requests.service';
 import { getBooking, listBookings } from './viewing.service';
@@ -61,7 +61,7 @@ export function createBookingsRouter(context: ServerContext): Router {
     const user = await authenticateRequest(context, request);
     const bookingId = validateId(request.params.id, 'booking');
     const input = await validateInput(cancellationInputSchema, request.body);
-    response.json(await cancelBooking(context, user.id, bookingId, input));
+    response.json(await cancelBookingAsParty(context, user.id, bookingId, input));
   });
 
   return router;

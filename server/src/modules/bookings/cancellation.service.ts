@@ -11,6 +11,7 @@ import { createFieldError, HttpError } from '../../lib/httpError';
 import { deleteBookingBlocks } from '../availability/blocks.repository';
 import { getPayment } from '../payments/payments.repository';
 import { createRefund } from '../payments/refunds.service';
+import type { BookingRow } from './bookings.repository';
 import { notifyCancellation } from './cancellationNotifications';
 import {
   assertTransition,
@@ -38,18 +39,19 @@ const TRANSITION_BY_REASON: Record<
 };
 
 /** Cancels as the tenant or as the owner, whichever userId is. */
-export async function cancelBooking(
+export async function cancelBookingAsParty(
   context: ServerContext,
   userId: string,
   bookingId: string,
   input: CancellationInput
 ): Promise<Booking> {
-  await runWithLockedBooking(context, bookingId, async (locked) => {
-    const role = getBookingRole(locked.booking, userId);
-    assertTransition(locked, 'cancelled', role);
-    const amounts = calculateCancellation(locked.booking, role, locked.now);
+  await runWithLockedBooking(context, bookingId, async (lockedBooking) => {
+    const role = getBookingRole(lockedBooking.booking, userId);
+    assertTransition(lockedBooking, 'cancelled', role);
+    const amounts = calculateCancellation(lockedBooking.booking, role, lockedBooking.now);
     assertExpectedRefund(amounts.refundKobo, input.expectedRefundKobo);
-    await applyCancellation(context, locked, {
+    if (amounts.refundKobo === 0) assertNoOpenProblem(lockedBooking.booking);
+    await applyCancellation(context, lockedBooking, {
       ...amounts,
       reason: `${role}_cancelled`,
       note: input.reason,
@@ -58,30 +60,34 @@ export async function cancelBooking(
   return getBooking(context, userId, bookingId);
 }
 
-/** For support, also after check-in. It ends a payout freeze, so the owner gets what remains. */
+/** For support, also after check-in. It ends a payout freeze and schedules the reduced share. */
 export async function cancelBookingAsSupport(
   context: ServerContext,
-  locked: LockedBooking,
+  lockedBooking: LockedBooking,
   { refundKobo, note }: { refundKobo: number; note?: string }
 ): Promise<void> {
-  const { totalKobo } = locked.booking;
+  const { totalKobo } = lockedBooking.booking;
   if (refundKobo < 0 || refundKobo > totalKobo) {
     throw createFieldError('refundKobo', `Enter a refund from ₦0 to ${formatNaira(totalKobo)}.`);
   }
-  const amounts = calculateSupportCancellation(locked.booking, refundKobo);
-  await applyCancellation(context, locked, { ...amounts, reason: 'support_cancelled', note });
+  const amounts = calculateSupportCancellation(lockedBooking.booking, refundKobo);
+  await applyCancellation(context, lockedBooking, {
+    ...amounts,
+    reason: 'support_cancelled',
+    note,
+  });
 }
 
-/** Closes the booking, frees its dates, starts the refund and notifies the affected parties. */
+/** Closes the booking, deletes its blocks, starts the refund and notifies the affected parties. */
 export async function applyCancellation(
   context: ServerContext,
-  locked: LockedBooking,
+  lockedBooking: LockedBooking,
   { reason, note, refundKobo, ownerAmountKobo }: Cancellation
 ): Promise<void> {
-  const { transaction, booking, now } = locked;
+  const { transaction, booking, now } = lockedBooking;
   const { status, actor } = TRANSITION_BY_REASON[reason];
 
-  const cancelled = await transitionBooking(locked, actor, {
+  const cancelledBooking = await transitionBooking(lockedBooking, actor, {
     status,
     ownerAmountKobo,
     cancellationReason: reason,
@@ -98,11 +104,19 @@ export async function applyCancellation(
       now,
     });
   }
-  await notifyCancellation(context, cancelled, reason, refundKobo);
+  await notifyCancellation(context, cancelledBooking, reason, refundKobo);
 }
 
 function assertExpectedRefund(refundKobo: number, expectedRefundKobo: number | undefined): void {
   if (expectedRefundKobo === undefined || expectedRefundKobo === refundKobo) return;
   const message = `The refund has changed to ${formatNaira(refundKobo)}. Check it before you cancel.`;
   throw new HttpError(409, 'refund_changed', message);
+}
+
+/** Support cannot refund a cancelled booking, so the frozen share could then only be released. */
+function assertNoOpenProblem({ payoutFrozenAt }: BookingRow): void {
+  if (!payoutFrozenAt) return;
+  const message =
+    'You would get nothing back. We are looking into the problem you reported, so ask support to cancel instead.';
+  throw new HttpError(409, 'problem_reported', message);
 }

@@ -32,25 +32,25 @@ const NOTIFICATION_BY_REASON: Record<
 
 export async function notifyCancellation(
   context: ServerContext,
-  locked: LockedBooking,
+  lockedBooking: LockedBooking,
   reason: CancellationReason,
   refundKobo: number
 ): Promise<void> {
-  const { booking } = locked;
-  // Releasing an unpaid hold moves no money, and the owner never saw the booking.
+  const { booking } = lockedBooking;
+  // An unpaid hold has no refund, and was never visible to the owner.
   if (reason === 'tenant_cancelled' && !booking.paidAt) return;
 
   const { kind, tenantTitle, ownerTitle } = NOTIFICATION_BY_REASON[reason];
-  await notifyBookingParty(context, locked, 'tenant', {
+  await notifyBookingParty(context, lockedBooking, 'tenant', {
     kind,
     title: tenantTitle,
-    body: `${describeStay(locked)}. ${describeRefund(booking, refundKobo)}`,
+    body: `${describeStay(lockedBooking)}. ${describeRefund(booking, refundKobo)}`,
   });
   if (!ownerTitle) return;
-  await notifyBookingParty(context, locked, 'owner', {
+  await notifyBookingParty(context, lockedBooking, 'owner', {
     kind,
     title: ownerTitle,
-    body: `${describeStay(locked)}. ${describeOwnerShare(booking)}`,
+    body: `${describeStay(lockedBooking)}. ${describeOwnerShare(booking)}`,
   });
 }
 

@@ -1,20 +1,23 @@
 import { calculateResponseDeadline, isHoldLive } from '@zaure/domain/bookingTransitions';
 import { getLagosDate } from '@zaure/domain/calendarDates';
 import type { ServerContext } from '../../lib/context';
+import { getUser } from '../accounts/users.repository';
 import { listUnavailableDates } from '../availability/availability.repository';
 import { insertBookingBlocks } from '../availability/blocks.repository';
 import { notifyBookingPaid } from './bookingNotifications';
 import { releaseExpiredHolds } from './deadlines.service';
 import { transitionBooking, type LockedBooking } from './transitions.service';
 
-/** Returns whether an unpaid booking has its dates, after taking them again if it can. */
+/** Returns whether an unpaid booking has its blocks. Released blocks are reinserted if possible. */
 export async function reserveDatesForPayment(
   context: ServerContext,
-  locked: LockedBooking
+  lockedBooking: LockedBooking
 ): Promise<boolean> {
-  const { transaction, listing, booking, now } = locked;
+  const { transaction, listing, booking, now } = lockedBooking;
   if (isHoldLive(booking, now)) return true;
   if (listing.status !== 'verified' || booking.startDate < getLagosDate(now)) return false;
+  const tenant = await getUser(transaction, booking.tenantId);
+  if (tenant.erasedAt) return false;
 
   // An expired hold has its blocks until it is released, but a feed can have blocked its nights.
   if (booking.status === 'pending_payment') {
@@ -23,18 +26,18 @@ export async function reserveDatesForPayment(
   }
 
   if (booking.cancellationReason !== 'hold_expired') return false;
-  await releaseExpiredHolds(context, locked);
+  await releaseExpiredHolds(context, lockedBooking);
   return insertBookingBlocks(transaction, listing, booking, now);
 }
 
-/** Confirms a booking that has its dates, or makes it a request if the owner must approve it. */
+/** Sets the status to confirmed, or to requested when booking.requiresApproval is true. */
 export async function markBookingPaid(
   context: ServerContext,
-  locked: LockedBooking
+  lockedBooking: LockedBooking
 ): Promise<void> {
-  const { booking, now } = locked;
+  const { booking, now } = lockedBooking;
   const { requiresApproval } = booking;
-  const paid = await transitionBooking(locked, 'system', {
+  const paidBooking = await transitionBooking(lockedBooking, 'system', {
     status: requiresApproval ? 'requested' : 'confirmed',
     paidAt: now,
     responseDueAt: requiresApproval ? calculateResponseDeadline(booking.startDate, now) : null,
@@ -44,5 +47,5 @@ export async function markBookingPaid(
     cancellationReason: null,
     closedAt: null,
   });
-  await notifyBookingPaid(context, paid);
+  await notifyBookingPaid(context, paidBooking);
 }

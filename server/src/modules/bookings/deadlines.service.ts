@@ -9,13 +9,17 @@ import { runWithLockedBooking, transitionBooking, type LockedListing } from './t
 
 const HOLD_EXPIRY = { reason: 'hold_expired', refundKobo: 0, ownerAmountKobo: 0 } as const;
 
-/** Frees the dates of the listing's expired holds without waiting for expireBookingHolds. */
+/** Cancels the listing's expired holds without waiting for expireBookingHolds. */
 export async function releaseExpiredHolds(
   context: ServerContext,
-  locked: LockedListing
+  lockedListing: LockedListing
 ): Promise<void> {
-  for (const booking of await listExpiredHolds(locked.transaction, locked.now, locked.listing.id)) {
-    await applyCancellation(context, { ...locked, booking }, HOLD_EXPIRY);
+  for (const booking of await listExpiredHolds(
+    lockedListing.transaction,
+    lockedListing.now,
+    lockedListing.listing.id
+  )) {
+    await applyCancellation(context, { ...lockedListing, booking }, HOLD_EXPIRY);
   }
 }
 
@@ -35,30 +39,30 @@ export async function completeEndedStays(context: ServerContext): Promise<void> 
 }
 
 function expireHold(context: ServerContext, bookingId: string): Promise<void> {
-  return runWithLockedBooking(context, bookingId, async (locked) => {
-    if (locked.booking.status !== 'pending_payment') return;
-    await applyCancellation(context, locked, HOLD_EXPIRY);
+  return runWithLockedBooking(context, bookingId, async (lockedBooking) => {
+    if (lockedBooking.booking.status !== 'pending_payment') return;
+    await applyCancellation(context, lockedBooking, HOLD_EXPIRY);
   });
 }
 
 function declineExpiredRequest(context: ServerContext, bookingId: string): Promise<void> {
-  return runWithLockedBooking(context, bookingId, async (locked) => {
-    if (locked.booking.status !== 'requested') return;
-    await applyCancellation(context, locked, {
+  return runWithLockedBooking(context, bookingId, async (lockedBooking) => {
+    if (lockedBooking.booking.status !== 'requested') return;
+    await applyCancellation(context, lockedBooking, {
       reason: 'request_expired',
-      refundKobo: locked.booking.totalKobo,
+      refundKobo: lockedBooking.booking.totalKobo,
       ownerAmountKobo: 0,
     });
   });
 }
 
 function completeStay(context: ServerContext, bookingId: string): Promise<void> {
-  return runWithLockedBooking(context, bookingId, async (locked) => {
-    if (locked.booking.status !== 'confirmed') return;
-    const completed = await transitionBooking(locked, 'system', {
+  return runWithLockedBooking(context, bookingId, async (lockedBooking) => {
+    if (lockedBooking.booking.status !== 'confirmed') return;
+    const completedBooking = await transitionBooking(lockedBooking, 'system', {
       status: 'completed',
-      closedAt: locked.now,
+      closedAt: lockedBooking.now,
     });
-    await notifyStayCompleted(context, completed);
+    await notifyStayCompleted(context, completedBooking);
   });
 }

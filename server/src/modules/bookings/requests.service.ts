@@ -12,13 +12,13 @@ export async function acceptBooking(
   ownerId: string,
   bookingId: string
 ): Promise<Booking> {
-  await runWithLockedBooking(context, bookingId, async (locked) => {
-    assertOwner(locked.booking, ownerId);
-    const confirmed = await transitionBooking(locked, 'owner', {
+  await runWithLockedBooking(context, bookingId, async (lockedBooking) => {
+    assertOwner(lockedBooking.booking, ownerId);
+    const confirmedBooking = await transitionBooking(lockedBooking, 'owner', {
       status: 'confirmed',
-      confirmedAt: locked.now,
+      confirmedAt: lockedBooking.now,
     });
-    await notifyRequestAccepted(context, confirmed);
+    await notifyRequestAccepted(context, confirmedBooking);
   });
   return getBooking(context, ownerId, bookingId);
 }
@@ -29,12 +29,12 @@ export async function declineBooking(
   bookingId: string,
   input: DeclineInput
 ): Promise<Booking> {
-  await runWithLockedBooking(context, bookingId, async (locked) => {
-    assertOwner(locked.booking, ownerId);
-    await applyCancellation(context, locked, {
+  await runWithLockedBooking(context, bookingId, async (lockedBooking) => {
+    assertOwner(lockedBooking.booking, ownerId);
+    await applyCancellation(context, lockedBooking, {
       reason: 'owner_declined',
       note: input.reason,
-      refundKobo: locked.booking.totalKobo,
+      refundKobo: lockedBooking.booking.totalKobo,
       ownerAmountKobo: 0,
     });
   });

@@ -25,11 +25,11 @@ export interface LockedBooking extends LockedListing {
   booking: BookingRow;
 }
 
-/** Runs `callback` with the booking and its listing locked, then tells the listing's viewers. */
+/** Runs `callback` with the booking and its listing locked, then publishes availability:changed. */
 export async function runWithLockedBooking<Result>(
   context: ServerContext,
   bookingId: string,
-  callback: (locked: LockedBooking) => Promise<Result>
+  callback: (lockedBooking: LockedBooking) => Promise<Result>
 ): Promise<Result> {
   const unlockedBooking = await findBooking(context.database, bookingId);
   if (!unlockedBooking) throw createNotFoundError('booking');
@@ -46,13 +46,17 @@ export async function runWithLockedBooking<Result>(
 
 /** The only way in which a booking's status changes. Returns `locked` with the updated booking. */
 export async function transitionBooking(
-  locked: LockedBooking,
+  lockedBooking: LockedBooking,
   actor: BookingActor,
   changes: BookingChanges & { status: BookingStatus }
 ): Promise<LockedBooking> {
-  assertTransition(locked, changes.status, actor);
-  const booking = await updateBookingAndPayout(locked.transaction, locked.booking, changes);
-  return { ...locked, booking };
+  assertTransition(lockedBooking, changes.status, actor);
+  const booking = await updateBookingAndPayout(
+    lockedBooking.transaction,
+    lockedBooking.booking,
+    changes
+  );
+  return { ...lockedBooking, booking };
 }
 
 export function assertTransition(

@@ -32,11 +32,11 @@ interface ExportedData {
 /** Records which bookings share a night with the feed, and alerts the owner once per conflict. */
 export async function recordOverlaps(
   context: ServerContext,
-  locked: LockedListing,
+  lockedListing: LockedListing,
   feed: FeedRow,
   change: FeedChange
 ): Promise<void> {
-  const { transaction, listing, now } = locked;
+  const { transaction, listing, now } = lockedListing;
   const range = getBookableRange(getLagosDate(now));
   const bookings = (await listCalendarBookings(transaction, listing.id, range)).filter((booking) =>
     change.dates.some((date) => includesNight(booking, date))
@@ -45,7 +45,7 @@ export async function recordOverlaps(
   await deleteOverlapsExcept(transaction, feed.id, bookingIds);
   if (bookings.length === 0) return;
 
-  const exported = await getExportedData(locked);
+  const exportedData = await getExportedData(lockedListing);
   const overlaps = await listOverlaps(transaction, feed.id);
   for (const booking of bookings) {
     const overlap = overlaps.find(({ bookingId }) => bookingId === booking.id);
@@ -54,10 +54,10 @@ export async function recordOverlaps(
     // matchesExport needs addedDates, so it applies only in the sync that first finds the overlap.
     if (overlap && possibleCopy) continue;
 
-    const isConflict = !possibleCopy || !matchesExport(possibleCopy, change, booking, exported);
+    const isConflict = !possibleCopy || !matchesExport(possibleCopy, change, booking, exportedData);
     await upsertOverlap(transaction, { feedId: feed.id, bookingId: booking.id, isConflict });
-    if (isConflict) await notifyConflict(context, locked, feed, booking);
-    else await notifyMatchingDates(context, locked, feed, booking);
+    if (isConflict) await notifyConflict(context, lockedListing, feed, booking);
+    else await notifyMatchingDates(context, lockedListing, feed, booking);
   }
 }
 
@@ -95,13 +95,13 @@ function matchesExport(
   event: FeedEvent,
   change: FeedChange,
   booking: BookingSummaryRow,
-  exported: ExportedData
+  exportedData: ExportedData
 ): boolean {
   const addedDates = change.addedDates.filter((date) => includesNight(event, date));
-  const remainingBookingDates = listNights(booking).filter((date) => exported.dates.has(date));
+  const remainingBookingDates = listNights(booking).filter((date) => exportedData.dates.has(date));
   return (
-    exported.bookingIds.includes(booking.id) &&
+    exportedData.bookingIds.includes(booking.id) &&
     remainingBookingDates.every((date) => addedDates.includes(date)) &&
-    addedDates.every((date) => exported.dates.has(date))
+    addedDates.every((date) => exportedData.dates.has(date))
   );
 }

@@ -41,7 +41,7 @@ export async function listCalendarFeeds(
   return Promise.all(feeds.map((feed) => loadFeedDetails(context, feed)));
 }
 
-/** Saves the feed only if its first sync succeeds, so a wrong link is reported in the form. */
+/** Saves the feed only if its first sync succeeds, so an invalid url is a field error. */
 export async function addCalendarFeed(
   context: ServerContext,
   ownerId: string,

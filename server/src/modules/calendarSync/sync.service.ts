@@ -42,17 +42,17 @@ export async function syncFeed(context: ServerContext, feedId: string): Promise<
 
   const hasChangedBlocks = await context.database.transaction().execute(async (transaction) => {
     const listing = await lockListing(transaction, requestedFeed.listingId);
-    const locked = { transaction, listing, now };
+    const lockedListing = { transaction, listing, now };
     // During the download the owner can remove the feed, and a later sync can finish.
     const feed = await findFeed(transaction, feedId);
     if (!feed || feed.syncedAt > now) return false;
 
     if ('failure' in result) {
-      await recordFailure(context, locked, feed, result.failure);
+      await recordFailure(context, lockedListing, feed, result.failure);
       return false;
     }
     await updateFeed(transaction, feedId, { syncedAt: now, failure: null });
-    return applyFeedContent(context, locked, feed, result);
+    return applyFeedContent(context, lockedListing, feed, result);
   });
 
   if (hasChangedBlocks) context.realtime.publishAvailabilityChange(requestedFeed.listingId);
@@ -61,30 +61,30 @@ export async function syncFeed(context: ServerContext, feedId: string): Promise<
 /** Makes the feed's blocks equal to content.dates, and returns whether they changed. */
 export async function applyFeedContent(
   context: ServerContext,
-  locked: LockedListing,
+  lockedListing: LockedListing,
   feed: FeedRow,
   content: FeedContent
 ): Promise<boolean> {
-  const previousDates = new Set(await listFeedDates(locked.transaction, feed.id));
+  const previousDates = new Set(await listFeedDates(lockedListing.transaction, feed.id));
   const addedDates = content.dates.filter((date) => !previousDates.has(date));
   const hasChangedBlocks = addedDates.length > 0 || content.dates.length !== previousDates.size;
 
   if (hasChangedBlocks) {
     // An expired hold that kept its blocks could still be paid for after its nights were imported.
-    await releaseExpiredHolds(context, locked);
-    await replaceFeedBlocks(locked.transaction, feed, content.dates);
+    await releaseExpiredHolds(context, lockedListing);
+    await replaceFeedBlocks(lockedListing.transaction, feed, content.dates);
   }
-  await recordOverlaps(context, locked, feed, { ...content, addedDates });
+  await recordOverlaps(context, lockedListing, feed, { ...content, addedDates });
   return hasChangedBlocks;
 }
 
 /** Keeps the feed's blocks. The owner is notified only of the first of consecutive failures. */
 async function recordFailure(
   context: ServerContext,
-  locked: LockedListing,
+  lockedListing: LockedListing,
   feed: FeedRow,
   failure: FeedFailure
 ): Promise<void> {
-  await updateFeed(locked.transaction, feed.id, { failure });
-  if (feed.failure === null) await notifySyncFailed(context, locked, feed, failure);
+  await updateFeed(lockedListing.transaction, feed.id, { failure });
+  if (feed.failure === null) await notifySyncFailed(context, lockedListing, feed, failure);
 }

@@ -31,9 +31,13 @@ export async function closeOverdueInspections(context: ServerContext): Promise<v
 
 function closeOverdueInspection(context: ServerContext, inspectionId: string): Promise<void> {
   return context.database.transaction().execute(async (transaction) => {
-    const previous = await lockInspection(transaction, inspectionId);
-    const inspection = await closeIfOverdue(transaction, previous, context.clock.getCurrentTime());
-    if (!previous.isOpen || inspection.status !== 'expired') return;
+    const previousInspection = await lockInspection(transaction, inspectionId);
+    const inspection = await closeIfOverdue(
+      transaction,
+      previousInspection,
+      context.clock.getCurrentTime()
+    );
+    if (!previousInspection.isOpen || inspection.status !== 'expired') return;
 
     await notifyParty(context, transaction, inspection, 'tenant', {
       kind: 'inspection_updated',

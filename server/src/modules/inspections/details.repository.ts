@@ -6,7 +6,7 @@ import type { TimeSequenceKeyset } from '../../lib/pagination';
 import { selectPublicUser, type PublicUserRow } from '../accounts/users.repository';
 import type { SubmittedListingRow } from '../listings/listings.repository';
 import { selectListingSummary, type ListingSummaryRow } from '../listings/summaries.repository';
-import { matchParticipant, type InspectionRow } from './inspections.repository';
+import { isInspectionParty, type InspectionRow } from './inspections.repository';
 
 export interface InspectionDetailRow
   extends InspectionRow, Pick<SubmittedListingRow, 'address' | 'latitude' | 'longitude'> {
@@ -21,7 +21,7 @@ interface InspectionsFilter extends Pick<InspectionsQuery, 'role' | 'segment'> {
   keyset?: TimeSequenceKeyset;
 }
 
-function buildDetailQuery(
+function selectDetails(
   database: Database
 ): SelectQueryBuilder<DB, 'inspections' | 'listings', InspectionDetailRow> {
   return database
@@ -45,9 +45,9 @@ export function findInspectionDetail(
   viewerId: string,
   key: InspectionKey | { id: string }
 ): Promise<InspectionDetailRow | undefined> {
-  return buildDetailQuery(database)
+  return selectDetails(database)
     .where((builder) => ('id' in key ? builder('inspections.id', '=', key.id) : builder.and(key)))
-    .where(matchParticipant(viewerId))
+    .where(isInspectionParty(viewerId))
     .orderBy('inspections.sequenceNumber', 'desc')
     .limit(1)
     .executeTakeFirst();
@@ -63,7 +63,7 @@ export function listInspectionDetails(
   const direction = isPast ? 'desc' : 'asc';
   const isUpcoming = sql<boolean>`(is_open AND closes_at > ${now})`;
 
-  let query = buildDetailQuery(database)
+  let query = selectDetails(database)
     .where(`inspections.${role}Id`, '=', viewerId)
     .where(isPast ? sql<boolean>`NOT ${isUpcoming}` : isUpcoming);
   if (segment === 'unanswered') query = query.where('inspections.status', '=', `awaiting_${role}`);

@@ -14,7 +14,7 @@ import { createNotFoundError } from '../../lib/httpError';
 
 export type InspectionRow = Selectable<Inspections>;
 
-export function matchParticipant(userId: string): RawBuilder<boolean> {
+export function isInspectionParty(userId: string): RawBuilder<boolean> {
   return sql`${userId} IN (inspections.tenant_id, inspections.owner_id)`;
 }
 
@@ -63,7 +63,7 @@ export async function getInspectionConversationId(
     .selectFrom('inspections')
     .select('conversationId')
     .where('id', '=', inspectionId)
-    .where(matchParticipant(participantId))
+    .where(isInspectionParty(participantId))
     .executeTakeFirstOrThrow(() => createNotFoundError('inspection'));
   return conversationId;
 }
@@ -102,7 +102,7 @@ export function markInspectionsCancelled(
     .updateTable('inspections')
     .set({ status: 'cancelled' })
     .where('isOpen', '=', true)
-    .where((builder) => builder.and(participantIds.map(matchParticipant)))
+    .where((builder) => builder.and(participantIds.map(isInspectionParty)))
     .returningAll()
     .execute();
 }

@@ -89,16 +89,17 @@ async function createInspection(
   // The conversation's row lock serializes the requests of tenantId for this listing.
   await upsertConversation(transaction, fields, now);
 
-  const previous = await lockOpenInspection(transaction, fields);
-  if (previous && isInspectionOpen(previous, now)) {
-    if (previous.startsAt.getTime() === startsAt.getTime()) return { inspection: previous };
+  const previousInspection = await lockOpenInspection(transaction, fields);
+  if (previousInspection && isInspectionOpen(previousInspection, now)) {
+    if (previousInspection.startsAt.getTime() === startsAt.getTime())
+      return { inspection: previousInspection };
     throw new HttpError(
       409,
       'inspection_exists',
       'You already have an inspection for this place. Change its time instead.'
     );
   }
-  if (previous) await closeIfOverdue(transaction, previous, now);
+  if (previousInspection) await closeIfOverdue(transaction, previousInspection, now);
 
   const message = await openConversationWithMessage(context, transaction, fields, {
     senderId: tenantId,

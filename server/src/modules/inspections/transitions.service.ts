@@ -81,17 +81,18 @@ function getNextStatus(
 async function applyCommand(
   context: ServerContext,
   transaction: Transaction,
-  previous: InspectionRow,
+  previousInspection: InspectionRow,
   userId: string,
   command: InspectionCommand
 ): Promise<{ inspection: InspectionRow; message: MessageRow }> {
-  const { tenantId, ownerId, listingId } = previous;
-  const { action, startsAt = previous.startsAt } = command;
+  const { tenantId, ownerId, listingId } = previousInspection;
+  const { action, startsAt = previousInspection.startsAt } = command;
   const actor = userId === tenantId ? 'tenant' : 'owner';
-  const status = getNextStatus(previous, actor, command, context.clock.getCurrentTime());
+  const status = getNextStatus(previousInspection, actor, command, context.clock.getCurrentTime());
   const isOpen = OPEN_INSPECTION_STATUSES.includes(status);
 
-  if (isOpen) await assertCanContact(transaction, userId, previous[`${getOtherRole(actor)}Id`]);
+  if (isOpen)
+    await assertCanContact(transaction, userId, previousInspection[`${getOtherRole(actor)}Id`]);
   const listing = await getSubmittedListing(transaction, listingId);
   if (isOpen && listing.status !== 'verified') {
     throw new HttpError(
@@ -107,7 +108,7 @@ async function applyCommand(
     { tenantId, ownerId, listingId },
     { senderId: userId, body: formatEventMessage(action, startsAt) }
   );
-  const inspection = await updateInspection(transaction, previous.id, {
+  const inspection = await updateInspection(transaction, previousInspection.id, {
     status,
     startsAt,
     closesAt: calculateClosingTime({ status, startsAt }),
@@ -135,8 +136,8 @@ export async function transitionInspection(
     .transaction()
     .execute(async (transaction) => {
       await lockConversation(transaction, userId, conversationId);
-      const previous = await lockInspection(transaction, inspectionId);
-      return applyCommand(context, transaction, previous, userId, command);
+      const previousInspection = await lockInspection(transaction, inspectionId);
+      return applyCommand(context, transaction, previousInspection, userId, command);
     });
 
   publishMessage(context, message);

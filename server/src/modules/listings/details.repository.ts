@@ -33,9 +33,7 @@ interface OwnerListingsFilter {
   rowCount: number;
 }
 
-function buildDetailQuery(
-  database: Database
-): SelectQueryBuilder<DB, 'listings', ListingDetailRow> {
+function selectDetails(database: Database): SelectQueryBuilder<DB, 'listings', ListingDetailRow> {
   return database
     .selectFrom('listings')
     .selectAll('listings')
@@ -59,7 +57,7 @@ const queryListingDetail = prepareQuery<
     .distinct()
     .where('bookings.listingId', '=', listingId)
     .where('bookings.tenantId', '=', tenantId);
-  return buildDetailQuery(database)
+  return selectDetails(database)
     .select(jsonArrayFrom(viewerBookings).as('viewerBookings'))
     .select(hasAcceptedInspection({ listingId, tenantId }).as('hasViewerInspection'))
     .where('listings.id', '=', listingId);
@@ -80,7 +78,7 @@ export function listOwnerListingDetails(
   ownerId: string,
   { status, beforeSequenceNumber, rowCount }: OwnerListingsFilter
 ): Promise<ListingDetailRow[]> {
-  let query = buildDetailQuery(database).where('ownerId', '=', ownerId);
+  let query = selectDetails(database).where('ownerId', '=', ownerId);
   if (status) query = query.where('status', '=', status);
   if (beforeSequenceNumber) query = query.where('sequenceNumber', '<', beforeSequenceNumber);
   return query.orderBy('sequenceNumber', 'desc').limit(rowCount).execute();

@@ -1,5 +1,6 @@
 import {
   MAX_TITLE_LENGTH,
+  type DuplicationInput,
   type ListingInput,
   type OwnerListing,
 } from '@zaure/domain/listingDrafts';
@@ -35,14 +36,15 @@ function createCopyTitle(title: string): string {
   return copyTitle.length <= MAX_TITLE_LENGTH ? copyTitle : title;
 }
 
-/** Creates a draft with the listing's fields and its own copy of every photo. */
+/** Creates a draft with the listing's fields and, if shouldCopyPhotos, a copy of each photo. */
 export async function duplicateListing(
   context: ServerContext,
   ownerId: string,
-  listingId: string
+  listingId: string,
+  { shouldCopyPhotos }: DuplicationInput
 ): Promise<OwnerListing> {
   const photoCopies: PhotoRow[] = [];
-  // The row lock keeps the source photos from being deleted while their files are copied.
+  // The row lock prevents the source photos from being deleted while their files are copied.
   const draftId = await runWithOwnListing(
     context,
     ownerId,
@@ -57,7 +59,8 @@ export async function duplicateListing(
         ownerId,
         createdAt: context.clock.getCurrentTime(),
       });
-      for (const photo of await listPhotos(transaction, listingId)) {
+      const sourcePhotos = shouldCopyPhotos ? await listPhotos(transaction, listingId) : [];
+      for (const photo of sourcePhotos) {
         const photoCopy = { ...photo, id: randomUUID() };
         photoCopies.push(photoCopy);
         await copyPhotoFiles(context.photoStorage, photo.id, photoCopy.id);

@@ -41,7 +41,7 @@ export async function editListing(
   return getOwnerListing(context, ownerId, listingId);
 }
 
-/** Saves `input` to a listing that `transaction` has locked or inserted. Returns what changed. */
+/** Returns the changed fields. `transaction` must have locked or inserted `listing`. */
 export async function applyListingInput(
   transaction: Transaction,
   listing: ListingRow,

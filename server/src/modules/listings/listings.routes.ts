@@ -1,4 +1,5 @@
 import {
+  duplicationInputSchema,
   listingInputSchema,
   ownerListingsQuerySchema,
   submissionInputSchema,
@@ -76,7 +77,8 @@ export function createListingsRouter(context: ServerContext): Router {
   router.post('/listings/:id/duplicate', async (request, response: Response<OwnerListing>) => {
     const owner = await authenticateRequest(context, request);
     const listingId = validateId(request.params.id, 'listing');
-    response.status(201).json(await duplicateListing(context, owner.id, listingId));
+    const input = await validateInput(duplicationInputSchema, request.body);
+    response.status(201).json(await duplicateListing(context, owner.id, listingId, input));
   });
 
   return router;

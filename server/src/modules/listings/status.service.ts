@@ -14,7 +14,7 @@ import { runWithOwnListing } from './ownership.service';
 import { getOwnerListing } from './viewing.service';
 import { assertOwnerActive } from './visibility.service';
 
-// Each function accepts a listing that already has its target status, so a retry is harmless.
+// Each function accepts a listing that already has its target status, so it is idempotent.
 
 function createIncompleteError(missingItems: MissingItem[]): HttpError {
   const fieldErrors = Object.fromEntries(

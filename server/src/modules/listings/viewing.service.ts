@@ -18,7 +18,7 @@ import {
 } from './listings.mapper';
 import { isSubmittedListing } from './listings.repository';
 
-/** Returns as much of the listing as `viewer` may see. `viewer` is undefined when signed out. */
+/** Returns only the fields that are visible to `viewer`. `viewer` is undefined when signed out. */
 export async function getListingForViewer(
   context: ServerContext,
   viewer: UserRow | undefined,

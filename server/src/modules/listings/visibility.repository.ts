@@ -29,12 +29,12 @@ export async function hideVerifiedListings(
     .execute();
 }
 
-/** A listing that an edit has since sent back to verification stays pending. */
-export async function restoreHiddenListings(
+/** Returns the restored listings. A listing that became pending or rejected keeps that status. */
+export function restoreHiddenListings(
   transaction: Transaction,
   ownerId: string
-): Promise<void> {
-  await transaction
+): Promise<{ id: string }[]> {
+  return transaction
     .with('deletedRows', (creator) =>
       creator.deleteFrom('hiddenListings').where('ownerId', '=', ownerId).returning('listingId')
     )
@@ -42,5 +42,6 @@ export async function restoreHiddenListings(
     .set({ status: 'verified' })
     .where('id', 'in', (builder) => builder.selectFrom('deletedRows').select('listingId'))
     .where('status', '=', 'paused')
+    .returning('id')
     .execute();
 }

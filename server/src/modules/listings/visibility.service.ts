@@ -1,7 +1,9 @@
 // An inactive owner has no verified listing, so search, detail and booking need no check of their own.
 import type { Transaction } from '../../lib/database';
 import { HttpError } from '../../lib/httpError';
+import { enqueueJob } from '../../lib/jobQueue';
 import { getUser, type UserRow } from '../accounts/users.repository';
+import { SEND_SEARCH_ALERTS_JOB } from '../savedSearches/alerts.service';
 import type { ListingRow } from './listings.repository';
 import { hideVerifiedListings, restoreHiddenListings } from './visibility.repository';
 
@@ -10,10 +12,15 @@ function isAccountActive(user: UserRow): boolean {
 }
 
 /** Call it with the updated row, in the transaction that sets suspendedAt or deletionRequestedAt. */
-export function updateListingVisibility(transaction: Transaction, owner: UserRow): Promise<void> {
-  return isAccountActive(owner)
-    ? restoreHiddenListings(transaction, owner.id)
-    : hideVerifiedListings(transaction, owner.id);
+export async function updateListingVisibility(
+  transaction: Transaction,
+  owner: UserRow
+): Promise<void> {
+  if (!isAccountActive(owner)) return hideVerifiedListings(transaction, owner.id);
+
+  for (const listing of await restoreHiddenListings(transaction, owner.id)) {
+    await enqueueJob(transaction, SEND_SEARCH_ALERTS_JOB, listing.id);
+  }
 }
 
 /** Call it under the lock of `listing`, before its status becomes verified. */

@@ -62,7 +62,7 @@ function resolveFields(
   throw createFieldError('listingId', 'Choose the listing that you want to ask about.');
 }
 
-/** The parties of a booking can reach each other whatever the status of its listing. */
+/** The parties of a booking can start a conversation whatever the status of its listing. */
 async function resolveBookingFields(
   database: Database,
   userId: string,

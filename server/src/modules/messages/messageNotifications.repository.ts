@@ -2,7 +2,7 @@ import type { ReadReceipt } from '@zaure/domain/messages';
 import { sql, type RawBuilder } from 'kysely';
 import type { Transaction } from '../../lib/database';
 
-function matchConversation(userId: string, conversationId: string): RawBuilder<boolean> {
+function isConversationNotification(userId: string, conversationId: string): RawBuilder<boolean> {
   return sql`user_id = ${userId} AND payload ->> 'conversationId' = ${conversationId}`;
 }
 
@@ -13,7 +13,7 @@ export async function deleteMessageNotifications(
 ): Promise<void> {
   await transaction
     .deleteFrom('notifications')
-    .where(matchConversation(userId, conversationId))
+    .where(isConversationNotification(userId, conversationId))
     .where('kind', '=', 'message_received')
     .execute();
 }
@@ -25,7 +25,7 @@ export async function markConversationNotificationsRead(
   await transaction
     .updateTable('notifications')
     .set({ readAt })
-    .where(matchConversation(readerId, conversationId))
+    .where(isConversationNotification(readerId, conversationId))
     .where('readAt', 'is', null)
     .execute();
 }

@@ -6,7 +6,7 @@ import type { ServerSocket } from '../../lib/realtime';
 import { handleSocketEvent } from '../../lib/socketEvents';
 import { validateInput } from '../../lib/validation';
 import { authenticateSocket } from '../accounts/authentication.service';
-import { sendMessage } from './sending.service';
+import { sendChatMessage } from './sending.service';
 
 // Bounds the memory of queued messages, which the rate limit has not yet counted.
 const MAX_QUEUED_MESSAGE_COUNT = 200;
@@ -22,7 +22,7 @@ export function registerMessageEvents(context: ServerContext, socket: ServerSock
     return runSerially(async () => {
       const sender = await authenticateSocket(context, socket);
       const input = await validateInput(messageInputSchema, payload);
-      return { message: await sendMessage(context, sender.id, input) };
+      return { message: await sendChatMessage(context, sender.id, input) };
     });
   });
 }

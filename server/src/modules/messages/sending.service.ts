@@ -58,7 +58,7 @@ export function publishMessage(context: ServerContext, message: MessageRow): voi
 }
 
 /** A resend returns the stored message. It is not published again or counted by the rate limit. */
-export async function sendMessage(
+export async function sendChatMessage(
   context: ServerContext,
   senderId: string,
   { conversationId, clientId, body }: MessageInput
@@ -70,8 +70,8 @@ export async function sendMessage(
   const result = await context.database.transaction().execute(async (transaction) => {
     const conversation = await lockConversation(transaction, senderId, conversationId);
     // A resend on a new socket can overlap the first attempt on the socket that was lost.
-    const duplicate = await findMessage(transaction, { senderId, clientId, conversationId });
-    if (duplicate) return { message: duplicate, isNew: false };
+    const duplicateMessage = await findMessage(transaction, { senderId, clientId, conversationId });
+    if (duplicateMessage) return { message: duplicateMessage, isNew: false };
 
     const message = await appendMessage(context, transaction, conversation, {
       senderId,

@@ -4,7 +4,7 @@ import type { Database } from '../../lib/database';
 
 /**
  * The id of the user who is responsible for `target`. It is undefined when the target was erased or
- * viewerId could never see it.
+ * was never visible to viewerId.
  */
 export async function findTargetUserId(
   database: Database,
@@ -23,7 +23,7 @@ export async function findTargetUserId(
     .select(['id', 'erasedAt'])
     .where('id', '=', userIdQueries[type])
     .executeTakeFirst();
-  // The stars of a review stay public after its author is erased.
+  // The starCount of a review stays public after its author is erased.
   if (user?.erasedAt && type !== 'review') return undefined;
   return user?.id;
 }

@@ -62,7 +62,7 @@ async function findOrInsertAttempt(
   method: PaymentMethod,
   now: Date
 ): Promise<PaymentRow> {
-  // The lock makes the second request of a double tap see the attempt of the first.
+  // The row lock serializes concurrent requests, so the second finds the attempt of the first.
   const booking = await lockBooking(transaction, bookingId);
   await assertPayable(transaction, booking, now);
 

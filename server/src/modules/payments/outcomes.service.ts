@@ -16,14 +16,14 @@ import {
 } from './payments.repository';
 import { createRefund } from './refunds.service';
 
-/** Money that was received either pays for the booking or is refunded, in the same transaction. */
+/** Applies receivedKobo to the booking or refunds it, in one transaction. */
 export function recordPaymentSuccess(
   context: ServerContext,
   { id, bookingId }: PaymentRow,
   receivedKobo: number
 ): Promise<void> {
-  return runWithLockedBooking(context, bookingId, async (locked) => {
-    const { transaction, booking, now } = locked;
+  return runWithLockedBooking(context, bookingId, async (lockedBooking) => {
+    const { transaction, booking, now } = lockedBooking;
     // The webhook, a poll and the periodic task can report one success at the same time.
     const { paidAt } = await getPayment(transaction, { id });
     if (paidAt) return;
@@ -36,14 +36,14 @@ export function recordPaymentSuccess(
       nextCheckAt: null,
     });
     if (receivedKobo !== payment.amountKobo) {
-      await rejectPayment(context, locked, payment, 'wrong_amount');
+      await rejectPayment(context, lockedBooking, payment, 'wrong_amount');
     } else if (booking.paidAt) {
-      await rejectPayment(context, locked, payment, 'duplicate_payment');
-    } else if (await reserveDatesForPayment(context, locked)) {
+      await rejectPayment(context, lockedBooking, payment, 'duplicate_payment');
+    } else if (await reserveDatesForPayment(context, lockedBooking)) {
       await updatePayment(transaction, id, { isApplied: true });
-      await markBookingPaid(context, locked);
+      await markBookingPaid(context, lockedBooking);
     } else {
-      await rejectPayment(context, locked, payment, 'late_payment');
+      await rejectPayment(context, lockedBooking, payment, 'late_payment');
     }
   });
 }
@@ -63,11 +63,15 @@ export async function recordPaymentFailure(
 
 async function rejectPayment(
   context: ServerContext,
-  locked: LockedBooking,
+  lockedBooking: LockedBooking,
   payment: PaymentRow,
   reason: PaymentRejectionReason
 ): Promise<void> {
   const amountKobo = payment.receivedKobo;
-  await createRefund(locked.transaction, payment, { amountKobo, reason, now: locked.now });
-  await notifyPaymentRejected(context, locked, reason, amountKobo);
+  await createRefund(lockedBooking.transaction, payment, {
+    amountKobo,
+    reason,
+    now: lockedBooking.now,
+  });
+  await notifyPaymentRejected(context, lockedBooking, reason, amountKobo);
 }

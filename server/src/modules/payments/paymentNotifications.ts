@@ -15,10 +15,10 @@ const REJECTION_EXPLANATIONS: Record<PaymentRejectionReason, string> = {
 
 export function notifyPaymentDeclined(
   context: ServerContext,
-  subject: BookingInTransaction
+  lockedBooking: BookingInTransaction
 ): Promise<void> {
-  const deadlineText = formatLagosTime(subject.booking.holdExpiresAt, 'h:mm a');
-  return notifyBookingParty(context, subject, 'tenant', {
+  const deadlineText = formatLagosTime(lockedBooking.booking.holdExpiresAt, 'h:mm a');
+  return notifyBookingParty(context, lockedBooking, 'tenant', {
     kind: 'payment_failed',
     title: 'Your payment did not go through',
     body: `Your dates are held until ${deadlineText}. Try again or pay another way.`,
@@ -27,37 +27,37 @@ export function notifyPaymentDeclined(
 
 export function notifyPaymentRejected(
   context: ServerContext,
-  subject: BookingInTransaction,
+  lockedBooking: BookingInTransaction,
   reason: PaymentRejectionReason,
   amountKobo: number
 ): Promise<void> {
-  return notifyBookingParty(context, subject, 'tenant', {
+  return notifyBookingParty(context, lockedBooking, 'tenant', {
     kind: 'refund_started',
     title: `We are refunding ${formatNaira(amountKobo)}`,
-    body: `Your payment for ${subject.booking.reference} ${REJECTION_EXPLANATIONS[reason]}.`,
+    body: `Your payment for ${lockedBooking.booking.reference} ${REJECTION_EXPLANATIONS[reason]}.`,
   });
 }
 
 export function notifyRefundSucceeded(
   context: ServerContext,
-  subject: BookingInTransaction,
+  lockedBooking: BookingInTransaction,
   amountKobo: number
 ): Promise<void> {
-  return notifyBookingParty(context, subject, 'tenant', {
+  return notifyBookingParty(context, lockedBooking, 'tenant', {
     kind: 'refund_succeeded',
     title: `${formatNaira(amountKobo)} refunded`,
-    body: `Your refund for ${subject.booking.reference} was sent back the way you paid.`,
+    body: `Your refund for ${lockedBooking.booking.reference} was sent back the way you paid.`,
   });
 }
 
 export function notifyRefundFailed(
   context: ServerContext,
-  subject: BookingInTransaction,
+  lockedBooking: BookingInTransaction,
   amountKobo: number
 ): Promise<void> {
-  return notifyBookingParty(context, subject, 'tenant', {
+  return notifyBookingParty(context, lockedBooking, 'tenant', {
     kind: 'refund_failed',
     title: `Your ${formatNaira(amountKobo)} refund is delayed`,
-    body: `Your bank did not accept the refund for ${subject.booking.reference}. The money is safe, and Zaure support will send it again.`,
+    body: `Your bank did not accept the refund for ${lockedBooking.booking.reference}. The money is safe, and Zaure support will send it again.`,
   });
 }

@@ -20,8 +20,8 @@ export async function pollPayment(
 }
 
 /**
- * Fails an attempt for which the provider has received nothing, so that another can start. Money
- * that still arrives for it is applied to the booking or refunded.
+ * Fails an attempt for which the provider has received nothing, so that another can start. A later
+ * success of that attempt is applied to the booking or refunded.
  */
 export async function abandonPayment(
   context: ServerContext,

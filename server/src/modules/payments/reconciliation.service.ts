@@ -14,7 +14,7 @@ import {
 } from './payments.repository';
 import { getPaymentProvider } from './providerAccess';
 
-// Once the provider reports no money after this period, only a webhook or a poll reconciles.
+// Periodic checks of an unpaid attempt end after this period. A webhook or a poll still reconciles.
 const CHECK_PERIOD_DAYS = 3;
 // The interval between periodic checks is this fraction of the payment's age.
 const CHECK_BACKOFF_FACTOR = 0.25;

@@ -1,7 +1,7 @@
 import type { RefundReason } from '@zaure/domain/payments';
 import type { ServerContext } from '../../lib/context';
 import type { Transaction } from '../../lib/database';
-import { createNotFoundError, HttpError } from '../../lib/httpError';
+import { HttpError } from '../../lib/httpError';
 import { enqueueJob, type Job } from '../../lib/jobQueue';
 import { processRecords } from '../../lib/processRecords';
 import { callProvider } from '../../lib/providerCalls';
@@ -38,7 +38,6 @@ export async function createRefund(
 
 /** For support. The new attempt has the idempotency key of the failed one. */
 export async function retryRefund(transaction: Transaction, refundId: string): Promise<void> {
-  if (!(await findRefund(transaction, refundId))) throw createNotFoundError('refund');
   const wasFailed = await updateRefund(transaction, refundId, ['failed'], { status: 'pending' });
   if (!wasFailed) throw new HttpError(409, 'refund_not_failed', 'This refund has not failed.');
   await enqueueJob(transaction, SEND_REFUND_JOB, refundId);

@@ -7,20 +7,20 @@ import { lockPayout } from './payouts.repository';
 import { updateBookingAndPayout } from './scheduling.service';
 
 /**
- * Takes the booking out of its payout while support investigates. Returns whether its share is
+ * Removes the booking from its payout while support investigates. Returns whether its share is
  * now frozen, which is false when the owner is owed nothing or the transfer has started.
  */
 export async function freezeBookingPayout(
   context: ServerContext,
-  locked: LockedBooking
+  lockedBooking: LockedBooking
 ): Promise<boolean> {
-  const { transaction, booking, now } = locked;
+  const { transaction, booking, now } = lockedBooking;
   if (booking.payoutFrozenAt) return true;
   const payout = booking.payoutId && (await lockPayout(transaction, booking.payoutId));
   if (!payout || payout.transferStartedAt) return false;
 
   await updateBookingAndPayout(transaction, booking, { payoutFrozenAt: now });
-  await notifyBookingParty(context, locked, 'owner', {
+  await notifyBookingParty(context, lockedBooking, 'owner', {
     kind: 'payout_frozen',
     title: `${formatNaira(booking.ownerAmountKobo)} is on hold`,
     body: `A problem was reported with booking ${booking.reference}. Zaure support is looking into it.`,
@@ -31,15 +31,15 @@ export async function freezeBookingPayout(
 /** Returns a frozen share to the payout for its due time, which may already have passed. */
 export async function releaseBookingPayout(
   context: ServerContext,
-  locked: LockedBooking
+  lockedBooking: LockedBooking
 ): Promise<void> {
-  const { transaction, booking } = locked;
+  const { transaction, booking } = lockedBooking;
   if (!booking.payoutFrozenAt) {
     throw new HttpError(409, 'payout_not_frozen', 'The payout for this booking is not on hold.');
   }
 
   await updateBookingAndPayout(transaction, booking, { payoutFrozenAt: null });
-  await notifyBookingParty(context, locked, 'owner', {
+  await notifyBookingParty(context, lockedBooking, 'owner', {
     kind: 'payout_released',
     title: `${formatNaira(booking.ownerAmountKobo)} is no longer on hold`,
     body: `Your payout for booking ${booking.reference} is scheduled again.`,

@@ -24,7 +24,7 @@ export function addToOpenPayout(
     .executeTakeFirstOrThrow();
 }
 
-/** Returns undefined when the payout was deleted because its last booking left it. */
+/** Returns undefined when the payout was deleted because its last share was removed. */
 export function lockPayout(
   transaction: Transaction,
   payoutId: string

@@ -43,7 +43,7 @@ export function listDueDeletionRequests(
     .execute();
 }
 
-/** Locks the user's row. Returns undefined unless the user is waiting to be erased. */
+/** Locks the user's row. Returns undefined without a deletion request, or after erasure. */
 export function lockDeletionRequest(
   transaction: Transaction,
   userId: string

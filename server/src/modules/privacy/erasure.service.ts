@@ -3,7 +3,6 @@ import { ERASURE_DELAY_DAYS, getErasureTime } from '@zaure/domain/privacy';
 import type { ServerContext } from '../../lib/context';
 import type { Transaction } from '../../lib/database';
 import { createNotFoundError } from '../../lib/httpError';
-import type { PeriodicTask } from '../../lib/jobQueue';
 import { processRecords } from '../../lib/processRecords';
 import { revokeAllSessions } from '../accounts/sessions.service';
 import { getUser, lockUser, updateUser, type UserRow } from '../accounts/users.repository';
@@ -20,10 +19,8 @@ import {
 import { cancelUpcomingBookings, completeErasureIfReady } from './obligations.service';
 import { eraseUserRows, listOwnerPhotos } from './personalData.repository';
 
-export const ERASE_USERS_TASK: PeriodicTask = { name: 'erase_users', run: eraseDueUsers };
-
 /** Starts the erasures that are due, and resumes those that failed or wait for a payout or a stay. */
-async function eraseDueUsers(context: ServerContext): Promise<void> {
+export async function eraseDueUsers(context: ServerContext): Promise<void> {
   const { database, clock } = context;
   const latestRequestTime = addToInstant(clock.getCurrentTime(), -ERASURE_DELAY_DAYS, 'day');
   const dueUsers = await listDueDeletionRequests(database, latestRequestTime);

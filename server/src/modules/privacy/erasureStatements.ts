@@ -37,7 +37,7 @@ export function createErasureStatements(
           WHERE tickets.user_id = ${userId} AND payload ->> 'ticketId' = tickets.id::text`,
       sql`DELETE FROM notifications USING tickets
           WHERE booking_id IN ${bookingIds} AND payload ->> 'ticketId' = tickets.id::text`,
-      // A guest keeps those about refunds, and those about a stay, which start with the title.
+      // Keeps notifications of a refund, and those of a stay, whose body starts with the title.
       sql`DELETE FROM notifications USING listings
           WHERE owner_id = ${userId} AND payload ->> 'listingId' = listings.id::text
             AND NOT starts_with(kind, 'refund_') AND NOT starts_with(payload ->> 'body', title || ', ')`,
@@ -80,7 +80,7 @@ export function createErasureStatements(
       sql`UPDATE payments SET instructions = NULL
           WHERE booking_id IN (SELECT id FROM bookings WHERE tenant_id = ${userId})`,
     ],
-    // The stars stay, so no listing's rating changes.
+    // star_count is kept, so no listing's rating changes.
     reviews: [
       sql`UPDATE reviews
           SET text = CASE author_id WHEN ${userId} THEN '' ELSE ${redactIdentity('text', user)} END,

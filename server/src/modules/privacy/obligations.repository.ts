@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Database, Transaction } from '../../lib/database';
 import type { BookingRow } from '../bookings/bookings.repository';
 
-/** The money that Zaure has yet to send to one user. */
+/** The amounts that are owed to one user and not yet paid. */
 export interface OutstandingBalance {
   /** Unpaid payouts, and the shares of bookings whose payout is frozen. */
   earningsKobo: number;

@@ -40,11 +40,11 @@ export async function cancelUpcomingBookings(
 ): Promise<void> {
   for (const { id, tenantId } of await listOpenBookings(context.database, userId)) {
     const role = tenantId === userId ? 'tenant' : 'owner';
-    await runWithLockedBooking(context, id, async (locked) => {
-      const reason = findCancellationReason(locked, userId);
+    await runWithLockedBooking(context, id, async (lockedBooking) => {
+      const reason = findCancellationReason(lockedBooking, userId);
       if (!reason) return;
-      const amounts = calculateCancellation(locked.booking, role, locked.now);
-      await applyCancellation(context, locked, { ...amounts, reason });
+      const amounts = calculateCancellation(lockedBooking.booking, role, lockedBooking.now);
+      await applyCancellation(context, lockedBooking, { ...amounts, reason });
     });
   }
 }
@@ -80,8 +80,8 @@ export function completeErasureIfReady(context: ServerContext, userId: string): 
 
     const balance = await getOutstandingBalance(transaction, userId);
     if (balance.earningsKobo === 0) await deleteBankDetails(transaction, userId);
-    const isPaid = balance.earningsKobo + balance.refundKobo === 0;
-    if (isPaid && !(await hasListingAddress(transaction, userId))) {
+    const isBalanceZero = balance.earningsKobo + balance.refundKobo === 0;
+    if (isBalanceZero && !(await hasListingAddress(transaction, userId))) {
       return deletePendingErasure(transaction, userId);
     }
 

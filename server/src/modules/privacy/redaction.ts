@@ -68,7 +68,7 @@ function replaceMatches(
   return sql`regexp_replace(${text}, ${patterns.join('|')}, ${REPLACEMENT}, ${flags})`;
 }
 
-/** The text of `column`, which another person wrote, without the name and contacts of `user`. */
+/** The text of `column`, which another user wrote, without the name and contacts of `user`. */
 export function redactIdentity(column: string, user: UserRow): RawBuilder<string> {
   // Identifiers come first, because an email can contain a name.
   const text = replaceMatches(sql.ref(column), createIdentifierPatterns(user), 'gi');

@@ -1,16 +1,10 @@
 import { RENTAL_REQUEST_LIFETIME_DAYS } from '@zaure/domain/rentalRequests';
 import type { ServerContext } from '../../lib/context';
-import type { PeriodicTask } from '../../lib/jobQueue';
 import { processRecords } from '../../lib/processRecords';
 import { notifyUser } from '../notifications/delivery.service';
 import { listExpiredRentalRequests, markRentalRequestExpired } from './expiry.repository';
 
-export const EXPIRE_RENTAL_REQUESTS_TASK: PeriodicTask = {
-  name: 'expire_rental_requests',
-  run: expireRentalRequests,
-};
-
-async function expireRentalRequests(context: ServerContext): Promise<void> {
+export async function expireRentalRequests(context: ServerContext): Promise<void> {
   const rows = await listExpiredRentalRequests(context.database, context.clock.getCurrentTime());
   await processRecords(context, rows, expireRentalRequest);
 }

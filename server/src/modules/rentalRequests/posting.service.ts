@@ -50,7 +50,7 @@ export async function createRentalRequest(
   }
 
   const { id } = await context.database.transaction().execute(async (transaction) => {
-    // The row lock keeps concurrent calls from exceeding MAX_OPEN_REQUEST_COUNT.
+    // The row lock prevents concurrent calls from exceeding MAX_OPEN_REQUEST_COUNT.
     const tenant = await lockUser(transaction, tenantId);
     assertNoDeletionRequest(tenant);
     if ((await countOpenRentalRequests(transaction, tenantId, now)) >= MAX_OPEN_REQUEST_COUNT) {

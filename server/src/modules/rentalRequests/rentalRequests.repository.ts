@@ -45,7 +45,7 @@ export async function countOpenRentalRequests(
   return requestCount;
 }
 
-/** Keeps the request from closing until the commit. Throws a 404 unless viewerId may see it. */
+/** Blocks closing the request until the commit. Throws a 404 unless it is visible to viewerId. */
 export function lockRentalRequest(
   transaction: Transaction,
   viewerId: string,

@@ -1,9 +1,9 @@
 import type { Review } from '@zaure/domain/reviews';
 import type { ServerContext } from '../../lib/context';
 import { toPublicUser } from '../accounts/users.mapper';
-import type { ReviewDetailsRow } from './reviews.repository';
+import type { ReviewDetailRow } from './reviews.repository';
 
-export function toReview(context: ServerContext, row: ReviewDetailsRow): Review {
+export function toReview(context: ServerContext, row: ReviewDetailRow): Review {
   return {
     id: row.id,
     listingId: row.listingId,

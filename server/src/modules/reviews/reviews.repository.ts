@@ -12,7 +12,7 @@ import { selectPublicUser, type PublicUserRow } from '../accounts/users.reposito
 
 export type ReviewRow = Selectable<Reviews>;
 
-export interface ReviewDetailsRow extends ReviewRow {
+export interface ReviewDetailRow extends ReviewRow {
   author: PublicUserRow;
   listingTitle: string;
 }
@@ -48,7 +48,7 @@ function listReviewDetails(
   query: SelectQueryBuilder<DB, 'reviews', object>,
   rowCount: number,
   beforeSequenceNumber = Number.MAX_SAFE_INTEGER
-): Promise<ReviewDetailsRow[]> {
+): Promise<ReviewDetailRow[]> {
   return query
     .innerJoin('listings', 'listings.id', 'reviews.listingId')
     .selectAll('reviews')
@@ -60,12 +60,12 @@ function listReviewDetails(
     .execute();
 }
 
-export function listReviews(
+export function listVisibleReviews(
   database: Database,
   scope: ReviewScope,
   rowCount: number,
   beforeSequenceNumber?: number
-): Promise<ReviewDetailsRow[]> {
+): Promise<ReviewDetailRow[]> {
   return listReviewDetails(selectVisibleReviews(database, scope), rowCount, beforeSequenceNumber);
 }
 
@@ -74,7 +74,7 @@ export function listAllReviews(
   database: Database,
   rowCount: number,
   beforeSequenceNumber?: number
-): Promise<ReviewDetailsRow[]> {
+): Promise<ReviewDetailRow[]> {
   return listReviewDetails(database.selectFrom('reviews'), rowCount, beforeSequenceNumber);
 }
 

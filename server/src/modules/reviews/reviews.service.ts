@@ -25,7 +25,7 @@ import {
   getPowerReportStatistics,
   insertReview,
   listRatingFrequencies,
-  listReviews,
+  listVisibleReviews,
   type ReviewScope,
 } from './reviews.repository';
 
@@ -46,7 +46,7 @@ export async function recomputeListingRating(
   await updateListing(transaction, listingId, { ratingAverage, ratingCount, ...powerReports });
 }
 
-export async function createReview(
+export async function createBookingReview(
   context: ServerContext,
   author: PublicUserRow,
   bookingId: string,
@@ -86,14 +86,14 @@ export async function createReview(
   });
 }
 
-export async function getReviewPage(
+export async function listReviews(
   context: ServerContext,
   scope: ReviewScope,
   { cursor, limit }: PageQuery
 ): Promise<ReviewPage> {
   const keyset = decodeCursor(sequenceCursorSchema, cursor);
   const [rows, frequencies] = await Promise.all([
-    listReviews(context.database, scope, limit + 1, keyset?.sequenceNumber),
+    listVisibleReviews(context.database, scope, limit + 1, keyset?.sequenceNumber),
     keyset ? null : listRatingFrequencies(context.database, scope),
   ]);
   const page = createPage(
@@ -106,12 +106,12 @@ export async function getReviewPage(
 }
 
 /** Reviews stay readable while a listing is paused or pending again. */
-export async function getListingReviewPage(
+export async function listListingReviews(
   context: ServerContext,
   listingId: string,
   pageQuery: PageQuery
 ): Promise<ReviewPage> {
   const listing = await findListing(context.database, listingId);
   if (!listing?.verifiedAt) throw createNotFoundError('listing');
-  return getReviewPage(context, { listingId }, pageQuery);
+  return listReviews(context, { listingId }, pageQuery);
 }

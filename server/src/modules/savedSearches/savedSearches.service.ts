@@ -25,7 +25,7 @@ export async function saveSearch(
   const values = { userId, filters, areaScopeIds, streetText, isAlertEnabled, createdAt: now };
 
   return context.database.transaction().execute(async (transaction) => {
-    // The row lock keeps concurrent requests from exceeding MAX_SAVED_SEARCH_COUNT.
+    // The row lock prevents concurrent requests from exceeding MAX_SAVED_SEARCH_COUNT.
     await lockUser(transaction, userId);
     const row = await upsertSavedSearch(transaction, values);
     const savedSearches = await listSavedSearches(transaction, userId);

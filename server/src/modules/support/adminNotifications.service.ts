@@ -4,7 +4,7 @@ import { notifyUsers } from '../notifications/delivery.service';
 import { hasAdminNotification, listAdminIds } from './adminNotifications.repository';
 import type { TicketRow } from './tickets.repository';
 
-/** Notifies every admin who may answer `ticket`, once for as long as it waits. */
+/** Notifies every admin who may answer `ticket`, once per entry into the waiting queue. */
 export async function notifyAdmins(
   context: ServerContext,
   transaction: Transaction,

@@ -23,46 +23,46 @@ export async function replyAsSupport(
   ticketId: string,
   body: string
 ): Promise<Ticket> {
-  await runWithLockedTicket(context, ticketId, async (locked) => {
-    assertOtherUsersTicket(locked.ticket, admin.id);
+  await runWithLockedTicket(context, ticketId, async (lockedTicket) => {
+    assertNotOwnTicket(lockedTicket.ticket, admin.id);
     const message = { authorId: admin.id, body };
-    if (await isRepeatedMessage(locked, message)) return;
+    if (await isRepeatedMessage(lockedTicket, message)) return;
 
-    await appendSupportMessage(context, locked, message, 'answered');
-    await recordAuditEntry(context, locked.transaction, {
+    await appendSupportMessage(context, lockedTicket, message, 'answered');
+    await recordAuditEntry(context, lockedTicket.transaction, {
       adminId: admin.id,
       action: 'ticket_answered',
-      userId: locked.ticket.userId,
+      userId: lockedTicket.ticket.userId,
       recordId: ticketId,
     });
   });
   return getTicket(context, admin, ticketId);
 }
 
-/** Accepts a ticket that is already resolved, so a retry is harmless. */
+/** Idempotent: a ticket that is already resolved is left unchanged. */
 export async function resolveTicket(
   context: ServerContext,
   admin: UserRow,
   ticketId: string
 ): Promise<Ticket> {
-  await runWithLockedTicket(context, ticketId, async (locked) => {
-    assertOtherUsersTicket(locked.ticket, admin.id);
-    if (locked.ticket.status === 'resolved') return;
-    await assertPayoutNotFrozen(locked);
+  await runWithLockedTicket(context, ticketId, async (lockedTicket) => {
+    assertNotOwnTicket(lockedTicket.ticket, admin.id);
+    if (lockedTicket.ticket.status === 'resolved') return;
+    await assertPayoutNotFrozen(lockedTicket);
 
     const message = { authorId: admin.id, body: RESOLUTION_MESSAGE };
-    await appendSupportMessage(context, locked, message, 'resolved');
-    await recordAuditEntry(context, locked.transaction, {
+    await appendSupportMessage(context, lockedTicket, message, 'resolved');
+    await recordAuditEntry(context, lockedTicket.transaction, {
       adminId: admin.id,
       action: 'ticket_resolved',
-      userId: locked.ticket.userId,
+      userId: lockedTicket.ticket.userId,
       recordId: ticketId,
     });
   });
   return getTicket(context, admin, ticketId);
 }
 
-function assertOtherUsersTicket(ticket: TicketRow, adminId: string): void {
+function assertNotOwnTicket(ticket: TicketRow, adminId: string): void {
   if (ticket.userId === adminId) {
     throw new HttpError(403, 'own_ticket', 'Another admin must handle your own ticket.');
   }

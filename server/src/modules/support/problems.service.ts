@@ -40,13 +40,13 @@ export async function reportProblem(
   const ticketId = await runWithLockedBooking(context, bookingId, async (lockedBooking) => {
     assertReportable(lockedBooking.booking, tenant.id);
     const isFrozen = await freezeBookingPayout(context, lockedBooking);
-    const locked = await saveProblemTicket(lockedBooking, kind);
-    if (!(await isRepeatedMessage(locked, message))) {
-      await appendUserMessage(context, locked, message);
+    const lockedTicket = await saveProblemTicket(lockedBooking, kind);
+    if (!(await isRepeatedMessage(lockedTicket, message))) {
+      await appendUserMessage(context, lockedTicket, message);
       const reply = isFrozen ? PAYOUT_FROZEN_REPLY : PAYOUT_STARTED_REPLY;
-      await appendSystemMessage(context, locked, reply);
+      await appendSystemMessage(context, lockedTicket, reply);
     }
-    return locked.ticket.id;
+    return lockedTicket.ticket.id;
   });
   return getTicket(context, tenant, ticketId);
 }

@@ -30,7 +30,7 @@ interface AuthoredMessage {
 export function runWithLockedTicket(
   context: ServerContext,
   ticketId: string,
-  callback: (locked: LockedTicket) => Promise<void>
+  callback: (lockedTicket: LockedTicket) => Promise<void>
 ): Promise<void> {
   return context.database.transaction().execute(async (transaction) => {
     const ticket = await lockTicket(transaction, ticketId);
@@ -54,30 +54,35 @@ export async function isRepeatedMessage(
 /** Reopens a resolved ticket. */
 export function appendUserMessage(
   context: ServerContext,
-  locked: LockedTicket,
+  lockedTicket: LockedTicket,
   message: AuthoredMessage
 ): Promise<void> {
-  return appendMessage(context, locked, { ...message, sender: 'user' }, 'waiting');
+  return appendMessage(context, lockedTicket, { ...message, sender: 'user' }, 'waiting');
 }
 
 /** An automatic message is not an answer, so the ticket waits for an admin. */
 export function appendSystemMessage(
   context: ServerContext,
-  locked: LockedTicket,
+  lockedTicket: LockedTicket,
   body: string
 ): Promise<void> {
-  return appendMessage(context, locked, { sender: 'system', authorId: null, body }, 'waiting');
+  return appendMessage(
+    context,
+    lockedTicket,
+    { sender: 'system', authorId: null, body },
+    'waiting'
+  );
 }
 
 /** Also notifies the ticket's user. */
 export async function appendSupportMessage(
   context: ServerContext,
-  locked: LockedTicket,
+  lockedTicket: LockedTicket,
   message: AuthoredMessage,
   queue: 'answered' | 'resolved'
 ): Promise<void> {
-  const { transaction, ticket } = locked;
-  await appendMessage(context, locked, { ...message, sender: 'support' }, queue);
+  const { transaction, ticket } = lockedTicket;
+  await appendMessage(context, lockedTicket, { ...message, sender: 'support' }, queue);
   await notifyUser(context, transaction, ticket.userId, 'support_reply', {
     title: queue === 'resolved' ? 'Your ticket is resolved' : 'Zaure support replied',
     body: ticket.subject,

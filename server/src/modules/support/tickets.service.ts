@@ -47,7 +47,7 @@ export async function openTicket(
   const fields = { userId: user.id, subject, bookingId };
 
   const ticketId = await context.database.transaction().execute(async (transaction) => {
-    // The user lock keeps two overlapping attempts from inserting a ticket each.
+    // The user lock prevents concurrent requests from inserting a ticket each.
     await lockUser(transaction, user.id);
     const ticket =
       (await lockMatchingOpenTicket(transaction, fields)) ??
@@ -76,8 +76,8 @@ export async function replyAsUser(
   body: string
 ): Promise<Ticket> {
   await context.rateLimiter.countAttempt(TICKET_MESSAGE_LIMIT, user.id);
-  await runWithOwnTicket(context, user.id, ticketId, (locked) =>
-    appendMessageUnlessRepeated(context, locked, body)
+  await runWithOwnTicket(context, user.id, ticketId, (lockedTicket) =>
+    appendMessageUnlessRepeated(context, lockedTicket, body)
   );
   return getTicket(context, user, ticketId);
 }
@@ -97,20 +97,20 @@ function runWithOwnTicket(
   context: ServerContext,
   userId: string,
   ticketId: string,
-  callback: (locked: LockedTicket) => Promise<void>
+  callback: (lockedTicket: LockedTicket) => Promise<void>
 ): Promise<void> {
-  return runWithLockedTicket(context, ticketId, (locked) => {
-    if (locked.ticket.userId !== userId) throw createNotFoundError('ticket');
-    return callback(locked);
+  return runWithLockedTicket(context, ticketId, (lockedTicket) => {
+    if (lockedTicket.ticket.userId !== userId) throw createNotFoundError('ticket');
+    return callback(lockedTicket);
   });
 }
 
 async function appendMessageUnlessRepeated(
   context: ServerContext,
-  locked: LockedTicket,
+  lockedTicket: LockedTicket,
   body: string
 ): Promise<void> {
-  const message = { authorId: locked.ticket.userId, body };
-  if (await isRepeatedMessage(locked, message)) return;
-  await appendUserMessage(context, locked, message);
+  const message = { authorId: lockedTicket.ticket.userId, body };
+  if (await isRepeatedMessage(lockedTicket, message)) return;
+  await appendUserMessage(context, lockedTicket, message);
 }

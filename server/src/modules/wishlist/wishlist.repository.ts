@@ -12,7 +12,7 @@ interface WishlistItemRow {
 export function listWishlistItems(
   database: Database,
   userId: string,
-  limit: number,
+  rowCount: number,
   beforeSequenceNumber = Number.MAX_SAFE_INTEGER
 ): Promise<WishlistItemRow[]> {
   return database
@@ -21,7 +21,7 @@ export function listWishlistItems(
     .where('userId', '=', userId)
     .where('sequenceNumber', '<', beforeSequenceNumber)
     .orderBy('sequenceNumber', 'desc')
-    .limit(limit)
+    .limit(rowCount)
     .execute();
 }
 

@@ -6,7 +6,7 @@ import type { ServerContext } from '../../lib/context';
 import { validateId, validateInput } from '../../lib/validation';
 import { authenticateRequest } from '../accounts/authentication.service';
 import { deleteWishlistItem, listWishlistListingIds } from './wishlist.repository';
-import { addToWishlist, getWishlistPage } from './wishlist.service';
+import { addToWishlist, listWishlistListings } from './wishlist.service';
 
 export function createWishlistRouter(context: ServerContext): Router {
   const router = Router();
@@ -14,7 +14,7 @@ export function createWishlistRouter(context: ServerContext): Router {
   router.get('/wishlist', async (request, response: Response<Page<ListingSummary>>) => {
     const user = await authenticateRequest(context, request);
     const query = await validateInput(pageQuerySchema, request.query);
-    response.json(await getWishlistPage(context, user.id, query));
+    response.json(await listWishlistListings(context, user.id, query));
   });
 
   router.get('/wishlist/ids', async (request, response: Response<WishlistIds>) => {

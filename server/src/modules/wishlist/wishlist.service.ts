@@ -14,7 +14,7 @@ import {
 } from './wishlist.repository';
 
 /** Keeps a listing that is no longer verified. The app marks it by its status. */
-export async function getWishlistPage(
+export async function listWishlistListings(
   context: ServerContext,
   userId: string,
   { cursor, limit }: PageQuery
@@ -37,7 +37,7 @@ export async function addToWishlist(
   const createdAt = context.clock.getCurrentTime();
 
   await context.database.transaction().execute(async (transaction) => {
-    // The row lock keeps concurrent requests from exceeding MAX_WISHLIST_SIZE.
+    // The row lock prevents concurrent requests from exceeding MAX_WISHLIST_SIZE.
     await lockUser(transaction, userId);
     const listingIds = await listWishlistListingIds(transaction, userId);
     if (listingIds.includes(listingId)) return;

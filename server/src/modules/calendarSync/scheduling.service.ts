@@ -1,5 +1,4 @@
 import type { ServerContext } from '../../lib/context';
-import type { PeriodicTask } from '../../lib/jobQueue';
 import { processRecords } from '../../lib/processRecords';
 import { claimDueFeed } from './feeds.repository';
 import { calculateNextSyncTime, syncFeed } from './sync.service';
@@ -9,10 +8,8 @@ const SYNC_CONCURRENCY = 20;
 // A run ends before the next one starts, so slow feeds cannot occupy every job worker.
 const MAX_RUN_DURATION_MS = 45_000;
 
-export const CALENDAR_SYNC_TASKS: PeriodicTask[] = [{ name: 'sync_due_feeds', run: syncDueFeeds }];
-
 /** Syncs one feed per owner at a time, so an owner's slow feeds delay only that owner's feeds. */
-async function syncDueFeeds(context: ServerContext): Promise<void> {
+export async function syncDueFeeds(context: ServerContext): Promise<void> {
   const deadlineMs = performance.now() + MAX_RUN_DURATION_MS;
   const activeSyncByOwnerId = new Map<string, Promise<void>>();
 
