@@ -4,11 +4,14 @@ import { sendApiRequest } from '../support/apiClient';
 test.each([
   ['gzip', 'gzip'],
   ['identity', undefined],
-])('answers Accept-Encoding %s with Content-Encoding %s', async (encoding, expectedEncoding) => {
-  const response = await sendApiRequest((agent) =>
-    agent.get('/locations?query=ik').set('Accept-Encoding', encoding)
-  );
+])(
+  'responds to Accept-Encoding %s with Content-Encoding %s',
+  async (encoding, expectedEncoding) => {
+    const response = await sendApiRequest((agent) =>
+      agent.get('/locations?query=ik').set('Accept-Encoding', encoding)
+    );
 
-  expect(response.headers['content-encoding']).toBe(expectedEncoding);
-  expect(response.body.items).toContainEqual(expect.objectContaining({ name: 'Ikeja' }));
-});
+    expect(response.headers['content-encoding']).toBe(expectedEncoding);
+    expect(response.body.items).toContainEqual(expect.objectContaining({ name: 'Ikeja' }));
+  }
+);

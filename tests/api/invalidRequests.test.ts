@@ -7,7 +7,7 @@ test.each([
   ['a NUL character', '{"displayName":"a\\u0000","identifier":"a@b.ng","password":"12345678"}'],
   ['an overridden toString', '{"identifier":{"toString":1}}'],
   ['deep nesting', `{"identifier":${'['.repeat(10_000)}${']'.repeat(10_000)}}`],
-])('answers a body of %s with 400', async (_name, body) => {
+])('responds to a body of %s with 400', async (_name, body) => {
   const response = await sendApiRequest((agent) =>
     agent.post('/auth/sign-up').type('json').send(body)
   );
@@ -25,7 +25,7 @@ test('names the limit when a body exceeds 100 kB', async () => {
   expect(response.body.message).toContain('100 kB');
 });
 
-test('answers an unknown path with a JSON 404', async () => {
+test('responds to an unknown path with a JSON 404', async () => {
   const response = await signedOutClient.get('/unknown');
 
   expect(response.status).toBe(404);

@@ -12,7 +12,7 @@ function createAppWithoutDatabase() {
   return createApp({ ...context, database });
 }
 
-test('/ready answers 200 when the database is reachable', async () => {
+test('/ready responds with 200 when the database is reachable', async () => {
   const response = await supertest(testServer.url).get('/ready');
 
   expect(response.status).toBe(200);
@@ -21,7 +21,7 @@ test('/ready answers 200 when the database is reachable', async () => {
 test.each([
   ['/ready', 503],
   ['/health', 200],
-])('%s answers %i when the database is unreachable', async (path, expectedStatus) => {
+])('%s responds with %i when the database is unreachable', async (path, expectedStatus) => {
   const response = await supertest(createAppWithoutDatabase()).get(path);
 
   expect(response.status).toBe(expectedStatus);

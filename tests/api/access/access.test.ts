@@ -48,7 +48,7 @@ test('exactly the routes under /admin are for admins', () => {
 
 describe('a signed-out caller', () => {
   test.each(listRoutesByAccess('user', 'tenant', 'owner', 'admin'))(
-    'gets 401 from $name',
+    'receives 401 from $name',
     async (route) => {
       const response = await callRoute(route);
 
@@ -56,10 +56,10 @@ describe('a signed-out caller', () => {
     }
   );
 
-  test.each(listRoutesByAccess('public'))('reaches $name', async (route) => {
+  test.each(listRoutesByAccess('public'))('can access $name', async (route) => {
     const response = await callRoute(route);
 
-    // A route with required input answers the empty input with 400.
+    // A route with required input responds to the empty input with 400.
     expect(response.status).toBeOneOf([200, 400]);
   });
 
@@ -71,20 +71,20 @@ describe('a signed-out caller', () => {
 });
 
 describe('an unrelated user', () => {
-  test.each(listRoutesByAccess('tenant', 'owner'))('gets 404 from $name', async (route) => {
+  test.each(listRoutesByAccess('tenant', 'owner'))('receives 404 from $name', async (route) => {
     const response = await callRoute(route, unrelatedUser);
 
     expect(response.status).toBe(404);
   });
 
-  test.each(listRoutesByAccess('admin'))('gets 403 from $name', async (route) => {
+  test.each(listRoutesByAccess('admin'))('receives 403 from $name', async (route) => {
     const response = await callRoute(route, unrelatedUser);
 
     expect(response.status).toBe(403);
   });
 
   test.each(listRoutesByAccess('public', 'secret', 'user'))(
-    'sees nothing private in $name',
+    'receives no private value from $name',
     async (route) => {
       const { status, text } = await callRoute(route, unrelatedUser);
 
@@ -107,7 +107,7 @@ describe("a record's own tenant or owner", () => {
     ownRecords = await createRecords();
   });
 
-  test.each(routesWithDeletionsLast)('reaches $name', async (route) => {
+  test.each(routesWithDeletionsLast)('can access $name', async (route) => {
     const response = await callRoute(route, ownRecords[route.access], ownRecords);
 
     // A 409 means that the record was found in a state that refuses the action.

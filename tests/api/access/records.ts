@@ -63,7 +63,7 @@ export async function createRecords() {
   return {
     tenant,
     owner,
-    /** What no response to an unrelated caller may contain. */
+    /** Values that no response to an unrelated caller may contain. */
     privateValues: [
       ...Object.values(privateIds),
       tenant.email,

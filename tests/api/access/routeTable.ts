@@ -4,7 +4,7 @@
  * - `public`: anyone, signed out too.
  * - `secret`: only a caller who has the signature or the token of the link.
  * - `user`: any signed-in user, on their own data or on public records.
- * - `tenant`, `owner`: a private record that this party can reach and an unrelated user cannot.
+ * - `tenant`, `owner`: a private record that this party can access and an unrelated user cannot.
  * - `admin`: only admins.
  */
 type Access = 'public' | 'secret' | 'user' | 'tenant' | 'owner' | 'admin';

@@ -50,7 +50,7 @@ describe('email and phone', () => {
     expect(response.body.fieldErrors).toEqual({ password: 'That password is not right.' });
   });
 
-  test('gives an address to one of two users who request it in parallel', async () => {
+  test('assigns an email address to one of two concurrent requests', async () => {
     const users = [await signUpTenant(), await signUpTenant()];
 
     const responses = await Promise.all(
@@ -112,7 +112,7 @@ describe('password', () => {
     ]);
   });
 
-  test('refuses the right password after ten wrong ones', async () => {
+  test('refuses the correct password after 10 failed attempts', async () => {
     const user = await signUpTenant();
     await Promise.all(Array.from({ length: 10 }, () => changePassword(user, 'wrong password')));
 

@@ -12,7 +12,7 @@ function requestRefresh({ refreshToken }) {
 test.each([
   ['2027-02-01T08:14:59Z', 200],
   ['2027-02-01T08:15:00Z', 401],
-])('answers an access token from 08:00 at %s with %i', async (now, expectedStatus) => {
+])('responds to an access token from 08:00 at %s with %i', async (now, expectedStatus) => {
   const { session } = await signUpTenant();
 
   await setClock(now);
@@ -37,6 +37,30 @@ test('accepts a used refresh token for 30 seconds', async () => {
   const response = await requestRefresh(session);
 
   expect(response.status).toBe(200);
+});
+
+test('counts the 30 seconds from the first use of a refresh token', async () => {
+  const { session } = await signUpTenant();
+  await requestRefresh(session);
+  await setClock('2027-02-01T08:00:20Z');
+  await requestRefresh(session);
+  await setClock('2027-02-01T08:00:40Z');
+
+  const response = await requestRefresh(session);
+
+  expect(response.status).toBe(401);
+});
+
+test.each([
+  ['2027-07-31T07:59:59Z', 200],
+  ['2027-07-31T08:00:00Z', 401],
+])('responds to a refresh token from 1 February at %s with %i', async (now, expectedStatus) => {
+  const { session } = await signUpTenant();
+  await setClock(now);
+
+  const response = await requestRefresh(session);
+
+  expect(response.status).toBe(expectedStatus);
 });
 
 test('revokes the session when a refresh token is reused after 30 seconds', async () => {

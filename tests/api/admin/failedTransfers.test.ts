@@ -39,15 +39,20 @@ describe('a failed refund', () => {
     });
   });
 
-  test('reaches the tenant after a retry', async () => {
+  test('is refunded after a retry', async () => {
     await postAsAdmin(`/refunds/${refund.id}/retry`);
     await runJobs();
 
     expect(await getRefundedKobo(booking.payment)).toBe(63_000_00);
+  });
+
+  test('is no longer listed after a retry', async () => {
+    await postAsAdmin(`/refunds/${refund.id}/retry`);
+
     expect(await findFailedTransfer('refund', booking.tenant)).toBeUndefined();
   });
 
-  test('has one audit entry after parallel retries', async () => {
+  test('has one audit entry after concurrent retries', async () => {
     const path = `/refunds/${refund.id}/retry`;
 
     await Promise.all([postAsAdmin(path), postAsAdmin(path)]);
@@ -78,7 +83,7 @@ describe('a failed payout', () => {
     expect(JSON.stringify(payout)).not.toContain(accountNumber);
   });
 
-  test('reaches the owner once after parallel retries', async () => {
+  test('is paid once after concurrent retries', async () => {
     const path = `/payouts/${payout.id}/retry`;
 
     await Promise.all([postAsAdmin(path), postAsAdmin(path)]);

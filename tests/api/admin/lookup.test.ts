@@ -14,7 +14,7 @@ let booking;
 beforeAll(async () => {
   await signUpTenant({ displayName: 'Yétúndé Aládé', identifier: 'yetunde@example.com' });
   await signUpTenant({ displayName: 'Chidinma Okafor' });
-  await signUpTenant({ displayName: 'Chidi Eze', identifier: '08035550142' });
+  await signUpTenant({ displayName: 'Chidi Eze', identifier: '08035550199' });
   booking = await createConfirmedBooking(await createVerifiedListing());
   await testServer.context.database
     .updateTable('bookings')
@@ -35,7 +35,7 @@ test.each([' Yetunde@Example.com ', 'yetunde alade', 'ALÁDÉ', 'Alade, Yetunde'
   }
 );
 
-test.each(['0803 555 0142', '+234 (0) 803-555-0142', '2348035550142', '8035550142'])(
+test.each(['0803 555 0199', '+234 (0) 803-555-0199', '2348035550199', '8035550199'])(
   'finds an account by the phone number "%s"',
   async (query) => {
     const { accounts } = await lookUpRecords(query);
@@ -77,7 +77,7 @@ test('names the limit of an oversized query', async () => {
   expect(response.body.message).toContain('254 characters');
 });
 
-test('answers an unknown account with 404', async () => {
+test('responds with 404 for an unknown account', async () => {
   const admin = await getAdmin();
 
   const response = await admin.get(`/admin/users/${randomUUID()}`);

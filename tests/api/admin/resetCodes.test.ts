@@ -19,7 +19,7 @@ test('issues a code with which a phone-only user sets a new password', async () 
   expect((await requestSignIn('08035550101', 'a new password')).status).toBe(200);
 });
 
-test('audits the issue without the code', async () => {
+test('omits the code from the audit entry', async () => {
   const user = await signUpTenant({ identifier: '08035550102' });
 
   await issueResetCode(user);

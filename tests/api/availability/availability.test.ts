@@ -9,7 +9,7 @@ import {
   requestBooking,
   requestCancellation,
 } from '../../support/bookings';
-import { createDraftListing, createVerifiedListing } from '../../support/listings';
+import { createDraftListing, createVerifiedListing, editListing } from '../../support/listings';
 
 function createTwoRoomHotel() {
   return createVerifiedListing({ type: 'hotel', roomCount: 2 });
@@ -23,7 +23,7 @@ test('lists the nights of a booking without its check-out day', async () => {
   expect(await listUnavailableDates(listing)).toEqual(['2027-03-01', '2027-03-02']);
 });
 
-test('takes every night of a three-year booking', async () => {
+test('blocks every night of a three-year booking', async () => {
   const listing = await createApartmentListing({ priceUnit: 'year' });
   await createPendingBooking(listing, { startDate: '2027-03-01', periodCount: 3 });
 
@@ -48,12 +48,12 @@ test('lists a hotel night only when every room is taken', async () => {
 test('books a hotel stay whose nights have different free rooms', async () => {
   const listing = await createTwoRoomHotel();
   await createPendingBooking(listing, { startDate: '2027-03-01', periodCount: 1 });
-  const firstRoom = await createPendingBooking(listing, {
+  const firstRoomBooking = await createPendingBooking(listing, {
     startDate: '2027-03-02',
     periodCount: 1,
   });
   await createPendingBooking(listing, { startDate: '2027-03-02', periodCount: 1 });
-  await requestCancellation(firstRoom.tenant, firstRoom);
+  await requestCancellation(firstRoomBooking.tenant, firstRoomBooking);
 
   const response = await requestBooking(await signUpTenant(), listing, {
     startDate: '2027-03-01',
@@ -65,10 +65,10 @@ test('books a hotel stay whose nights have different free rooms', async () => {
 
 test('counts a booking of the second room after the room count drops to one', async () => {
   const listing = await createTwoRoomHotel();
-  const firstRoom = await createConfirmedBooking(listing);
+  const firstRoomBooking = await createConfirmedBooking(listing);
   await createConfirmedBooking(listing);
-  await requestCancellation(firstRoom.tenant, firstRoom);
-  await listing.owner.patch(`/listings/${listing.id}`, { roomCount: 1 });
+  await requestCancellation(firstRoomBooking.tenant, firstRoomBooking);
+  await editListing(listing, { roomCount: 1 });
 
   const response = await requestBooking(await signUpTenant(), listing);
 
@@ -99,7 +99,7 @@ test.each([
   ['a reversed range', { startDate: '2027-03-05', endDate: '2027-03-01' }],
   ['a century', { startDate: '2027-03-01', endDate: '2127-03-01' }],
   ['a repeated date', { startDate: ['2027-03-01', '2027-03-02'], endDate: '2027-03-05' }],
-])('answers a query with %s with 400', async (_name, query) => {
+])('responds with 400 to a query with %s', async (_name, query) => {
   const draft = await createDraftListing();
 
   const response = await signedOutClient.get(`/listings/${draft.id}/availability`, query);

@@ -2,7 +2,7 @@
 import { expect, test } from 'vitest';
 import { listUnavailableDates } from '../../support/availability';
 import { createConfirmedBooking, reloadBooking, requestCancellation } from '../../support/bookings';
-import { runJobs, setClock } from '../../support/control';
+import { runJobs, runJobsAt, setClock } from '../../support/control';
 import { createVerifiedListing } from '../../support/listings';
 import { getRefundedKobo } from '../../support/payments';
 import { addPayoutAccount, getReceivedKobo } from '../../support/payouts';
@@ -22,20 +22,22 @@ test.each([
   ],
   ['tenant', 'moderate', '2027-02-24T13:00:01Z', { refundedKobo: 0, paidOutKobo: 60_000_00 }],
   ['owner', 'moderate', '2027-03-01T12:59:59Z', { refundedKobo: 63_000_00, paidOutKobo: 0 }],
-])('the %s cancelling a %s booking at %s moves %o', async (role, policy, now, expectedAmounts) => {
-  const booking = await createBooking(policy);
-  const accountNumber = await addPayoutAccount(booking.owner);
-  await setClock(now);
+])(
+  'the %s cancelling a %s booking at %s results in %o',
+  async (role, policy, now, expectedAmounts) => {
+    const booking = await createBooking(policy);
+    const accountNumber = await addPayoutAccount(booking.owner);
+    await setClock(now);
 
-  await requestCancellation(booking[role], booking);
-  await setClock('2027-03-02T13:00:00Z');
-  await runJobs();
+    await requestCancellation(booking[role], booking);
+    await runJobsAt('2027-03-02T13:00:00Z');
 
-  expect({
-    refundedKobo: await getRefundedKobo(booking.payment),
-    paidOutKobo: await getReceivedKobo(accountNumber),
-  }).toEqual(expectedAmounts);
-});
+    expect({
+      refundedKobo: await getRefundedKobo(booking.payment),
+      paidOutKobo: await getReceivedKobo(accountNumber),
+    }).toEqual(expectedAmounts);
+  }
+);
 
 test('frees the dates of a cancelled booking', async () => {
   const booking = await createBooking();
@@ -57,7 +59,7 @@ test('keeps the booking when its refund is no longer the expected one', async ()
   expect(await reloadBooking(booking)).toMatchObject({ status: 'confirmed' });
 });
 
-test.each(['tenant', 'owner'])('refers the %s to support from check-in time on', async (role) => {
+test.each(['tenant', 'owner'])('refuses a cancellation by the %s at check-in', async (role) => {
   const booking = await createBooking();
   await setClock('2027-03-01T13:00:00Z');
 
@@ -69,7 +71,7 @@ test.each(['tenant', 'owner'])('refers the %s to support from check-in time on',
   );
 });
 
-test('does not call a half-refunded payment refunded', async () => {
+test('keeps the status succeeded for a half-refunded payment', async () => {
   const booking = await createBooking('moderate');
 
   await requestCancellation(booking.tenant, booking);

@@ -7,7 +7,7 @@ import {
   createRequestedBooking,
   requestCancellation,
 } from '../../support/bookings';
-import { runJobs, setClock } from '../../support/control';
+import { runJobs, runJobsAt } from '../../support/control';
 import { createVerifiedListing } from '../../support/listings';
 import { setPaymentOutcome, startPayment } from '../../support/payments';
 
@@ -23,7 +23,7 @@ async function listTitlesByRole(booking) {
   return { tenant: await listTitles(booking.tenant), owner: await listTitles(booking.owner) };
 }
 
-test('tells the owner what a new booking earns', async () => {
+test('notifies the owner of a new booking with their share', async () => {
   const booking = await createConfirmedBooking(await createVerifiedListing());
 
   expect(await listPayloads(booking.owner, booking)).toMatchObject([
@@ -35,7 +35,7 @@ test('tells the owner what a new booking earns', async () => {
   ]);
 });
 
-test('tells the tenant that a request was accepted', async () => {
+test('notifies the tenant that a request was accepted', async () => {
   const booking = await createConfirmedBooking(await createApartmentListing());
 
   expect(await listTitlesByRole(booking)).toEqual({
@@ -44,11 +44,10 @@ test('tells the tenant that a request was accepted', async () => {
   });
 });
 
-test('tells both parties that a request expired', async () => {
+test('notifies both parties that a request expired', async () => {
   const booking = await createRequestedBooking(await createApartmentListing());
 
-  await setClock('2027-02-03T08:00:00Z');
-  await runJobs();
+  await runJobsAt('2027-02-03T08:00:00Z');
 
   expect(await listTitlesByRole(booking)).toEqual({
     tenant: [
@@ -60,7 +59,7 @@ test('tells both parties that a request expired', async () => {
   });
 });
 
-test('tells both parties that the tenant cancelled', async () => {
+test('notifies both parties that the tenant cancelled', async () => {
   const booking = await createConfirmedBooking(await createVerifiedListing());
 
   await requestCancellation(booking.tenant, booking);
@@ -72,12 +71,11 @@ test('tells both parties that the tenant cancelled', async () => {
   });
 });
 
-test('tells only the tenant about a hold that was never paid', async () => {
+test('notifies only the tenant of a hold that was never paid', async () => {
   const booking = await createPendingBooking(await createVerifiedListing());
   await setPaymentOutcome(await startPayment(booking), 'failed');
 
-  await setClock('2027-02-01T08:15:00Z');
-  await runJobs();
+  await runJobsAt('2027-02-01T08:15:00Z');
 
   expect(await listTitlesByRole(booking)).toEqual({
     tenant: ['Your payment did not go through', 'Your dates are no longer held'],
@@ -85,7 +83,7 @@ test('tells only the tenant about a hold that was never paid', async () => {
   });
 });
 
-test('asks the tenant for a review after the stay', async () => {
+test('sends the tenant a review request after the stay', async () => {
   const booking = await createCompletedBooking(await createVerifiedListing());
 
   const payloads = await listPayloads(booking.tenant, booking);

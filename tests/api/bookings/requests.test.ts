@@ -9,7 +9,7 @@ import {
   requestCancellation,
   requestDecline,
 } from '../../support/bookings';
-import { runJobs, setClock } from '../../support/control';
+import { runJobs, runJobsAt, setClock } from '../../support/control';
 import { getRefundedKobo } from '../../support/payments';
 import { listPayouts } from '../../support/payouts';
 import { testServer } from '../support/testServer';
@@ -20,7 +20,7 @@ async function createRequest(stay = {}) {
   return createRequestedBooking(await createApartmentListing(), stay);
 }
 
-test('gives the owner 48 hours to answer a paid apartment booking', async () => {
+test('sets responseDueAt to 48 hours after the payment for an apartment', async () => {
   const booking = await createRequest();
 
   expect(booking).toMatchObject({ status: 'requested', responseDueAt: RESPONSE_DEADLINE });
@@ -48,7 +48,7 @@ test.each([
   expect(response.body.message).toBe('The time to accept this request has passed.');
 });
 
-test('refuses to let the tenant accept their own request', async () => {
+test('refuses an acceptance by the tenant', async () => {
   const booking = await createRequest();
 
   const response = await booking.tenant.post(`/bookings/${booking.id}/accept`);
@@ -59,15 +59,22 @@ test('refuses to let the tenant accept their own request', async () => {
 test('refunds a declined request in full', async () => {
   const booking = await createRequest();
 
-  await requestDecline(booking, { reason: ' The flat is being painted. ' });
+  await requestDecline(booking);
   await runJobs();
 
   expect(await reloadBooking(booking)).toMatchObject({
     status: 'declined',
-    cancellationNote: 'The flat is being painted.',
     payment: { status: 'refunded' },
     refunds: [{ amountKobo: 630_000_00, status: 'succeeded' }],
   });
+});
+
+test('stores the trimmed reason for a decline', async () => {
+  const booking = await createRequest();
+
+  const response = await requestDecline(booking, { reason: ' The flat is being painted. ' });
+
+  expect(response.body.cancellationNote).toBe('The flat is being painted.');
 });
 
 test('frees the dates of a declined request', async () => {
@@ -81,8 +88,7 @@ test('frees the dates of a declined request', async () => {
 test('declines an unanswered request after 48 hours with a full refund', async () => {
   const booking = await createRequest();
 
-  await setClock(RESPONSE_DEADLINE);
-  await runJobs();
+  await runJobsAt(RESPONSE_DEADLINE);
 
   expect(await reloadBooking(booking)).toMatchObject({
     status: 'declined',

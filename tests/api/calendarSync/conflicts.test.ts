@@ -114,7 +114,7 @@ test('refunds a late payment for nights that were imported after the hold expire
 });
 
 describe('after another site has read the export', () => {
-  test('ignores events that come back with their UIDs', async () => {
+  test('ignores events that have the UIDs of the export', async () => {
     const feed = await addFeed(listing, await readExport(listing));
 
     expect(feed).toMatchObject({ blockedRanges: [], conflictingBookings: [] });
@@ -132,7 +132,7 @@ describe('after another site has read the export', () => {
     ]);
   });
 
-  test('requests one check for a booking that comes back under another UID', async () => {
+  test('requests one check for a copy of a booking with another UID', async () => {
     await readExport(listing);
     const feed = await addFeed(
       listing,
@@ -144,7 +144,7 @@ describe('after another site has read the export', () => {
     expect(await listAlerts()).toMatchObject([CHECK_REQUEST]);
   });
 
-  test('requests a check for a booking that comes back merged with an owner block', async () => {
+  test('requests a check for a copy of a booking that is merged with an owner block', async () => {
     await blockDates(listing, ['2027-03-04']);
     await readExport(listing);
 
@@ -153,7 +153,7 @@ describe('after another site has read the export', () => {
     expect(await listAlerts()).toMatchObject([CHECK_REQUEST]);
   });
 
-  test("requests a check for a booking that comes back merged with that site's stay", async () => {
+  test("requests a check for a copy of a booking that is merged with that site's stay", async () => {
     const feed = await addFeed(listing, formatCalendar(formatStay('20270304', '20270307')));
     await readExport(listing);
 
@@ -162,7 +162,7 @@ describe('after another site has read the export', () => {
     expect(await listAlerts()).toMatchObject([CHECK_REQUEST]);
   });
 
-  test('alerts when a second event joins a booking that came back earlier', async () => {
+  test('alerts when a second event overlaps the copy of a booking', async () => {
     const bookingCopy = formatStay('20270301', '20270304');
     await readExport(listing);
     const feed = await addFeed(listing, formatCalendar(bookingCopy));

@@ -192,7 +192,7 @@ describe('recurrences', () => {
 
   test.each([
     ['repeats every second', 'RRULE:FREQ=SECONDLY'],
-    ['never finds its next date', 'RRULE:FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30'],
+    ['has no next occurrence', 'RRULE:FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30'],
   ])('rejects a rule that %s', async (_title, rule) => {
     const message = await getRejectionMessage(['DTSTART:20270801T000000Z', rule]);
 

@@ -8,7 +8,7 @@ import {
   listFeeds,
   syncFeed,
 } from '../../support/calendarSync';
-import { runJobs, setClock } from '../../support/control';
+import { runJobsAt, setClock } from '../../support/control';
 import { createVerifiedListing } from '../../support/listings';
 import { connectSocket, waitForEvent } from '../../support/sockets';
 import { listNotifications } from '../support/notifications';
@@ -72,18 +72,15 @@ describe('a successful sync', () => {
 
 describe('scheduling', () => {
   test('does not sync a feed before 15 minutes have passed', async () => {
-    await setClock('2027-02-01T08:14:59Z');
-
-    await runJobs();
+    await runJobsAt('2027-02-01T08:14:59Z');
 
     expect(await listFeeds(feed.listing)).toMatchObject([{ syncedAt: '2027-02-01T08:00:00.000Z' }]);
   });
 
   test('syncs a feed after 15 minutes', async () => {
     feed.server.body = MOVED_BODY;
-    await setClock('2027-02-01T08:15:00Z');
 
-    await runJobs();
+    await runJobsAt('2027-02-01T08:15:00Z');
 
     expect(await listFeeds(feed.listing)).toMatchObject([
       {
@@ -140,9 +137,8 @@ describe('a failing feed', () => {
 
   test('warns once for consecutive failures', async () => {
     await syncFeed(feed, { status: 503 });
-    await setClock('2027-02-01T08:15:00Z');
 
-    await runJobs();
+    await runJobsAt('2027-02-01T08:15:00Z');
 
     expect(await listWarnings()).toHaveLength(1);
   });

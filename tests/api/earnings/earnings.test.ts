@@ -1,7 +1,7 @@
 import { parse } from 'csv-parse/sync';
 import { describe, expect, test } from 'vitest';
 import { signUpOwner, signUpTenant } from '../../support/accounts';
-import { getSuccessBody, signedOutClient } from '../../support/apiClient';
+import { getSuccessBody } from '../../support/apiClient';
 import {
   createApartmentListing,
   createConfirmedBooking,
@@ -23,12 +23,6 @@ async function listExportedRows(owner, period?: string) {
   const response = await owner.get('/earnings/export', { period });
   return parse(response.text, { bom: true, columns: true });
 }
-
-test.each(['/earnings', '/earnings/export'])('refuses a signed-out request to %s', async (path) => {
-  const response = await signedOutClient.get(path);
-
-  expect(response.status).toBe(401);
-});
 
 describe('monthly totals', () => {
   test('splits each month by payout status', async () => {

@@ -1,6 +1,5 @@
 import { expect, test } from 'vitest';
-import { getSuccessBody } from '../../support/apiClient';
-import { runJobs, setClock } from '../../support/control';
+import { runJobs, runJobsAt } from '../../support/control';
 import {
   answerInspection,
   cancelInspection,
@@ -8,14 +7,10 @@ import {
   createInspection,
   rescheduleInspection,
 } from '../../support/inspections';
+import { pauseListing } from '../../support/listings';
 import { createConversation, listMessageBodies, sendMessage } from '../../support/messages';
 import { connectSocket, waitForEvent } from '../../support/sockets';
 import { listNotifications } from '../support/notifications';
-
-async function runJobsAt(now) {
-  await setClock(now);
-  await runJobs();
-}
 
 async function listReminders(user) {
   const notifications = await listNotifications(user);
@@ -42,7 +37,7 @@ test('notifies the owner once of a request', async () => {
   ]);
 });
 
-test('notifies the tenant of the answer', async () => {
+test('notifies the tenant of an acceptance', async () => {
   const { tenant } = await createAcceptedInspection();
 
   const notifications = await listNotifications(tenant);
@@ -109,7 +104,7 @@ test('reminds each party once', async () => {
 
 test('warns the tenant in the reminder when the listing is no longer verified', async () => {
   const { tenant, owner, listing } = await createAcceptedInspection();
-  await getSuccessBody(owner.post(`/listings/${listing.id}/pause`));
+  await pauseListing({ ...listing, owner });
 
   await runJobsAt('2027-02-03T07:00:00Z');
 
@@ -143,7 +138,7 @@ test('reminds again for a new time that is agreed after the reminder', async () 
   ]);
 });
 
-test('tells the tenant once that a proposal expired', async () => {
+test('notifies the tenant once that a proposal expired', async () => {
   const { tenant } = await createInspection();
 
   await runJobsAt('2027-02-03T09:00:00Z');

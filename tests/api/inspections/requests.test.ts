@@ -1,6 +1,5 @@
 import { expect, test } from 'vitest';
 import { signUpTenant } from '../../support/accounts';
-import { getSuccessBody, signedOutClient } from '../../support/apiClient';
 import { createApartmentListing } from '../../support/bookings';
 import { setClock } from '../../support/control';
 import {
@@ -11,6 +10,7 @@ import {
 } from '../../support/inspections';
 import { createPausedListing, createVerifiedListing } from '../../support/listings';
 import { createConversation, sendMessage } from '../../support/messages';
+import { blockUser } from '../../support/moderation';
 
 test('requests an inspection at a Lagos time', async () => {
   const listing = await createApartmentListing();
@@ -54,14 +54,6 @@ test('refuses the owner of the listing', async () => {
   const response = await requestInspection(listing.owner, listing);
 
   expect(response).toMatchObject({ status: 403, body: { code: 'own_listing' } });
-});
-
-test('refuses a signed-out user', async () => {
-  const listing = await createApartmentListing();
-
-  const response = await requestInspection(signedOutClient, listing);
-
-  expect(response.status).toBe(401);
 });
 
 test.each([
@@ -110,7 +102,7 @@ test('opens one inspection for concurrent requests with different times', async 
   expect(responses.map(({ status }) => status).sort()).toEqual([201, 409, 409]);
 });
 
-test('lets another tenant request the same time', async () => {
+test('allows another tenant to request the same time', async () => {
   const { listing } = await createAcceptedInspection();
 
   const response = await requestInspection(await signUpTenant(), listing);
@@ -140,7 +132,7 @@ test('refuses a tenant whom the owner has blocked', async () => {
   const conversation = await createConversation(await createApartmentListing());
   const { tenant, owner, listing } = conversation;
   await sendMessage(tenant, conversation);
-  await getSuccessBody(owner.put(`/blocked-users/${tenant.id}`));
+  await blockUser(owner, tenant);
 
   const response = await requestInspection(tenant, listing);
 

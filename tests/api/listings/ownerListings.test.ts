@@ -1,5 +1,4 @@
 import { expect, test } from 'vitest';
-import { signedOutClient } from '../../support/apiClient';
 import { createDraftListing, createVerifiedListing } from '../../support/listings';
 
 test('lists only the listings of the owner, newest first', async () => {
@@ -31,7 +30,7 @@ test('continues from a cursor', async () => {
   expect(response.body).toMatchObject({ items: [{ title: 'Older' }], nextCursor: null });
 });
 
-test('says what a draft is missing', async () => {
+test('lists the missing items of a draft', async () => {
   const { owner } = await createDraftListing({ address: null });
 
   const response = await owner.get('/owner/listings');
@@ -40,10 +39,4 @@ test('says what a draft is missing', async () => {
     { field: 'photos' },
     { field: 'address' },
   ]);
-});
-
-test('requires sign-in', async () => {
-  const response = await signedOutClient.get('/owner/listings');
-
-  expect(response.status).toBe(401);
 });

@@ -43,7 +43,7 @@ test('omits the address', async () => {
   expect(response.text).not.toContain('Unity Close');
 });
 
-test('answers with a 404 page for a paused listing', async () => {
+test('responds with a 404 page for a paused listing', async () => {
   const listing = await createPausedListing();
 
   const response = await requestSharePage(listing.id);
@@ -52,7 +52,7 @@ test('answers with a 404 page for a paused listing', async () => {
   expect(response.text).toContain('This listing is not available');
 });
 
-test('answers with a 404 page for a truncated id', async () => {
+test('responds with a 404 page for a truncated id', async () => {
   const response = await requestSharePage('3f2b');
 
   expect(response).toMatchObject({ status: 404, type: 'text/html' });

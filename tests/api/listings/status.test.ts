@@ -22,7 +22,7 @@ describe('submitting', () => {
     });
   });
 
-  test('asks for 3 photos when the draft has 2', async () => {
+  test('refuses a draft with 2 photos', async () => {
     const draft = await createDraftListing();
     await addPhotos(draft, 2);
 

@@ -3,6 +3,7 @@ import { getAdmin } from '../../support/accounts';
 import {
   createDraftListing,
   createVerifiedListing,
+  duplicateListing,
   editListing,
   getPublicListing,
 } from '../../support/listings';
@@ -73,12 +74,12 @@ test.each([
 test('copies the answers to a duplicate', async () => {
   const listing = await createDraftListing(STATED_CONDITIONS);
 
-  const response = await listing.owner.post(`/listings/${listing.id}/duplicate`);
+  const response = await duplicateListing(listing);
 
   expect(response.body).toMatchObject(STATED_CONDITIONS);
 });
 
-test('gives an admin the approved answer beside the current one', async () => {
+test('returns the last approved answer to an admin', async () => {
   const listing = await createVerifiedListing(STATED_CONDITIONS);
   await editListing(listing, { floodFrequency: 'often', priceKobo: 25_000_00 });
   const admin = await getAdmin();

@@ -28,7 +28,7 @@ test('does not filter when hasConstantPower is false', async () => {
   expect(isFound).toBe(true);
 });
 
-test('leaves out a listing whose backup power was removed', async () => {
+test('omits a listing whose backup power was removed', async () => {
   const listing = await createVerifiedListing(STATED_CONDITIONS);
 
   await editListing(listing, { backupPowerSource: 'none' });

@@ -2,7 +2,9 @@ import { expect, test } from 'vitest';
 import { createVerifiedListing } from '../../support/listings';
 import { createConversation, sendMessage, sendMessages } from '../../support/messages';
 
-const listPreviews = (page) => page.items.map((conversation) => conversation.lastMessage.body);
+function listPreviews(page) {
+  return page.items.map((conversation) => conversation.lastMessage.body);
+}
 
 test('omits a conversation that has no message', async () => {
   const { owner } = await createConversation();
@@ -43,7 +45,7 @@ test.each([
   ['owner', 2],
   ['tenant', 0],
 ])(
-  'gives the %s an unread count of %i for two messages from the tenant',
+  'returns to the %s an unreadCount of %i for two messages from the tenant',
   async (role, expectedCount) => {
     const conversation = await createConversation();
     await sendMessages(conversation.tenant, conversation, ['Hello', 'Is there parking?']);

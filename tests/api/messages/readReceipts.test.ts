@@ -1,5 +1,4 @@
 import { expect, test } from 'vitest';
-import { signUpTenant } from '../../support/accounts';
 import { setClock } from '../../support/control';
 import {
   createConversation,
@@ -53,13 +52,4 @@ test('ignores a receipt from the sender of the message', async () => {
   await markMessageRead(conversation.tenant, message);
 
   expect(await getUnreadMessageCount(conversation.owner)).toBe(1);
-});
-
-test('refuses a receipt from a user outside the conversation', async () => {
-  const conversation = await createConversation();
-  const message = await sendMessage(conversation.tenant, conversation);
-
-  const response = await markMessageRead(await signUpTenant(), message);
-
-  expect(response.status).toBe(404);
 });

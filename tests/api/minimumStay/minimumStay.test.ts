@@ -8,7 +8,12 @@ import {
   payBooking,
   requestBooking,
 } from '../../support/bookings';
-import { createDraftListing, createVerifiedListing, editListing } from '../../support/listings';
+import {
+  createDraftListing,
+  createVerifiedListing,
+  duplicateListing,
+  editListing,
+} from '../../support/listings';
 import { isListingFound } from '../../support/search';
 
 describe('editing', () => {
@@ -46,7 +51,7 @@ describe('editing', () => {
   test('copies the minimum to a duplicate', async () => {
     const listing = await createDraftListing({ minPeriodCount: 3 });
 
-    const response = await listing.owner.post(`/listings/${listing.id}/duplicate`);
+    const response = await duplicateListing(listing);
 
     expect(response.body.minPeriodCount).toBe(3);
   });

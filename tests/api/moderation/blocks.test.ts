@@ -30,7 +30,7 @@ test.each(['tenant', 'owner'])('refuses the %s’s message after the tenant bloc
   expect(await listMessageBodies(conversation)).toEqual([]);
 });
 
-test('tells each participant why they cannot write', async () => {
+test('reports the restriction that applies to each participant', async () => {
   const conversation = await createConversation();
 
   await blockUser(conversation.tenant, conversation.owner);
@@ -49,7 +49,7 @@ test('delivers messages again after an unblock', async () => {
   expect(await listMessageBodies(conversation)).toEqual(['Hello again']);
 });
 
-test('does not let the blocked user remove the block', async () => {
+test('keeps the block when the blocked user requests an unblock', async () => {
   const conversation = await createConversation();
   await blockUser(conversation.tenant, conversation.owner);
 
@@ -78,12 +78,16 @@ test('refuses a blocked owner’s response to a rental request', async () => {
 });
 
 test('lists each blocked user once, newest first', async () => {
-  const [tenant, first, second] = [await signUpTenant(), await signUpOwner(), await signUpOwner()];
-  for (const owner of [first, second, first]) await blockUser(tenant, owner);
+  const [tenant, firstOwner, secondOwner] = [
+    await signUpTenant(),
+    await signUpOwner(),
+    await signUpOwner(),
+  ];
+  for (const owner of [firstOwner, secondOwner, firstOwner]) await blockUser(tenant, owner);
 
   const response = await tenant.get('/blocked-users');
 
-  expect(response.body.items).toMatchObject([{ id: second.id }, { id: first.id }]);
+  expect(response.body.items).toMatchObject([{ id: secondOwner.id }, { id: firstOwner.id }]);
 });
 
 test('refuses to block the user’s own account', async () => {
@@ -92,7 +96,7 @@ test('refuses to block the user’s own account', async () => {
   expect((await blockUser(tenant, tenant)).status).toBe(403);
 });
 
-test('answers 404 for a block of an unknown user', async () => {
+test('responds with 404 for a block of an unknown user', async () => {
   const response = await blockUser(await signUpTenant(), { id: randomUUID() });
 
   expect(response.status).toBe(404);

@@ -48,7 +48,7 @@ test('removes only the token of the device that signs out', async () => {
   expect(await listTokens(user)).toEqual(['tablet-token']);
 });
 
-test('accepts parallel registrations of one token', async () => {
+test('accepts concurrent registrations of one token', async () => {
   const user = await signUpTenant();
 
   const responses = await Promise.all(

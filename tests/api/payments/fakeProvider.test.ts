@@ -1,4 +1,5 @@
 import { DISABLED_SCHEDULE, startDevServer } from '@zaure/dev/server/devServer';
+import { TEST_CARDS } from '@zaure/dev/server/fakes/testCards';
 import { expect, onTestFinished, test } from 'vitest';
 import { createPendingBooking, reloadBooking } from '../../support/bookings';
 import { setClock } from '../../support/control';
@@ -6,16 +7,22 @@ import { createVerifiedListing } from '../../support/listings';
 import { setPaymentOutcome, startPayment } from '../../support/payments';
 import { testServer } from '../support/testServer';
 
+const CARD_NUMBERS = Object.fromEntries(TEST_CARDS.map(({ outcome, number }) => [outcome, number]));
+
 async function createAttempt(method) {
   const booking = await createPendingBooking(await createVerifiedListing());
   return { booking, payment: await startPayment(booking, method) };
 }
 
 test.each([
-  ['4084 0840 8408 4081', 'Card charged', { status: 'succeeded' }],
-  ['4084080000005408', 'Card refused', { status: 'failed', failureReason: 'declined' }],
+  [CARD_NUMBERS.succeeded, 'Card charged', { status: 'succeeded' }],
   [
-    '4084-0800-0000-0409',
+    CARD_NUMBERS.failed.replaceAll(' ', ''),
+    'Card refused',
+    { status: 'failed', failureReason: 'declined' },
+  ],
+  [
+    CARD_NUMBERS.timeout.replaceAll(' ', '-'),
     'The bank is slow to answer',
     { status: 'pending', isOutcomeUnknown: true },
   ],
@@ -24,7 +31,7 @@ test.each([
     'That is not a test card.',
     { status: 'pending', isOutcomeUnknown: false },
   ],
-])('answers the card %s with "%s"', async (cardNumber, expectedText, expectedPayment) => {
+])('responds to the card %s with "%s"', async (cardNumber, expectedText, expectedPayment) => {
   const { booking, payment } = await createAttempt('card');
 
   const response = await fetch(payment.instructions.checkoutUrl, {
@@ -41,7 +48,7 @@ test.each([
   ['bank_transfer', '2027-02-01T08:00:15Z', 'succeeded'],
   ['ussd', '2027-02-01T08:00:15Z', 'succeeded'],
   ['card', '2027-02-01T08:00:15Z', 'pending'],
-])('a %s payment from 08:00 is at %s %s', async (method, now, expectedStatus) => {
+])('reports a %s payment from 08:00 at %s as %s', async (method, now, expectedStatus) => {
   const { booking, payment } = await createAttempt(method);
   await setClock(now);
 

@@ -1,6 +1,6 @@
 import { listNights } from '@zaure/domain/calendarDates';
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { reloadBooking } from '../../support/bookings';
 import { runJobs } from '../../support/control';
 import { getRefundedKobo } from '../../support/payments';
@@ -30,7 +30,7 @@ async function getAccountedKobo(scenario, bookings) {
   ]);
 }
 
-function listOversoldNights(listing, bookings) {
+function listOverbookedNights(listing, bookings) {
   const nights = bookings
     .filter(
       ({ listingId, paidAt, cancellationReason }) =>
@@ -38,32 +38,42 @@ function listOversoldNights(listing, bookings) {
     )
     .flatMap(listNights);
   return nights.filter(
-    (night) => nights.filter((other) => other === night).length > listing.roomCount
+    (night) => nights.filter((otherNight) => otherNight === night).length > listing.roomCount
   );
 }
 
-test(
-  'keeps the money and room invariants through random sequences of actions',
-  { timeout: 180_000 },
-  async () => {
-    const sequences = fc.array(stepArbitrary, { minLength: 40, maxLength: 60 });
+async function runSequence(steps) {
+  const scenario = await createScenario();
+  for (const step of steps) await runStep(scenario, step);
+  await runJobs();
 
-    const property = fc.asyncProperty(sequences, async (steps) => {
-      const scenario = await createScenario();
+  const bookings = await Promise.all(scenario.bookings.map(reloadBooking));
+  return {
+    paidKobo: sumAmounts([...scenario.completedPayments].map(({ amountKobo }) => amountKobo)),
+    accountedKobo: await getAccountedKobo(scenario, bookings),
+    overbookedNights: scenario.listings.flatMap((listing) =>
+      listOverbookedNights(listing, bookings)
+    ),
+  };
+}
 
-      for (const step of steps) await runStep(scenario, step);
-      await runJobs();
+describe('after random sequences of actions', () => {
+  const results = [];
 
-      const bookings = await Promise.all(scenario.bookings.map(reloadBooking));
-      const paidKobo = sumAmounts(
-        [...scenario.completedPayments].map(({ amountKobo }) => amountKobo)
-      );
-      expect(await getAccountedKobo(scenario, bookings)).toBe(paidKobo);
-      expect(scenario.listings.flatMap((listing) => listOversoldNights(listing, bookings))).toEqual(
-        []
-      );
-    });
+  beforeAll(async () => {
+    const sequenceArbitrary = fc.array(stepArbitrary, { minLength: 40, maxLength: 60 });
+    for (const steps of fc.sample(sequenceArbitrary, { seed: 2027, numRuns: 10 })) {
+      results.push(await runSequence(steps));
+    }
+  }, 180_000);
 
-    await fc.assert(property, { seed: 2027, numRuns: 10, endOnFailure: true });
-  }
-);
+  test('every kobo that was paid is accounted for', () => {
+    expect(results.map(({ accountedKobo }) => accountedKobo)).toEqual(
+      results.map(({ paidKobo }) => paidKobo)
+    );
+  });
+
+  test('no night has more bookings than rooms', () => {
+    expect(results.flatMap(({ overbookedNights }) => overbookedNights)).toEqual([]);
+  });
+});

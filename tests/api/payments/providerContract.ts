@@ -55,7 +55,7 @@ export function definePaymentProviderTests(harness: PaymentProviderHarness) {
     expect(await createPayment(ref, method)).toEqual({ ...instructions, method });
   });
 
-  test('reports a payment that nobody has completed as pending', async () => {
+  test('reports an uncompleted payment as pending', async () => {
     const ref = randomUUID();
     await createPayment(ref);
 
@@ -81,7 +81,7 @@ export function definePaymentProviderTests(harness: PaymentProviderHarness) {
     expect(await getProvider().getStatus(ref)).toMatchObject({ status: 'failed' });
   });
 
-  test('moves money once for a repeated refund key', async () => {
+  test('refunds once for a repeated idempotencyKey', async () => {
     const ref = await createCompletedPayment();
     const idempotencyKey = randomUUID();
 
@@ -92,7 +92,7 @@ export function definePaymentProviderTests(harness: PaymentProviderHarness) {
     await expectRefund(ref, 31_500_00).toBe('succeeded');
   });
 
-  test('fails a refund that exceeds what is left of the payment', async () => {
+  test('fails a refund that exceeds the unrefunded amount', async () => {
     const ref = await createCompletedPayment();
     await expectRefund(ref, 31_500_00).toBe('succeeded');
 
@@ -145,7 +145,7 @@ export function definePayoutProviderTests(harness: PayoutProviderHarness) {
     expect(await getProvider().getTransferStatus(randomUUID())).toBeUndefined();
   });
 
-  test('moves money once for simultaneous transfers with one ref', async () => {
+  test('pays once for concurrent transfers with one ref', async () => {
     const transfer = { ref: randomUUID(), amountKobo: 60_000_00, destination: existingAccount };
     const previousKobo = await harness.getReceivedKobo();
 

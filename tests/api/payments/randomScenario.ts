@@ -49,10 +49,10 @@ function completePayment(scenario, payment) {
 
 async function checkOut(
   scenario,
-  { tenantIndex, listingIndex, startDay, periodCount, isPaidAtOnce }
+  { tenantIndex, listingIndex, startOffsetDays, periodCount, isPaidImmediately }
 ) {
   const tenant = scenario.tenants[tenantIndex];
-  const startDate = addToDate(getLagosDate(scenario.now), startDay, 'day');
+  const startDate = addToDate(getLagosDate(scenario.now), startOffsetDays, 'day');
   const response = await requestBooking(tenant, scenario.listings[listingIndex], {
     startDate,
     periodCount,
@@ -61,9 +61,9 @@ async function checkOut(
 
   const booking = { ...response.body, tenant, owner: scenario.owner };
   scenario.bookings.push(booking);
-  const attempt = await startAttempt(scenario, booking);
-  if (isPaidAtOnce) await completePayment(scenario, attempt.body);
-  return attempt;
+  const paymentResponse = await startAttempt(scenario, booking);
+  if (isPaidImmediately) await completePayment(scenario, paymentResponse.body);
+  return paymentResponse;
 }
 
 async function advanceClock(scenario, { minuteCount, shouldRunJobs }) {
@@ -97,9 +97,9 @@ const checkoutStep = fc.record({
   tenantIndex: fc.nat(1),
   // The moderate listing is chosen twice as often, because only it has partial refunds.
   listingIndex: fc.constantFrom(0, 0, 1, 2),
-  startDay: fc.constantFrom(0, 2, 7, 8, 11),
+  startOffsetDays: fc.constantFrom(0, 2, 7, 8, 11),
   periodCount: fc.integer({ min: 1, max: 3 }),
-  isPaidAtOnce: fc.boolean(),
+  isPaidImmediately: fc.boolean(),
 });
 const clockStep = fc.record({
   handler: fc.constant('advanceClock'),

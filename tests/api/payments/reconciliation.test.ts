@@ -3,7 +3,7 @@ import supertest from 'supertest';
 import { beforeEach, expect, test } from 'vitest';
 import { getServerUrl } from '../../support/apiClient';
 import { createPendingBooking, payBooking, reloadBooking } from '../../support/bookings';
-import { runJobs, setClock } from '../../support/control';
+import { runJobs, runJobsAt } from '../../support/control';
 import { createVerifiedListing } from '../../support/listings';
 import { getRefundedKobo, setPaymentOutcome, startPayment } from '../../support/payments';
 import { listPayouts } from '../../support/payouts';
@@ -46,7 +46,7 @@ test.each([
   expect(await reloadBooking(booking)).toMatchObject({ status: 'confirmed' });
 });
 
-test('applies a success once when webhooks, a poll and the task report it together', async () => {
+test('applies a success once when every source reports it concurrently', async () => {
   await setPaymentOutcome(payment, 'succeeded', WITHOUT_WEBHOOK);
   const webhook = createWebhook(payment.providerRef);
 
@@ -59,14 +59,25 @@ test('applies a success once when webhooks, a poll and the task report it togeth
 test.each([
   ['succeeded', 'failed'],
   ['failed', 'succeeded'],
-])('ends paid when the provider reports %s, then %s', async (firstOutcome, secondOutcome) => {
-  await setPaymentOutcome(payment, firstOutcome);
-  await setPaymentOutcome(payment, secondOutcome);
+])(
+  'confirms the booking when the provider reports %s, then %s',
+  async (firstOutcome, secondOutcome) => {
+    await setPaymentOutcome(payment, firstOutcome);
+    await setPaymentOutcome(payment, secondOutcome);
 
-  expect(await reloadBooking(booking)).toMatchObject({
-    status: 'confirmed',
-    payment: { status: 'succeeded' },
-  });
+    expect(await reloadBooking(booking)).toMatchObject({
+      status: 'confirmed',
+      payment: { status: 'succeeded' },
+    });
+  }
+);
+
+test('keeps a payment succeeded when the tenant abandons it afterwards', async () => {
+  await setPaymentOutcome(payment, 'succeeded', WITHOUT_WEBHOOK);
+
+  const response = await booking.tenant.post(`/payments/${payment.id}/abandon`);
+
+  expect(response.body.status).toBe('succeeded');
 });
 
 test('confirms nothing on a signed webhook for a payment that is still pending', async () => {
@@ -103,19 +114,16 @@ test('reports an unknown outcome when the provider times out', async () => {
 
 test('keeps checking a payment through a provider outage of four days', async () => {
   await setPaymentOutcome(payment, 'timeout');
-  await setClock('2027-02-05T08:00:00Z');
-  await runJobs();
+  await runJobsAt('2027-02-05T08:00:00Z');
   await setPaymentOutcome(payment, 'succeeded', WITHOUT_WEBHOOK);
 
-  await setClock('2027-02-06T08:00:00Z');
-  await runJobs();
+  await runJobsAt('2027-02-06T08:00:00Z');
 
   expect(await reloadBooking(booking)).toMatchObject({ status: 'confirmed' });
 });
 
-test('checks an old payment again when its webhook meets a provider timeout', async () => {
-  await setClock('2027-02-05T08:00:00Z');
-  await runJobs();
+test('checks an old payment again when getStatus times out after its webhook', async () => {
+  await runJobsAt('2027-02-05T08:00:00Z');
   await setPaymentOutcome(payment, 'timeout');
   await postWebhook(createWebhook(payment.providerRef));
 
@@ -138,6 +146,14 @@ test.each([62_999_99, 70_000_00])(
     });
   }
 );
+
+test('marks a payment of a wrong amount as refunded once that amount is returned', async () => {
+  await setPaymentOutcome(payment, 'succeeded', { amountKobo: 50_000_00 });
+
+  await runJobs();
+
+  expect(await reloadBooking(booking)).toMatchObject({ payment: { status: 'refunded' } });
+});
 
 test('refunds a second success for one booking', async () => {
   await setPaymentOutcome(payment, 'failed');

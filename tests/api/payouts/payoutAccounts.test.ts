@@ -66,7 +66,7 @@ test('notifies the owner of a changed account', async () => {
   );
 });
 
-test('answers 503 when the provider does not return its banks', async () => {
+test('responds with 503 when the provider does not return its banks', async () => {
   const owner = await signUpOwner();
   vi.spyOn(testServer.fakes.payoutProvider, 'listBanks').mockRejectedValueOnce(
     new Error('Timeout')

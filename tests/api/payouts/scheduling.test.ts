@@ -41,7 +41,7 @@ test('schedules nothing for a request that the owner has not accepted', async ()
   expect(await listPayouts(booking.owner)).toEqual([]);
 });
 
-test("sums simultaneous bookings of an owner's listings into one payout", async () => {
+test("sums concurrent bookings of an owner's listings into one payout", async () => {
   const hotel = await createHotel();
   const shortLet = await createVerifiedListing({}, hotel.owner);
 
@@ -52,13 +52,13 @@ test("sums simultaneous bookings of an owner's listings into one payout", async 
 
 test('keeps the other bookings of a payout when one is fully refunded', async () => {
   const hotel = await createHotel();
-  const cancelled = await createConfirmedBooking(hotel);
-  const remaining = await createConfirmedBooking(hotel, { periodCount: 1 });
+  const cancelledBooking = await createConfirmedBooking(hotel);
+  const remainingBooking = await createConfirmedBooking(hotel, { periodCount: 1 });
 
-  await requestCancellation(cancelled.tenant, cancelled);
+  await requestCancellation(cancelledBooking.tenant, cancelledBooking);
 
   expect(await listPayouts(hotel.owner)).toMatchObject([
-    { amountKobo: 20_000_00, bookingIds: [remaining.id] },
+    { amountKobo: 20_000_00, bookingIds: [remainingBooking.id] },
   ]);
 });
 

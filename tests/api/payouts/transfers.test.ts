@@ -1,6 +1,6 @@
 import { beforeEach, expect, test, vi } from 'vitest';
 import { createConfirmedBooking } from '../../support/bookings';
-import { listPushes, runJobs, setClock } from '../../support/control';
+import { listPushes, runJobs, runJobsAt, setClock } from '../../support/control';
 import { createVerifiedListing } from '../../support/listings';
 import {
   addPayoutAccount,
@@ -17,11 +17,6 @@ let owner;
 beforeEach(async () => {
   ({ owner } = await createConfirmedBooking(await createVerifiedListing()));
 });
-
-async function runJobsAt(now) {
-  await setClock(now);
-  await runJobs();
-}
 
 /** Returns the number of the account to which the transfer was attempted. */
 async function attemptTransfer(outcome) {
@@ -73,7 +68,7 @@ test.each(['pending', 'timeout'])('pays once after the transfer outcome %s', asy
   expect(await getReceivedKobo(accountNumber)).toBe(60_000_00);
 });
 
-test('resumes a transfer that never reached the provider', async () => {
+test('resumes a transfer that the provider never received', async () => {
   const createTransfer = vi.spyOn(testServer.fakes.payoutProvider, 'createTransfer');
   createTransfer.mockRejectedValue(new Error('Connection refused'));
   const accountNumber = await attemptTransfer('succeeded');
@@ -94,13 +89,13 @@ test('pays once when three workers run the task at the same time', async () => {
   expect(await listPushTitles('payout_paid')).toEqual(['You were paid ₦60,000']);
 });
 
-test('tells the owner that a transfer failed', async () => {
+test('notifies the owner that a transfer failed', async () => {
   await attemptTransfer('failed');
 
   expect(await listPushTitles('payout_failed')).toEqual(['Your ₦60,000 payout failed']);
 });
 
-test('pays a failed payout once after a double tap on Retry', async () => {
+test('pays a failed payout once after concurrent retries', async () => {
   const accountNumber = await attemptTransfer('failed');
   await setTransferOutcome(accountNumber, 'succeeded');
 

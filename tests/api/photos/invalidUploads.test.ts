@@ -35,7 +35,7 @@ describe.each([
     message: 'That photo is too large. The limit is 60 megapixels.',
   },
 ])('$name named photo.jpg', ({ content, status, message }) => {
-  test(`gets a ${status} that names the cause`, async () => {
+  test(`is refused with a ${status} that names the cause`, async () => {
     const draft = await createDraftListing();
 
     const response = await uploadListingPhoto(draft, content);
@@ -80,7 +80,7 @@ test.each([
         .type('multipart/form-data; boundary=x')
         .send('--x\r\nContent-Disposition: form-data; name="photo"; filename="a.jpg"\r\n\r\nabc'),
   ],
-])('a request with %s gets a 400', async (_description, addBody) => {
+])('responds with 400 to a request with %s', async (_description, addBody) => {
   const { id, owner } = await createDraftListing();
 
   const response = await sendApiRequest(

@@ -61,7 +61,7 @@ test('does not enlarge a small photo', async () => {
   expect(await readMetadata(photo.url)).toMatchObject({ width: 640, height: 480 });
 });
 
-test('puts a transparent PNG on a white background', async () => {
+test('flattens a transparent PNG onto a white background', async () => {
   const photo = await uploadToNewDraft(await createImage(40, 30, '#00000000').png().toBuffer());
 
   expect(await readPixel(photo.url, 0, 0)).toEqual([1, 1, 1]);

@@ -13,14 +13,14 @@ import { listTableNames, listTablesMatching } from './tables';
 
 let user;
 let otherOwnersFiles;
-let beforeErasure;
+let stateBeforeErasure;
 
 beforeAll(async () => {
   const otherListing = await createVerifiedListing();
   const otherApartment = await createApartmentListing();
   otherOwnersFiles = await listStoredFiles();
   user = await createFullAccount(otherListing, otherApartment);
-  beforeErasure = {
+  stateBeforeErasure = {
     tableNames: await listTablesMatching(PERSONAL_DATA_PATTERN),
     files: await listStoredFiles(),
     dataExport: (await user.get('/me/data-export')).body,
@@ -46,7 +46,7 @@ test('the export has an entry for every table', async () => {
 });
 
 test('the table search finds the personal data before erasure', () => {
-  expect(beforeErasure.tableNames).toEqual([
+  expect(stateBeforeErasure.tableNames).toEqual([
     'bookings',
     'calendar_feeds',
     'listing_approvals',
@@ -93,12 +93,12 @@ test('only shared records refer to the user after erasure', async () => {
 
 test('photo storage has none of the user’s files after erasure', async () => {
   // Three variants of four listing photos, and the avatar.
-  expect(beforeErasure.files).toHaveLength(otherOwnersFiles.length + 13);
+  expect(stateBeforeErasure.files).toHaveLength(otherOwnersFiles.length + 13);
   expect(await listStoredFiles()).toEqual(otherOwnersFiles);
 });
 
 test('the export has the records of every feature', () => {
-  expect(beforeErasure.dataExport).toMatchObject({
+  expect(stateBeforeErasure.dataExport).toMatchObject({
     account: { displayName: 'Kosisochi Quartey', phone: '+2348037771234' },
     listings: [{ title: 'Xylo Court' }, { title: 'Xylo draft' }],
     photos: { length: 4 },
@@ -122,5 +122,5 @@ test('the export has the records of every feature', () => {
 });
 
 test('the export has no credential', () => {
-  expect(JSON.stringify(beforeErasure.dataExport)).not.toMatch(/argon2|hash|token/i);
+  expect(JSON.stringify(stateBeforeErasure.dataExport)).not.toMatch(/argon2|hash|token/i);
 });

@@ -13,7 +13,7 @@ function submitForm(identifier: string, password: string) {
     .send({ identifier, password });
 }
 
-test('logs a request for a phone number as people type it', async () => {
+test('logs a request for a phone number in national format', async () => {
   const user = await signUpTenant({ identifier: '+2348031234567' });
 
   await submitForm('0803 123 4567', user.password);
@@ -68,7 +68,7 @@ test('escapes the identifier that it shows again', async () => {
   expect(response.text).toContain('value="&quot;&gt;&lt;b&gt;Ada&lt;/b&gt;"');
 });
 
-test('answers 400 to a submission with no body', async () => {
+test('responds with 400 to a submission with no body', async () => {
   const response = await supertest(getServerUrl()).post('/delete-my-data');
 
   expect(response.status).toBe(400);

@@ -1,6 +1,8 @@
 import { describe, expect, test } from 'vitest';
-import { getAdmin, signUpOwner } from '../../support/accounts';
-import { getSuccessBody } from '../../support/apiClient';
+import { signUpOwner } from '../../support/accounts';
+import { suspendAccount } from '../../support/admin';
+import { blockUser, takeDownRentalRequest } from '../../support/moderation';
+import { requestDeletion, withdrawDeletion } from '../../support/privacy';
 import {
   createRentalRequest,
   createRentalResponse,
@@ -12,25 +14,11 @@ import {
   reloadRentalRequest,
 } from '../../support/rentalRequests';
 
-async function suspendUser(user) {
-  const admin = await getAdmin();
-  await getSuccessBody(admin.post(`/admin/users/${user.id}/suspend`, { reason: 'fraud' }));
-}
-
-function requestDeletion(user) {
-  return getSuccessBody(user.post('/me/deletion-request'));
-}
-
-async function takeDownRequest({ id }) {
-  const admin = await getAdmin();
-  await getSuccessBody(admin.post(`/admin/rental-requests/${id}/take-down`, { reason: 'Spam.' }));
-}
-
 describe.each([
-  ['its tenant is suspended', ({ tenant }) => suspendUser(tenant)],
-  ['its tenant asked for deletion', ({ tenant }) => requestDeletion(tenant)],
-  ['its tenant blocked the owner', ({ tenant }, owner) => tenant.put(`/blocked-users/${owner.id}`)],
-  ['an admin removed it', takeDownRequest],
+  ['its tenant is suspended', ({ tenant }) => suspendAccount(tenant)],
+  ['its tenant requested deletion', ({ tenant }) => requestDeletion(tenant)],
+  ['its tenant blocked the owner', ({ tenant }, owner) => blockUser(tenant, owner)],
+  ['an admin removed it', (rentalRequest) => takeDownRentalRequest(rentalRequest)],
 ])('a request, after %s,', (_cause, hideRequest) => {
   async function createHiddenRequest() {
     const rentalRequest = await createRentalRequest();
@@ -58,7 +46,7 @@ describe.each([
     expect(response.status).toBe(404);
   });
 
-  test('takes no response from the owner', async () => {
+  test('refuses a response from the owner', async () => {
     const { rentalRequest, owner } = await createHiddenRequest();
 
     const response = await postRentalResponse(owner, rentalRequest);
@@ -71,12 +59,12 @@ test('lists a request again when its tenant withdraws the deletion', async () =>
   const { id, tenant } = await createRentalRequest();
   await requestDeletion(tenant);
 
-  await tenant.delete('/me/deletion-request');
+  await withdrawDeletion(tenant);
 
   expect(await listOpenRequestIds(await signUpOwner())).toContain(id);
 });
 
-test('refuses a new request from a tenant who asked for deletion', async () => {
+test('refuses a new request from a tenant who requested deletion', async () => {
   const { tenant } = await createRentalRequest();
   await requestDeletion(tenant);
 
@@ -87,7 +75,7 @@ test('refuses a new request from a tenant who asked for deletion', async () => {
 
 test('shows the tenant why an admin removed the request', async () => {
   const rentalRequest = await createRentalRequest();
-  await takeDownRequest(rentalRequest);
+  await takeDownRentalRequest(rentalRequest, 'Spam.');
 
   const { body } = await reloadRentalRequest(rentalRequest);
 
@@ -98,13 +86,13 @@ test('hides the response of a suspended owner', async () => {
   const rentalRequest = await createRentalRequest();
   const { owner } = await createRentalResponse(rentalRequest);
 
-  await suspendUser(owner);
+  await suspendAccount(owner);
 
   expect((await getResponsePage(rentalRequest)).items).toEqual([]);
   expect((await reloadRentalRequest(rentalRequest)).body.responseCount).toBe(0);
 });
 
-test('gives neither party the contact details of the other', async () => {
+test('omits the contact details of both parties', async () => {
   const rentalRequest = await createRentalRequest();
   const { owner } = await createRentalResponse(rentalRequest);
 

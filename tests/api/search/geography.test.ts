@@ -35,7 +35,7 @@ test('widens the search to radiusKm', async () => {
   expect(titles).toEqual(['Ikeja', 'Maryland', 'Gbagada', 'Ikoyi']);
 });
 
-test('sorts nearby listings by price when asked', async () => {
+test('sorts nearby listings by price for price_asc', async () => {
   const titles = await listResultTitles({ ...IKEJA_POSITION, sort: 'price_asc' });
 
   expect(titles).toEqual(['Gbagada', 'Maryland', 'Ikeja']);
@@ -76,7 +76,7 @@ test('does not reveal the exact pin to a small map area', async () => {
   expect(titlesAtApproximatePin).toEqual(['Ikeja']);
 });
 
-test('gives a marker for each listing in a map area', async () => {
+test('returns a marker for each listing in a map area', async () => {
   const [{ id, latitude, longitude }] = (await searchListings({ query: 'Ikoyi' })).items;
 
   const map = await getSuccessBody(signedOutClient.get('/search/map', ISLAND_AREA));

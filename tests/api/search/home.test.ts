@@ -1,13 +1,14 @@
 import { beforeAll, expect, test } from 'vitest';
 import { getSuccessBody, signedOutClient } from '../../support/apiClient';
 import { createCompletedBooking } from '../../support/bookings';
+import { postReview } from '../../support/reviews';
 import { createListingIn, listResultTitles } from '../../support/search';
 
 let bestRatedListing;
 
 async function reviewListing(listing, starCount) {
   const booking = await createCompletedBooking(listing);
-  await getSuccessBody(booking.tenant.post(`/bookings/${booking.id}/review`, { starCount }));
+  await getSuccessBody(postReview(booking, { starCount }));
 }
 
 function getHomeFeed(position = {}) {
@@ -28,13 +29,13 @@ test('lists the newest listings first', async () => {
   expect(newest.map(({ title }) => title)).toEqual(['Maitama', 'Lekki', 'Lekki Phase 1']);
 });
 
-test('lists as top rated only listings with good reviews', async () => {
+test('lists as top rated only listings that average four stars or more', async () => {
   const { topRated } = await getHomeFeed();
 
   expect(topRated).toMatchObject([{ title: 'Lekki Phase 1', ratingAverage: 5 }]);
 });
 
-test('recommends a listing without reviews between a good and a bad one', async () => {
+test('ranks an unrated listing between ratings of five and two stars', async () => {
   const titles = await listResultTitles({ sort: 'recommended' });
 
   expect(titles).toEqual(['Lekki Phase 1', 'Lekki', 'Maitama']);

@@ -11,6 +11,7 @@ import {
   uploadListingPhoto,
   verifyListing,
 } from '../../support/listings';
+import { postReview } from '../../support/reviews';
 import { downloadFile } from '../support/images';
 
 const IMAGE_DIRECTORY_URL = new URL('../../../dev/seed/images/', import.meta.url);
@@ -31,7 +32,7 @@ async function createFeaturedListing(areaName: string, coverFileName: string) {
   await addPhotos(draft, 2);
   await getSuccessBody(submitListing(draft));
   const booking = await createCompletedBooking(await verifyListing(draft));
-  await getSuccessBody(booking.tenant.post(`/bookings/${booking.id}/review`, { starCount: 5 }));
+  await getSuccessBody(postReview(booking, { starCount: 5 }));
 }
 
 test('keeps a full Home within 500 kB when no thumbnail is cached', async () => {

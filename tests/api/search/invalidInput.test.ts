@@ -44,7 +44,7 @@ test.each([
   { north: 90, south: -90, east: 180, west: 5e-324 },
   { query: ','.repeat(200) },
   { query: 'a,'.repeat(100) },
-])('answers the unusual input %j', async (query) => {
+])('accepts the boundary input %j', async (query) => {
   const response = await signedOutClient.get('/listings', query);
 
   expect(response.status).toBe(200);

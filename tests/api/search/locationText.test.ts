@@ -115,7 +115,7 @@ describe('streets', () => {
 
   test('does not match a house number alone', () => expectTitles('210', []));
 
-  test('answers the same for the real house number as for another', async () => {
+  test('returns the same page for any house number', async () => {
     const realNumberPage = await searchListings({ query: '12B Admiralty Way' });
     const otherNumberPage = await searchListings({ query: '77 Admiralty Way' });
 

@@ -15,7 +15,7 @@ import {
 } from '../../support/tickets';
 import { listNotifications } from '../support/notifications';
 
-test('gives the support email to a signed-out caller', async () => {
+test('returns the support email to a signed-out caller', async () => {
   const response = await signedOutClient.get('/support-contact');
 
   expect(response.body).toEqual({ supportEmail: 'support@zaure.example' });
@@ -47,7 +47,7 @@ test.each([
   expect(response.body.fieldErrors).toEqual({ [field]: expectedMessage });
 });
 
-test.each(['tenant', 'owner'])('lets the %s refer to a booking', async (role) => {
+test.each(['tenant', 'owner'])('allows the %s to refer to a booking', async (role) => {
   const booking = await createConfirmedBooking(await createVerifiedListing());
 
   const ticket = await createTicket({ bookingId: booking.id }, booking[role]);
@@ -71,13 +71,16 @@ test("refuses a reference to another user's booking", async () => {
   expect(response.status).toBe(404);
 });
 
-test('opens one ticket for parallel attempts', async () => {
+test('opens one ticket for concurrent attempts', async () => {
   const user = await signUpTenant();
 
-  const [first, second] = await Promise.all([createTicket({}, user), createTicket({}, user)]);
+  const [firstTicket, secondTicket] = await Promise.all([
+    createTicket({}, user),
+    createTicket({}, user),
+  ]);
 
-  expect(second.id).toBe(first.id);
-  expect(await listTicketMessages(first)).toHaveLength(1);
+  expect(secondTicket.id).toBe(firstTicket.id);
+  expect(await listTicketMessages(firstTicket)).toHaveLength(1);
 });
 
 test('stores a retried reply once', async () => {
@@ -99,7 +102,7 @@ test('stores the same reply again after two minutes', async () => {
   expect(await listTicketMessages(ticket)).toHaveLength(3);
 });
 
-test('does not tell the user which admin replied', async () => {
+test('omits the author of a reply from support', async () => {
   const ticket = await createTicket();
 
   await replyAsSupport(ticket, 'Tap Receipt.');
@@ -131,13 +134,21 @@ test('marks a reply from support as unread', async () => {
   expect(await reloadTicket(ticket)).toMatchObject({ hasUnreadReply: true });
 });
 
-test('reading a ticket also reads its notification', async () => {
+test('clears hasUnreadReply when the ticket is read', async () => {
   const ticket = await createTicket();
   await replyAsSupport(ticket);
 
   await ticket.user.post(`/tickets/${ticket.id}/read`);
 
   expect(await reloadTicket(ticket)).toMatchObject({ hasUnreadReply: false });
+});
+
+test('marks the notification read with its ticket', async () => {
+  const ticket = await createTicket();
+  await replyAsSupport(ticket);
+
+  await ticket.user.post(`/tickets/${ticket.id}/read`);
+
   expect(await listNotifications(ticket.user)).toMatchObject([
     { readAt: '2027-02-01T08:00:00.000Z' },
   ]);
@@ -153,13 +164,15 @@ test('reopens a resolved ticket when its user replies', async () => {
 });
 
 test("pages a user's tickets by their latest message", async () => {
-  const older = await createTicket({ subject: 'Older' });
-  await createTicket({ subject: 'Newer' }, older.user);
+  const olderTicket = await createTicket({ subject: 'Older' });
+  await createTicket({ subject: 'Newer' }, olderTicket.user);
   await setClock('2027-02-01T08:05:00Z');
-  await replyAsSupport(older);
+  await replyAsSupport(olderTicket);
 
-  const { body: firstPage } = await older.user.get('/tickets', { limit: 1 });
-  const { body: secondPage } = await older.user.get('/tickets', { cursor: firstPage.nextCursor });
+  const { body: firstPage } = await olderTicket.user.get('/tickets', { limit: 1 });
+  const { body: secondPage } = await olderTicket.user.get('/tickets', {
+    cursor: firstPage.nextCursor,
+  });
 
   expect(firstPage.items).toMatchObject([{ subject: 'Older' }]);
   expect(secondPage.items).toMatchObject([{ subject: 'Newer' }]);

@@ -19,7 +19,7 @@ async function listPdfLines(booking) {
   return pageTexts.flatMap((pageText) => pageText.split('\n'));
 }
 
-test.each(['tenant', 'owner'])('gives the %s the receipt of a paid booking', async (role) => {
+test.each(['tenant', 'owner'])('returns the receipt of a paid booking to the %s', async (role) => {
   const booking = await createConfirmedBooking(await createVerifiedListing());
 
   const response = await booking[role].get(`/bookings/${booking.id}/receipt`);
@@ -42,7 +42,7 @@ test('omits the street until the owner accepts', async () => {
 });
 
 describe.each(['receipt', 'receipt.pdf'])('access to /%s', (resource) => {
-  test('answers 404 to another user', async () => {
+  test('responds with 404 to another user', async () => {
     const booking = await createConfirmedBooking(await createVerifiedListing());
     const otherUser = await signUpTenant();
 
@@ -51,7 +51,7 @@ describe.each(['receipt', 'receipt.pdf'])('access to /%s', (resource) => {
     expect(response.status).toBe(404);
   });
 
-  test('answers 404 while the payment is pending', async () => {
+  test('responds with 404 while the payment is pending', async () => {
     const booking = await createPendingBooking(await createVerifiedListing());
     await startPayment(booking, 'card');
 

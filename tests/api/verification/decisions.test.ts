@@ -79,7 +79,7 @@ describe.each([
   test.each([
     ['edited a field', (listing) => editListing(listing, { title: 'Loft' })],
     ['added a photo', (listing) => addPhotos(listing, 1)],
-  ])('gets a 409 after the owner %s', async (_change, changeListing) => {
+  ])('is refused with 409 after the owner %s', async (_change, changeListing) => {
     const listing = await createPendingListing();
     await changeListing(listing);
 
@@ -89,7 +89,7 @@ describe.each([
     expect(response.body.code).toBe('revision_changed');
   });
 
-  test('gets a 409 for a draft', async () => {
+  test('is refused with 409 for a draft', async () => {
     const draft = await createDraftListing();
 
     const response = await sendDecision(await getAdmin(), draft, decision);
@@ -97,15 +97,7 @@ describe.each([
     expect(response.status).toBe(409);
   });
 
-  test('gets a 403 without the admin role', async () => {
-    const listing = await createPendingListing();
-
-    const response = await sendDecision(await signUpTenant(), listing, decision);
-
-    expect(response.status).toBe(403);
-  });
-
-  test('gets a 403 from an admin who owns the listing', async () => {
+  test('is refused with 403 for an admin who owns the listing', async () => {
     const listing = await createPendingListing();
     await addUserRole(testServer.context.database, listing.owner.id, 'admin');
 

@@ -1,5 +1,5 @@
 import { afterEach, describe, expect, test } from 'vitest';
-import { getAdmin, signUpOwner } from '../../support/accounts';
+import { getAdmin } from '../../support/accounts';
 import { getSuccessBody } from '../../support/apiClient';
 import { setClock } from '../../support/control';
 import {
@@ -65,14 +65,6 @@ describe('the queue', () => {
 
     expect(secondPage).toMatchObject({ items: [{ id }], nextCursor: null });
   });
-
-  test('requires the admin role', async () => {
-    const owner = await signUpOwner();
-
-    const response = await owner.get('/admin/listings');
-
-    expect(response.status).toBe(403);
-  });
 });
 
 describe('a listing under verification', () => {
@@ -126,13 +118,5 @@ describe('a listing under verification', () => {
     const response = await requestVerification(await createDraftListing());
 
     expect(response.status).toBe(404);
-  });
-
-  test('requires the admin role', async () => {
-    const { id, owner } = await createPendingListing();
-
-    const response = await owner.get(`/admin/listings/${id}`);
-
-    expect(response.status).toBe(403);
   });
 });
