@@ -8,6 +8,9 @@ import { formatCount } from '@zaure/domain/text';
 import dayjs from 'dayjs';
 import { getCurrentTime, getToday } from './clock';
 
+// The no-break space keeps "pm" with its hour when the line wraps.
+const TIME_TEMPLATE = 'h:mm\u00A0a';
+
 /** Negative for a date before today. */
 export function countDaysUntil(date: CalendarDate): number {
   return countNights({ startDate: getToday(), endDate: date });
@@ -20,7 +23,7 @@ export function countDaysSince(instant: string): number {
 
 /** "2:00 pm" in Lagos time. */
 export function formatTimeOfDay(instant: Date | string): string {
-  return formatLagosTime(instant, 'h:mm a');
+  return formatLagosTime(instant, TIME_TEMPLATE);
 }
 
 function getDayTemplate(instant: Date | string): string {
@@ -30,7 +33,7 @@ function getDayTemplate(instant: Date | string): string {
 
 /** "11 Mar, 2:00 pm" in Lagos time, with the year when it is not the current one. */
 export function formatDateTime(instant: Date | string): string {
-  return formatLagosTime(instant, `${getDayTemplate(instant)}, h:mm a`);
+  return formatLagosTime(instant, `${getDayTemplate(instant)}, ${TIME_TEMPLATE}`);
 }
 
 /** "Today", "Yesterday" or "4 Mar". */

@@ -27,7 +27,8 @@ export function BookingActions({ booking, onPay, onBookAgain }: BookingActionsPr
       return status === 'requested' ? <BookingRequestActions booking={booking} /> : undefined;
     }
     if (status === 'pending_payment') {
-      const label = `Pay ${formatNaira(booking.totalKobo)}`;
+      const hasPendingPayment = booking.payment?.status === 'pending';
+      const label = hasPendingPayment ? 'See payment' : `Pay ${formatNaira(booking.totalKobo)}`;
       return <PillButton icon="lock-closed" label={label} onPress={onPay} />;
     }
     if (cancellationReason === 'hold_expired') {

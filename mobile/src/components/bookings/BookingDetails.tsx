@@ -3,6 +3,7 @@ import { canTransition } from '@zaure/domain/bookingTransitions';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useOtherParticipant } from '../../hooks/useOtherParticipant';
 import { CancellationPolicyRow } from '../checkout/CancellationPolicyRow';
 import { Avatar } from '../common/Avatar';
 import { Divider } from '../common/Divider';
@@ -26,7 +27,7 @@ export function BookingDetails({ booking, viewerRole }: BookingDetailsProps): Re
   const now = useCurrentTime(10_000);
   const isTenant = viewerRole === 'tenant';
   const canCancel = canTransition(booking, 'cancelled', viewerRole, now);
-  const otherParty = isTenant ? booking.owner : booking.tenant;
+  const otherParty = useOtherParticipant(booking);
   const otherPartyRow = (
     <ListRow
       title={`${isTenant ? 'Listed' : 'Booked'} by ${otherParty.displayName}`}

@@ -9,6 +9,7 @@ import { getFirstName } from '@zaure/domain/text';
 import { useState, type ReactElement } from 'react';
 import { useCancelBookingMutation } from '../../api/bookings';
 import { useMutationSheet } from '../../hooks/useMutationSheet';
+import { useOtherParticipant } from '../../hooks/useOtherParticipant';
 import { getCurrentTime } from '../../lib/clock';
 import { playSuccessHaptic } from '../../lib/haptics';
 import { formatDateTime } from '../../lib/timeFormat';
@@ -40,6 +41,7 @@ interface CancellationRowProps {
 /** The "Cancel booking" menu row with its sheet, which shows the exact refund first. */
 export function CancellationRow({ booking, viewerRole }: CancellationRowProps): ReactElement {
   const cancelMutation = useCancelBookingMutation(booking.id);
+  const otherParty = useOtherParticipant(booking);
   const sheet = useMutationSheet(cancelMutation);
   const [reason, setReason] = useState('');
   // quoteTime is fixed while the sheet is open, so a deadline that passes causes refund_changed.
@@ -96,7 +98,8 @@ export function CancellationRow({ booking, viewerRole }: CancellationRowProps): 
               <ValueRow isTotal label="Refund" value={formatNaira(refundKobo)} />
             </Card>
             <TextField
-              label="Reason (optional)"
+              label={`Tell ${getFirstName(otherParty.displayName)} why (optional)`}
+              returnKeyType="done"
               value={reason}
               maxLength={MAX_CANCELLATION_NOTE_LENGTH}
               onChangeText={setReason}

@@ -5,6 +5,7 @@ import { Calendar, type DateData } from 'react-native-calendars';
 import { playSelectionHaptic } from '../../lib/haptics';
 import { AppText } from '../common/AppText';
 import { CircleButton } from '../common/CircleButton';
+import { IsInSheetContext } from '../common/Sheet';
 import { DayCell, type DayDisplay } from './DayCell';
 import { MonthGrid } from './MonthGrid';
 import { MonthTitleButton } from './MonthTitleButton';
@@ -70,6 +71,8 @@ export function MonthCalendar({
   ...dayCallbacks
 }: MonthCalendarProps): ReactElement {
   const [isMonthGridShown, setIsMonthGridShown] = useState(false);
+  // A sheet grows upwards, so it reserves six weeks to keep the month buttons in one position.
+  const heightClassName = use(IsInSheetContext) ? 'min-h-[354px]' : 'min-h-0';
   const monthStart = getMonthStart(month);
   const nextMonthStart = addToDate(monthStart, 1, 'month');
 
@@ -80,7 +83,7 @@ export function MonthCalendar({
   }
 
   return (
-    <View>
+    <View className={heightClassName}>
       <View className="flex-row items-center">
         <CircleButton
           icon="chevron-back"

@@ -17,16 +17,18 @@ export function getStayEventLabels(priceUnit: PriceUnit): StayEventLabels {
     : { start: 'Move in', end: 'Move out', ended: 'Moved out' };
 }
 
-/** "Fri 12 Mar", or "12 Mar 2028" outside the current year. */
-export function formatStayDate(date: CalendarDate): string {
+/** "Fri 12 Mar", or "12 Mar 2028" outside the current year and for months and years. */
+export function formatStayDate(date: CalendarDate, priceUnit: PriceUnit = 'night'): string {
   const isCurrentYear = getToday().startsWith(formatDate(date, 'YYYY'));
-  return formatDate(date, isCurrentYear ? 'ddd D MMM' : 'D MMM YYYY');
+  const template = isCurrentYear && priceUnit === 'night' ? 'ddd D MMM' : 'D MMM YYYY';
+  // No-break spaces make a range wrap between its dates.
+  return formatDate(date, template).replaceAll(' ', '\u00A0');
 }
 
-/** "Fri 12 Mar – Mon 15 Mar" for nights, and "1 Apr 2027 – 1 Apr 2028" for months and years. */
+/** "Fri 12 Mar – Mon 15 Mar" or "1 Apr 2027 – 1 Apr 2028". */
 export function formatStayDates(stay: Stay, priceUnit: PriceUnit): string {
   return [stay.startDate, calculateEndDate(stay, priceUnit)]
-    .map((date) => (priceUnit === 'night' ? formatStayDate(date) : formatDate(date, 'D MMM YYYY')))
+    .map((date) => formatStayDate(date, priceUnit))
     .join(' – ');
 }
 

@@ -10,6 +10,7 @@ interface SegmentedListProps<Item, Segment extends string> extends Omit<
   'skeleton'
 > {
   segments: SegmentedControlProps<Segment>;
+  skeleton?: ReactElement;
   /** Sets the padding above the segments. */
   className?: string;
 }
@@ -17,6 +18,7 @@ interface SegmentedListProps<Item, Segment extends string> extends Omit<
 /** A list of cards under pinned segments. `query` must belong to the selected segment. */
 export function SegmentedList<Item extends { id: string }, Segment extends string>({
   segments,
+  skeleton = <CardListSkeleton />,
   className,
   ...listProps
 }: SegmentedListProps<Item, Segment>): ReactElement {
@@ -26,7 +28,7 @@ export function SegmentedList<Item extends { id: string }, Segment extends strin
       <View className={clsx('px-6 pb-1', className)}>
         <SegmentedControl {...segments} />
       </View>
-      <PagedList key={segments.value} {...listProps} skeleton={<CardListSkeleton />} />
+      <PagedList key={segments.value} {...listProps} skeleton={skeleton} />
     </>
   );
 }

@@ -8,17 +8,17 @@ interface ValueRowProps {
   isTotal?: boolean;
 }
 
-/** One line of a price breakdown or a receipt. */
+/** One line of a price breakdown or a receipt. A value that does not fit moves under its label. */
 export function ValueRow({ label, value, isTotal = false }: ValueRowProps): ReactElement {
   return (
-    <View accessible className="flex-row items-center justify-between gap-4">
-      <AppText weight={isTotal ? 'bold' : 'medium'} className="flex-1">
+    <View accessible className="flex-row flex-wrap items-center gap-x-3">
+      <AppText weight={isTotal ? 'bold' : 'medium'} className="max-w-full">
         {label}
       </AppText>
       <AppText
         variant={isTotal ? 'subheading' : 'body'}
         color={isTotal ? 'brand' : 'text'}
-        className="max-w-[70%] text-right">
+        className="max-w-full grow text-right">
         {value}
       </AppText>
     </View>

@@ -3,13 +3,11 @@ import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { InspectionState } from '../../hooks/useInspectionState';
+import { formatTimeOfDay } from '../../lib/timeFormat';
 import { TONES } from '../../theme/colors';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { getInspectionBadge } from './inspectionLabels';
-
-// The no-break space keeps "pm" with its hour when the line wraps.
-const DAY_AND_TIME_TEMPLATE = 'dddd, h:mm\u00A0a';
 
 interface InspectionSummaryProps {
   startsAt: string;
@@ -38,7 +36,9 @@ export function InspectionSummary({
         </AppText>
       </View>
       <View className="flex-1 items-start gap-1">
-        <AppText weight="extrabold">{formatLagosTime(startsAt, DAY_AND_TIME_TEMPLATE)}</AppText>
+        <AppText weight="extrabold">
+          {formatLagosTime(startsAt, 'dddd')}, {formatTimeOfDay(startsAt)}
+        </AppText>
         <Badge {...badge} />
       </View>
       {trailing}

@@ -38,7 +38,7 @@ export function CardPaymentSheet({
       {/* Without collapsable={false}, a change of aria-hidden would reparent the web view. */}
       <View aria-hidden={isChecking} collapsable={false} className="flex-1">
         <View className="-mt-3 items-start border-b border-border px-6 pb-3">
-          <HoldCountdown booking={booking} />
+          {!isChecking && <HoldCountdown booking={booking} />}
         </View>
         <EmbeddedPage url={checkoutUrl} title="Card payment" />
         <View style={{ minHeight: minFooterHeight }}>

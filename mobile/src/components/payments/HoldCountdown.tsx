@@ -15,7 +15,7 @@ export function HoldCountdown({ booking }: { booking: Booking }): ReactElement {
     <Badge
       icon="time-outline"
       tone={secondCount < URGENT_SECOND_COUNT ? 'danger' : 'warning'}
-      label={`Dates held for ${timeText}`}
+      label={`Dates held · ${timeText} left`}
     />
   );
 }

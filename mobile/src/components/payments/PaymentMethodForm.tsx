@@ -11,6 +11,7 @@ import { PAYMENT_METHOD_LABELS } from '@zaure/domain/receipts';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStartPaymentMutation } from '../../api/payments';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { getErrorMessage } from '../../lib/errors';
 import { Notice } from '../common/Notice';
 import { OptionRow } from '../common/OptionRow';
@@ -18,7 +19,7 @@ import { SubmitButton } from '../common/SubmitButton';
 import { findPaymentFailureMessage, PAYMENT_METHOD_DISPLAY } from './paymentLabels';
 import { PaymentSummary } from './PaymentSummary';
 
-const USSD_LIMIT_MESSAGE = `Banks allow up to ${formatNaira(MAX_USSD_AMOUNT_KOBO)}`;
+const USSD_LIMIT_MESSAGE = `Only up to ${formatNaira(MAX_USSD_AMOUNT_KOBO)}`;
 
 interface PaymentMethodFormProps {
   booking: Booking;
@@ -27,6 +28,7 @@ interface PaymentMethodFormProps {
 
 export function PaymentMethodForm({ booking, lastPayment }: PaymentMethodFormProps): ReactElement {
   const startMutation = useStartPaymentMutation(booking.id);
+  const isShortWindow = useIsShortWindow();
   const [selectedMethod, setSelectedMethod] = useState<PaymentMethod>(
     lastPayment?.method ?? 'card'
   );
@@ -37,7 +39,8 @@ export function PaymentMethodForm({ booking, lastPayment }: PaymentMethodFormPro
 
   return (
     <>
-      <PaymentSummary booking={booking} />
+      {/* In a short window, the summary and a failure together would hide the button. */}
+      {!(isShortWindow && failureMessage) && <PaymentSummary booking={booking} />}
       {failureMessage && <Notice tone="danger" message={failureMessage} />}
       <View role="radiogroup" aria-label="How to pay" className="gap-2.5">
         {PAYMENT_METHODS.map((method) => {

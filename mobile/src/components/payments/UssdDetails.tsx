@@ -34,8 +34,8 @@ export function UssdDetails({
         </AppText>
         <CopyButton name="code" text={code} />
       </Card>
-      <WaitingStatus title="Waiting for your payment" />
       <PillButton icon="call" label="Dial the code" onPress={() => dialCode(code)} />
+      <WaitingStatus title="Waiting for your payment" />
     </>
   );
 }

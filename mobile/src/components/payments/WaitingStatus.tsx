@@ -7,7 +7,7 @@ export function WaitingStatus({ title }: { title: string }): ReactElement {
   return (
     <ListRow
       title={title}
-      subtitle="You can leave Zaure and come back."
+      subtitle="It is safe to leave the app."
       leading={<ActivityIndicator aria-label="Waiting" color={usePalette().brand} />}
       className="rounded-card bg-brandTint px-4 py-3"
     />

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useBookingsQuery } from '../../api/bookings';
 import { BOOKING_SEGMENT_LABELS } from '../../components/bookings/bookingLabels';
 import { BookingListItem } from '../../components/bookings/BookingListItem';
+import { BookingListSkeleton } from '../../components/bookings/BookingListSkeleton';
 import { TenantNextAction } from '../../components/bookings/TenantNextAction';
 import { EmptyView, type EmptyViewProps } from '../../components/common/EmptyView';
 import { SegmentedList } from '../../components/common/SegmentedList';
@@ -43,6 +44,7 @@ function TenantBookingList(): ReactElement {
         onChange: setSegment,
       }}
       query={bookingsQuery}
+      skeleton={<BookingListSkeleton />}
       header={segment === 'upcoming' ? <TenantInspectionsCard /> : undefined}
       emptyView={<EmptyView {...EMPTY_STATES[segment]} action={searchAction} />}
       renderItem={(booking) => (
