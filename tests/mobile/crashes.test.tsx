@@ -29,16 +29,11 @@ async function openThrowingScreen() {
     throw new Error('Render failed');
   });
   // React logs every error that a boundary catches.
-  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  jest.spyOn(console, 'error').mockImplementation();
   await renderApp({ path: 'rental-requests/1' });
-  consoleError.mockRestore();
 }
 
-afterEach(async () => {
-  await Sentry.close();
-  nativeSentry.initNativeSdk.mockClear();
-  nativeSentry.captureEnvelope.mockClear();
-});
+afterEach(() => Sentry.close());
 
 describe('crash reports', () => {
   test.each([undefined, ''])('are off when the DSN is %p', async (dsn) => {

@@ -5,7 +5,7 @@ const createSubscription = () => ({ remove: jest.fn() });
 export const AndroidImportance = { DEFAULT: 5, HIGH: 6 };
 
 // Blocked by default, so that the push offer does not interrupt a test of something else.
-export const getPermissionsAsync = jest.fn(async () => ({ granted: false, canAskAgain: false }));
+export const getPermissionsAsync = async () => ({ granted: false, canAskAgain: false });
 export const requestPermissionsAsync = jest.fn(async () => ({ granted: true, canAskAgain: true }));
 export const getDevicePushTokenAsync = jest.fn(async () => ({
   type: Platform.OS,

@@ -1,60 +1,50 @@
-// Importing this file gives the test file its own server, and resets the app after each test.
+// Importing this file gives the test file its own server, and resets the app between tests.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
-import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { focusManager } from '@tanstack/react-query';
+import { act, cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { queryClient } from '@zaure/mobile/src/api/queryClient';
 import { App } from '@zaure/mobile/src/App';
+import { synchronizeClock } from '@zaure/mobile/src/lib/clock';
 import { nativeDevice } from '@zaure/mobile/src/native/nativeDevice';
 import * as SecureStore from 'expo-secure-store';
-import { fork, type ChildProcess } from 'node:child_process';
-import { once } from 'node:events';
 import { AppState, Linking } from 'react-native';
-import { setServerUrl, getServerUrl } from '../../support/apiClient';
+import { getServerUrl } from '../../support/apiClient';
 import { createStoredState, type LaunchOptions } from '../../support/appState';
 import { setClock, TEST_START_TIME } from '../../support/control';
 import { closeSockets } from '../../support/sockets';
+import { startServerProcess, stopServerProcess } from './server';
 import { resetStores } from './storeRegistry';
 
-let serverProcess: ChildProcess;
-
-beforeAll(async () => {
-  serverProcess = fork(require.resolve('./serverProcess'), {
-    execArgv: ['--import', 'tsx'],
-    env: { ...process.env, TZ: 'Africa/Lagos' },
-  });
-  const serverUrl = await new Promise<string>((resolve, reject) => {
-    serverProcess.once('message', resolve);
-    serverProcess.once('exit', (code) =>
-      reject(new Error(`serverProcess exited with code ${code}`))
-    );
-  });
-  setServerUrl(serverUrl);
-});
+beforeAll(startServerProcess);
 
 beforeEach(async () => {
   // Responses and socket events update the app at times that act() cannot wrap.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   await setClock(TEST_START_TIME);
+  synchronizeClock(TEST_START_TIME);
+  resetStores();
+  await AsyncStorage.clear();
 });
 
 afterEach(async () => {
   cleanup();
   closeSockets();
+  focusManager.setFocused(undefined);
+  // A pending response would otherwise write to the cache of the next test.
+  await waitFor(() => expect(queryClient.isFetching() + queryClient.isMutating()).toBe(0));
   queryClient.clear();
-  resetStores();
-  await AsyncStorage.clear();
 });
 
-afterAll(async () => {
-  serverProcess.disconnect();
-  await once(serverProcess, 'exit');
-});
+afterAll(stopServerProcess);
 
 /** Renders the whole app with the phone's adapters against the test file's server. */
 export async function renderApp(options: LaunchOptions = {}) {
   const { session, preferences } = createStoredState(options);
   await SecureStore.setItemAsync('session', session);
   await AsyncStorage.setItem('preferences', preferences);
+  // The write of the previous test's cache is throttled, and can follow AsyncStorage.clear().
+  await AsyncStorage.removeItem('queryCache');
   jest
     .spyOn(Linking, 'getInitialURL')
     .mockResolvedValue(options.path ? `zaure://${options.path}` : null);

@@ -1,4 +1,3 @@
-// The test file mocks expo-image-picker and expo-image-manipulator, which need a phone.
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';

@@ -8,10 +8,16 @@ import {
 import { once } from 'node:events';
 
 const templateUrl = await createTemplateDatabase(seedAdmin);
-const server = await startTemporaryServer(templateUrl);
-await deleteTemporaryData(templateUrl);
+let server = await startTemporaryServer(templateUrl);
 process.send(server.url);
+
+process.on('message', async () => {
+  await server.close();
+  server = await startTemporaryServer(templateUrl);
+  process.send(server.url);
+});
 
 await once(process, 'disconnect');
 await server.close();
+await deleteTemporaryData(templateUrl);
 process.exit(0);

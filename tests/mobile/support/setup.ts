@@ -1,9 +1,34 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import NodeFormData from 'form-data';
 import NativeFormData from 'react-native/Libraries/Network/FormData';
 
-configure({ asyncUtilTimeout: 20_000 });
+const FRAME_DURATION_MS = 16;
+
+configure({ asyncUtilTimeout: 30_000 });
+
+// React's development build captures a stack for each element, and Jest raises this limit to 100.
+Error.stackTraceLimit = 10;
+
+// Nothing cancels the timer of a throttled cache write, which would keep the worker from exiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});
+
+// On import, Worklets installs a version with no delay, on which an animation occupies a whole core.
+beforeAll(() => {
+  globalThis.requestAnimationFrame = (callback) =>
+    setTimeout(() => callback(performance.now()), FRAME_DURATION_MS);
+});
+
+beforeEach(() => {
+  jest.restoreAllMocks();
+  jest.clearAllMocks();
+});
 
 jest.mock(
   'react-native-safe-area-context',

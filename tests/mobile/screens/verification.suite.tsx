@@ -1,13 +1,13 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { getAdmin } from '../support/accounts';
+import { getAdmin } from '../../support/accounts';
 import {
   addPhotos,
   createPendingListing,
   createVerifiedListing,
   editListing,
   reloadListing,
-} from '../support/listings';
-import { fillField, pressButton, pressControl, renderApp } from './support/app';
+} from '../../support/listings';
+import { fillField, pressButton, pressControl, renderApp } from '../support/app';
 
 async function openVerification(listing) {
   await renderApp({ user: await getAdmin(), mode: 'admin', path: `admin/listings/${listing.id}` });

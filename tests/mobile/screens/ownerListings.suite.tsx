@@ -6,8 +6,8 @@ import {
   createVerifiedListing,
   rejectListing,
   reloadListing,
-} from '../support/listings';
-import { pressButton, pressControl, renderApp, setNetworkConnected } from './support/app';
+} from '../../support/listings';
+import { pressButton, pressControl, renderApp, setNetworkConnected } from '../support/app';
 
 async function openListingsTab(owner) {
   await renderApp({ user: owner, mode: 'owner' });

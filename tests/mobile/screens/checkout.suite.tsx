@@ -2,17 +2,17 @@ import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 import { Linking } from 'react-native';
-import { signUpTenant } from '../support/accounts';
+import { signUpTenant } from '../../support/accounts';
 import {
   createApartmentListing,
   createCompletedBooking,
   createConfirmedBooking,
   createPendingBooking,
-} from '../support/bookings';
-import { setClock } from '../support/control';
-import { createVerifiedListing, verifyListing } from '../support/listings';
-import { setPaymentOutcome, startPayment } from '../support/payments';
-import { getPendingPayment } from '../support/pendingPayment';
+} from '../../support/bookings';
+import { setClock } from '../../support/control';
+import { createVerifiedListing, verifyListing } from '../../support/listings';
+import { setPaymentOutcome, startPayment } from '../../support/payments';
+import { getPendingPayment } from '../../support/pendingPayment';
 import {
   emitForegroundEvent,
   emitLayoutEvents,
@@ -23,9 +23,7 @@ import {
   pressControl,
   renderApp,
   setNetworkConnected,
-} from './support/app';
-
-jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+} from '../support/app';
 
 async function openCheckout(listing, user?) {
   await renderApp({ user, path: `listings/${listing.id}?startDate=2027-03-01&endDate=2027-03-04` });

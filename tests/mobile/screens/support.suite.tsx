@@ -1,17 +1,17 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { getAdmin, signUpTenant } from '../support/accounts';
-import { createConfirmedBooking, reloadBooking } from '../support/bookings';
-import { createVerifiedListing } from '../support/listings';
-import { requestPasswordReset } from '../support/passwordReset';
-import { getProfileStatus } from '../support/sessions';
-import { createTicket, reloadTicket, replyAsSupport, reportProblem } from '../support/tickets';
+import { getAdmin, signUpTenant } from '../../support/accounts';
+import { createConfirmedBooking, reloadBooking } from '../../support/bookings';
+import { createVerifiedListing } from '../../support/listings';
+import { requestPasswordReset } from '../../support/passwordReset';
+import { getProfileStatus } from '../../support/sessions';
+import { createTicket, reloadTicket, replyAsSupport, reportProblem } from '../../support/tickets';
 import {
   fillField,
   pressButton,
   pressControl,
   renderApp,
   setNetworkConnected,
-} from './support/app';
+} from '../support/app';
 
 async function renderAdminApp(path?: string) {
   await renderApp({ user: await getAdmin(), mode: 'admin', path });

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { createApartmentListing } from '../support/bookings';
-import { createAcceptedInspection, createInspection } from '../support/inspections';
-import { createConversation } from '../support/messages';
-import { pressButton, pressControl, renderApp, setNetworkConnected } from './support/app';
+import { createApartmentListing } from '../../support/bookings';
+import { createAcceptedInspection, createInspection } from '../../support/inspections';
+import { createConversation } from '../../support/messages';
+import { pressButton, pressControl, renderApp, setNetworkConnected } from '../support/app';
 
 async function openRequestSheet() {
   const conversation = await createConversation(await createApartmentListing());

@@ -1,13 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { signUpOwner, signUpTenant } from '../support/accounts';
-import { createVerifiedListing } from '../support/listings';
+import { signUpOwner, signUpTenant } from '../../support/accounts';
+import { createVerifiedListing } from '../../support/listings';
 import {
   closeRentalRequest,
   createRentalRequest,
   createRentalResponse,
-} from '../support/rentalRequests';
-import { fillField, pressButton, pressControl, renderApp } from './support/app';
+} from '../../support/rentalRequests';
+import { fillField, pressButton, pressControl, renderApp } from '../support/app';
 
 async function openRequestForm() {
   await renderApp({ user: await signUpTenant(), path: 'rental-requests' });

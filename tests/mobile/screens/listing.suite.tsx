@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
-import { getServerUrl } from '../support/apiClient';
-import { blockDates } from '../support/availability';
-import { createPendingListing, createVerifiedListing } from '../support/listings';
-import { pressButton, renderApp } from './support/app';
+import { getServerUrl } from '../../support/apiClient';
+import { blockDates } from '../../support/availability';
+import { createPendingListing, createVerifiedListing } from '../../support/listings';
+import { pressButton, renderApp } from '../support/app';
 
 const TOUR_URL = 'https://tours.example.com/flat?floor=2';
 

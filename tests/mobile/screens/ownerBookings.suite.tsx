@@ -1,22 +1,22 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { signUpOwner } from '../support/accounts';
-import { blockDates, listUnavailableDates } from '../support/availability';
+import { signUpOwner } from '../../support/accounts';
+import { blockDates, listUnavailableDates } from '../../support/availability';
 import {
   createApartmentListing,
   createConfirmedBooking,
   createRequestedBooking,
   reloadBooking,
   requestDecline,
-} from '../support/bookings';
-import { setClock } from '../support/control';
-import { createVerifiedListing } from '../support/listings';
+} from '../../support/bookings';
+import { setClock } from '../../support/control';
+import { createVerifiedListing } from '../../support/listings';
 import {
   fillField,
   pressButton,
   pressControl,
   renderApp,
   setNetworkConnected,
-} from './support/app';
+} from '../support/app';
 
 describe('Dashboard', () => {
   test('estimates the earnings of a user with no listing', async () => {

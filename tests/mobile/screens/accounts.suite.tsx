@@ -2,17 +2,17 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { sendRequest } from '@zaure/mobile/src/api/httpClient';
 import { getSession } from '@zaure/mobile/src/stores/sessionStore';
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
-import { getAdmin, signUpTenant } from '../support/accounts';
-import { setClock } from '../support/control';
-import { getLatestResetCode } from '../support/passwordReset';
-import { getProfileStatus, requestSignOut } from '../support/sessions';
+import { getAdmin, signUpTenant } from '../../support/accounts';
+import { setClock } from '../../support/control';
+import { getLatestResetCode } from '../../support/passwordReset';
+import { getProfileStatus, requestSignOut } from '../../support/sessions';
 import {
   fillField,
   pressButton,
   pressControl,
   renderApp,
   setNetworkConnected,
-} from './support/app';
+} from '../support/app';
 
 async function submitCredentials({ identifier, password }) {
   await fillField('Email or phone number', identifier);

@@ -1,14 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { createConfirmedBooking } from '../support/bookings';
-import { setClock } from '../support/control';
-import { createPayout } from '../support/earnings';
-import { createDraftListing, createVerifiedListing } from '../support/listings';
-import { getReceivedKobo, setTransferOutcome } from '../support/payouts';
-import { fillField, pressButton, pressControl, renderApp } from './support/app';
-
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+import { createConfirmedBooking } from '../../support/bookings';
+import { setClock } from '../../support/control';
+import { createPayout } from '../../support/earnings';
+import { createDraftListing, createVerifiedListing } from '../../support/listings';
+import { getReceivedKobo, setTransferOutcome } from '../../support/payouts';
+import { fillField, pressButton, pressControl, renderApp } from '../support/app';
 
 describe('Earnings', () => {
   test('lists the payouts of the month whose bar is tapped', async () => {
@@ -97,7 +95,6 @@ describe('file sharing', () => {
   }
 
   beforeEach(async () => {
-    jest.mocked(shareAsync).mockReset();
     booking = await createConfirmedBooking(await createVerifiedListing());
   });
 
@@ -130,7 +127,7 @@ describe('file sharing', () => {
   });
 
   test('reports a share sheet that fails to open', async () => {
-    jest.mocked(shareAsync).mockRejectedValue(new Error('No activity handles the intent'));
+    jest.mocked(shareAsync).mockRejectedValueOnce(new Error('No activity handles the intent'));
     await renderApp({ user: booking.tenant, path: `bookings/${booking.id}/receipt` });
 
     await pressButton('Share PDF');

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { blockDates } from '../support/availability';
-import { createApartmentListing, createConfirmedBooking } from '../support/bookings';
-import { createVerifiedListing, reloadListing } from '../support/listings';
-import { createPowerReports } from '../support/livingConditions';
-import { pressButton, pressControl, renderApp } from './support/app';
+import { blockDates } from '../../support/availability';
+import { createApartmentListing, createConfirmedBooking } from '../../support/bookings';
+import { createVerifiedListing, reloadListing } from '../../support/listings';
+import { createPowerReports } from '../../support/livingConditions';
+import { pressButton, pressControl, renderApp } from '../support/app';
 
 async function openListing(listing) {
   await renderApp({ path: `listings/${listing.id}` });

@@ -5,11 +5,11 @@ import { usePreferencesStore } from '@zaure/mobile/src/stores/preferencesStore';
 import { offerPushPermission } from '@zaure/mobile/src/stores/pushOfferStore';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { signUpOwner } from '../support/accounts';
-import { listPushes, runJobs } from '../support/control';
-import { createVerifiedListing } from '../support/listings';
-import { createReviews } from '../support/reviews';
-import { pressButton, pressControl, renderApp } from './support/app';
+import { signUpOwner } from '../../support/accounts';
+import { listPushes, runJobs } from '../../support/control';
+import { createVerifiedListing } from '../../support/listings';
+import { createReviews } from '../../support/reviews';
+import { pressButton, pressControl, renderApp } from '../support/app';
 
 /** Returns the owner of a reviewed listing, and the response to a tap on the review's push. */
 async function createReviewPush() {
@@ -23,11 +23,13 @@ async function createReviewPush() {
   };
 }
 
-beforeEach(() => {
-  Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
-  Notifications.requestPermissionsAsync.mockClear();
-  Notifications.setNotificationChannelAsync.mockClear();
-});
+function setMissingPermission({ canAskAgain }) {
+  jest
+    .spyOn(Notifications, 'getPermissionsAsync')
+    .mockResolvedValue({ granted: false, canAskAgain });
+}
+
+beforeEach(() => setMissingPermission({ canAskAgain: true }));
 
 describe('list', () => {
   test('raises the unread count when a notification arrives', async () => {
@@ -106,7 +108,7 @@ describe('push permission', () => {
   });
 
   test('offers the system settings when the permission is blocked', async () => {
-    Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: false });
+    setMissingPermission({ canAskAgain: false });
 
     await renderApp({ user: await signUpOwner(), path: 'notifications/settings' });
 

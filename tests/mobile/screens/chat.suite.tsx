@@ -11,14 +11,14 @@ import {
   listMessageBodies,
   markMessageRead,
   sendMessage,
-} from '../support/messages';
+} from '../../support/messages';
 import {
   fillField,
   pressButton,
   pressControl,
   renderApp,
   setNetworkConnected,
-} from './support/app';
+} from '../support/app';
 
 // PostgreSQL cannot store a NUL, so the server refuses this body on every attempt.
 const REFUSED_BODY = 'Pasted\0text';

@@ -1,13 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
-import { createListingIn } from '../support/search';
+import { createListingIn } from '../../support/search';
 import {
   emitForegroundEvent,
   fillField,
   pressButton,
   pressControl,
   renderApp,
-} from './support/app';
+} from '../support/app';
 
 const IKEJA_POSITION = { latitude: 6.5965, longitude: 3.342 };
 const LONDON_POSITION = { latitude: 51.507, longitude: -0.128 };
@@ -18,7 +18,6 @@ function setLocationPermission(status, statusAfterPrompt = status) {
     .mockResolvedValue({ status, granted: status === 'granted' });
   return jest
     .spyOn(Location, 'requestForegroundPermissionsAsync')
-    .mockClear()
     .mockResolvedValue({ status: statusAfterPrompt, granted: statusAfterPrompt === 'granted' });
 }
 
@@ -37,13 +36,6 @@ function listResultTitles() {
     .getAllByText(/^(Ikeja short-let|Yaba apartment)$/)
     .map((title) => title.props.children);
 }
-
-jest.mock('expo-location', () => ({
-  ...jest.requireActual('expo-location'),
-  __esModule: true,
-  getLastKnownPositionAsync: async () => null,
-  getCurrentPositionAsync: jest.fn(),
-}));
 
 beforeAll(async () => {
   await createListingIn('Ikeja', { title: 'Ikeja short-let', ...IKEJA_POSITION });

@@ -9,15 +9,9 @@ import {
   createVerifiedListing,
   rejectListing,
   reloadListing,
-} from '../support/listings';
-import { fillField, pressButton, renderApp, setNetworkConnected } from './support/app';
-import { pickPhotos, resizeImage } from './support/photoPicker';
-
-jest.mock('expo-image-picker');
-jest.mock('expo-image-manipulator', () => ({
-  ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
-}));
+} from '../../support/listings';
+import { fillField, pressButton, renderApp, setNetworkConnected } from '../support/app';
+import { pickPhotos, resizeImage } from '../support/photoPicker';
 
 async function openEditor(listing, stepName?: RegExp) {
   await renderApp({ user: listing.owner, mode: 'owner', path: `owner/listings/${listing.id}` });
@@ -166,12 +160,11 @@ describe('photos', () => {
     await pickPhotos(['bedroom-01.jpg']);
     await screen.findByText('Cover');
 
-    expect(Paths.document.list()).toHaveLength(expectedFileCount);
+    await waitFor(() => expect(Paths.document.list()).toHaveLength(expectedFileCount));
   });
 
   test('reduces the longer side to 2,000 px before uploading', async () => {
     await openEditor(await createDraftListing(), /^Photos/);
-    resizeImage.mockClear();
 
     await pickPhotos(['bedroom-01.jpg']);
     await screen.findByText('Cover');
@@ -196,7 +189,8 @@ describe('photos', () => {
     await pickPhotos(['bedroom-01.jpg', 'kitchen-01.jpg']);
     await screen.findByText(/^30 of 30 photos/);
 
-    expect(screen.queryByLabelText('Cancel upload')).toBeNull();
+    // A refetch can add the thirtieth photo before its upload has finished.
+    await waitFor(() => expect(screen.queryByLabelText('Cancel upload')).not.toBeOnTheScreen());
   });
 
   test('moves the chosen cover to the front', async () => {

@@ -1,0 +1,2 @@
+export const ImageManipulator = { manipulate: jest.fn() };
+export const SaveFormat = { JPEG: 'jpeg' };

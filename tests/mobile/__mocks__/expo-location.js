@@ -1,5 +1,0 @@
-/* global jest */
-module.exports = {
-  ...jest.requireActual('expo-location'),
-  getForegroundPermissionsAsync: async () => ({ status: 'undetermined', canAskAgain: true }),
-};
