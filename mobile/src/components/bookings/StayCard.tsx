@@ -9,6 +9,7 @@ import { Divider } from '../common/Divider';
 import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { ListingRow } from '../listings/ListingRow';
+import { StayDates } from './StayDates';
 
 /** The listing, the check-in and check-out times, and the address once the viewer may see it. */
 export function StayCard({ booking }: { booking: Booking }): ReactElement {
