@@ -1,15 +1,16 @@
-import { addToInstant } from '@zaure/domain/calendarDates';
 import { signUp } from '@zaure/server/modules/accounts/credentials.service';
 import { addUserRole } from '@zaure/server/modules/accounts/users.repository';
 import type { DevServer } from '../server/devServer';
+import { resetClock, setClockToPast } from './clock';
 import { TEST_LOGINS, TEST_PASSWORD, type LoginName } from './testLogins';
 
 const ACCOUNT_AGE_DAYS = 400;
 
-async function seedAccount({ context, fakes }: DevServer, loginName: LoginName): Promise<string> {
-  fakes.clock.setTime(addToInstant(new Date(), -ACCOUNT_AGE_DAYS, 'day'));
-  const { user } = await signUp(context, { ...TEST_LOGINS[loginName], password: TEST_PASSWORD });
-  fakes.clock.setTime(null);
+async function seedAccount(server: DevServer, loginName: LoginName): Promise<string> {
+  setClockToPast(server, ACCOUNT_AGE_DAYS, 'day');
+  const input = { ...TEST_LOGINS[loginName], password: TEST_PASSWORD };
+  const { user } = await signUp(server.context, input);
+  resetClock(server);
   return user.id;
 }
 

@@ -28,7 +28,7 @@ export interface SeedEvent {
   run(): Promise<unknown>;
 }
 
-const DEFAULT_NOTICE_DAYS = 6;
+const DEFAULT_LEAD_TIME_DAYS = 6;
 const ACTION_DELAY_HOURS = 5;
 
 async function createPaidBooking(
@@ -49,7 +49,8 @@ async function createPaidBooking(
   return id;
 }
 
-async function failTundePayouts({ context, fakes }: DevServer): Promise<void> {
+/** The transfers to the first sample bank account, which is Tunde's, fail. */
+async function sendFailingPayouts({ context, fakes }: DevServer): Promise<void> {
   const [{ accountNumber }] = SAMPLE_BANK_ACCOUNTS;
   await setTransferOutcome(fakes.providerDatabase, accountNumber, 'failed');
   await sendDuePayouts(context);
@@ -76,7 +77,7 @@ export async function listBookingEvents(
   };
   const bookedAt = sample.bookedHoursAgo
     ? addToInstant(now, -sample.bookedHoursAgo, 'hour')
-    : getLagosInstant(addToDate(startDate, -DEFAULT_NOTICE_DAYS, 'day'), 10);
+    : getLagosInstant(addToDate(startDate, -DEFAULT_LEAD_TIME_DAYS, 'day'), 10);
   let bookingId: string;
 
   async function bookStay(): Promise<void> {
@@ -100,7 +101,7 @@ export async function listBookingEvents(
     { time: addToInstant(bookedAt, ACTION_DELAY_HOURS, 'hour'), run: applyAction },
     {
       time: calculatePayoutDueTime(startDate, bookedAt),
-      run: () => (sample.isPayoutFailing ? failTundePayouts(server) : sendDuePayouts(context)),
+      run: () => (sample.isPayoutFailing ? sendFailingPayouts(server) : sendDuePayouts(context)),
     },
     {
       time: getLagosInstant(addToDate(quote.endDate, 1, 'day'), 0),

@@ -70,7 +70,7 @@ async function markNotificationsRead({ context }: DevServer, userIds: SeedUserId
   }
 }
 
-/** Replays six months in time order, so that every list reads as if it had grown day by day. */
+/** Runs six months of events in time order, so that sequence numbers follow timestamps. */
 export async function seedBookings(server: DevServer, userIds: SeedUserIds): Promise<void> {
   const now = new Date();
   const events: SeedEvent[] = [
@@ -92,5 +92,4 @@ export async function seedBookings(server: DevServer, userIds: SeedUserIds): Pro
     server.fakes.clock.setTime(event.time);
     await event.run();
   }
-  server.fakes.clock.setTime(null);
 }

@@ -1,4 +1,3 @@
-import { addToInstant } from '@zaure/domain/calendarDates';
 import { createDraft } from '@zaure/server/modules/listings/drafts.service';
 import { editListing } from '@zaure/server/modules/listings/editing.service';
 import {
@@ -15,6 +14,7 @@ import { rejectListing, verifyListing } from '@zaure/server/modules/verification
 import path from 'node:path';
 import type { DevServer } from '../server/devServer';
 import type { SeedUserIds } from './accounts';
+import { setClockToPast } from './clock';
 import { ABUJA_LISTINGS } from './sampleListings/abuja';
 import { IBADAN_LISTINGS } from './sampleListings/ibadan';
 import { LAGOS_ISLAND_LISTINGS } from './sampleListings/lagosIsland';
@@ -45,10 +45,6 @@ function processImage(imageName: string): Promise<ProcessedPhoto> {
   return processedImage;
 }
 
-function setClockDaysAgo({ fakes }: DevServer, dayCount: number): void {
-  fakes.clock.setTime(addToInstant(new Date(), -dayCount * 24, 'hour'));
-}
-
 /** Takes a listing from draft to its status, and returns its id. */
 async function seedListing(
   server: DevServer,
@@ -57,7 +53,8 @@ async function seedListing(
 ): Promise<string> {
   const { context } = server;
   const ownerId = userIds[owner];
-  setClockDaysAgo(server, ageDays);
+  // dayjs rounds a count of days, and ageDays can be a fraction.
+  setClockToPast(server, ageDays * 24, 'hour');
 
   const { id } = await createDraft(context, ownerId, input);
   for (const photo of await Promise.all(images.map(processImage))) {
@@ -78,7 +75,7 @@ async function seedListing(
 
 async function seedRepricedListing(server: DevServer, userIds: SeedUserIds): Promise<void> {
   const listingId = await seedListing(server, userIds, REPRICED_LISTING);
-  setClockDaysAgo(server, 2);
+  setClockToPast(server, 2, 'day');
   await editListing(server.context, userIds[REPRICED_LISTING.owner], listingId, {
     priceKobo: 5_200_000_00,
     waterSource: 'treated_borehole',
@@ -88,7 +85,6 @@ async function seedRepricedListing(server: DevServer, userIds: SeedUserIds): Pro
 export async function seedListings(server: DevServer, userIds: SeedUserIds): Promise<void> {
   for (const sample of SAMPLE_LISTINGS) await seedListing(server, userIds, sample);
   await seedRepricedListing(server, userIds);
-  server.fakes.clock.setTime(null);
   processedImages.clear();
 }
 

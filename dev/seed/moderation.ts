@@ -1,4 +1,3 @@
-import { addToInstant } from '@zaure/domain/calendarDates';
 import type { ReportInput } from '@zaure/domain/moderation';
 import { startConversation } from '@zaure/server/modules/messages/conversations.service';
 import { sendChatMessage } from '@zaure/server/modules/messages/sending.service';
@@ -8,24 +7,22 @@ import { requestDeletion } from '@zaure/server/modules/privacy/deletionRequests.
 import { randomUUID } from 'node:crypto';
 import type { DevServer } from '../server/devServer';
 import type { SeedUserIds } from './accounts';
+import { setClockToPast } from './clock';
+import { getSeedListing } from './listings';
 
 async function seedReport(
-  { context, fakes }: DevServer,
+  server: DevServer,
   reporterId: string,
   ageHours: number,
   input: ReportInput
 ): Promise<void> {
-  fakes.clock.setTime(addToInstant(new Date(), -ageHours, 'hour'));
-  await createReport(context, reporterId, input);
+  setClockToPast(server, ageHours, 'hour');
+  await createReport(server.context, reporterId, input);
 }
 
 async function seedReports(server: DevServer, userIds: SeedUserIds): Promise<void> {
-  const { context, fakes } = server;
-  const listing = await context.database
-    .selectFrom('listings')
-    .select(['id', 'ownerId'])
-    .where('title', '=', 'Garden rooms at Agodi Guest House')
-    .executeTakeFirstOrThrow();
+  const { context } = server;
+  const listing = await getSeedListing(server, 'Garden rooms at Agodi Guest House');
   const lowestReview = await context.database
     .selectFrom('reviews')
     .select(['id', 'ownerId'])
@@ -33,7 +30,7 @@ async function seedReports(server: DevServer, userIds: SeedUserIds): Promise<voi
     .orderBy('sequenceNumber')
     .executeTakeFirstOrThrow();
 
-  fakes.clock.setTime(addToInstant(new Date(), -30, 'hour'));
+  setClockToPast(server, 30, 'hour');
   const conversation = await startConversation(context, userIds.segun, { listingId: listing.id });
   const message = await sendChatMessage(context, userIds.segun, {
     conversationId: conversation.id,
@@ -63,11 +60,10 @@ async function seedReports(server: DevServer, userIds: SeedUserIds): Promise<voi
 
 /** Fills the Moderation tab, Amaka's blocked people and the deletion queue. */
 export async function seedModeration(server: DevServer, userIds: SeedUserIds): Promise<void> {
-  const { context, fakes } = server;
+  const { context } = server;
   await seedReports(server, userIds);
   await blockUser(context, userIds.amaka, userIds.segun);
 
-  fakes.clock.setTime(addToInstant(new Date(), -23, 'day'));
+  setClockToPast(server, 23, 'day');
   await requestDeletion(context, userIds.ibrahim);
-  fakes.clock.setTime(null);
 }

@@ -1,4 +1,4 @@
-import { addToDate, addToInstant, getLagosDate } from '@zaure/domain/calendarDates';
+import { addToDate, getLagosDate } from '@zaure/domain/calendarDates';
 import type { RentalRequest } from '@zaure/domain/rentalRequests';
 import { getUser } from '@zaure/server/modules/accounts/users.repository';
 import { getConversation } from '@zaure/server/modules/messages/conversations.service';
@@ -10,16 +10,13 @@ import {
 import { createRentalResponse } from '@zaure/server/modules/rentalRequests/responses.service';
 import type { DevServer } from '../server/devServer';
 import type { SeedUserIds } from './accounts';
+import { setClockToPast } from './clock';
 import { getSeedListing } from './listings';
 import {
   SAMPLE_RENTAL_REQUESTS,
   type SampleRentalRequest,
   type SampleResponse,
 } from './sampleRentalRequests';
-
-function setClockBack({ fakes }: DevServer, hourCount: number): void {
-  fakes.clock.setTime(addToInstant(new Date(), -hourCount, 'hour'));
-}
 
 async function seedResponse(
   server: DevServer,
@@ -30,7 +27,7 @@ async function seedResponse(
   const { context } = server;
   const owner = await getUser(context.database, ownerId);
   const listingId = listingTitle ? (await getSeedListing(server, listingTitle)).id : null;
-  setClockBack(server, sentHoursAgo);
+  setClockToPast(server, sentHoursAgo, 'hour');
   const { conversationId } = await createRentalResponse(context, owner, id, { listingId, message });
 
   const { lastMessage } = await getConversation(context, tenant.id, conversationId);
@@ -46,7 +43,7 @@ async function seedRentalRequest(
 ): Promise<void> {
   const { tenant, postedHoursAgo, moveInAfterDays, closedHoursAgo, responses, ...input } = sample;
   const { context } = server;
-  setClockBack(server, postedHoursAgo);
+  setClockToPast(server, postedHoursAgo, 'hour');
   const postedDate = getLagosDate(context.clock.getCurrentTime());
   const rentalRequest = await createRentalRequest(context, userIds[tenant], {
     ...input,
@@ -57,12 +54,11 @@ async function seedRentalRequest(
     await seedResponse(server, userIds[response.owner], rentalRequest, response);
   }
   if (closedHoursAgo) {
-    setClockBack(server, closedHoursAgo);
+    setClockToPast(server, closedHoursAgo, 'hour');
     await closeRentalRequest(context, userIds[tenant], rentalRequest.id);
   }
 }
 
 export async function seedRentalRequests(server: DevServer, userIds: SeedUserIds): Promise<void> {
   for (const sample of SAMPLE_RENTAL_REQUESTS) await seedRentalRequest(server, userIds, sample);
-  server.fakes.clock.setTime(null);
 }

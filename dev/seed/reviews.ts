@@ -89,7 +89,6 @@ export async function seedReviews(
     );
     await createBookingReview(context, author, booking.id, { ...input, powerHours });
   }
-  fakes.clock.setTime(null);
   await markReviewNotificationsRead(
     context.database,
     addToInstant(now, -UNREAD_NOTIFICATION_DAYS, 'day')

@@ -74,7 +74,7 @@ export const FAILED_REFUND_BOOKING: SampleBooking = {
 };
 
 /** Gives its listing an "Available from" date. */
-const CURRENT_LET_BOOKING: SampleBooking = {
+const ACTIVE_TENANCY_BOOKING: SampleBooking = {
   title: 'Open-plan 2-bed, paid monthly',
   tenant: 'funke',
   startDay: -9,
@@ -85,7 +85,7 @@ const CURRENT_LET_BOOKING: SampleBooking = {
 export const SAMPLE_BOOKINGS = [
   ...AMAKA_BOOKINGS,
   ...TUNDE_GUEST_BOOKINGS,
-  CURRENT_LET_BOOKING,
+  ACTIVE_TENANCY_BOOKING,
   DISPUTED_BOOKING,
   FAILED_REFUND_BOOKING,
 ];

@@ -18,7 +18,7 @@ export interface SampleRentalRequest extends Omit<RentalRequestInput, 'moveInDat
   responses?: SampleResponse[];
 }
 
-/** Oldest first. The inbox keeps insertion order, so responses predate SAMPLE_CONVERSATIONS. */
+/** Oldest first. */
 export const SAMPLE_RENTAL_REQUESTS: SampleRentalRequest[] = [
   {
     tenant: 'amaka',

@@ -2,6 +2,7 @@ import type { DevServer } from '../server/devServer';
 import { runJobs } from '../server/runJobs';
 import { seedAccounts } from './accounts';
 import { seedBookings } from './bookings';
+import { resetClock } from './clock';
 import { renumberMessages, seedConversations } from './conversations';
 import { seedInspections } from './inspections';
 import { seedListings } from './listings';
@@ -11,18 +12,25 @@ import { seedReviews } from './reviews';
 import { seedSavedItems } from './savedItems';
 import { seedSupport } from './support';
 
-/** Each step goes through the real services, and returns the clock to real time. */
+const SEED_STEPS = [
+  seedListings,
+  seedBookings,
+  seedReviews,
+  seedSavedItems,
+  seedRentalRequests,
+  seedConversations,
+  seedInspections,
+  seedSupport,
+  seedModeration,
+  renumberMessages,
+];
+
+/** Each step calls the real services, with the clock stopped at the time of each sample. */
 export async function seedDatabase(server: DevServer): Promise<void> {
   const userIds = await seedAccounts(server);
-  await seedListings(server, userIds);
-  await seedBookings(server, userIds);
-  await seedReviews(server, userIds);
-  await seedSavedItems(server, userIds);
-  await seedRentalRequests(server, userIds);
-  await seedConversations(server, userIds);
-  await seedInspections(server, userIds);
-  await seedSupport(server, userIds);
-  await renumberMessages(server);
-  await seedModeration(server, userIds);
+  for (const runStep of SEED_STEPS) {
+    await runStep(server, userIds);
+    resetClock(server);
+  }
   await runJobs(server.context);
 }

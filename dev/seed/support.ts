@@ -1,4 +1,3 @@
-import { addToInstant } from '@zaure/domain/calendarDates';
 import { signUp } from '@zaure/server/modules/accounts/credentials.service';
 import { getUser } from '@zaure/server/modules/accounts/users.repository';
 import { suspendAccount } from '@zaure/server/modules/admin/accounts.service';
@@ -15,16 +14,13 @@ import {
 import type { DevServer } from '../server/devServer';
 import { updateFakePayment } from '../server/fakes/fakePayments.repository';
 import type { SeedUserIds } from './accounts';
+import { advanceClock, setClockToPast } from './clock';
 import { getSeedListing } from './listings';
 import { DISPUTED_BOOKING, FAILED_REFUND_BOOKING } from './sampleBookings';
 import { SAMPLE_TICKETS, type SampleTicket } from './sampleTickets';
 import { TEST_PASSWORD } from './testLogins';
 
 const REPLY_INTERVAL_MINUTES = 12;
-
-function setClockHoursAgo({ fakes }: DevServer, hourCount: number): void {
-  fakes.clock.setTime(addToInstant(new Date(), -hourCount, 'hour'));
-}
 
 async function getLatestBookingId(
   server: DevServer,
@@ -46,17 +42,15 @@ async function seedTicket(
   userIds: SeedUserIds,
   { subject, body, listingTitle, replies = [], ...sample }: SampleTicket
 ): Promise<void> {
-  const { context, fakes } = server;
+  const { context } = server;
   const user = await getUser(context.database, userIds[sample.user]);
   const admin = await getUser(context.database, userIds.admin);
   const bookingId = listingTitle ? await getLatestBookingId(server, user.id, listingTitle) : null;
 
-  setClockHoursAgo(server, sample.openedHoursAgo);
+  setClockToPast(server, sample.openedHoursAgo, 'hour');
   const ticket = await openTicket(context, user, { subject, body, bookingId });
   for (const [index, reply] of replies.entries()) {
-    fakes.clock.setTime(
-      addToInstant(fakes.clock.getCurrentTime(), REPLY_INTERVAL_MINUTES, 'minute')
-    );
+    advanceClock(server, REPLY_INTERVAL_MINUTES);
     if (index % 2 === 0) await replyAsSupport(context, admin, ticket.id, reply);
     else await replyAsUser(context, user, ticket.id, reply);
   }
@@ -69,7 +63,7 @@ async function seedProblem(server: DevServer, userIds: SeedUserIds): Promise<voi
   const tenant = await getUser(server.context.database, userIds[DISPUTED_BOOKING.tenant]);
   const bookingId = await getLatestBookingId(server, tenant.id, DISPUTED_BOOKING.title);
 
-  setClockHoursAgo(server, 3);
+  setClockToPast(server, 3, 'hour');
   await reportProblem(server.context, tenant, bookingId, {
     kind: 'extra_fees',
     body: 'The caretaker says I must bring a ₦50,000 caution fee in cash before he gives me the key.',
@@ -82,20 +76,20 @@ async function seedFailedRefund(server: DevServer, userIds: SeedUserIds): Promis
   const bookingId = await getLatestBookingId(server, tenantId, FAILED_REFUND_BOOKING.title);
   const { providerRef } = await getPayment(context.database, { bookingId, isApplied: true });
 
-  setClockHoursAgo(server, 8);
+  setClockToPast(server, 8, 'hour');
   await updateFakePayment(fakes.providerDatabase, providerRef, { refundOutcome: 'failed' });
   await cancelBookingAsParty(context, tenantId, bookingId, {});
   await sendPendingRefunds(context);
 }
 
 async function seedSuspendedAccount(server: DevServer, adminId: string): Promise<void> {
-  setClockHoursAgo(server, 70);
+  setClockToPast(server, 70, 'hour');
   const { user } = await signUp(server.context, {
     displayName: 'Tunde Lawal',
     identifier: 'suspended@zaure.example',
     password: TEST_PASSWORD,
   });
-  setClockHoursAgo(server, 2);
+  setClockToPast(server, 2, 'hour');
   await suspendAccount(server.context, adminId, user.id, 'fraud');
 }
 
@@ -104,5 +98,4 @@ export async function seedSupport(server: DevServer, userIds: SeedUserIds): Prom
   await seedProblem(server, userIds);
   await seedFailedRefund(server, userIds);
   await seedSuspendedAccount(server, userIds.admin);
-  server.fakes.clock.setTime(null);
 }
