@@ -22,13 +22,11 @@ import { invalidateResources, queryClient } from './queryClient';
 
 // These queries hold other users' contact details and records, so they are not persisted.
 
-/** Disabled while queryText is empty. */
 export function useLookupQuery(queryText: string): UseQueryResult<LookupResult> {
   return useQuery({
     queryKey: ['admin', 'lookup', queryText],
     queryFn: ({ signal }) =>
       sendRequest<LookupResult>('POST', '/admin/lookup', { data: { query: queryText }, signal }),
-    enabled: queryText !== '',
   });
 }
 
@@ -86,7 +84,7 @@ function useAccountMutation<Input>(url: string): UseMutationResult<AdminAccount,
 
 export function useSuspendAccountMutation(
   userId: string
-): UseMutationResult<AdminAccount, Error, { reason: SuspensionReason | undefined }> {
+): UseMutationResult<AdminAccount, Error, { reason: SuspensionReason }> {
   return useAccountMutation(`/admin/users/${userId}/suspend`);
 }
 

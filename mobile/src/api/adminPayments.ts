@@ -35,7 +35,7 @@ function useDisputeMutation<Input>(url: string): UseMutationResult<AdminBooking,
     mutationFn: (input: Input) => sendRequest<AdminBooking>('POST', url, { data: input ?? {} }),
     onSuccess: (booking) => queryClient.setQueryData(['admin', 'booking', booking.id], booking),
     // A 409 means that another admin or a transfer came first, so a failure also refetches.
-    onSettled: () => void invalidateResources('admin', 'tickets'),
+    onSettled: () => void invalidateResources('admin', 'tickets', 'notifications'),
   });
 }
 

@@ -8,7 +8,6 @@ import type {
 } from '@zaure/domain/accounts';
 import { useEffect } from 'react';
 import { useDevice } from '../lib/device';
-import { showErrorToast } from '../lib/toasts';
 import { updateSession, useCurrentUser } from '../stores/sessionStore';
 import { sendRequest } from './httpClient';
 import { uploadPhoto } from './photoUpload';
@@ -74,6 +73,5 @@ export function useSetAvatarMutation(): UseMutationResult<User, Error, string | 
         ? uploadPhoto<User>(device, { method: 'PUT', url, photoUri })
         : sendRequest<User>('DELETE', url),
     onSuccess: cacheProfile,
-    onError: (error) => showErrorToast(error),
   });
 }

@@ -85,7 +85,7 @@ function useTicketMutation<Input>(url: string): UseMutationResult<Ticket, Error,
   return useMutation({
     mutationFn: (input: Input) => sendRequest<Ticket>('POST', url, { data: input ?? {} }),
     // The mutation stays pending until the new message is on screen.
-    onSuccess: () => invalidateResources('tickets', 'bookings', 'admin'),
+    onSuccess: () => invalidateResources('tickets', 'bookings', 'admin', 'notifications'),
   });
 }
 

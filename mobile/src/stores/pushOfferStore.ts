@@ -4,7 +4,14 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 /** What the user just did that a push would follow up. */
 export type PushOfferReason =
-  'savedSearch' | 'booking' | 'inspection' | 'listing' | 'message' | 'rentalRequest';
+  | 'savedSearch'
+  | 'booking'
+  | 'inspection'
+  | 'listing'
+  | 'message'
+  | 'rentalRequest'
+  | 'ticket'
+  | 'ticketQueue';
 
 interface PushOfferState {
   activeReason?: PushOfferReason;

@@ -5,6 +5,24 @@ import { useActiveMode } from '../../stores/preferencesStore';
 import { CountBadge } from '../common/CountBadge';
 import { Menu, MenuRow } from '../common/Menu';
 
+const ROWS_BY_MODE = {
+  tenant: [
+    { icon: 'eye-outline', title: 'Inspections', routeName: 'Inspections' },
+    { icon: 'megaphone-outline', title: 'My rental requests', routeName: 'TenantRentalRequests' },
+    { icon: 'bookmark-outline', title: 'Saved searches', routeName: 'SavedSearches' },
+    { icon: 'card-outline', title: 'Payments', routeName: 'Transactions' },
+  ],
+  owner: [
+    { icon: 'eye-outline', title: 'Inspections', routeName: 'Inspections' },
+    { icon: 'megaphone-outline', title: 'Rental requests', routeName: 'OpenRentalRequests' },
+    { icon: 'stats-chart-outline', title: 'Earnings', routeName: 'Earnings' },
+    { icon: 'business-outline', title: 'Bank account', routeName: 'PayoutAccount' },
+    { icon: 'star-outline', title: 'Reviews', routeName: 'OwnerReviews' },
+    { icon: 'card-outline', title: 'Payments', routeName: 'Transactions' },
+  ],
+  admin: [],
+} as const;
+
 /** The signed-in user's own records, for the active mode. */
 export function ActivityMenu(): ReactElement {
   const navigation = useNavigation();
@@ -13,62 +31,14 @@ export function ActivityMenu(): ReactElement {
 
   return (
     <Menu>
-      {mode !== 'admin' && (
+      {ROWS_BY_MODE[mode].map(({ icon, title, routeName }) => (
         <MenuRow
-          icon="eye-outline"
-          title="Inspections"
-          onPress={() => navigation.navigate('Inspections')}
+          key={routeName}
+          icon={icon}
+          title={title}
+          onPress={() => navigation.navigate(routeName)}
         />
-      )}
-      {mode === 'tenant' && (
-        <MenuRow
-          icon="megaphone-outline"
-          title="My rental requests"
-          onPress={() => navigation.navigate('TenantRentalRequests')}
-        />
-      )}
-      {mode === 'owner' && (
-        <MenuRow
-          icon="megaphone-outline"
-          title="Rental requests"
-          onPress={() => navigation.navigate('OpenRentalRequests')}
-        />
-      )}
-      {mode === 'tenant' && (
-        <MenuRow
-          icon="bookmark-outline"
-          title="Saved searches"
-          onPress={() => navigation.navigate('SavedSearches')}
-        />
-      )}
-      {mode === 'owner' && (
-        <MenuRow
-          icon="stats-chart-outline"
-          title="Earnings"
-          onPress={() => navigation.navigate('Earnings')}
-        />
-      )}
-      {mode === 'owner' && (
-        <MenuRow
-          icon="business-outline"
-          title="Bank account"
-          onPress={() => navigation.navigate('PayoutAccount')}
-        />
-      )}
-      {mode === 'owner' && (
-        <MenuRow
-          icon="star-outline"
-          title="Reviews"
-          onPress={() => navigation.navigate('OwnerReviews')}
-        />
-      )}
-      {mode !== 'admin' && (
-        <MenuRow
-          icon="card-outline"
-          title="Payments"
-          onPress={() => navigation.navigate('Transactions')}
-        />
-      )}
+      ))}
       <MenuRow
         icon="notifications-outline"
         title="Notifications"

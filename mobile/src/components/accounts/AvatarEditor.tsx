@@ -2,8 +2,10 @@ import type { User } from '@zaure/domain/accounts';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSetAvatarMutation } from '../../api/profile';
+import { playSuccessHaptic } from '../../lib/haptics';
 import { useIsOnline } from '../../stores/connectionStore';
 import { Avatar } from '../common/Avatar';
+import { ErrorNotice } from '../common/Notice';
 import { OfflineHint } from '../common/OfflineHint';
 import { PillButton } from '../common/PillButton';
 import { TextButton } from '../common/TextButton';
@@ -11,8 +13,14 @@ import { PhotoSourceSheet } from '../photos/PhotoSourceSheet';
 
 export function AvatarEditor({ user }: { user: User }): ReactElement {
   const isOnline = useIsOnline();
-  const { mutate: setAvatar, isPending, isError, variables: lastPhotoUri } = useSetAvatarMutation();
+  const avatarMutation = useSetAvatarMutation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isUploading = avatarMutation.isPending && avatarMutation.variables !== null;
+  const isRemoving = avatarMutation.isPending && avatarMutation.variables === null;
+
+  function setAvatar(photoUri: string | null): void {
+    avatarMutation.mutate(photoUri, { onSuccess: playSuccessHaptic });
+  }
 
   return (
     <View className="items-center gap-3">
@@ -23,8 +31,8 @@ export function AvatarEditor({ user }: { user: User }): ReactElement {
           variant="tint"
           icon="camera-outline"
           label={user.avatarUrl ? 'Change photo' : 'Add a photo'}
-          isLoading={isPending}
-          isDisabled={!isOnline}
+          isLoading={isUploading}
+          isDisabled={!isOnline || isRemoving}
           onPress={() => setIsSheetOpen(true)}
         />
         {user.avatarUrl && (
@@ -32,19 +40,22 @@ export function AvatarEditor({ user }: { user: User }): ReactElement {
             isCompact
             variant="secondary"
             label="Remove"
-            isDisabled={!isOnline || isPending}
+            isLoading={isRemoving}
+            isDisabled={!isOnline || isUploading}
             onPress={() => setAvatar(null)}
           />
         )}
       </View>
-      {isError && lastPhotoUri && (
-        <TextButton
-          icon="refresh"
-          color="danger"
-          label="Upload failed. Try again"
-          isDisabled={!isOnline}
-          onPress={() => setAvatar(lastPhotoUri)}
-        />
+      {avatarMutation.isError && (
+        <View className="self-stretch">
+          <ErrorNotice error={avatarMutation.error} />
+          <TextButton
+            icon="refresh"
+            label="Try again"
+            isDisabled={!isOnline}
+            onPress={() => setAvatar(avatarMutation.variables)}
+          />
+        </View>
       )}
       <OfflineHint action="change your photo" />
       <PhotoSourceSheet

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { User } from '@zaure/domain/accounts';
 import { formatPhoneNumber } from '@zaure/domain/identifiers';
 import type { ReactElement } from 'react';
+import { formatEmail } from '../../lib/emailFormat';
 import { AppText } from '../common/AppText';
 import { Menu, MenuRow } from '../common/Menu';
 import { Section } from '../common/Section';
@@ -15,7 +16,7 @@ export function CredentialsMenu({ user }: { user: User }): ReactElement {
         <MenuRow
           icon="mail-outline"
           title="Email"
-          subtitle={user.email ?? 'Not added'}
+          subtitle={user.email ? formatEmail(user.email) : 'Not added'}
           onPress={() => navigation.navigate('ContactForm', { kind: 'email' })}
         />
         <MenuRow

@@ -5,6 +5,7 @@ import { formatPhoneNumber } from '@zaure/domain/identifiers';
 import { formatBankAccount, type MaskedBankAccount } from '@zaure/domain/payouts';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { formatEmail } from '../../lib/emailFormat';
 import { formatDateTime } from '../../lib/timeFormat';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
@@ -22,10 +23,6 @@ function AccountNotices({ account }: { account: AdminAccount }): ReactElement {
   const { erasedAt, suspendedAt, suspensionReason, deletionRequestedAt } = account;
   const reasonText = suspensionReason ? ` ${SUSPENSION_REASON_LABELS[suspensionReason]}.` : '';
 
-  if (erasedAt) {
-    const message = `This person’s data was erased on ${formatDateTime(erasedAt)}.`;
-    return <Notice tone="neutral" icon="trash-outline" message={message} />;
-  }
   return (
     <>
       {suspendedAt && (
@@ -35,7 +32,14 @@ function AccountNotices({ account }: { account: AdminAccount }): ReactElement {
           message={`Suspended on ${formatDateTime(suspendedAt)}.${reasonText}`}
         />
       )}
-      {deletionRequestedAt && (
+      {erasedAt && (
+        <Notice
+          tone="neutral"
+          icon="trash-outline"
+          message={`This person’s data was erased on ${formatDateTime(erasedAt)}.`}
+        />
+      )}
+      {deletionRequestedAt && !erasedAt && (
         <Notice
           tone="warning"
           icon="trash-outline"
@@ -49,7 +53,7 @@ function AccountNotices({ account }: { account: AdminAccount }): ReactElement {
 function ContactRow({ kind, text }: { kind: ContactKind; text: string }): ReactElement {
   return (
     <ListRow
-      title={text}
+      title={kind === 'email' ? formatEmail(text) : text}
       leading={<Icon name={kind === 'email' ? 'mail-outline' : 'call-outline'} color="brand" />}
       trailing={<CopyButton name={CONTACT_NOUNS[kind]} text={text} />}
       className="-mr-3 py-1.5"
@@ -84,7 +88,7 @@ export function AccountHeadline({ account }: { account: AdminAccount }): ReactEl
     <>
       <View className="items-center gap-1 pb-1">
         <Avatar user={account} size={80} />
-        <AppText role="heading" variant="title" className="pt-1 text-center">
+        <AppText role="heading" variant="title" className="max-w-full pt-1 text-center">
           {account.displayName}
         </AppText>
         <AppText variant="small" color="textMuted">

@@ -6,9 +6,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { BookingStatusBadge } from '../bookings/BookingStatusBadge';
 import { AppText } from '../common/AppText';
-import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
+import { FactLabel } from '../common/FactLabel';
 import { ListingRow } from '../listings/ListingRow';
+
+const ROW_CLASS_NAME = 'flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1';
 
 export function AdminBookingCard({ booking }: { booking: Booking }): ReactElement {
   const navigation = useNavigation();
@@ -17,15 +19,20 @@ export function AdminBookingCard({ booking }: { booking: Booking }): ReactElemen
     <Card
       onPress={() => navigation.navigate('AdminBooking', { bookingId: booking.id })}
       className="gap-3 p-3">
+      <View className={ROW_CLASS_NAME}>
+        <AppText variant="small" weight="extrabold">
+          {booking.reference}
+        </AppText>
+        <BookingStatusBadge booking={booking} />
+      </View>
       <ListingRow isLarge listing={booking.listing}>
-        <AppText variant="small" weight="semibold">
-          {booking.tenant.displayName} · {formatDateRange(booking)}
+        <AppText variant="small" weight="semibold" numberOfLines={1}>
+          {booking.tenant.displayName}
         </AppText>
       </ListingRow>
-      <View className="flex-row flex-wrap items-center gap-2">
-        <Badge tone="neutral" label={booking.reference} />
-        <BookingStatusBadge booking={booking} />
-        <AppText weight="extrabold" color="brand" className="ml-auto">
+      <View className={ROW_CLASS_NAME}>
+        <FactLabel icon="calendar-outline" text={formatDateRange(booking)} />
+        <AppText weight="extrabold" color="brand">
           {formatNaira(booking.totalKobo)}
         </AppText>
       </View>

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PublicUser } from '@zaure/domain/accounts';
-import type { AdminBooking, ShareStatus } from '@zaure/domain/admin';
-import { formatNaira } from '@zaure/domain/money';
+import type { AdminBooking } from '@zaure/domain/admin';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
@@ -13,20 +12,12 @@ import { StayCard } from '../bookings/StayCard';
 import { listTimelineSteps } from '../bookings/timelineSteps';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
-import { Badge, type BadgeProps } from '../common/Badge';
 import { CopyButton } from '../common/CopyButton';
 import { IconCard } from '../common/IconCard';
 import { ListRow } from '../common/ListRow';
 import { Menu } from '../common/Menu';
+import { OwnerShareCard } from './OwnerShareCard';
 import { TransferStartedNotice } from './TransferStartedNotice';
-
-const SHARE_BADGES: Record<Exclude<ShareStatus, 'none'>, BadgeProps> = {
-  frozen: { label: 'On hold', tone: 'danger', icon: 'pause' },
-  scheduled: { label: 'Scheduled', tone: 'warning' },
-  in_progress: { label: 'On its way', tone: 'brand' },
-  paid: { label: 'Paid', tone: 'success' },
-  failed: { label: 'Failed', tone: 'danger' },
-};
 
 function PartyRow({ user, roleLabel }: { user: PublicUser; roleLabel: string }): ReactElement {
   const navigation = useNavigation();
@@ -45,7 +36,7 @@ function PartyRow({ user, roleLabel }: { user: PublicUser; roleLabel: string }):
 export function AdminBookingContent({ booking }: { booking: AdminBooking }): ReactElement {
   const navigation = useNavigation();
   const now = useCurrentTime(60_000);
-  const { shareStatus, problemTicketId, payment } = booking;
+  const { problemTicketId, payment } = booking;
 
   return (
     <>
@@ -74,19 +65,14 @@ export function AdminBookingContent({ booking }: { booking: AdminBooking }): Rea
       </Menu>
       <BookingTimeline steps={listTimelineSteps(booking, 'support', now)} />
       <BookingAmounts booking={booking} viewerRole="tenant" />
-      {shareStatus !== 'none' && (
-        <IconCard
-          icon="wallet-outline"
-          title={formatNaira(booking.ownerAmountKobo)}
-          subtitle="Owner’s payout"
-          trailing={<Badge {...SHARE_BADGES[shareStatus]} />}
-        />
-      )}
+      <OwnerShareCard booking={booking} />
       <TransferStartedNotice booking={booking} />
       {payment && (
-        <ListRow
+        <IconCard
+          icon="receipt-outline"
+          tone="neutral"
           title="Payment reference"
-          subtitle="For the payment provider’s records"
+          subtitle="Copy it for the payment provider"
           trailing={<CopyButton name="payment reference" text={payment.providerRef} />}
         />
       )}

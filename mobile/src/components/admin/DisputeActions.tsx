@@ -10,13 +10,8 @@ import { ConfirmationSheet } from '../common/ConfirmationSheet';
 import { PillButton } from '../common/PillButton';
 import { SupportRefundSheet } from './SupportRefundSheet';
 
-interface DisputeActionsProps {
-  booking: AdminBooking;
-  isCompact?: boolean;
-}
-
 /** Release and refund, each while the booking allows it. */
-export function DisputeActions({ booking, isCompact }: DisputeActionsProps): ReactElement | null {
+export function DisputeActions({ booking }: { booking: AdminBooking }): ReactElement | null {
   const releaseMutation = useReleasePayoutMutation(booking.id);
   const releaseSheet = useMutationSheet(releaseMutation);
   const [isRefundOpen, setIsRefundOpen] = useState(false);
@@ -37,7 +32,7 @@ export function DisputeActions({ booking, isCompact }: DisputeActionsProps): Rea
       <View className="flex-row flex-wrap gap-2">
         {canRefund && (
           <PillButton
-            isCompact={isCompact}
+            isCompact
             variant="danger"
             label={booking.isPayoutFrozen ? 'Refund' : 'Cancel and refund'}
             onPress={() => setIsRefundOpen(true)}
@@ -46,7 +41,7 @@ export function DisputeActions({ booking, isCompact }: DisputeActionsProps): Rea
         )}
         {booking.isPayoutFrozen && (
           <PillButton
-            isCompact={isCompact}
+            isCompact
             variant="tint"
             label="Release payout"
             onPress={releaseSheet.open}

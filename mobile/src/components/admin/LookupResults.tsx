@@ -4,6 +4,7 @@ import { formatPhoneNumber } from '@zaure/domain/identifiers';
 import type { ReactElement } from 'react';
 import { useLookupQuery } from '../../api/adminAccounts';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { formatEmail } from '../../lib/emailFormat';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { EmptyView } from '../common/EmptyView';
@@ -18,11 +19,12 @@ import { AdminBookingCard } from './AdminBookingCard';
 function AccountRow({ account }: { account: AdminAccount }): ReactElement {
   const navigation = useNavigation();
   const { email, phone } = account;
+  const contactLines = [email && formatEmail(email), phone && formatPhoneNumber(phone)];
 
   return (
     <ListRow
       title={account.displayName}
-      subtitle={[email, phone && formatPhoneNumber(phone)].filter(Boolean).join('\n')}
+      subtitle={contactLines.filter(Boolean).join('\n')}
       leading={<Avatar user={account} />}
       onPress={() => navigation.navigate('AdminAccount', { userId: account.id })}
       className="py-3">
@@ -38,8 +40,9 @@ function AccountRow({ account }: { account: AdminAccount }): ReactElement {
 export function LookupResults({ queryText }: { queryText: string }): ReactElement {
   const lookupQuery = useLookupQuery(queryText);
   useRefetchOnFocus(lookupQuery);
-  if (!lookupQuery.data)
+  if (!lookupQuery.data) {
     return <QueryFallback query={lookupQuery} skeleton={<RowListSkeleton />} />;
+  }
 
   const { accounts, booking } = lookupQuery.data;
   if (!booking && accounts.length === 0) {

@@ -15,7 +15,7 @@ export const AUDIT_ACTION_DISPLAY: Record<AuditAction, IconCircleProps & { label
   refund_retried: { label: 'Refund retried', icon: 'refresh-outline' },
   payout_retried: { label: 'Payout retried', icon: 'refresh-outline' },
   account_suspended: { label: 'Account suspended', icon: 'ban-outline', tone: 'danger' },
-  account_restored: { label: 'Account restored', icon: 'person-outline', tone: 'success' },
+  account_restored: { label: 'Suspension ended', icon: 'person-outline', tone: 'success' },
   account_erased: { label: 'Account erased', icon: 'trash-outline', tone: 'danger' },
   report_dismissed: { label: 'Report dismissed', icon: 'flag-outline', tone: 'neutral' },
   report_resolved: { label: 'Report upheld', icon: 'flag-outline', tone: 'warning' },

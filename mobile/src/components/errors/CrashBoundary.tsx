@@ -2,20 +2,20 @@ import { Component, type ErrorInfo, type ReactElement, type ReactNode } from 're
 import { useDevice, type Device } from '../../lib/device';
 import { CrashView } from './CrashView';
 
-interface RenderErrorCatcherProps {
+interface RenderErrorBoundaryProps {
   onError: Device['reportRenderError'];
   children: ReactNode;
 }
 
-interface RenderErrorCatcherState {
+interface RenderErrorBoundaryState {
   hasError: boolean;
 }
 
 /** React offers error boundaries only to class components. */
-class RenderErrorCatcher extends Component<RenderErrorCatcherProps, RenderErrorCatcherState> {
+class RenderErrorBoundary extends Component<RenderErrorBoundaryProps, RenderErrorBoundaryState> {
   override state = { hasError: false };
 
-  static getDerivedStateFromError(): RenderErrorCatcherState {
+  static getDerivedStateFromError(): RenderErrorBoundaryState {
     return { hasError: true };
   }
 
@@ -32,5 +32,5 @@ class RenderErrorCatcher extends Component<RenderErrorCatcherProps, RenderErrorC
 /** Reports an error that its children throw while rendering, and replaces them with CrashView. */
 export function CrashBoundary({ children }: { children: ReactNode }): ReactElement {
   const { reportRenderError } = useDevice();
-  return <RenderErrorCatcher onError={reportRenderError}>{children}</RenderErrorCatcher>;
+  return <RenderErrorBoundary onError={reportRenderError}>{children}</RenderErrorBoundary>;
 }

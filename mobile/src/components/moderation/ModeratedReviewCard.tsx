@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useRestoreReviewMutation } from '../../api/moderation';
 import { useMutationSheet } from '../../hooks/useMutationSheet';
 import { formatElapsedTime } from '../../lib/timeFormat';
+import { showToast } from '../../lib/toasts';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { Card } from '../common/Card';
@@ -19,6 +20,11 @@ function RestoreButton({ reviewId }: { reviewId: string }): ReactElement {
   const restoreMutation = useRestoreReviewMutation(reviewId);
   const sheet = useMutationSheet(restoreMutation);
 
+  function handleRestored(): void {
+    sheet.close();
+    showToast('success', 'The review is restored.');
+  }
+
   return (
     <>
       <PillButton isCompact variant="tint" label="Restore" onPress={sheet.open} />
@@ -28,7 +34,7 @@ function RestoreButton({ reviewId }: { reviewId: string }): ReactElement {
         title="Restore this review?"
         message="It shows on the listing again and counts in the rating."
         confirmLabel="Restore review"
-        onConfirm={() => restoreMutation.mutate(undefined, { onSuccess: sheet.close })}
+        onConfirm={() => restoreMutation.mutate(undefined, { onSuccess: handleRestored })}
       />
     </>
   );

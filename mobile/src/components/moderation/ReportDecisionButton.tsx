@@ -2,6 +2,7 @@ import type { ReportDecision } from '@zaure/domain/moderation';
 import type { ReactElement } from 'react';
 import { useReportDecisionMutation } from '../../api/moderation';
 import { useMutationSheet } from '../../hooks/useMutationSheet';
+import { showToast } from '../../lib/toasts';
 import { ConfirmationSheet } from '../common/ConfirmationSheet';
 import { PillButton } from '../common/PillButton';
 
@@ -13,6 +14,7 @@ const DECISION_DISPLAY = {
       message: 'It leaves the queue and does not count against the account. Nothing is removed.',
       confirmLabel: 'Dismiss report',
     },
+    successMessage: 'The report is dismissed.',
   },
   resolve: {
     button: { label: 'Uphold', variant: 'tint' },
@@ -22,6 +24,7 @@ const DECISION_DISPLAY = {
         'It leaves the queue and counts against the account. To suspend the account, open it first.',
       confirmLabel: 'Uphold report',
     },
+    successMessage: 'The report is upheld.',
   },
 } as const;
 
@@ -38,6 +41,11 @@ export function ReportDecisionButton({
   const decisionMutation = useReportDecisionMutation(reportId, decision);
   const sheet = useMutationSheet(decisionMutation);
 
+  function handleDecided(): void {
+    sheet.close();
+    showToast('success', display.successMessage);
+  }
+
   return (
     <>
       <PillButton {...display.button} isCompact onPress={sheet.open} className="flex-1" />
@@ -45,7 +53,7 @@ export function ReportDecisionButton({
         {...sheet.props}
         {...display.sheet}
         variant="primary"
-        onConfirm={() => decisionMutation.mutate(undefined, { onSuccess: sheet.close })}
+        onConfirm={() => decisionMutation.mutate(undefined, { onSuccess: handleDecided })}
       />
     </>
   );

@@ -1,16 +1,14 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { reportInputSchema, type ReportTarget } from '@zaure/domain/moderation';
+import { reportInputSchema, type ReportReason, type ReportTarget } from '@zaure/domain/moderation';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { View } from 'react-native';
 import { useReportMutation } from '../../api/moderation';
 import { createSubmitHandler } from '../../lib/forms';
 import { showToast } from '../../lib/toasts';
-import { FieldLayout } from '../common/FieldLayout';
 import { FormSubmitButton } from '../common/FormSubmitButton';
 import { FormTextField } from '../common/FormTextField';
-import { OptionRow } from '../common/OptionRow';
 import { Sheet } from '../common/Sheet';
+import { ReasonPicker } from './ReasonPicker';
 import { REPORT_REASON_LABELS, REPORT_TARGET_DISPLAY } from './reportLabels';
 
 const formSchema = reportInputSchema.pick(['reason', 'note']);
@@ -25,7 +23,13 @@ export function ReportSheet({ target, isOpen, onClose }: ReportSheetProps): Reac
   const { noun, reasons } = REPORT_TARGET_DISPLAY[target.type];
   const reportMutation = useReportMutation();
   const form = useForm({ resolver: yupResolver(formSchema), defaultValues: { note: '' } });
-  const { field, fieldState } = useController({ control: form.control, name: 'reason' });
+  const { field } = useController({ control: form.control, name: 'reason' });
+
+  function selectReason(reason: ReportReason | null): void {
+    // Whether the note is required depends on the reason.
+    form.clearErrors('note');
+    field.onChange(reason);
+  }
 
   const handleSubmit = createSubmitHandler(form, async (values) => {
     await reportMutation.mutateAsync({ ...values, targetType: target.type, targetId: target.id });
@@ -36,32 +40,31 @@ export function ReportSheet({ target, isOpen, onClose }: ReportSheetProps): Reac
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={`Report this ${noun}`}>
-      <FieldLayout label="What is wrong?" error={fieldState.error?.message}>
-        <View role="radiogroup" aria-label="What is wrong?" className="gap-2">
-          {reasons.map((reason) => (
-            <OptionRow
-              key={reason}
-              title={REPORT_REASON_LABELS[reason]}
-              isSelected={reason === field.value}
-              onSelect={() => field.onChange(reason)}
-            />
-          ))}
-        </View>
-      </FieldLayout>
-      <FormTextField
-        multiline
-        control={form.control}
-        name="note"
-        label={field.value === 'other' ? 'Details' : 'Details (optional)'}
-        placeholder="Tell us what happened"
-        hint="Only the Zaure team sees your report."
+      <ReasonPicker
+        label="What is wrong?"
+        reasons={reasons}
+        reasonLabels={REPORT_REASON_LABELS}
+        selectedReason={field.value}
+        onChange={selectReason}
       />
-      <FormSubmitButton
-        control={form.control}
-        label="Send report"
-        offlineAction="send it"
-        onPress={handleSubmit}
-      />
+      {field.value && (
+        <>
+          <FormTextField
+            multiline
+            control={form.control}
+            name="note"
+            label={field.value === 'other' ? 'Details' : 'Details (optional)'}
+            placeholder="Tell us what happened"
+            hint="Only the Zaure team sees your report."
+          />
+          <FormSubmitButton
+            control={form.control}
+            label="Send report"
+            offlineAction="send it"
+            onPress={handleSubmit}
+          />
+        </>
+      )}
     </Sheet>
   );
 }

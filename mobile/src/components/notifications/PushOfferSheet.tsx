@@ -34,6 +34,14 @@ const OFFERS: Record<PushOfferReason, { title: string; message: string }> = {
     title: 'Never miss a booking',
     message: 'We can tell you when your listing is verified and when a tenant books it.',
   },
+  ticket: {
+    title: 'Know when we reply',
+    message: 'We can tell you as soon as our support team answers.',
+  },
+  ticketQueue: {
+    title: 'Never keep anyone waiting',
+    message: 'We can tell you as soon as a ticket needs an answer.',
+  },
 };
 
 /** Explains the benefit before the system prompt, which iOS shows only once. */

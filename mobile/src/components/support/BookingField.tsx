@@ -4,10 +4,9 @@ import {
   type BookingSegment,
 } from '@zaure/domain/bookings';
 import { formatDateRange } from '@zaure/domain/calendarDates';
-import type { TicketBooking } from '@zaure/domain/support';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useBookingsQuery } from '../../api/bookings';
+import { useBookingQuery, useBookingsQuery } from '../../api/bookings';
 import { listLoadedItems } from '../../api/pagination';
 import { useActiveRole } from '../../stores/preferencesStore';
 import { OfflineHint } from '../common/OfflineHint';
@@ -18,9 +17,15 @@ import { ShowMoreButton } from '../common/ShowMoreButton';
 import { SkeletonGroup, SkeletonRow } from '../common/Skeletons';
 import { TextButton } from '../common/TextButton';
 
+const FIELD_PROPS = {
+  label: 'Booking (optional)',
+  icon: 'calendar-outline',
+  placeholder: 'Choose a booking',
+} as const;
+
 interface BookingFieldProps {
-  selectedBooking: TicketBooking | undefined;
-  onSelect(booking: TicketBooking | undefined): void;
+  bookingId: string | null;
+  onSelect(bookingId: string | null): void;
 }
 
 interface BookingOptionsProps extends BookingFieldProps {
@@ -31,7 +36,7 @@ interface BookingOptionsProps extends BookingFieldProps {
 function BookingOptions({
   viewerRole,
   segment,
-  selectedBooking,
+  bookingId,
   onSelect,
 }: BookingOptionsProps): ReactElement {
   const bookingsQuery = useBookingsQuery(viewerRole, segment);
@@ -55,8 +60,8 @@ function BookingOptions({
           key={booking.id}
           title={booking.listing.title}
           subtitle={`${booking.reference} · ${formatDateRange(booking)}`}
-          isSelected={booking.id === selectedBooking?.id}
-          onSelect={() => onSelect(booking)}
+          isSelected={booking.id === bookingId}
+          onSelect={() => onSelect(booking.id)}
         />
       ))}
       <ShowMoreButton query={bookingsQuery} />
@@ -64,26 +69,42 @@ function BookingOptions({
   );
 }
 
+interface SelectedBookingFieldProps {
+  bookingId: string;
+  onPress(): void;
+}
+
+function SelectedBookingField({ bookingId, onPress }: SelectedBookingFieldProps): ReactElement {
+  const booking = useBookingQuery(bookingId).data;
+
+  return (
+    <SelectField
+      {...FIELD_PROPS}
+      valueText={booking?.listing.title ?? 'Your booking'}
+      hint={booking && formatDateRange(booking)}
+      onPress={onPress}
+    />
+  );
+}
+
 /** Chooses one of the user's bookings in the active mode, or none. */
-export function BookingField({ selectedBooking, onSelect }: BookingFieldProps): ReactElement {
+export function BookingField({ bookingId, onSelect }: BookingFieldProps): ReactElement {
   const viewerRole = useActiveRole();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const openSheet = (): void => setIsSheetOpen(true);
 
-  function handleSelect(booking: TicketBooking | undefined): void {
+  function handleSelect(selectedId: string | null): void {
     setIsSheetOpen(false);
-    onSelect(booking);
+    onSelect(selectedId);
   }
 
   return (
     <>
-      <SelectField
-        label="Booking (optional)"
-        icon="calendar-outline"
-        placeholder="Choose a booking"
-        valueText={selectedBooking?.listing.title}
-        hint={selectedBooking && formatDateRange(selectedBooking)}
-        onPress={() => setIsSheetOpen(true)}
-      />
+      {bookingId ? (
+        <SelectedBookingField bookingId={bookingId} onPress={openSheet} />
+      ) : (
+        <SelectField {...FIELD_PROPS} valueText={undefined} onPress={openSheet} />
+      )}
       <Sheet
         isFullHeight
         isOpen={isSheetOpen}
@@ -92,15 +113,15 @@ export function BookingField({ selectedBooking, onSelect }: BookingFieldProps): 
         <View role="radiogroup" aria-label="Booking" className="gap-2">
           <OptionRow
             title="Not about a booking"
-            isSelected={!selectedBooking}
-            onSelect={() => handleSelect(undefined)}
+            isSelected={!bookingId}
+            onSelect={() => handleSelect(null)}
           />
           {SEGMENTS_BY_BOOKING_ROLE[viewerRole].map((segment) => (
             <BookingOptions
               key={segment}
               viewerRole={viewerRole}
               segment={segment}
-              selectedBooking={selectedBooking}
+              bookingId={bookingId}
               onSelect={handleSelect}
             />
           ))}

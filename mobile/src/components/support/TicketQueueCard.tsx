@@ -24,10 +24,19 @@ export function TicketQueueCard({ ticket }: { ticket: Ticket }): ReactElement {
       <ListRow
         title={ticket.subject}
         maxTitleLines={2}
-        subtitle={booking ? `${user.displayName} · ${booking.reference}` : user.displayName}
         leading={<Avatar user={user} />}
-        trailing={<DisclosureIcon />}
-      />
+        trailing={<DisclosureIcon />}>
+        <View className="flex-row flex-wrap gap-x-2">
+          <AppText variant="small" color="textMuted" numberOfLines={1} className="max-w-full">
+            {user.displayName}
+          </AppText>
+          {booking && (
+            <AppText variant="small" weight="bold" color="textMuted">
+              {booking.reference}
+            </AppText>
+          )}
+        </View>
+      </ListRow>
       <AppText variant="small" numberOfLines={2}>
         {lastMessage.sender === 'support' ? `Support: ${lastMessage.body}` : lastMessage.body}
       </AppText>

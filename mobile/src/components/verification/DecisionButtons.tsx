@@ -1,23 +1,28 @@
 import type { Listing } from '@zaure/domain/listings';
+import { formatCount } from '@zaure/domain/text';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useDecisionMutation } from '../../api/verification';
 import { useFormCompletion } from '../../hooks/useFormCompletion';
+import { hasErrorCode } from '../../lib/errors';
 import { showErrorToast } from '../../lib/toasts';
 import { useIsOnline } from '../../stores/connectionStore';
+import { AppText } from '../common/AppText';
 import { OfflineHint } from '../common/OfflineHint';
 import { PillButton } from '../common/PillButton';
 import { RejectionSheet } from './RejectionSheet';
 
 interface DecisionButtonsProps {
   listing: Listing;
-  isChecklistComplete: boolean;
+  uncheckedCount: number;
 }
 
-export function DecisionButtons({
-  listing,
-  isChecklistComplete,
-}: DecisionButtonsProps): ReactElement {
+function showVerifyError(error: Error): void {
+  // VerificationForm explains an edit once it has the new revision.
+  if (!hasErrorCode(error, 'revision_changed')) showErrorToast(error);
+}
+
+export function DecisionButtons({ listing, uncheckedCount }: DecisionButtonsProps): ReactElement {
   const completeForm = useFormCompletion();
   const isOnline = useIsOnline();
   const verifyMutation = useDecisionMutation(listing.id, 'verify');
@@ -28,7 +33,7 @@ export function DecisionButtons({
       { revision: listing.revision },
       {
         onSuccess: () => completeForm('Listing verified. It is now in search.'),
-        onError: showErrorToast,
+        onError: showVerifyError,
       }
     );
   }
@@ -44,12 +49,17 @@ export function DecisionButtons({
         />
         <PillButton
           label="Verify"
-          isDisabled={!isOnline || !isChecklistComplete}
+          isDisabled={!isOnline || uncheckedCount > 0}
           isLoading={verifyMutation.isPending}
           onPress={handleVerify}
           className="flex-1"
         />
       </View>
+      {isOnline && uncheckedCount > 0 && (
+        <AppText variant="caption" color="textMuted" className="text-center">
+          {formatCount(uncheckedCount, 'check')} left before you can verify
+        </AppText>
+      )}
       <OfflineHint action="verify or reject it" />
       <RejectionSheet
         listing={listing}

@@ -35,7 +35,7 @@ export function VerificationForm({ verification, onRefresh }: VerificationFormPr
   const [checklist, setChecklist] = useState<Checklist>({ revision, checkedLabels: [] });
   const isChecklistStale = checklist.revision !== revision;
   const checkedLabels = isChecklistStale ? [] : checklist.checkedLabels;
-  const isChecklistComplete = checkedLabels.length === VERIFICATION_CHECKS.length;
+  const uncheckedCount = VERIFICATION_CHECKS.length - checkedLabels.length;
 
   function setChecked(label: string, isChecked: boolean): void {
     const otherLabels = checkedLabels.filter((checkedLabel) => checkedLabel !== label);
@@ -51,17 +51,21 @@ export function VerificationForm({ verification, onRefresh }: VerificationFormPr
       </ScrollBody>
     );
   }
-  return (
-    <ScrollBody
-      onRefresh={onRefresh}
-      footer={<DecisionButtons listing={listing} isChecklistComplete={isChecklistComplete} />}>
-      <VerificationSummary verification={verification} />
+  const footer = (
+    <>
       {isChecklistStale && (
         <Notice
           tone="danger"
           message="The owner has just edited this listing. Go through the checklist again."
         />
       )}
+      <DecisionButtons listing={listing} uncheckedCount={uncheckedCount} />
+    </>
+  );
+
+  return (
+    <ScrollBody onRefresh={onRefresh} footer={footer}>
+      <VerificationSummary verification={verification} />
       <Card className="px-4 py-2">
         {VERIFICATION_CHECKS.map(({ label }) => (
           <CheckboxRow

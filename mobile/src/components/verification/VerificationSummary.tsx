@@ -4,6 +4,7 @@ import { formatCount } from '@zaure/domain/text';
 import { MAX_VERIFIED_LISTING_COUNT, type ListingVerification } from '@zaure/domain/verification';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { formatEmail } from '../../lib/emailFormat';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { ListRow } from '../common/ListRow';
@@ -30,7 +31,7 @@ export function VerificationSummary({
 }): ReactElement {
   const navigation = useNavigation();
   const { listing, owner, verifiedListingCount, lastApproval, lastRejectionReason } = verification;
-  const contactText = owner.phone ? formatPhoneNumber(owner.phone) : owner.email;
+  const contactText = owner.phone ? formatPhoneNumber(owner.phone) : formatEmail(owner.email ?? '');
 
   return (
     <>

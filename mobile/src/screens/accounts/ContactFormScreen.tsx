@@ -16,6 +16,7 @@ import { FormTextField } from '../../components/common/FormTextField';
 import { Notice } from '../../components/common/Notice';
 import type { TextFieldProps } from '../../components/common/TextField';
 import { useFormCompletion } from '../../hooks/useFormCompletion';
+import { formatEmail } from '../../lib/emailFormat';
 import { createSubmitHandler } from '../../lib/forms';
 import { useCurrentUser } from '../../stores/sessionStore';
 
@@ -75,7 +76,7 @@ export function ContactFormScreen({
       {email && (
         <Notice
           icon="shield-checkmark-outline"
-          message={`We will tell ${email} about this change.`}
+          message={`We will tell ${formatEmail(email)} about this change.`}
         />
       )}
     </FormScreenLayout>

@@ -16,7 +16,9 @@ import { createSubmitHandler } from '../../lib/forms';
 import { useCurrentUser } from '../../stores/sessionStore';
 
 export function PasswordFormScreen(): ReactElement {
-  const canResetByEmail = Boolean(useCurrentUser()?.email);
+  const resetHint = useCurrentUser()?.email
+    ? 'Forgotten it? Sign out, then tap “Forgot password?”'
+    : 'Forgotten it? Message support, and we will call you with a code.';
   const changeMutation = useChangePasswordMutation();
   const completeForm = useFormCompletion();
   const form = useForm({
@@ -42,7 +44,7 @@ export function PasswordFormScreen(): ReactElement {
         control={form.control}
         name="password"
         label="Current password"
-        hint={canResetByEmail ? 'Forgotten it? Sign out, then tap “Forgot password?”' : undefined}
+        hint={resetHint}
         onSubmitEditing={() => form.setFocus('newPassword')}
       />
       <FormTextField

@@ -15,7 +15,8 @@ import { ListingStatusBadge } from '../../components/ownerListings/ListingStatus
 
 function AccountListingRow({ listing }: { listing: OwnerListingSummary }): ReactElement {
   const navigation = useNavigation();
-  const openListing = (): void => navigation.navigate('Listing', { listingId: listing.id });
+  const routeName = listing.status === 'pending' ? 'Verification' : 'Listing';
+  const openListing = (): void => navigation.navigate(routeName, { listingId: listing.id });
 
   return (
     <ListRow

@@ -4,7 +4,8 @@ import type { ReactElement } from 'react';
 import { useAdminAccountQuery } from '../../api/adminAccounts';
 import { AccountHeadline } from '../../components/admin/AccountHeadline';
 import { ResetCodeRow } from '../../components/admin/ResetCodeRow';
-import { RestoreRow, SuspendRow } from '../../components/admin/SuspensionRows';
+import { RestoreRow } from '../../components/admin/RestoreRow';
+import { SuspendRow } from '../../components/admin/SuspendRow';
 import { Menu, MenuRow } from '../../components/common/Menu';
 import { QueryFallback } from '../../components/common/QueryFallback';
 import { ScrollBody } from '../../components/common/ScrollBody';
@@ -66,8 +67,9 @@ function RecordsMenu({ account }: { account: AdminAccount }): ReactElement {
 
 function ActionsMenu({ account }: { account: AdminAccount }): ReactElement | null {
   const isOwnAccount = useCurrentUser()?.id === account.id;
-  if (isOwnAccount || account.erasedAt) return null;
   const { phone, suspendedAt } = account;
+  const arePayoutsHeld = suspendedAt !== null && account.roles.includes('owner');
+  if (isOwnAccount || (account.erasedAt && !arePayoutsHeld)) return null;
 
   return (
     <Menu>

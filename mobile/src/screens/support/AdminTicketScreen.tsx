@@ -20,7 +20,7 @@ function ProblemActions({ bookingId }: { bookingId: string }): ReactElement | nu
   return (
     <>
       <TransferStartedNotice booking={booking} />
-      <DisputeActions isCompact booking={booking} />
+      <DisputeActions booking={booking} />
     </>
   );
 }

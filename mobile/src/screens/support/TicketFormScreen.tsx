@@ -1,11 +1,8 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import type { StaticScreenProps } from '@react-navigation/native';
-import type { Booking } from '@zaure/domain/bookings';
-import { ticketInputSchema, type TicketBooking } from '@zaure/domain/support';
+import { ticketInputSchema } from '@zaure/domain/support';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { getBookingQueryKey } from '../../api/bookings';
-import { queryClient } from '../../api/queryClient';
 import { useOpenTicketMutation } from '../../api/tickets';
 import { NEXT_KEY_PROPS } from '../../components/accounts/credentialInputProps';
 import { FormScreenLayout } from '../../components/common/FormScreenLayout';
@@ -15,24 +12,19 @@ import { BookingField } from '../../components/support/BookingField';
 import { useTicketFormCompletion } from '../../hooks/useTicketFormCompletion';
 import { createSubmitHandler } from '../../lib/forms';
 
-/** A bookingId comes from that booking's screen, whose query is already in the cache. */
-function findCachedBooking(bookingId: string | undefined): TicketBooking | undefined {
-  return bookingId ? queryClient.getQueryData<Booking>(getBookingQueryKey(bookingId)) : undefined;
-}
-
 export function TicketFormScreen({
   route,
 }: StaticScreenProps<{ bookingId?: string }>): ReactElement {
   const openMutation = useOpenTicketMutation();
   const showTicket = useTicketFormCompletion();
-  const [booking, setBooking] = useState(() => findCachedBooking(route.params.bookingId));
+  const [bookingId, setBookingId] = useState(route.params.bookingId ?? null);
   const form = useForm({
     resolver: yupResolver(ticketInputSchema),
     defaultValues: { subject: '', body: '' },
   });
 
   const handleSubmit = createSubmitHandler(form, async (input) => {
-    showTicket(await openMutation.mutateAsync({ ...input, bookingId: booking?.id ?? null }));
+    showTicket(await openMutation.mutateAsync({ ...input, bookingId }));
   });
 
   return (
@@ -57,7 +49,7 @@ export function TicketFormScreen({
         label="Your message"
         placeholder="Tell us what happened and what you need"
       />
-      <BookingField selectedBooking={booking} onSelect={setBooking} />
+      <BookingField bookingId={bookingId} onSelect={setBookingId} />
       <Notice
         tone="neutral"
         icon="notifications-outline"

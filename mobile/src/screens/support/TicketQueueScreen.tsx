@@ -1,10 +1,11 @@
 import { TICKET_QUEUES, type TicketQueue } from '@zaure/domain/support';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTicketQueueQuery } from '../../api/tickets';
 import { EmptyView, type EmptyViewProps } from '../../components/common/EmptyView';
 import { SegmentedList } from '../../components/common/SegmentedList';
 import { TabHeader } from '../../components/common/TabHeader';
 import { TicketQueueCard } from '../../components/support/TicketQueueCard';
+import { offerPushPermission } from '../../stores/pushOfferStore';
 
 const QUEUE_LABELS: Record<TicketQueue, string> = {
   waiting: 'Waiting',
@@ -33,6 +34,8 @@ const EMPTY_STATES: Record<TicketQueue, EmptyViewProps> = {
 export function TicketQueueScreen(): ReactElement {
   const [queue, setQueue] = useState<TicketQueue>('waiting');
   const queueQuery = useTicketQueueQuery(queue);
+
+  useEffect(() => offerPushPermission('ticketQueue'), []);
 
   return (
     <>

@@ -3,6 +3,7 @@ import { useVerificationQueueQuery } from '../../api/verification';
 import { EmptyView } from '../../components/common/EmptyView';
 import { PagedList } from '../../components/common/PagedList';
 import { TabHeader } from '../../components/common/TabHeader';
+import { NotificationBell } from '../../components/notifications/NotificationBell';
 import { PhotoCardsSkeleton } from '../../components/ownerListings/PhotoCardsSkeleton';
 import { QueueListItem } from '../../components/verification/QueueListItem';
 
@@ -11,7 +12,7 @@ export function VerificationQueueScreen(): ReactElement {
 
   return (
     <>
-      <TabHeader title="Verify" overline="Listings, oldest first" />
+      <TabHeader title="Verify" overline="Listings, oldest first" action={<NotificationBell />} />
       <PagedList
         query={queueQuery}
         skeleton={<PhotoCardsSkeleton />}
