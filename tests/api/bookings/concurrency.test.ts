@@ -69,7 +69,7 @@ test('accepts either an owner block or a concurrent checkout of one night', asyn
   expect(successCounts).toEqual(Array(15).fill(1));
 });
 
-test('refunds once when the tenant and the owner cancel at the same time', async () => {
+test('refunds once when both parties cancel concurrently', async () => {
   const booking = await createConfirmedBooking(await createVerifiedListing());
 
   const responses = await Promise.all([

@@ -85,7 +85,7 @@ describe('pausing and resuming', () => {
     ['pause', 'paused', 'paused', createPausedListing],
     ['resume', 'paused', 'verified', createPausedListing],
     ['resume', 'verified', 'verified', createVerifiedListing],
-  ])('%s leaves a %s listing %s', async (action, _status, expectedStatus, createListing) => {
+  ])('after a %s, a %s listing is %s', async (action, _status, expectedStatus, createListing) => {
     const { id, owner } = await createListing();
 
     const response = await owner.post(`/listings/${id}/${action}`);

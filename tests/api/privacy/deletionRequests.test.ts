@@ -1,4 +1,3 @@
-import supertest from 'supertest';
 import { expect, test } from 'vitest';
 import { signUpOwner, signUpTenant } from '../../support/accounts';
 import { getAsAdmin } from '../../support/admin';

@@ -67,7 +67,7 @@ describe('posting', () => {
     ['0 stars', 400, { starCount: 0 }],
     ['4.5 stars', 400, { starCount: 4.5 }],
     ['6 stars', 400, { starCount: 6 }],
-  ])('answers a review of %s with %i', async (_name, expectedStatus, input) => {
+  ])('responds to a review of %s with %i', async (_name, expectedStatus, input) => {
     const booking = await createCompletedBooking(await createVerifiedListing());
 
     const response = await postReview(booking, input);
