@@ -1,11 +1,11 @@
 import type { Router } from 'express';
 import { once } from 'node:events';
-import { createServer, type Server } from 'node:http';
 import { createApp } from './app';
 import type { ServerConfig } from './config';
 import { JOBS, PERIODIC_TASKS } from './jobs';
 import type { ServerAdapters, ServerContext } from './lib/context';
 import { createDatabase, createPool } from './lib/database';
+import { createAppServer } from './lib/httpServer';
 import { startJobRunner } from './lib/jobQueue';
 import { getListeningPort } from './lib/listeningPort';
 import { createLogger } from './lib/logger';
@@ -22,16 +22,6 @@ export interface RunningServer {
 
 const OPTIONAL_ADAPTER_NAMES = ['paymentProvider', 'payoutProvider', 'pushSender'] as const;
 
-/** close() alone leaves a keep-alive connection open when it has a request in progress. */
-function createHttpServer(): Server {
-  const httpServer = createServer((_request, response) => {
-    response.once('close', () => {
-      if (!httpServer.listening) httpServer.closeIdleConnections();
-    });
-  });
-  return httpServer;
-}
-
 /** `createAdditionalRouter` lets an entry point serve its own routes outside the API base path. */
 export async function startServer(
   config: ServerConfig,
@@ -46,7 +36,7 @@ export async function startServer(
   const pool = createPool(config.databaseUrl, logger);
   const socketServer = await startSocketServer(pool, logger);
 
-  const httpServer = createHttpServer();
+  const { httpServer, attachApp } = createAppServer();
   await once(httpServer.listen(config.port, config.host), 'listening');
   const url = `http://127.0.0.1:${getListeningPort(httpServer)}`;
   const publicUrl = config.publicUrl ?? url;
@@ -62,7 +52,7 @@ export async function startServer(
     photoStorage: createPhotoStorage(config.photoDirectory, publicUrl),
   };
 
-  httpServer.on('request', createApp(context, createAdditionalRouter?.(context)));
+  attachApp(createApp(context, createAdditionalRouter?.(context)));
   registerSocketHandlers(context, socketServer);
   socketServer.attach(httpServer);
   const jobRunner = await startJobRunner(context, pool, JOBS, PERIODIC_TASKS);

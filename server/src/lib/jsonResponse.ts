@@ -1,9 +1,10 @@
 import type { Response } from 'express';
-import { gzipSync } from 'node:zlib';
+import { constants, gzipSync } from 'node:zlib';
 
 const MIN_COMPRESSED_BYTES = 1_024;
 // A larger body would block the event loop, so the compression middleware streams it instead.
 const MAX_SYNCHRONOUS_BYTES = 65_536;
+const GZIP_OPTIONS = { level: constants.Z_BEST_SPEED };
 
 /**
  * Replaces response.json. Streaming a small body through the thread pool takes several socket
@@ -14,5 +15,5 @@ export function sendJson(this: Response, body: unknown): Response {
   const isSmall = content.length >= MIN_COMPRESSED_BYTES && content.length <= MAX_SYNCHRONOUS_BYTES;
   this.type('json');
   if (!isSmall || !this.req.acceptsEncodings('gzip')) return this.send(content);
-  return this.set('Content-Encoding', 'gzip').send(gzipSync(content));
+  return this.set('Content-Encoding', 'gzip').send(gzipSync(content, GZIP_OPTIONS));
 }
