@@ -75,6 +75,7 @@ WINDOW duplicates AS (
   ORDER BY kind = 'city' AND name IN (SELECT city FROM locations WHERE city IS NOT NULL) DESC, kind
 );
 CREATE INDEX ON location_names (compact_name);
+CREATE INDEX ON location_names (reverse(compact_name));
 CREATE INDEX ON location_names USING gin (name gin_trgm_ops);
 
 -- The number of verified listings that belong to a location. The search triggers maintain it.

@@ -96,6 +96,8 @@ CREATE TABLE photos (
 );
 CREATE UNIQUE INDEX photos_client_id_index ON photos (listing_id, client_id)
   WHERE client_id IS NOT NULL;
+CREATE INDEX photos_cover_index ON photos (listing_id) INCLUDE (id, placeholder_hash)
+  WHERE position = 0;
 
 -- The content that an admin last verified, for comparison when the listing is pending again.
 CREATE TABLE listing_approvals (

@@ -76,6 +76,12 @@ test('does not reveal the exact pin to a small map area', async () => {
   expect(titlesAtApproximatePin).toEqual(['Ikeja']);
 });
 
+test('finds every listing in a map area that extends beyond Nigeria', async () => {
+  const page = await searchListings({ south: -90, north: 90, west: -180, east: 180 });
+
+  expect(page.totalCount).toBe(5);
+});
+
 test('returns a marker for each listing in a map area', async () => {
   const [{ id, latitude, longitude }] = (await searchListings({ query: 'Ikoyi' })).items;
 

@@ -3,59 +3,37 @@ import { getLagosDate, type CalendarDate, type DateRange } from '@zaure/domain/c
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { Database } from '../../lib/database';
 
-/** A value, or an expression on the row of an outer query. */
-type Operand<Value> = Value | Expression<Value>;
-
-interface ListingNights {
-  listingId: Operand<string>;
-  startDate: Operand<CalendarDate>;
-  endDate: Operand<CalendarDate>;
-}
-
-interface AvailabilityCriteria extends ListingNights {
-  roomCount: Operand<number>;
-}
-
 export type OccupiedDayRow = Omit<CalendarDay, 'availableRoomCount'>;
 
-/** An expired hold stops counting at once, although its blocks are deleted later. */
-function selectLiveBlocks(nights: ListingNights, now: Date): RawBuilder<unknown> {
-  return sql`(
-    SELECT block.date, block.reason, hold.id IS NOT NULL AS is_held
-    FROM availability_blocks AS block
-    LEFT JOIN bookings AS hold ON hold.id = block.booking_id
-      AND hold.listing_id = block.listing_id AND hold.status = 'pending_payment'
-    WHERE block.listing_id = ${nights.listingId}
-      AND block.date >= ${nights.startDate} AND block.date < ${nights.endDate}
-      AND (hold.id IS NULL OR hold.hold_expires_at > ${now})
-  ) AS live_blocks`;
+function toSqlRange({ startDate, endDate }: DateRange): RawBuilder<unknown> {
+  return sql`daterange(${startDate}, ${endDate})`;
 }
 
-function selectUnavailableDates(
-  criteria: AvailabilityCriteria,
+/** A SQL predicate: the listing has a free room on every night of the daterange `nights`. */
+export function isListingAvailable(
+  listingId: Expression<string>,
+  nights: Expression<unknown>,
   now: Date
-): RawBuilder<{ date: CalendarDate }> {
-  return sql`
-    SELECT date FROM ${selectLiveBlocks(criteria, now)}
-    GROUP BY date
-    HAVING bool_or(reason <> 'booking') OR count(*) >= ${criteria.roomCount}
-    ORDER BY date
-  `;
-}
-
-/** A SQL predicate: every night from startDate up to endDate has a free room. */
-export function isListingAvailable(criteria: AvailabilityCriteria, now: Date): RawBuilder<boolean> {
-  return sql`NOT EXISTS (${selectUnavailableDates(criteria, now)})`;
+): RawBuilder<boolean> {
+  // Most listings have no block in `nights`, which one row of a much smaller table shows.
+  return sql`(
+    NOT EXISTS (
+      SELECT FROM listing_blocked_ranges ranges
+      WHERE ranges.listing_id = ${listingId} AND ranges.nights && ${nights}
+    )
+    OR is_listing_available(${listingId}, ${nights}, ${now})
+  )`;
 }
 
 export async function listUnavailableDates(
   database: Database,
-  listing: { id: string; roomCount: number },
-  { startDate, endDate }: DateRange,
+  listingId: string,
+  range: DateRange,
   now: Date
 ): Promise<CalendarDate[]> {
-  const criteria = { listingId: listing.id, roomCount: listing.roomCount, startDate, endDate };
-  const { rows } = await selectUnavailableDates(criteria, now).execute(database);
+  const { rows } = await sql<{ date: CalendarDate }>`
+    SELECT date FROM list_unavailable_dates(${listingId}, ${toSqlRange(range)}, ${now}) ORDER BY date
+  `.execute(database);
   return rows.map(({ date }) => date);
 }
 
@@ -73,7 +51,7 @@ export async function listOccupiedDays(
       bool_or(reason = 'external') AS has_external_block,
       count(*) FILTER (WHERE reason = 'booking' AND NOT is_held) AS booked_room_count,
       count(*) FILTER (WHERE is_held) AS held_room_count
-    FROM ${selectLiveBlocks({ listingId, ...range }, now)}
+    FROM list_live_blocks(${listingId}, ${toSqlRange(range)}, ${now})
     GROUP BY date
     ORDER BY date
   `.execute(database);

@@ -21,6 +21,11 @@ export async function getAvailability(
   const listing = await findListing(database, listingId);
   if (!listing || !canViewAvailability(listing, viewer)) throw createNotFoundError('listing');
   return {
-    unavailableDates: await listUnavailableDates(database, listing, range, clock.getCurrentTime()),
+    unavailableDates: await listUnavailableDates(
+      database,
+      listingId,
+      range,
+      clock.getCurrentTime()
+    ),
   };
 }

@@ -1,38 +1,44 @@
-import { countNights, type CalendarDate } from '@zaure/domain/calendarDates';
+import type { CalendarDate } from '@zaure/domain/calendarDates';
 import { sql } from 'kysely';
 import type { Transaction } from '../../lib/database';
+import { prepareQuery } from '../../lib/preparedQuery';
 import type { BookingRow } from '../bookings/bookings.repository';
-import type { ListingRow } from '../listings/listings.repository';
-import { isListingAvailable } from './availability.repository';
 
 // Every function here requires that `transaction` has locked the listing.
 
-/**
- * Takes a free room for every night of `booking`, or takes none and returns false. The holds that
- * expired by `now` must already be released, because their blocks still occupy room indexes.
- */
-export async function insertBookingBlocks(
-  transaction: Transaction,
-  listing: ListingRow,
-  booking: BookingRow,
-  now: Date
-): Promise<boolean> {
-  const { numAffectedRows } = await sql`
+const queryBookingBlockInsert = prepareQuery<{ bookingId: string; now: Date }, { id: number }>(
+  (bindArgument) => sql`
     INSERT INTO availability_blocks (listing_id, date, reason, booking_id, room_index)
-    SELECT ${listing.id}, night, 'booking', ${booking.id}, (
-      SELECT candidate FROM generate_series(0, ${listing.roomCount - 1}::integer) AS candidate
+    SELECT listing_id, night, 'booking', booking_id, (
+      SELECT candidate FROM generate_series(0, room_count - 1) AS candidate
       WHERE candidate NOT IN (
         SELECT room_index FROM availability_blocks
-        WHERE listing_id = ${listing.id} AND date = night AND room_index IS NOT NULL
+        WHERE listing_id = nights.listing_id AND date = night AND room_index IS NOT NULL
       )
       LIMIT 1
     )
     FROM (
-      SELECT ${booking.startDate}::date + generate_series(0, ${countNights(booking) - 1}::integer)
-    ) AS nights (night)
-    WHERE ${isListingAvailable({ ...booking, roomCount: listing.roomCount }, now)}
-  `.execute(transaction);
-  return Boolean(numAffectedRows);
+      SELECT bookings.id AS booking_id, listing_id, room_count,
+        start_date + generate_series(0, end_date - start_date - 1) AS night
+      FROM bookings JOIN listings ON listings.id = listing_id
+      WHERE bookings.id = ${bindArgument('bookingId')}
+        AND is_listing_available(listing_id, daterange(start_date, end_date), ${bindArgument('now')})
+    ) AS nights
+    RETURNING id
+  `
+);
+
+/**
+ * Takes a free room for every night of the booking, or takes none and returns false. The holds that
+ * expired by `now` must already be released, because their blocks still occupy room indexes.
+ */
+export async function insertBookingBlocks(
+  transaction: Transaction,
+  bookingId: string,
+  now: Date
+): Promise<boolean> {
+  const blocks = await queryBookingBlockInsert(transaction, { bookingId, now });
+  return blocks.length > 0;
 }
 
 export async function deleteBookingBlocks(

@@ -21,13 +21,13 @@ export async function reserveDatesForPayment(
 
   // An expired hold has its blocks until it is released, but a feed can have blocked its nights.
   if (booking.status === 'pending_payment') {
-    const unavailableDates = await listUnavailableDates(transaction, listing, booking, now);
+    const unavailableDates = await listUnavailableDates(transaction, listing.id, booking, now);
     return unavailableDates.length === 0;
   }
 
   if (booking.cancellationReason !== 'hold_expired') return false;
   await releaseExpiredHolds(context, lockedBooking);
-  return insertBookingBlocks(transaction, listing, booking, now);
+  return insertBookingBlocks(transaction, booking.id, now);
 }
 
 /** Sets the status to confirmed, or to requested when booking.requiresApproval is true. */

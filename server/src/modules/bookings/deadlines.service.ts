@@ -3,7 +3,13 @@ import { getLagosDate } from '@zaure/domain/calendarDates';
 import type { ServerContext } from '../../lib/context';
 import { processRecords } from '../../lib/processRecords';
 import { notifyStayCompleted } from './bookingNotifications';
-import { listEndedStays, listExpiredHolds, listExpiredRequests } from './bookings.repository';
+import {
+  listEndedStays,
+  listExpiredHolds,
+  listExpiredListingHolds,
+  listExpiredRequests,
+  lockBooking,
+} from './bookings.repository';
 import { applyCancellation } from './cancellation.service';
 import { runWithLockedBooking, transitionBooking, type LockedListing } from './transitions.service';
 
@@ -14,11 +20,9 @@ export async function releaseExpiredHolds(
   context: ServerContext,
   lockedListing: LockedListing
 ): Promise<void> {
-  for (const booking of await listExpiredHolds(
-    lockedListing.transaction,
-    lockedListing.now,
-    lockedListing.listing.id
-  )) {
+  const { transaction, listing, now } = lockedListing;
+  for (const hold of await listExpiredListingHolds(transaction, listing.id, now)) {
+    const booking = await lockBooking(transaction, hold.id);
     await applyCancellation(context, { ...lockedListing, booking }, HOLD_EXPIRY);
   }
 }

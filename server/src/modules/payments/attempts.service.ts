@@ -111,7 +111,7 @@ async function assertPayable(
 
   const listing = await findListing(transaction, booking.listingId);
   const unavailableDates = listing
-    ? await listUnavailableDates(transaction, listing, booking, now)
+    ? await listUnavailableDates(transaction, listing.id, booking, now)
     : [];
   if (unavailableDates.length > 0) throw createDateConflictError();
   const message = 'Your dates are no longer held, but they are still free. Book them again.';

@@ -27,7 +27,10 @@ export function selectPhotos(listingIdColumn: string): RawBuilder<PhotoRow[]> {
 }
 
 export function selectCoverPhoto(listingIdColumn: string): RawBuilder<PhotoRow | null> {
-  return jsonObjectFrom(buildPhotoSubquery(listingIdColumn).where('photos.position', '=', 0));
+  // A prepared query can use the partial photos_cover_index only when the position is a literal.
+  return jsonObjectFrom(
+    buildPhotoSubquery(listingIdColumn).where('photos.position', '=', sql.lit(0))
+  );
 }
 
 export function listPhotos(database: Database, listingId: string): Promise<PhotoRow[]> {

@@ -1,5 +1,6 @@
 import { getLagosDate } from '@zaure/domain/calendarDates';
 import type { SearchFilters } from '@zaure/domain/search';
+import type { MapArea } from '@zaure/domain/searchMap';
 import { MAX_PERIOD_COUNTS } from '@zaure/domain/stays';
 import { sql, type RawBuilder } from 'kysely';
 import { isListingAvailable } from '../availability/availability.repository';
@@ -14,6 +15,8 @@ interface FilterCondition {
   filterName: FilterName;
   build(read: FilterReader, now: Date): RawBuilder<unknown>;
 }
+
+type Bounds = Record<keyof MapArea, RawBuilder<number>>;
 
 const KM_PER_DEGREE = 111;
 
@@ -36,15 +39,39 @@ function hasAmenities(read: FilterReader): RawBuilder<boolean> {
   return sql`entry.amenity_mask >= ${mask} AND (entry.amenity_mask & ${mask}) >= ${mask}`;
 }
 
+function isWithinBounds({ south, north, west, east }: Bounds): RawBuilder<boolean> {
+  // The bands select ranges of the map index. coalesce hides the exact latitude from the planner,
+  // which would otherwise apply its selectivity twice.
+  return sql`
+    entry.longitude BETWEEN ${west} AND ${east}
+    AND coalesce(entry.latitude BETWEEN ${south} AND ${north}, false)
+    AND get_latitude_band(entry.latitude) = ANY (list_latitude_bands(${south}, ${north}))
+  `;
+}
+
+function isInMapArea(read: FilterReader): RawBuilder<boolean> {
+  return isWithinBounds({
+    south: sql`${read('south')}::float8`,
+    north: sql`${read('north')}::float8`,
+    west: sql`${read('west')}::float8`,
+    east: sql`${read('east')}::float8`,
+  });
+}
+
 function isWithinRadius(read: FilterReader): RawBuilder<boolean> {
   const latitude = sql`${read('latitude')}::float8`;
   const longitude = sql`${read('longitude')}::float8`;
   const radius = sql`${read('radiusKm')}::float8 / cos(radians(${latitude}))`;
   const degrees = sql`${radius} / ${sql.lit(KM_PER_DEGREE)}`;
   // The planner can estimate the enclosing square, but not the distance.
+  const isInEnclosingSquare = isWithinBounds({
+    south: sql`${latitude} - ${degrees}`,
+    north: sql`${latitude} + ${degrees}`,
+    west: sql`${longitude} - ${degrees}`,
+    east: sql`${longitude} + ${degrees}`,
+  });
   return sql`
-    entry.latitude BETWEEN ${latitude} - ${degrees} AND ${latitude} + ${degrees}
-    AND entry.longitude BETWEEN ${longitude} - ${degrees} AND ${longitude} + ${degrees}
+    ${isInEnclosingSquare}
     AND project_coordinates(entry.latitude, entry.longitude)
       <-> project_coordinates(${latitude}, ${longitude}) <= ${radius}
   `;
@@ -52,27 +79,18 @@ function isWithinRadius(read: FilterReader): RawBuilder<boolean> {
 
 function isAvailableForDates(read: FilterReader, now: Date): RawBuilder<boolean> {
   // The startDate of a saved search can be in the past.
-  const startDate = sql<string>`greatest(${read('startDate')}::date, ${getLagosDate(now)}::date)`;
-  const period = sql`CASE entry.price_unit
-    WHEN 'night' THEN interval '1 day' WHEN 'month' THEN interval '1 month' ELSE interval '1 year'
-  END`;
-  const earliestEndDate = sql`(${startDate} + entry.min_period_count * ${period})::date`;
-  const requestedEndDate = sql`coalesce(${read('endDate')}::date, ${earliestEndDate})`;
+  const startDate = sql`greatest(${read('startDate')}::date, ${getLagosDate(now)}::date)`;
+  const endDate = sql`${read('endDate')}::date`;
   // A part of a month or a year is booked as a whole one, so it counts toward the minimum.
-  const meetsMinimumStay = sql`
-    ${requestedEndDate} > ${startDate} + (entry.min_period_count - 1) * ${period}
+  const hasValidLength = sql`
+    ${endDate} > add_periods(${startDate}, entry.min_period_count - 1, entry.price_unit)
+    AND (entry.price_unit <> 'night' OR ${endDate} - ${startDate} <= ${MAX_PERIOD_COUNTS.night})
   `;
-  const stay = {
-    listingId: sql<string>`entry.listing_id`,
-    roomCount: sql<number>`(SELECT room_count FROM listings WHERE id = entry.listing_id)`,
-    startDate,
-    endDate: sql<string>`greatest(${requestedEndDate}, ${earliestEndDate})`,
-  };
+  const earliestEndDate = sql`add_periods(${startDate}, entry.min_period_count, entry.price_unit)`;
+  const nights = sql`daterange(${startDate}, greatest(${endDate}, ${earliestEndDate}))`;
   return sql`
-    ${meetsMinimumStay}
-    AND (entry.price_unit <> 'night'
-      OR ${requestedEndDate} - ${startDate} <= ${MAX_PERIOD_COUNTS.night})
-    AND ${isListingAvailable(stay, now)}
+    (${endDate} IS NULL OR ${hasValidLength})
+    AND ${isListingAvailable(sql`entry.listing_id`, nights, now)}
   `;
 }
 
@@ -101,13 +119,7 @@ const FILTER_CONDITIONS: FilterCondition[] = [
     filterName: 'minBedroomCount',
     build: (read) => sql`entry.bedroom_count >= ${read('minBedroomCount')}::integer`,
   },
-  {
-    filterName: 'north',
-    build: (read) => sql`
-      entry.latitude BETWEEN ${read('south')}::float8 AND ${read('north')}::float8
-      AND entry.longitude BETWEEN ${read('west')}::float8 AND ${read('east')}::float8
-    `,
-  },
+  { filterName: 'north', build: isInMapArea },
   { filterName: 'radiusKm', build: isWithinRadius },
   { filterName: 'startDate', build: isAvailableForDates },
 ];
