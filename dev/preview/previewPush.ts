@@ -13,7 +13,7 @@ export const previewPush: PushService = {
     localStorage.setItem(STORAGE_KEY, 'granted');
     return 'granted';
   },
-  getToken: async () => ({ token: 'preview-push-token' }),
+  getDeviceToken: async () => ({ token: 'preview-push-token' }),
   subscribeToTokenChange: () => () => undefined,
   subscribeToTaps: () => () => undefined,
   setBadgeCount: async () => undefined,

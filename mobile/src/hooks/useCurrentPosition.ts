@@ -4,10 +4,12 @@ import {
   getForegroundPermissionsAsync,
   PermissionStatus,
   requestForegroundPermissionsAsync,
+  type LocationPermissionResponse,
 } from 'expo-location';
 import { useState } from 'react';
 import { getCurrentPosition } from '../lib/position';
 import { showToast } from '../lib/toasts';
+import { updatePreferences, usePreferencesStore } from '../stores/preferencesStore';
 
 const PERMISSION_QUERY_KEY = ['locationPermission'];
 
@@ -19,9 +21,16 @@ interface CurrentPosition {
   requestPosition(): Promise<Coordinates | undefined>;
 }
 
+function isDenied(permission: LocationPermissionResponse, wasGranted: boolean): boolean {
+  // Android reports an "Only this time" grant as denied once it has expired.
+  const hasExpired = wasGranted && permission.canAskAgain;
+  return permission.status === PermissionStatus.DENIED && !hasExpired;
+}
+
 export function useCurrentPosition(): CurrentPosition {
   const queryClient = useQueryClient();
   const [isLocating, setIsLocating] = useState(false);
+  const wasGranted = usePreferencesStore((preferences) => preferences.wasLocationGranted);
   // Refetching on each return to the foreground detects a change in the system settings.
   const { data: permission } = useQuery({
     queryKey: PERMISSION_QUERY_KEY,
@@ -34,6 +43,7 @@ export function useCurrentPosition(): CurrentPosition {
     setIsLocating(true);
     try {
       const requestedPermission = await requestForegroundPermissionsAsync();
+      updatePreferences({ wasLocationGranted: requestedPermission.granted });
       queryClient.setQueryData(PERMISSION_QUERY_KEY, requestedPermission);
       if (requestedPermission.granted) return await getCurrentPosition();
       showToast('info', 'Location is off for Zaure. You can allow it in your phone’s settings.');
@@ -45,7 +55,6 @@ export function useCurrentPosition(): CurrentPosition {
     return undefined;
   }
 
-  const canRequestPosition =
-    permission !== undefined && permission.status !== PermissionStatus.DENIED;
+  const canRequestPosition = permission !== undefined && !isDenied(permission, wasGranted);
   return { canRequestPosition, isLocating, requestPosition };
 }

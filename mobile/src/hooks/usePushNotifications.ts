@@ -22,7 +22,7 @@ function useTokenRegistration(push: PushService): void {
     if (!userId || !isOnline || permission !== 'granted') return;
     const sendToken = (token: PushTokenInput): Promise<void> =>
       registerPushToken(token).catch(logRegistrationError);
-    push.getToken().then(sendToken, logRegistrationError);
+    push.getDeviceToken().then(sendToken, logRegistrationError);
     return push.subscribeToTokenChange(sendToken);
   }, [push, userId, isOnline, permission]);
 }

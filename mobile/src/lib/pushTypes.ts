@@ -9,11 +9,11 @@ export interface PushService {
   /** Shows the system prompt. */
   requestPermission(): Promise<PushPermission>;
   /** Rejects when the platform's push service cannot be reached. */
-  getToken(): Promise<PushTokenInput>;
+  getDeviceToken(): Promise<PushTokenInput>;
   subscribeToTokenChange(listener: (token: PushTokenInput) => void): () => void;
   /** Also reports the tap that launched the app. */
   subscribeToTaps(listener: (data: PushData) => void): () => void;
-  setBadgeCount(count: number): Promise<unknown>;
+  setBadgeCount(count: number): Promise<void>;
   /** Removes this app's pushes from the notification tray. */
   dismissAll(): Promise<void>;
 }

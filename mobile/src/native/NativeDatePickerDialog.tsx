@@ -7,6 +7,7 @@ import { PillButton } from '../components/common/PillButton';
 import { Sheet } from '../components/common/Sheet';
 import type { DatePickerDialogProps } from '../lib/device';
 import { useActiveColorScheme, usePalette } from '../theme/PaletteProvider';
+import { StaticContent } from './StaticContent';
 
 // The picker works in the phone's time zone, so both conversions use local time.
 function toPickerDate(date: CalendarDate): Date {
@@ -36,12 +37,15 @@ export function NativeDatePickerDialog({
 
   // Android's picker is a dialog with its own buttons. The iOS picker is an inline view.
   if (Platform.OS === 'android') {
+    // A new callback prop would reset the open dialog to initialDate.
     return (
-      <DateTimePicker
-        {...dateProps}
-        onValueChange={(_event, date) => onSelect(toCalendarDate(date))}
-        onDismiss={onCancel}
-      />
+      <StaticContent>
+        <DateTimePicker
+          {...dateProps}
+          onValueChange={(_event, date) => onSelect(toCalendarDate(date))}
+          onDismiss={onCancel}
+        />
+      </StaticContent>
     );
   }
   return (

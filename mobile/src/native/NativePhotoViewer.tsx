@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import ImageViewing from 'react-native-image-viewing';
 import type { PhotoViewerProps } from '../lib/device';
+import { StaticContent } from './StaticContent';
 
 export function NativePhotoViewer({
   urls,
@@ -8,13 +9,16 @@ export function NativePhotoViewer({
   renderHeader,
   onClose,
 }: PhotoViewerProps): ReactElement {
+  // Each render of ImageViewing resets the zoom on Android and remounts the header.
   return (
-    <ImageViewing
-      visible
-      images={urls.map((uri) => ({ uri }))}
-      imageIndex={initialIndex}
-      HeaderComponent={({ imageIndex }) => renderHeader(imageIndex)}
-      onRequestClose={onClose}
-    />
+    <StaticContent>
+      <ImageViewing
+        visible
+        images={urls.map((uri) => ({ uri }))}
+        imageIndex={initialIndex}
+        HeaderComponent={({ imageIndex }) => renderHeader(imageIndex)}
+        onRequestClose={onClose}
+      />
+    </StaticContent>
   );
 }

@@ -62,7 +62,7 @@ export const nativePush: PushService = {
     await createAndroidChannels();
     return toPushPermission(await Notifications.requestPermissionsAsync());
   },
-  async getToken() {
+  async getDeviceToken() {
     await createAndroidChannels();
     return toPushToken(await Notifications.getDevicePushTokenAsync());
   },
@@ -73,6 +73,9 @@ export const nativePush: PushService = {
     return () => subscription.remove();
   },
   subscribeToTaps,
-  setBadgeCount: Notifications.setBadgeCountAsync,
+  async setBadgeCount(count) {
+    // Android launchers count the tray's notifications, and a count of 0 would dismiss them all.
+    if (Platform.OS === 'ios') await Notifications.setBadgeCountAsync(count);
+  },
   dismissAll: Notifications.dismissAllNotificationsAsync,
 };

@@ -11,11 +11,18 @@ interface Preferences {
   mode: AppMode;
   appearance: ColorScheme | 'system';
   hasSeenIntroduction: boolean;
+  /** The result of the latest location permission request. */
+  wasLocationGranted: boolean;
 }
 
 export const usePreferencesStore = create(
   persist<Preferences>(
-    () => ({ mode: 'tenant', appearance: 'system', hasSeenIntroduction: false }),
+    () => ({
+      mode: 'tenant',
+      appearance: 'system',
+      hasSeenIntroduction: false,
+      wasLocationGranted: false,
+    }),
     {
       name: 'preferences',
       storage: createJSONStorage(() => AsyncStorage),
