@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { waitWithTimeout } from './lib/timeout';
 import type { RunningServer } from './server';
 
@@ -18,7 +17,8 @@ async function closeAndExit(server: RunningServer): Promise<void> {
 
 /** For an entry point whose process runs only `server`. */
 export function registerProcessHandlers(server: RunningServer): void {
-  const signal = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  // The listeners stay registered, since npm repeats a signal that the whole process group got.
+  const signal = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
   void signal.then(() => closeAndExit(server));
 
   // graphile-worker does not await the query that records a job's result, so a lost connection
