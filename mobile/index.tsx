@@ -1,18 +1,22 @@
 import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { App } from './src/App';
+import { NativeAppearance } from './src/native/NativeAppearance';
 import { startCrashReporting } from './src/native/nativeCrashReports';
 import { nativeDevice } from './src/native/nativeDevice';
 
-function getServerUrl(): string {
-  const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
-  if (!serverUrl) throw new Error('EXPO_PUBLIC_SERVER_URL must be set when the app is bundled');
-  return serverUrl;
-}
+const { serverUrl, sentryDsn } = Constants.expoConfig?.extra ?? {};
+if (!serverUrl) throw new Error('EXPO_PUBLIC_SERVER_URL must be set. "npm run dev" sets it.');
 
 function PhoneApp(): ReactElement {
-  return <App device={nativeDevice} serverUrl={getServerUrl()} />;
+  return (
+    <>
+      <NativeAppearance />
+      <App device={nativeDevice} serverUrl={serverUrl} />
+    </>
+  );
 }
 
-startCrashReporting(process.env.EXPO_PUBLIC_SENTRY_DSN);
+startCrashReporting(sentryDsn);
 registerRootComponent(PhoneApp);

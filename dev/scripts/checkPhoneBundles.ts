@@ -14,6 +14,7 @@ interface ExportMetadata {
 const MOBILE_DIRECTORY = path.join(import.meta.dirname, '../../mobile');
 const OUTPUT_DIRECTORY = path.join(MOBILE_DIRECTORY, 'dist');
 const MAX_BYTECODE_BYTES = 9_000_000;
+const FORBIDDEN_SOURCE_PATTERN = /^\/(dev|tests|server|node_modules\/react-native-web)\//;
 // Four weights of Nunito, and Ionicons.
 const EXPECTED_FONT_COUNT = 5;
 
@@ -38,13 +39,15 @@ async function checkBundle(platform: Platform): Promise<void> {
     sources.includes('/mobile/src/App.tsx'),
     'source paths must be relative to the repository'
   );
-  assert.deepEqual(
-    sources.filter((source) =>
-      /^\/(dev|tests|server|node_modules\/react-native-web)\//.test(source)
-    ),
-    []
+  const forbiddenSources = sources.filter((source) => FORBIDDEN_SOURCE_PATTERN.test(source));
+  assert.deepEqual(forbiddenSources, [], `${platform} bundle must not contain ${forbiddenSources}`);
+
+  const fontCount = assets.filter(({ ext }) => ext === 'ttf').length;
+  assert.equal(
+    fontCount,
+    EXPECTED_FONT_COUNT,
+    `${platform} fontCount must be ${EXPECTED_FONT_COUNT}, got ${fontCount}`
   );
-  assert.equal(assets.filter(({ ext }) => ext === 'ttf').length, EXPECTED_FONT_COUNT);
 
   // Another Metro process that starts during the export empties NativeWind's generated styles.
   const styleIndex = sources.findIndex((source) => source.endsWith(`.cache/${platform}.js`));

@@ -13,12 +13,15 @@ const logoSvg = await readFile(path.join(ASSET_DIRECTORY, 'logo-mark.svg'), 'utf
 const skylineSvg = await readFile(path.join(ASSET_DIRECTORY, 'skyline.svg'), 'utf8');
 const whiteLogoSvg = logoSvg.replaceAll(/fill="[^"]+"/g, `fill="${white}"`);
 
-const backgroundSvg = `
+const gradientSvg = `
   <linearGradient id="background" x1="0" y1="1" x2="1" y2="0">
     <stop stop-color="${azure}"/><stop offset="1" stop-color="${mint}"/>
   </linearGradient>
-  <rect width="100%" height="100%" fill="url(#background)"/>
-  ${skylineSvg.replace('<svg', `<svg color="${skyline}" preserveAspectRatio="xMidYMax"`)}`;
+  <rect width="100%" height="100%" fill="url(#background)"/>`;
+const bottomSkylineSvg = skylineSvg.replace(
+  '<svg',
+  `<svg color="${skyline}" preserveAspectRatio="xMidYMax"`
+);
 
 function centerSvg(svg: string, size: number): string {
   const offset = (CANVAS_SIZE - size) / 2;
@@ -31,8 +34,9 @@ async function renderIcon(fileName: string, content: string, size = CANVAS_SIZE)
 }
 
 await mkdir(OUTPUT_DIRECTORY, { recursive: true });
-await renderIcon('icon.png', backgroundSvg + centerSvg(whiteLogoSvg, 620));
-await renderIcon('adaptive-background.png', backgroundSvg);
+await renderIcon('icon.png', gradientSvg + bottomSkylineSvg + centerSvg(whiteLogoSvg, 620));
+// A launcher's mask would crop all but a corner of the skyline.
+await renderIcon('adaptive-background.png', gradientSvg);
 await renderIcon('adaptive-foreground.png', centerSvg(whiteLogoSvg, 440));
 await renderIcon('notification.png', whiteLogoSvg, 96);
 await renderIcon('splash.png', logoSvg, 512);
