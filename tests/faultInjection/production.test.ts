@@ -1,16 +1,23 @@
 import { createTemporaryDatabase, dropDatabase } from '@zaure/dev/server/databases';
-import { afterEach, expect, onTestFinished, test } from 'vitest';
+import { rm } from 'node:fs/promises';
+import path from 'node:path';
+import { afterAll, afterEach, expect, onTestFinished, test } from 'vitest';
 import { startSmtpServer } from '../api/support/smtpServer';
 import { signUpTenant } from '../support/accounts';
-import { setServerUrl } from '../support/apiClient';
+import { getServerUrl, setServerUrl } from '../support/apiClient';
 import { requestBooking } from '../support/bookings';
 import { createVerifiedListing } from '../support/listings';
 import { killProcesses, startProcess } from './support/processes';
+import { createProductionCopy } from './support/productionCopy';
 import { storage } from './support/storage';
 
-const MAIN_PATH = 'server/src/main.ts';
+const productionDirectory = await createProductionCopy();
+const MAIN_PATH = path.join(productionDirectory, 'server/src/main.ts');
+const MIGRATE_PATH = path.join(productionDirectory, 'server/src/commands/migrate.ts');
+const GRANT_ADMIN_PATH = path.join(productionDirectory, 'server/src/commands/grantAdmin.ts');
 
 afterEach(killProcesses);
+afterAll(() => rm(productionDirectory, { recursive: true }));
 
 async function createEnvironment(databaseUrl: string) {
   return {
@@ -34,8 +41,33 @@ async function startProductionServer() {
 
 function grantAdmin(identifier: string) {
   const environment = { DATABASE_URL: storage.databaseUrl };
-  return startProcess('server/src/commands/grantAdmin.ts', environment, [identifier]).waitForExit();
+  return startProcess(GRANT_ADMIN_PATH, environment, [identifier]).waitForExit();
 }
+
+test('migrate runs from a copy without dev/', async () => {
+  const databaseUrl = await createTemporaryDatabase();
+  onTestFinished(() => dropDatabase(databaseUrl));
+
+  const result = await startProcess(MIGRATE_PATH, { DATABASE_URL: databaseUrl }).waitForExit();
+
+  expect(result).toEqual({ exitCode: 0, output: 'The database is up to date.\n' });
+});
+
+test('the server becomes ready from a copy without dev/', async () => {
+  await startProductionServer();
+
+  const response = await fetch(`${getServerUrl()}/ready`);
+
+  expect(response.status).toBe(200);
+});
+
+test('the server has no control routes', async () => {
+  await startProductionServer();
+
+  const response = await fetch(`${getServerUrl()}/dev/emails`);
+
+  expect(response.status).toBe(404);
+});
 
 test('the server names each missing or invalid setting', async () => {
   const environment = await createEnvironment(storage.databaseUrl);
