@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { showToast } from './toasts';
 
 /** Opens the phone's own maps app. */
-export function openDirections({ latitude, longitude }: Coordinates): void {
+export function openMapsApp({ latitude, longitude }: Coordinates): void {
   const point = `${latitude},${longitude}`;
   const url = Platform.select({
     ios: `maps://?daddr=${point}`,

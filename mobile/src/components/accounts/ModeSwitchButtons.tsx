@@ -6,7 +6,7 @@ import { setTargetMode } from '../../stores/modeTransitionStore';
 import { useActiveMode, type AppMode } from '../../stores/preferencesStore';
 import { PillButton } from '../common/PillButton';
 
-function switchMode(mode: AppMode): void {
+function enterMode(mode: AppMode): void {
   playSelectionHaptic();
   setTargetMode(mode);
 }
@@ -28,7 +28,7 @@ export function ModeSwitchButtons({ user }: { user: User }): ReactElement {
             variant={index === 0 ? 'primary' : 'tint'}
             icon="swap-horizontal"
             label={`Switch to ${mode} mode`}
-            onPress={() => switchMode(mode)}
+            onPress={() => enterMode(mode)}
           />
         ))}
     </View>

@@ -77,7 +77,7 @@ export function AvailabilityEditor({
     closeDaySheet();
   }
 
-  function handleDayPress(day: CalendarDay): void {
+  function selectDay(day: CalendarDay): void {
     if (isOnline && selection.mode === 'range') {
       setSelection({ mode: 'range', range: selectNight(selectedRange, day.date) });
     } else if (isDayOccupied(day)) {
@@ -112,7 +112,7 @@ export function AvailabilityEditor({
         minDate={today}
         maxDate={getLatestStartDate(today)}
         getDayDisplay={getDayDisplay}
-        onDayPress={(date) => calendar && handleDayPress(getCalendarDay(calendar, date))}
+        onDayPress={(date) => calendar && selectDay(getCalendarDay(calendar, date))}
       />
       {calendar ? (
         <>

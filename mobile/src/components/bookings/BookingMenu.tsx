@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Booking, BookingRole } from '@zaure/domain/bookings';
 import type { ReactElement } from 'react';
-import { openDirections } from '../../lib/directions';
+import { openMapsApp } from '../../lib/directions';
 import { Menu, MenuRow } from '../common/Menu';
 import { CancellationRow } from './CancellationRow';
 
@@ -27,7 +27,7 @@ export function BookingMenu({
         <MenuRow
           icon="navigate-outline"
           title="Directions"
-          onPress={() => openDirections(exactCoordinates)}
+          onPress={() => openMapsApp(exactCoordinates)}
         />
       )}
       {isPaid && (

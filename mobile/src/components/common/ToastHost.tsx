@@ -26,7 +26,7 @@ function ToastCard({ icon, color, message }: ToastCardProps): ReactElement {
   );
 }
 
-const TOAST_CONFIG: ToastConfig = {
+const TOAST_RENDERERS: ToastConfig = {
   success: ({ text1 }) => <ToastCard icon="checkmark-circle" color="success" message={text1} />,
   info: ({ text1 }) => <ToastCard icon="information-circle" color="brand" message={text1} />,
   error: ({ text1 }) => <ToastCard icon="alert-circle" color="danger" message={text1} />,
@@ -36,5 +36,5 @@ const TOAST_CONFIG: ToastConfig = {
 const HEADER_OFFSET = 64;
 
 export function ToastHost(): ReactElement {
-  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + HEADER_OFFSET} />;
+  return <Toast config={TOAST_RENDERERS} topOffset={useSafeAreaInsets().top + HEADER_OFFSET} />;
 }

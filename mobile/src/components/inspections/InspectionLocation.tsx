@@ -1,7 +1,7 @@
 import type { Inspection } from '@zaure/domain/inspections';
 import { formatLocation } from '@zaure/domain/locations';
 import type { ReactElement } from 'react';
-import { openDirections } from '../../lib/directions';
+import { openMapsApp } from '../../lib/directions';
 import { CopyButton } from '../common/CopyButton';
 import { ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';
@@ -25,7 +25,7 @@ export function InspectionLocation({
         <TextButton
           icon="navigate-outline"
           label="Directions"
-          onPress={() => openDirections(exactCoordinates)}
+          onPress={() => openMapsApp(exactCoordinates)}
           className="-my-2"
         />
       }>

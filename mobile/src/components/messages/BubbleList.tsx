@@ -42,7 +42,7 @@ export function BubbleList({
     if (newestOwnKey) listRef.current?.scrollToOffset({ offset: 0, animated: isAnimated });
   }, [newestOwnKey, isAnimated]);
 
-  function renderMessage({ item, index }: ListRenderItemInfo<ChatMessage>): ReactElement {
+  function renderBubble({ item, index }: ListRenderItemInfo<ChatMessage>): ReactElement {
     return (
       <View>
         {isFirstOfDay(item, messages[index + 1]) && (
@@ -75,7 +75,7 @@ export function BubbleList({
         inverted
         aria-label="Messages"
         data={messages}
-        renderItem={renderMessage}
+        renderItem={renderBubble}
         ListFooterComponent={header}
         onEndReached={onOldestReached}
         initialNumToRender={16}

@@ -22,7 +22,7 @@ interface PreviewProps {
   isUnread: boolean;
 }
 
-function formatMessageTime(sentAt: string): string {
+function formatLastMessageTime(sentAt: string): string {
   return getLagosDate(sentAt) === getToday() ? formatTimeOfDay(sentAt) : formatRelativeDay(sentAt);
 }
 
@@ -104,7 +104,7 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
           </AppText>
           {message && (
             <AppText variant="caption" color={isUnread ? 'brand' : 'textMuted'}>
-              {formatMessageTime(message.sentAt)}
+              {formatLastMessageTime(message.sentAt)}
             </AppText>
           )}
         </View>
