@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { getChromiumPath } from './tests/e2e/support/chromium';
+import { CHROMIUM_ARGUMENTS, getChromiumPath } from './tests/e2e/support/chromium';
 
 export default defineConfig({
   testDir: 'tests/e2e',
@@ -14,12 +14,10 @@ export default defineConfig({
     hasTouch: true,
     // Far from Lagos, so that a date taken from the phone's time zone fails a test.
     timezoneId: 'America/Chicago',
+    // A test that depends on transitions overrides this.
+    reducedMotion: 'reduce',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath: getChromiumPath(),
-      // Software WebGL for the map. Compositing on it would be slower than on the CPU.
-      args: ['--use-angle=swiftshader', '--enable-unsafe-swiftshader', '--disable-gpu-compositing'],
-    },
+    launchOptions: { executablePath: getChromiumPath(), args: CHROMIUM_ARGUMENTS },
   },
 });

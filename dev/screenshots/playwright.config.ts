@@ -7,5 +7,9 @@ export default defineConfig({
   testMatch: '*.screenshots.ts',
   globalSetup: './globalSetup.ts',
   timeout: 300_000,
-  use: { ...endToEndConfig.use, deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1) },
+  use: {
+    ...endToEndConfig.use,
+    reducedMotion: 'no-preference',
+    deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1),
+  },
 });

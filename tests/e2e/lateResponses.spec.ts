@@ -4,6 +4,8 @@ import { fillField, getVisibleText, openApp, pressButton } from './support/app';
 import { confirmAndSubmit } from './support/editor';
 import { test } from './support/fixtures';
 
+test.use({ reducedMotion: 'no-preference' });
+
 /** Closes the top screen while the next request that matches urlPattern is pending. */
 function goBackDuringRequest(page: Page, urlPattern: RegExp) {
   return page.route(

@@ -6,6 +6,8 @@ import { completeEditorSteps, confirmAndSubmit } from './support/editor';
 import { test } from './support/fixtures';
 import { submitSearchText } from './support/search';
 
+test.use({ reducedMotion: 'no-preference' });
+
 async function listApartment(page: Page) {
   await openApp(page, { user: await signUpOwner(), mode: 'owner' });
   await pressButton(page, 'List your place');

@@ -4,6 +4,8 @@ import { test } from './support/fixtures';
 
 // A role query omits the elements that are hidden from screen readers.
 
+test.use({ reducedMotion: 'no-preference' });
+
 test.beforeEach(async ({ page }) => {
   await openApp(page, { path: 'search' });
   await pressButton(page, 'Filters');
