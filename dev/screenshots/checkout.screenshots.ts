@@ -6,8 +6,7 @@ import { getSuccessBody, signedOutClient } from '../../tests/support/apiClient';
 import { blockDates } from '../../tests/support/availability';
 import { runJobs, setClock } from '../../tests/support/control';
 import { verifyListing } from '../../tests/support/listings';
-import { setPaymentOutcome } from '../../tests/support/payments';
-import { getPendingPayment } from '../../tests/support/pendingPayment';
+import { getPendingPayment, setPaymentOutcome } from '../../tests/support/payments';
 import { captureScreen, scenario } from './capture';
 import { FREE_RANGE, getShowcaseListing } from './showcaseListings';
 

@@ -1,6 +1,13 @@
+import type { Page } from '@playwright/test';
 import { getButton, openApp } from '../../tests/e2e/support/app';
-import { corruptRentalRequests } from '../../tests/e2e/support/rentalRequests';
 import { captureScreen, scenario } from './capture';
+
+/** Responds with a rental request that has no tenant, which makes its screen throw while rendering. */
+function corruptRentalRequests(page: Page) {
+  return page.route('**/api/v1/rental-requests/*', (route) =>
+    route.fulfill({ headers: { 'access-control-allow-origin': '*' }, json: { tenant: null } })
+  );
+}
 
 scenario('crash', async ({ page }) => {
   await corruptRentalRequests(page);

@@ -7,8 +7,8 @@ import {
   pressButton,
   restartApp,
 } from '../../tests/e2e/support/app';
+import { chooseLocation } from '../../tests/e2e/support/locations';
 import { restartOffline } from '../../tests/e2e/support/offline';
-import { chooseLocation } from '../../tests/e2e/support/rentalRequests';
 import { submitSearchText } from '../../tests/e2e/support/search';
 import { signInSeedUser, signUpOwner, signUpTenant } from '../../tests/support/accounts';
 import { closeRentalRequest, createRentalRequest } from '../../tests/support/rentalRequests';

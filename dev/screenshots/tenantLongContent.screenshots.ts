@@ -16,8 +16,7 @@ import {
 } from '../../tests/support/bookings';
 import { runJobs, setClock } from '../../tests/support/control';
 import { createAcceptedInspection } from '../../tests/support/inspections';
-import { setPaymentOutcome } from '../../tests/support/payments';
-import { getPendingPayment } from '../../tests/support/pendingPayment';
+import { getPendingPayment, setPaymentOutcome } from '../../tests/support/payments';
 import { createRentalRequest, createRentalResponse } from '../../tests/support/rentalRequests';
 import { captureScreen, scenario, scrollToElement } from './capture';
 import { LONG_LISTING_INPUT, LONG_NAME } from './longContent';

@@ -5,7 +5,7 @@ import { createVerifiedListing } from '../support/listings';
 import { fillField, getButton, getVisibleText, openApp, pressButton } from './support/app';
 import { test } from './support/fixtures';
 
-test("an owner imports another site's calendar and sees its latest nights", async ({ page }) => {
+test('the calendar shows the latest nights of an imported feed', async ({ page }) => {
   const { id, owner } = await createVerifiedListing();
   const feedServer = await startFeedServer(formatCalendar(formatStay('20270210', '20270213')));
   await openApp(page, { user: owner, mode: 'owner', path: `owner/listings/${id}/calendar` });

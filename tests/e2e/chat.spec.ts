@@ -8,7 +8,7 @@ import {
   sendMessage,
   sendMessages,
 } from '../support/messages';
-import { getButton, openApp, openTab, pressButton } from './support/app';
+import { openApp, openTab, pressButton } from './support/app';
 import { getChatText, openChat, scrollToOldestMessage, submitMessage } from './support/chat';
 import { test } from './support/fixtures';
 import { restartOffline } from './support/offline';
@@ -47,7 +47,7 @@ test('shows emoji, Yoruba tone marks and markup as typed', async ({ page }) => {
   await expect(getChatText(page, 'Ẹ káàárọ̀ 🙏🏾 <b>2 &amp; 3</b> <img src=x>')).toBeVisible();
 });
 
-test('pages upward to the safety note that opens the conversation', async ({ page }) => {
+test('loads older pages up to the start of the conversation', async ({ page }) => {
   const conversation = await createConversation();
   await sendMessages(conversation.owner, conversation, createNumberedBodies(110));
   await openChat(page, conversation);
@@ -68,7 +68,7 @@ test('an opened chat stays readable after an offline restart', async ({ page }) 
 
   await restartOffline(page, ['conversations', 'messages']);
   await openTab(page, 'Inbox');
-  await getButton(page, /Safe trip/).click();
+  await pressButton(page, /Safe trip/);
 
   await expect(getChatText(page, 'The gate code is 4821.')).toBeVisible();
 });

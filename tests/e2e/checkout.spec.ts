@@ -2,9 +2,8 @@ import { expect } from '@playwright/test';
 import { signUpTenant } from '../support/accounts';
 import { createConfirmedBooking } from '../support/bookings';
 import { createVerifiedListing } from '../support/listings';
-import { setPaymentOutcome } from '../support/payments';
-import { getPendingPayment } from '../support/pendingPayment';
-import { getVisibleText, openApp, pressButton, restartApp } from './support/app';
+import { getPendingPayment, setPaymentOutcome } from '../support/payments';
+import { getButton, getVisibleText, openApp, pressButton, restartApp } from './support/app';
 import { openCheckout, submitCard } from './support/checkout';
 import { test } from './support/fixtures';
 
@@ -16,7 +15,7 @@ test('acceptance check 4: three nights at ₦20,000 total ₦63,000', async ({ p
   await pressButton(page, '15 February 2027');
   await pressButton(page, 'Book');
 
-  await expect(page.getByRole('button', { name: 'Pay ₦63,000' })).toBeVisible();
+  await expect(getButton(page, 'Pay ₦63,000')).toBeVisible();
   await expect(getVisibleText(page, /^₦20,000 × 3 nights\s*₦60,000$/)).toBeVisible();
   await expect(getVisibleText(page, /^Service fee \(5%\)\s*₦3,000$/)).toBeVisible();
   await expect(getVisibleText(page, /^Total\s*₦63,000$/)).toBeVisible();
@@ -34,7 +33,7 @@ test('acceptance check 5: the second tenant to pay for the same dates is refused
 
   await pressButton(page, 'Pay ₦63,000');
 
-  await expect(page.getByRole('button', { name: 'Choose other dates' })).toBeVisible();
+  await expect(getButton(page, 'Choose other dates')).toBeVisible();
   await expect(page.getByRole('alert')).toContainText('Those dates were just taken.');
 });
 
@@ -47,7 +46,7 @@ test('explains that payments are unavailable without a provider', async ({ page,
   await expect(page.getByRole('alert')).toContainText(
     'We cannot take payments right now. You have not been charged.'
   );
-  await expect(page.getByRole('button', { name: 'Pay ₦63,000' })).toBeEnabled();
+  await expect(getButton(page, 'Pay ₦63,000')).toBeEnabled();
 });
 
 test('confirms the booking with a second card after the first is refused', async ({ page }) => {

@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { signUpOwner } from '../support/accounts';
 import { createDraftListing, createVerifiedListing, reloadListing } from '../support/listings';
 import {
@@ -12,16 +12,12 @@ import {
 import {
   completeEditorSteps,
   confirmAndSubmit,
+  openEditorStep,
   pickPhotos,
   UPLOAD_URL_PATTERN,
 } from './support/editor';
 import { test } from './support/fixtures';
 import { grantPosition } from './support/search';
-
-async function openEditorStep(page: Page, listing, stepName: RegExp) {
-  await openApp(page, { user: listing.owner, mode: 'owner', path: `owner/listings/${listing.id}` });
-  await pressButton(page, stepName);
-}
 
 test('acceptance check 2: submitting a listing with 2 photos asks for 3', async ({ page }) => {
   const owner = await signUpOwner();

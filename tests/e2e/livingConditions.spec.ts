@@ -3,15 +3,15 @@ import { createCompletedBooking } from '../support/bookings';
 import { createVerifiedListing } from '../support/listings';
 import { createPowerReports, STATED_CONDITIONS } from '../support/livingConditions';
 import { getButton, getVisibleText, openApp, pressButton, restartApp } from './support/app';
+import { openEditorStep } from './support/editor';
 import { test } from './support/fixtures';
 import { pressAnswer } from './support/livingConditions';
 import { submitSearchText } from './support/search';
 
-test('an owner states the power and withdraws another answer', async ({ page }) => {
+test('the listing shows the living conditions that its owner saves', async ({ page }) => {
   const listing = await createVerifiedListing({ waterSource: 'tanker' });
-  await openApp(page, { user: listing.owner, mode: 'owner', path: `owner/listings/${listing.id}` });
+  await openEditorStep(page, listing, /^Details/);
 
-  await pressButton(page, /^Details/);
   await pressButton(page, /^Power, water and flooding/);
   await pressAnswer(page, 'Hours of grid power', '18 hours');
   await pressAnswer(page, 'Backup power', 'Inverter');

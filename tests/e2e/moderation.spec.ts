@@ -49,7 +49,7 @@ test('blocking replaces the composer with a notice', async ({ page }) => {
   await expect(getButton(page, 'Send')).toBeHidden();
 });
 
-test('a user unblocks someone from Profile', async ({ page }) => {
+test('a user unblocks another user from Profile', async ({ page }) => {
   const { tenant, owner } = await createConversation();
   await blockUser(tenant, owner);
   await openApp(page, { user: tenant });

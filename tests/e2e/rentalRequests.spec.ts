@@ -8,8 +8,8 @@ import {
 } from '../support/rentalRequests';
 import { fillField, getButton, getVisibleText, openApp, pressButton } from './support/app';
 import { test } from './support/fixtures';
+import { chooseLocation } from './support/locations';
 import { restartOffline } from './support/offline';
-import { chooseLocation } from './support/rentalRequests';
 import { submitSearchText } from './support/search';
 
 test('acceptance check 8: an owner sees the name, budget, LGA and location of a request', async ({
@@ -38,7 +38,7 @@ test('acceptance check 8: an owner sees the name, budget, LGA and location of a 
   await ownerPage.close();
 });
 
-test('an owner responds with a listing and continues in the chat', async ({ page }) => {
+test("an owner's response with a listing starts a conversation", async ({ page }) => {
   const { owner } = await createVerifiedListing({
     title: 'Garden flat',
     locationId: LEKKI_LOCATION_ID,

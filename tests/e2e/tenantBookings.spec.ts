@@ -31,9 +31,7 @@ test('refunds the amount that the cancel sheet shows', async ({ page }) => {
   expect(await getRefundedKobo(booking.payment)).toBe(31_500_00);
 });
 
-test('shows the address of a booking that was never opened offline after a restart', async ({
-  page,
-}) => {
+test('shows the address of an unopened booking offline after a restart', async ({ page }) => {
   const listing = await createVerifiedListing({ title: 'Garden flat', address: '7 Palm Avenue' });
   const { tenant } = await createConfirmedBooking(listing);
   await openApp(page, { user: tenant });

@@ -81,7 +81,7 @@ describe('crash reports', () => {
     ['Cannot dial +234 (0) 803 123 4567', 'Cannot dial [number]'],
     ['GET /listings?latitude=6.45&query=Lekki failed', 'GET /listings?[query] failed'],
     ['periodCount must be positive, got -3', 'periodCount must be positive, got -3'],
-  ])('give the message %p as %p', async (message, expectedValue) => {
+  ])('send the message %p as %p', async (message, expectedValue) => {
     startReleaseReporting();
 
     Sentry.captureException(new Error(message));

@@ -3,7 +3,7 @@ import type { Session, SignInInput } from '@zaure/domain/accounts';
 import { randomUUID } from 'node:crypto';
 import {
   createApiClient,
-  getServerUrl,
+  getServerId,
   getSuccessBody,
   sendApiRequest,
   signedOutClient,
@@ -52,12 +52,12 @@ export async function signInSeedUser(loginName: LoginName) {
   return createTestUser(await getSuccessBody(signedOutClient.post('/auth/sign-in', input)), input);
 }
 
-let cachedAdmin: { serverUrl: string; user: Promise<TestUser> } | undefined;
+let cachedAdmin: { serverId: number; user: Promise<TestUser> } | undefined;
 
 /** Signs in once per server. */
 export function getAdmin() {
-  if (cachedAdmin?.serverUrl !== getServerUrl()) {
-    cachedAdmin = { serverUrl: getServerUrl(), user: signInSeedUser('admin') };
+  if (cachedAdmin?.serverId !== getServerId()) {
+    cachedAdmin = { serverId: getServerId(), user: signInSeedUser('admin') };
   }
   return cachedAdmin.user;
 }

@@ -2,14 +2,21 @@ import { API_BASE_PATH } from '@zaure/domain/http';
 import supertest, { type Agent, type Response, type Test } from 'supertest';
 
 let serverUrl: string;
+let serverId = 0;
 
 /** Points every fixture at a server. Each test runner calls it from its setup. */
 export function setServerUrl(url: string) {
   serverUrl = url;
+  serverId += 1;
 }
 
 export function getServerUrl() {
   return serverUrl;
+}
+
+/** Differs for each server. A URL does not, because a port can be assigned again. */
+export function getServerId() {
+  return serverId;
 }
 
 type BuildRequest = (agent: Agent) => Test;

@@ -20,8 +20,8 @@ export async function createInspection({ listing, tenant, ...slot } = {}) {
   return { ...inspection, tenant, owner: listing.owner };
 }
 
-/** Answers for inspection.startsAt, as a user does who has that time on screen. */
-export function answerInspection(user: TestUser, inspection, action: 'accept' | 'decline') {
+/** Sends inspection.startsAt as expectedStartsAt, as the app does. */
+export function respondToInspection(user: TestUser, inspection, action: 'accept' | 'decline') {
   return user.post(`/inspections/${inspection.id}/${action}`, {
     expectedStartsAt: inspection.startsAt,
   });
@@ -43,7 +43,7 @@ export function cancelInspection(user: TestUser, inspection) {
 export async function createAcceptedInspection(options = {}) {
   const { tenant, owner, ...inspection } = await createInspection(options);
   return {
-    ...(await getSuccessBody(answerInspection(owner, inspection, 'accept'))),
+    ...(await getSuccessBody(respondToInspection(owner, inspection, 'accept'))),
     tenant,
     owner,
   };

@@ -1,3 +1,4 @@
+import type { TestUser } from './accounts';
 import { getSuccessBody } from './apiClient';
 import { getControl, postControl } from './control';
 
@@ -22,4 +23,10 @@ export function setRefundOutcome(payment, outcome) {
 export async function getRefundedKobo(payment) {
   const { refundedKobo } = await getControl(`/payments/${payment.providerRef}`);
   return refundedKobo;
+}
+
+/** The pending payment that `tenant` started in the app. */
+export async function getPendingPayment(tenant: TestUser) {
+  const { items } = await getSuccessBody(tenant.get('/bookings', { limit: 50 }));
+  return items.find(({ payment }) => payment?.status === 'pending').payment;
 }

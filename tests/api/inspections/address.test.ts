@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { signUpTenant } from '../../support/accounts';
 import { getSuccessBody } from '../../support/apiClient';
 import {
-  answerInspection,
+  respondToInspection,
   cancelInspection,
   createAcceptedInspection,
   createInspection,
@@ -25,7 +25,7 @@ test('omits the address from a proposal', async () => {
 test('includes the exact location in an accepted inspection', async () => {
   const inspection = await createInspection();
 
-  await answerInspection(inspection.owner, inspection, 'accept');
+  await respondToInspection(inspection.owner, inspection, 'accept');
 
   expect(await reloadInspection(inspection)).toMatchObject({
     address: '14 Unity Close',

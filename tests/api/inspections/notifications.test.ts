@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { runJobs, runJobsAt } from '../../support/control';
 import {
-  answerInspection,
+  respondToInspection,
   cancelInspection,
   createAcceptedInspection,
   createInspection,
@@ -64,7 +64,7 @@ test('moves the conversation to the top of the inbox', async () => {
   const { tenant, owner } = inspection;
   await sendMessage(tenant, await createConversation(undefined, tenant));
 
-  await answerInspection(owner, inspection, 'accept');
+  await respondToInspection(owner, inspection, 'accept');
 
   const { body } = await tenant.get('/conversations');
   expect(body.items[0]).toMatchObject({ id: inspection.conversationId, unreadCount: 1 });
@@ -74,7 +74,7 @@ test('publishes a change to the other party', async () => {
   const inspection = await createInspection();
   const event = waitForEvent(await connectSocket(inspection.tenant), 'inspection:changed');
 
-  await answerInspection(inspection.owner, inspection, 'accept');
+  await respondToInspection(inspection.owner, inspection, 'accept');
 
   expect(await event).toEqual({ listingId: inspection.listing.id });
 });
@@ -128,7 +128,7 @@ test('reminds again for a new time that is agreed after the reminder', async () 
   const inspection = await createAcceptedInspection();
   await runJobsAt('2027-02-03T07:00:00Z');
   const { body: counterOffer } = await rescheduleInspection(inspection.owner, inspection);
-  await answerInspection(inspection.tenant, counterOffer, 'accept');
+  await respondToInspection(inspection.tenant, counterOffer, 'accept');
 
   await runJobsAt('2027-02-04T13:00:00Z');
 

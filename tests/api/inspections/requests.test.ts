@@ -3,7 +3,7 @@ import { signUpTenant } from '../../support/accounts';
 import { createApartmentListing } from '../../support/bookings';
 import { setClock } from '../../support/control';
 import {
-  answerInspection,
+  respondToInspection,
   createAcceptedInspection,
   createInspection,
   requestInspection,
@@ -112,7 +112,7 @@ test('allows another tenant to request the same time', async () => {
 
 test('allows a new request after a decline', async () => {
   const inspection = await createInspection();
-  await answerInspection(inspection.owner, inspection, 'decline');
+  await respondToInspection(inspection.owner, inspection, 'decline');
 
   const response = await requestInspection(inspection.tenant, inspection.listing, { hour: 15 });
 

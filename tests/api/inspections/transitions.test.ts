@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { createApartmentListing } from '../../support/bookings';
 import { setClock } from '../../support/control';
 import {
-  answerInspection,
+  respondToInspection,
   cancelInspection,
   createAcceptedInspection,
   createInspection,
@@ -15,7 +15,7 @@ import { blockUser } from '../../support/moderation';
 test('allows the owner to accept', async () => {
   const inspection = await createInspection();
 
-  const { body } = await answerInspection(inspection.owner, inspection, 'accept');
+  const { body } = await respondToInspection(inspection.owner, inspection, 'accept');
 
   expect(body.status).toBe('accepted');
 });
@@ -23,7 +23,7 @@ test('allows the owner to accept', async () => {
 test('allows the owner to decline', async () => {
   const inspection = await createInspection();
 
-  const { body } = await answerInspection(inspection.owner, inspection, 'decline');
+  const { body } = await respondToInspection(inspection.owner, inspection, 'decline');
 
   expect(body).toMatchObject({ status: 'declined', closedBy: 'owner' });
 });
@@ -32,7 +32,7 @@ test('allows the tenant to accept a counter-offer', async () => {
   const inspection = await createInspection();
   const { body: counterOffer } = await rescheduleInspection(inspection.owner, inspection);
 
-  const { body } = await answerInspection(inspection.tenant, counterOffer, 'accept');
+  const { body } = await respondToInspection(inspection.tenant, counterOffer, 'accept');
 
   expect(body).toMatchObject({ status: 'accepted', startsAt: '2027-02-04T15:00:00.000Z' });
 });
@@ -41,7 +41,7 @@ test.each(['tenant', 'owner'])('refuses an acceptance by the proposing %s', asyn
   const inspection = await createInspection();
   const { body: proposal } = await rescheduleInspection(inspection[role], inspection);
 
-  const response = await answerInspection(inspection[role], proposal, 'accept');
+  const response = await respondToInspection(inspection[role], proposal, 'accept');
 
   expect(response).toMatchObject({ status: 409, body: { code: 'invalid_transition' } });
 });
@@ -50,7 +50,7 @@ test.each(['accept', 'decline'])('refuses to %s a time that has been replaced', 
   const inspection = await createInspection();
   await rescheduleInspection(inspection.tenant, inspection);
 
-  const response = await answerInspection(inspection.owner, inspection, action);
+  const response = await respondToInspection(inspection.owner, inspection, action);
 
   expect(response.status).toBe(409);
   expect(response.body.message).toBe(
@@ -62,7 +62,7 @@ test('leaves a new time unaccepted when it races an acceptance of the old one', 
   const inspection = await createInspection();
 
   await Promise.all([
-    answerInspection(inspection.owner, inspection, 'accept'),
+    respondToInspection(inspection.owner, inspection, 'accept'),
     rescheduleInspection(inspection.tenant, inspection),
   ]);
 
@@ -75,7 +75,11 @@ test('leaves a new time unaccepted when it races an acceptance of the old one', 
 test.each([undefined, '', 'tomorrow'])('rejects expectedStartsAt %j', async (startsAt) => {
   const inspection = await createInspection();
 
-  const response = await answerInspection(inspection.owner, { ...inspection, startsAt }, 'accept');
+  const response = await respondToInspection(
+    inspection.owner,
+    { ...inspection, startsAt },
+    'accept'
+  );
 
   expect(response.status).toBe(400);
 });
@@ -84,7 +88,7 @@ test('refuses to accept a proposal whose time has passed', async () => {
   const inspection = await createInspection();
   await setClock('2027-02-03T09:00:00Z');
 
-  const response = await answerInspection(inspection.owner, inspection, 'accept');
+  const response = await respondToInspection(inspection.owner, inspection, 'accept');
 
   expect(response.status).toBe(409);
   expect(response.body.message).toBe('The time of this inspection has passed.');
@@ -94,7 +98,7 @@ test('refuses to accept for a listing that is no longer listed', async () => {
   const inspection = await createInspection();
   await pauseListing({ ...inspection.listing, owner: inspection.owner });
 
-  const response = await answerInspection(inspection.owner, inspection, 'accept');
+  const response = await respondToInspection(inspection.owner, inspection, 'accept');
 
   expect(response).toMatchObject({ status: 409, body: { code: 'listing_unavailable' } });
 });
@@ -138,7 +142,7 @@ test('refuses to accept a cancelled inspection', async () => {
   const inspection = await createInspection();
   await cancelInspection(inspection.tenant, inspection);
 
-  const response = await answerInspection(inspection.owner, inspection, 'accept');
+  const response = await respondToInspection(inspection.owner, inspection, 'accept');
 
   expect(response.status).toBe(409);
   expect(response.body.message).toBe('This inspection was cancelled.');

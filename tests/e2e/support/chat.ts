@@ -6,7 +6,7 @@ import { fillField, openApp, pressButton } from './app';
 export type SendOutcome =
   'deliver' | 'dropMessage' | 'dropAcknowledgement' | 'halfOpen' | ErrorBody;
 
-// A Socket.IO event is 42<acknowledgement id>[name, payload], and its answer is 43<id>[response].
+// A Socket.IO event is 42<id>[name, payload], and its acknowledgement is 43<id>[response].
 const SEND_FRAME_PATTERN = /^42(\d+)\["message:send"/;
 
 /**
@@ -38,7 +38,7 @@ export async function openChat(page: Page, conversation, user = conversation.ten
   await getMessageList(page).waitFor();
 }
 
-export function getMessageList(page: Page) {
+function getMessageList(page: Page) {
   return page.getByLabel('Messages', { exact: true });
 }
 

@@ -1,18 +1,20 @@
 import type { Page } from '@playwright/test';
 import path from 'node:path';
-import { fillField, getButton, pressButton } from './app';
+import { fillField, getButton, openApp, pressButton } from './app';
+import { chooseLocation } from './locations';
 
 export const UPLOAD_URL_PATTERN = /\/photos\?clientId=/;
 
 const IMAGE_DIRECTORY = path.join(import.meta.dirname, '../../../dev/seed/images');
 
+export async function openEditorStep(page: Page, listing, stepName: RegExp) {
+  await openApp(page, { user: listing.owner, mode: 'owner', path: `owner/listings/${listing.id}` });
+  await pressButton(page, stepName);
+}
+
 export async function chooseArea(page: Page, name: string) {
   await pressButton(page, /^Area or LGA/);
-  await fillField(page, 'Search for an area', name);
-  await page
-    .getByRole('button', { name: new RegExp(`^${name}`) })
-    .first()
-    .click();
+  await chooseLocation(page, name);
 }
 
 /** Each name is a sample image's file name without its extension. */
@@ -24,7 +26,7 @@ export async function pickPhotos(page: Page, imageNames: string[]) {
   await fileChooser.setFiles(imageNames.map((name) => path.join(IMAGE_DIRECTORY, `${name}.jpg`)));
 }
 
-/** Goes from the editor's first step to its review, for a place in Ikeja. */
+/** Goes from the editor's first step to its review, for a listing in Ikeja. */
 export async function completeEditorSteps(page: Page, { typeLabel, title, imageNames, priceText }) {
   await page.getByRole('radio', { name: typeLabel }).click();
   await pressButton(page, 'Next');

@@ -13,12 +13,7 @@ import {
   renderApp,
   setNetworkConnected,
 } from '../support/app';
-
-async function submitCredentials({ identifier, password }) {
-  await fillField('Email or phone number', identifier);
-  await fillField('Password', password);
-  await pressButton('Sign in');
-}
+import { submitCredentials } from '../support/signIn';
 
 async function openProfile(user) {
   await renderApp({ user });
@@ -82,7 +77,7 @@ describe('sign-in', () => {
     expect(await screen.findByText('No notifications yet')).toBeOnTheScreen();
   });
 
-  test('drops the action of a cancelled sign-in', async () => {
+  test('discards the action of a cancelled sign-in', async () => {
     await renderApp();
     await pressButton('Notifications');
     await pressButton('Close');

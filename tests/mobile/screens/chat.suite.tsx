@@ -40,8 +40,6 @@ async function returnToInbox() {
   await pressControl('tab', /Inbox/);
 }
 
-afterEach(() => focusManager.setFocused(undefined));
-
 describe('the composer', () => {
   test('re-renders no bubble while the user types', async () => {
     const conversation = await createConversation();
@@ -67,7 +65,7 @@ describe('the composer', () => {
     );
   });
 
-  test('shrinks to one line after a draft of several is sent', async () => {
+  test('shrinks to one line after a multiline draft is sent', async () => {
     await renderChat();
 
     await submitMessage('Please send it to:\n12 Herbert Macaulay Way\nYaba');
@@ -76,7 +74,7 @@ describe('the composer', () => {
     expect(screen.getByLabelText('Message')).toHaveStyle({ height: 61.2 });
   });
 
-  test('does not send white space', async () => {
+  test('does not send whitespace', async () => {
     await renderChat();
 
     await fillField('Message', ' \n ');
@@ -84,7 +82,7 @@ describe('the composer', () => {
     expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
   });
 
-  test('says by how much a message is too long', async () => {
+  test('shows the excess character count of a long message', async () => {
     await renderChat();
 
     await fillField('Message', 'a'.repeat(2_012));

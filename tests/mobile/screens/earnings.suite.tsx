@@ -1,5 +1,4 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { createConfirmedBooking } from '../../support/bookings';
 import { setClock } from '../../support/control';
@@ -7,6 +6,7 @@ import { createPayout } from '../../support/earnings';
 import { createDraftListing, createVerifiedListing } from '../../support/listings';
 import { getReceivedKobo, setTransferOutcome } from '../../support/payouts';
 import { fillField, pressButton, pressControl, renderApp } from '../support/app';
+import { waitForSharedFile } from '../support/sharedFiles';
 
 describe('Earnings', () => {
   test('lists the payouts of the month whose bar is tapped', async () => {
@@ -86,13 +86,6 @@ test('groups the payments history by month', async () => {
 
 describe('file sharing', () => {
   let booking;
-
-  async function waitForSharedFile() {
-    await waitFor(() => expect(shareAsync).toHaveBeenCalled());
-    const [uri, { mimeType }] = jest.mocked(shareAsync).mock.lastCall;
-    const file = new File(uri);
-    return { name: file.name, mimeType, text: await file.text() };
-  }
 
   beforeEach(async () => {
     booking = await createConfirmedBooking(await createVerifiedListing());

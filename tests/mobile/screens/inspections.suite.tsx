@@ -19,7 +19,7 @@ test('requests an inspection from a conversation', async () => {
   expect(await screen.findByText('You get the address once Tunde accepts.')).toBeOnTheScreen();
 });
 
-test('drops a chosen time that is too soon on the newly chosen day', async () => {
+test('clears a selected time that is too soon on the newly selected date', async () => {
   await openRequestSheet();
   await pressControl('radio', '10:00 am');
 

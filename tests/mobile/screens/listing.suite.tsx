@@ -4,25 +4,22 @@ import { getServerUrl } from '../../support/apiClient';
 import { blockDates } from '../../support/availability';
 import { createPendingListing, createVerifiedListing } from '../../support/listings';
 import { pressButton, renderApp } from '../support/app';
+import { openListing } from '../support/listings';
 
 const TOUR_URL = 'https://tours.example.com/flat?floor=2';
 
-async function openListing(overrides = {}, query = '') {
-  const listing = await createVerifiedListing(overrides);
-  await renderApp({ path: `listings/${listing.id}${query}` });
-  await screen.findByText('Availability');
-  return listing;
-}
-
 async function openTour() {
-  await openListing({ tourUrl: TOUR_URL });
+  await openListing(await createVerifiedListing({ tourUrl: TOUR_URL }));
   await pressButton('Virtual tour');
   return screen.findByTestId('web-view');
 }
 
 describe('calendar', () => {
-  test('tells the tenant when a chosen date is taken', async () => {
-    const listing = await openListing({}, '?startDate=2027-02-12&endDate=2027-02-15');
+  test('shows an error when a selected date becomes unavailable', async () => {
+    const listing = await openListing(
+      await createVerifiedListing(),
+      '?startDate=2027-02-12&endDate=2027-02-15'
+    );
 
     await blockDates(listing, ['2027-02-13']);
 
@@ -30,7 +27,8 @@ describe('calendar', () => {
   });
 
   test('accepts the first unavailable date as a check-out', async () => {
-    await blockDates(await openListing(), ['2027-02-14']);
+    const listing = await openListing(await createVerifiedListing());
+    await blockDates(listing, ['2027-02-14']);
     await screen.findByRole('button', { name: '14 February 2027, unavailable' });
 
     await pressButton('12 February 2027');
@@ -40,15 +38,15 @@ describe('calendar', () => {
   });
 
   test('ignores malformed dates in a link', async () => {
-    await openListing({}, '?startDate=2027-02-30&endDate=soon');
+    await openListing(await createVerifiedListing(), '?startDate=2027-02-30&endDate=soon');
 
-    expect(screen.getByText('Choose the day you check in.')).toBeOnTheScreen();
+    expect(await screen.findByText('Choose the day you check in.')).toBeOnTheScreen();
   });
 });
 
 describe('photo viewer', () => {
   test('opens the full-size photos on the one that was pressed', async () => {
-    const { photos } = await openListing();
+    const { photos } = await openListing(await createVerifiedListing());
     await pressButton('Show all photos');
 
     await pressButton('Open photo 3 of 3');
@@ -61,7 +59,7 @@ describe('photo viewer', () => {
   });
 
   test('closes when the library requests it', async () => {
-    await openListing();
+    await openListing(await createVerifiedListing());
     await pressButton('Open photo 1 of 3');
 
     await act(async () => fireEvent(screen.getByTestId('image-viewing'), 'requestClose'));
@@ -97,9 +95,9 @@ describe('virtual tour', () => {
   });
 });
 
-test('shares the address of the listing’s public page', async () => {
+test('shares the URL of the listing’s public page', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
-  const listing = await openListing({ title: 'Garden short-let' });
+  const listing = await openListing(await createVerifiedListing({ title: 'Garden short-let' }));
 
   await pressButton('Share');
 
@@ -108,7 +106,7 @@ test('shares the address of the listing’s public page', async () => {
   });
 });
 
-test('says that an unverified listing is not listed', async () => {
+test('shows an unverified listing as not listed', async () => {
   const listing = await createPendingListing();
 
   await renderApp({ path: `listings/${listing.id}` });

@@ -1,27 +1,13 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { groupAmountText } from '@zaure/mobile/src/lib/amountText';
-import { Paths } from 'expo-file-system';
-import { BackHandler, Linking } from 'react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import {
-  addPhotos,
   createDraftListing,
   createPendingListing,
   createVerifiedListing,
   rejectListing,
-  reloadListing,
 } from '../../support/listings';
 import { fillField, pressButton, renderApp, setNetworkConnected } from '../support/app';
-import { pickPhotos, resizeImage } from '../support/photoPicker';
-
-async function openEditor(listing, stepName?: RegExp) {
-  await renderApp({ user: listing.owner, mode: 'owner', path: `owner/listings/${listing.id}` });
-  if (stepName) await pressButton(stepName);
-  return listing;
-}
-
-function expectSavedFields(listing, expectedFields) {
-  return waitFor(async () => expect(await reloadListing(listing)).toMatchObject(expectedFields));
-}
+import { expectSavedFields, openEditor } from '../support/editor';
 
 test('starts a new listing from a copy of another', async () => {
   const { owner } = await createVerifiedListing({ address: '3 Bourdillon Road' });
@@ -53,7 +39,7 @@ describe('saving', () => {
     await expectSavedFields(listing, { title: 'Garden flat', tourUrl: null });
   });
 
-  test('says why saving is disabled while offline', async () => {
+  test('explains why saving is disabled while offline', async () => {
     await openEditor(await createDraftListing(), /^Details/);
 
     await setNetworkConnected(false);
@@ -93,7 +79,7 @@ describe('review', () => {
     expect(await screen.findByText('Tap any section to change it.')).toBeOnTheScreen();
   });
 
-  test('leads from Submit to a missing field', async () => {
+  test('navigates from Submit to a missing field', async () => {
     await openEditor(await createDraftListing({ priceKobo: null }));
 
     await pressButton('Submit');
@@ -129,7 +115,7 @@ describe('a verified listing', () => {
     await expectSavedFields(listing, { title: 'Garden flat', status: 'verified' });
   });
 
-  test('takes a new price only after the warning is confirmed', async () => {
+  test('saves a new price only after the warning is confirmed', async () => {
     const listing = await openEditor(await createVerifiedListing(), /^Price and policy/);
     await fillField('Your price', '1.5m');
     await pressButton('Save changes');
@@ -139,111 +125,5 @@ describe('a verified listing', () => {
     await pressButton('Save and send for checking');
 
     await expectSavedFields(listing, { priceKobo: 1_500_000_00, status: 'pending' });
-  });
-});
-
-describe('photos', () => {
-  test('uploads picked photos after the owner leaves the step', async () => {
-    const listing = await openEditor(await createDraftListing(), /^Photos/);
-
-    await pickPhotos(['bedroom-01.jpg', 'kitchen-01.jpg']);
-    await pressButton('Done');
-
-    expect(await screen.findByText('2 photos')).toBeOnTheScreen();
-    expect((await reloadListing(listing)).photos).toHaveLength(2);
-  });
-
-  test('deletes the copy of a photo on the phone after its upload', async () => {
-    await openEditor(await createDraftListing(), /^Photos/);
-    const expectedFileCount = Paths.document.list().length;
-
-    await pickPhotos(['bedroom-01.jpg']);
-    await screen.findByText('Cover');
-
-    await waitFor(() => expect(Paths.document.list()).toHaveLength(expectedFileCount));
-  });
-
-  test('reduces the longer side to 2,000 px before uploading', async () => {
-    await openEditor(await createDraftListing(), /^Photos/);
-
-    await pickPhotos(['bedroom-01.jpg']);
-    await screen.findByText('Cover');
-
-    expect(resizeImage.mock.calls).toEqual([[{ height: 2000 }]]);
-  });
-
-  test('uploads the photo after a file that the server refuses', async () => {
-    await openEditor(await createDraftListing(), /^Photos/);
-
-    await pickPhotos(['credits.csv', 'bedroom-01.jpg']);
-
-    expect(await screen.findByText('Cover')).toBeOnTheScreen();
-    expect(screen.getByText('We cannot use this file')).toBeOnTheScreen();
-  });
-
-  test('leaves out picked photos beyond the thirtieth', async () => {
-    const listing = await createDraftListing();
-    await addPhotos(listing, 29);
-    await openEditor(listing, /^Photos/);
-
-    await pickPhotos(['bedroom-01.jpg', 'kitchen-01.jpg']);
-    await screen.findByText(/^30 of 30 photos/);
-
-    // A refetch can add the thirtieth photo before its upload has finished.
-    await waitFor(() => expect(screen.queryByLabelText('Cancel upload')).not.toBeOnTheScreen());
-  });
-
-  test('moves the chosen cover to the front', async () => {
-    const listing = await createDraftListing();
-    const [first, second, third] = await addPhotos(listing, 3);
-    await openEditor(listing, /^Photos/);
-
-    await pressButton('Move photo 3');
-    await pressButton('Make it the cover');
-
-    await expectSavedFields(listing, { photos: [third, first, second] });
-  });
-
-  test('deletes a photo after confirmation', async () => {
-    const listing = await createDraftListing();
-    const [, second] = await addPhotos(listing, 2);
-    await openEditor(listing, /^Photos/);
-
-    await pressButton('Delete photo 1');
-    await pressButton('Delete photo');
-
-    await expectSavedFields(listing, { photos: [second] });
-  });
-
-  test('links to the settings when photo access is denied', async () => {
-    await openEditor(await createDraftListing(), /^Photos/);
-    await pickPhotos([], { isAccessGranted: false });
-
-    await pressButton('Open Settings');
-
-    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
-  });
-});
-
-describe('the amount field', () => {
-  test.each([
-    ['1500000', '1,500,000'],
-    ['1,500,000', '1,500,000'],
-    ['25000.50', '25,000.50'],
-    ['1.5m', '1.5m'],
-    ['1,5m', '1,5m'],
-    ['500.000', '500.000'],
-  ])('shows the keystrokes %s as %s', (keystrokes, expectedText) => {
-    const text = [...keystrokes].reduce((typed, key) => groupAmountText(typed, typed + key), '');
-
-    expect(text).toBe(expectedText);
-  });
-
-  test('regroups after a digit is deleted', () => {
-    expect(groupAmountText('1,500,000', '1,500,00')).toBe('150,000');
-  });
-
-  test('keeps the comma of an ambiguous amount that is pasted over another', () => {
-    expect(groupAmountText('2,000', '1,5m')).toBe('1,5m');
   });
 });

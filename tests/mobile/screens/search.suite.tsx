@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import { createListingIn } from '../../support/search';
 import {
@@ -8,6 +8,7 @@ import {
   pressControl,
   renderApp,
 } from '../support/app';
+import { enterSearchText, submitSearchText } from '../support/search';
 
 const IKEJA_POSITION = { latitude: 6.5965, longitude: 3.342 };
 const LONDON_POSITION = { latitude: 51.507, longitude: -0.128 };
@@ -19,16 +20,6 @@ function setLocationPermission(status, statusAfterPrompt = status) {
   return jest
     .spyOn(Location, 'requestForegroundPermissionsAsync')
     .mockResolvedValue({ status: statusAfterPrompt, granted: statusAfterPrompt === 'granted' });
-}
-
-async function enterSearchText(text) {
-  await pressButton('Search by area, LGA or city');
-  await fillField('Area, LGA or city', text);
-}
-
-async function submitSearchText(text) {
-  await enterSearchText(text);
-  await act(async () => fireEvent(screen.getByLabelText('Area, LGA or city'), 'submitEditing'));
 }
 
 function listResultTitles() {
@@ -52,7 +43,7 @@ beforeEach(() => {
   jest.mocked(Location.getCurrentPositionAsync).mockResolvedValue({ coords: IKEJA_POSITION });
 });
 
-test('names the corrected area of a misspelt search', async () => {
+test('shows the corrected location of a misspelt search', async () => {
   await renderApp();
 
   await submitSearchText('Ikja');
@@ -171,7 +162,7 @@ test('restores "Near me" when the permission is granted in the system settings',
   expect(await screen.findByText('Near me')).toBeOnTheScreen();
 });
 
-test('says that a position is outside Nigeria instead of searching near it', async () => {
+test('reports a position outside Nigeria instead of searching near it', async () => {
   setLocationPermission('granted');
   jest.mocked(Location.getCurrentPositionAsync).mockResolvedValue({ coords: LONDON_POSITION });
   await renderApp();

@@ -25,7 +25,7 @@ async function openProblemAsAdmin() {
 }
 
 describe('help', () => {
-  test('leads from sign-in to the support email', async () => {
+  test('navigates from sign-in to the support email', async () => {
     await renderApp({ path: 'sign-in' });
 
     await pressButton('Get help');
@@ -90,7 +90,7 @@ describe('a ticket', () => {
 });
 
 describe('an admin', () => {
-  test('is told to decide a frozen payout before resolving its ticket', async () => {
+  test('cannot resolve a ticket whose payout is frozen', async () => {
     await openProblemAsAdmin();
 
     await pressButton('Resolve');
@@ -111,7 +111,7 @@ describe('an admin', () => {
   test.each([
     ['70k', 'Enter ₦63,000 or less.'],
     ['1,5k', 'Enter one amount in naira, like 500,000 or 1.5m.'],
-  ])('is told why a refund of "%s" is invalid', async (amountText, expectedMessage) => {
+  ])('gets a validation error for a refund of "%s"', async (amountText, expectedMessage) => {
     await openProblemAsAdmin();
     await pressButton('Refund');
 
@@ -136,7 +136,7 @@ describe('an admin', () => {
     expect(await getProfileStatus(user.session)).toBe(401);
   });
 
-  test('is shown a reset code that works', async () => {
+  test('issues a valid reset code', async () => {
     const user = await signUpTenant({ identifier: '08035550151' });
     await renderAdminApp(`admin/users/${user.id}`);
 

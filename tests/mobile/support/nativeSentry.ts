@@ -17,7 +17,7 @@ export const nativeSentry = {
   setContext: jest.fn(),
 };
 
-/** The events that were handed over for sending. An envelope has two header lines before its event. */
+/** The events passed to captureEnvelope. An envelope has two header lines before its event. */
 export function listCrashReports() {
   return nativeSentry.captureEnvelope.mock.calls.map(([base64Envelope]) =>
     JSON.parse(Buffer.from(base64Envelope, 'base64').toString().split('\n')[2])

@@ -1,0 +1,55 @@
+import { screen } from '@testing-library/react-native';
+import { createCompletedBooking, createConfirmedBooking } from '../../support/bookings';
+import { setClock } from '../../support/control';
+import { createVerifiedListing } from '../../support/listings';
+import { pressButton, pressControl, renderApp } from '../support/app';
+import { openBooking } from '../support/bookings';
+
+test('shows the new refund when the deadline passes with the cancel sheet open', async () => {
+  const booking = await createConfirmedBooking(await createVerifiedListing(), {
+    startDate: '2027-03-01',
+  });
+  await setClock('2027-02-28T12:58:00Z');
+  await openBooking(booking);
+  await pressButton(/Cancel booking/);
+
+  await setClock('2027-02-28T13:01:00Z');
+  await pressButton('Yes, cancel it');
+
+  expect(await screen.findByText(/^The refund has changed to ₦0\./)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/^The time for a refund ended on 28 Feb, 2:00 pm/)
+  ).toBeOnTheScreen();
+});
+
+test('has no cancel button after check-in', async () => {
+  const booking = await createConfirmedBooking(await createVerifiedListing(), {
+    startDate: '2027-03-01',
+  });
+  await setClock('2027-03-01T13:00:00Z');
+
+  await openBooking(booking);
+
+  expect(await screen.findByText('Receipt')).toBeOnTheScreen();
+  expect(screen.queryByText('Cancel booking')).toBeNull();
+});
+
+test('lets the owner cancel', async () => {
+  const booking = await createConfirmedBooking(await createVerifiedListing());
+  await openBooking(booking, booking.owner);
+
+  await pressButton(/Cancel booking/);
+  await pressButton('Yes, cancel it');
+
+  expect(await screen.findByText('You cancelled')).toBeOnTheScreen();
+});
+
+test('prompts for a review of a completed stay', async () => {
+  const booking = await createCompletedBooking(await createVerifiedListing());
+  await renderApp({ user: booking.tenant });
+
+  await pressControl('tab', 'Bookings');
+  await pressControl('radio', 'Past');
+
+  expect(await screen.findByRole('button', { name: 'Write a review' })).toBeOnTheScreen();
+});
