@@ -20,6 +20,15 @@ export function scrollToElement(locator: Locator) {
   });
 }
 
+/** A click inside a sheet that is still opening makes Playwright scroll the sheet's container. */
+function resetClippedScrollOffsets(page: Page) {
+  return page.locator('div').evaluateAll((elements) => {
+    for (const element of elements.filter(({ scrollTop }) => scrollTop > 0)) {
+      if (getComputedStyle(element).overflowY === 'hidden') element.scrollTop = 0;
+    }
+  });
+}
+
 function readControlPositions(page: Page) {
   return page
     .locator('[role=button]')
@@ -46,6 +55,7 @@ export async function captureScreen(page: Page, name: string) {
       )
     )
     .toBe(true);
+  await resetClippedScrollOffsets(page);
   for (const variant of VARIANTS) {
     const fileName = `${variant.name}/${name}.png`;
     await applyVariant(page, variant);
