@@ -12,6 +12,7 @@ import {
   markMessageRead,
   sendMessage,
 } from '../../support/messages';
+import { blockUser } from '../../support/moderation';
 import {
   fillField,
   pressButton,
@@ -41,6 +42,17 @@ async function returnToInbox() {
 }
 
 describe('the composer', () => {
+  test('is replaced by a link to support when the owner has blocked the tenant', async () => {
+    const conversation = await createConversation();
+    await sendMessage(conversation.tenant, conversation);
+    await blockUser(conversation.owner, conversation.tenant);
+    await renderChat(conversation);
+
+    await pressButton('Message support');
+
+    expect(await screen.findByRole('heading', { name: 'Message support' })).toBeOnTheScreen();
+  });
+
   test('re-renders no bubble while the user types', async () => {
     const conversation = await createConversation();
     await sendMessage(conversation.tenant, conversation, 'Good morning');

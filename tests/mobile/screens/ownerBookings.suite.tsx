@@ -91,6 +91,16 @@ describe('booking requests', () => {
     expect(await screen.findByText('This booking is already declined.')).toBeOnTheScreen();
   });
 
+  test('shows one message when the deadline passes with the accept sheet open', async () => {
+    await renderApp({ user: booking.owner, mode: 'owner' });
+    await pressButton('Accept');
+    await setClock('2027-02-03T08:00:00Z');
+
+    await pressButton('Accept request');
+
+    expect(await screen.findAllByText('The time to accept this request has passed.')).toHaveLength(1);
+  });
+
   test('disables Accept after the deadline', async () => {
     await setClock('2027-02-03T08:00:00Z');
     await renderApp({ user: booking.owner, mode: 'owner' });
