@@ -1,10 +1,11 @@
 // The tests run in order: each fault is injected under one load, and then the outcome is checked.
 import { afterEach, beforeAll, describe, expect, test } from 'vitest';
+import { openSmtpServer } from '../api/support/smtpServer';
 import { signUpTenant } from '../support/accounts';
 import { setServerUrl } from '../support/apiClient';
 import { blockDates } from '../support/availability';
 import { createConfirmedBooking, createPendingBooking } from '../support/bookings';
-import { listEmails, listPushes } from '../support/control';
+import { listPushes } from '../support/control';
 import { createVerifiedListing } from '../support/listings';
 import { listMessageBodies } from '../support/messages';
 import { requestResetCode } from '../support/passwordReset';
@@ -20,11 +21,24 @@ import { startLoad } from './support/load';
 import { startServerProcess } from './support/servers';
 import { terminateDatabaseConnections } from './support/storage';
 
+let isSmtpAvailable = true;
+let smtpServer;
 let servers;
 let load;
 
 beforeAll(async () => {
-  servers = await Promise.all([startServerProcess(), startServerProcess()]);
+  const outageError = Object.assign(new Error('Service not available'), { responseCode: 421 });
+  smtpServer = await openSmtpServer({
+    onConnect: (_session, callback) => callback(isSmtpAvailable ? null : outageError),
+  });
+  return smtpServer.close;
+});
+
+beforeAll(async () => {
+  servers = await Promise.all([
+    startServerProcess(smtpServer.url),
+    startServerProcess(smtpServer.url),
+  ]);
   load = await startLoad(servers);
   return load.stop;
 });
@@ -59,7 +73,7 @@ describe('under load', () => {
     await servers[0].stop('SIGKILL');
 
     await expectLoadProgress();
-    servers[0] = await startServerProcess();
+    servers[0] = await startServerProcess(smtpServer.url);
   });
 
   test('both servers continue after losing every database connection', { repeats: 2 }, async () => {
@@ -102,13 +116,15 @@ describe('under load', () => {
 
   test('an email that failed is sent when SMTP returns', async () => {
     const { email } = await signUpTenant();
-    await setFaults(['smtp_failure']);
+    isSmtpAvailable = false;
     await requestResetCode(email);
     await expect.poll(listFailedJobNames).toContain('send_reset_code');
 
-    await setFaults([]);
+    isSmtpAvailable = true;
 
-    await expect.poll(() => callOnEachServer(() => listEmails(email))).toHaveLength(1);
+    await expect
+      .poll(() => smtpServer.messages.filter(({ recipients }) => recipients.includes(email)))
+      .toHaveLength(1);
   });
 });
 

@@ -3,8 +3,8 @@ import { text as readStream } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 import { onTestFinished } from 'vitest';
 
-/** Starts an SMTP server on loopback that records its messages until the current test ends. */
-export async function startSmtpServer(options = {}) {
+/** Starts an SMTP server on loopback that records its messages. */
+export async function openSmtpServer(options = {}) {
   const messages = [];
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
@@ -18,6 +18,16 @@ export async function startSmtpServer(options = {}) {
   });
   const listener = smtpServer.listen(0, '127.0.0.1');
   await once(listener, 'listening');
-  onTestFinished(() => new Promise((resolve) => smtpServer.close(resolve)));
-  return { url: `smtp://127.0.0.1:${listener.address().port}`, messages };
+  return {
+    url: `smtp://127.0.0.1:${listener.address().port}`,
+    messages,
+    close: () => new Promise((resolve) => smtpServer.close(resolve)),
+  };
+}
+
+/** Opens an SMTP server that closes when the current test ends. */
+export async function startSmtpServer(options = {}) {
+  const smtpServer = await openSmtpServer(options);
+  onTestFinished(smtpServer.close);
+  return smtpServer;
 }

@@ -1,12 +1,15 @@
 // The entry point of a server process. The parent sets its faults over the IPC channel.
 import { startDevServer } from '@zaure/dev/server/devServer';
+import { createSmtpMailer } from '@zaure/server/lib/mailer';
 import { registerProcessHandlers } from '@zaure/server/processHandlers';
 import { TEST_START_TIME } from '../../support/control';
 
-export type Fault = 'payment_timeout' | 'push_timeout' | 'push_failure' | 'smtp_failure';
+export type Fault = 'payment_timeout' | 'push_timeout' | 'push_failure';
 
-const server = await startDevServer(JSON.parse(process.env.SERVER_CONFIG));
-const { clock, mailer, paymentProvider, pushSender } = server.fakes;
+const { SERVER_CONFIG, SMTP_URL } = process.env;
+const server = await startDevServer(JSON.parse(SERVER_CONFIG));
+if (SMTP_URL) server.context.mailer = createSmtpMailer(SMTP_URL, 'hello@zaure.example');
+const { clock, paymentProvider, pushSender } = server.fakes;
 let activeFaults: Fault[] = [];
 let droppedResponseCount = 0;
 
@@ -31,8 +34,7 @@ registerProcessHandlers(server);
 process.on('message', ({ faults = activeFaults }) => {
   activeFaults = faults;
   pushSender.isFailing = faults.includes('push_failure');
-  mailer.isFailing = faults.includes('smtp_failure');
-  process.send({ droppedResponseCount });
+  process.send({ droppedResponseCount, peakResidentBytes: process.resourceUsage().maxRSS * 1024 });
 });
 process.on('disconnect', () => process.exit(1));
 process.send({ url: server.url });

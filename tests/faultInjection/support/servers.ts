@@ -6,10 +6,16 @@ import { storage } from './storage';
 
 const ENTRY_PATH = path.join(import.meta.dirname, 'serverEntry.ts');
 
-/** Starts a server with the fakes in its own process. Its periodic tasks run every minute. */
-export async function startServerProcess() {
+/**
+ * Starts a server in its own process, with the fakes and, given smtpUrl, the real SMTP mailer. Its
+ * periodic tasks run every minute.
+ */
+export async function startServerProcess(smtpUrl?: string) {
   const config = { ...storage, logLevel: 'info', jobLockTimeoutSeconds: 15 };
-  const serverProcess = startProcess(ENTRY_PATH, { SERVER_CONFIG: JSON.stringify(config) });
+  const serverProcess = startProcess(ENTRY_PATH, {
+    SERVER_CONFIG: JSON.stringify(config),
+    SMTP_URL: smtpUrl,
+  });
 
   async function throwOnExit() {
     const { exitCode, output } = await serverProcess.waitForExit();
@@ -32,5 +38,6 @@ export async function startServerProcess() {
     url,
     setFaults: (faults: Fault[]) => sendMessage({ faults }),
     getDroppedResponseCount: async () => (await sendMessage({})).droppedResponseCount,
+    getPeakResidentBytes: async () => (await sendMessage({})).peakResidentBytes,
   };
 }
