@@ -2,6 +2,7 @@ import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import NodeFormData from 'form-data';
+import { Agent } from 'node:http';
 import NativeFormData from 'react-native/Libraries/Network/FormData';
 
 const FRAME_DURATION_MS = 16;
@@ -69,8 +70,11 @@ function convertFormData(nativeFormData) {
   return formData;
 }
 
+// During a long render the server can close an idle connection, and its reuse would then fail.
+const httpAgent = new Agent({ keepAlive: false });
+
 // Jest has no native XMLHttpRequest, so the app's requests go through Node's HTTP client.
 axios.defaults.adapter = (config) => {
   const data = config.data instanceof NativeFormData ? convertFormData(config.data) : config.data;
-  return sendWithNode({ ...config, data, proxy: false });
+  return sendWithNode({ ...config, data, httpAgent, proxy: false });
 };
