@@ -106,6 +106,8 @@ scenario('account lookup', async ({ page }) => {
 
   await pressButton(page, 'Go back');
   await pressButton(page, 'Suspend account');
+  await captureScreen(page, 'admin-account-suspend-reasons');
+
   await page.getByRole('radio', { name: /extra fees/ }).click();
   await captureScreen(page, 'admin-account-suspend');
 

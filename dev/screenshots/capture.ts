@@ -1,4 +1,4 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Locator, type Page, type Route } from '@playwright/test';
 import path from 'node:path';
 import { test as endToEndTest } from '../../tests/e2e/support/fixtures';
 import { listAccessibilityViolations } from './accessibilityAudit';
@@ -71,6 +71,14 @@ export async function captureScreen(page: Page, name: string) {
   }
 }
 
+export function respondWithServerError(route: Route) {
+  return route.fulfill({
+    status: 500,
+    headers: { 'access-control-allow-origin': '*' },
+    json: { code: 'internal_error', message: 'Something went wrong on our side. Try again.' },
+  });
+}
+
 /**
  * Captures <name>-loading and <name>-error: it holds the requests whose URL matches urlPattern
  * while openScreen runs, then fails them. Afterwards requests reach the server again.
@@ -86,11 +94,7 @@ export async function captureLoadingAndError(
   const isMatchingUrl = (url: URL) => url.pathname.startsWith('/api/') && urlPattern.test(url.href);
   await page.route(isMatchingUrl, async (route) => {
     await release;
-    await route.fulfill({
-      status: 500,
-      headers: { 'access-control-allow-origin': '*' },
-      json: { code: 'internal_error', message: 'Something went wrong on our side. Try again.' },
-    });
+    await respondWithServerError(route);
   });
 
   await openScreen();

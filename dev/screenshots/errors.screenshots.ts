@@ -13,6 +13,8 @@ scenario('crash', async ({ page }) => {
   await corruptRentalRequests(page);
   await openApp(page, { path: 'rental-requests/1' });
   await getButton(page, 'Go home').waitFor();
+  // In a browser the navigator fixes the body's height, and stops updating it once unmounted.
+  await page.addStyleTag({ content: 'body { height: 100vh !important }' });
   await captureScreen(page, 'crash');
 });
 

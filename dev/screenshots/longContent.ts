@@ -1,5 +1,7 @@
 export const LONG_NAME = 'Olúwadámilọ́lá Chukwuemeka Abdulrahman-Ògúnlẹ́yẹ';
 
+export const LONG_EMAIL = 'oluwadamilola.abdulrahman.ogunleye@harbourpoint.example';
+
 /** A long title and address, and the highest price that a listing can have. */
 export const LONG_LISTING_INPUT = {
   title:

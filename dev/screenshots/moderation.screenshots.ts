@@ -34,11 +34,13 @@ scenario('reporting', async ({ page }) => {
   await captureScreen(page, 'report-message-choice');
 
   await pressButton(page, /generator/);
+  await page.getByRole('radio', { name: 'Something else' }).click();
   await pressButton(page, 'Send report');
-  await getVisibleText(page, 'Choose a reason.').waitFor();
+  await getVisibleText(page, 'Tell us what is wrong.').waitFor();
   await captureScreen(page, 'report-invalid');
 
-  await page.getByRole('radio', { name: 'Fake or a scam' }).click();
+  await pressButton(page, 'Change the reason');
+  await page.getByRole('radio', { name: /Extra fees/ }).click();
   await captureScreen(page, 'report');
 });
 
@@ -126,8 +128,9 @@ scenario('moderation', async ({ page }) => {
 });
 
 scenario('moderation with no data', async ({ page }) => {
-  for (const { id } of (await getAsAdmin('/reports')).items)
+  for (const { id } of (await getAsAdmin('/reports')).items) {
     await postAsAdmin(`/reports/${id}/dismiss`);
+  }
   await openApp(page, { user: await getAdmin(), mode: 'admin' });
   await captureLoadingAndError(page, 'moderation', /admin\/reports/, () =>
     openTab(page, 'Moderation')

@@ -34,7 +34,12 @@ scenario('notifications of a new user', async ({ page }) => {
 });
 
 scenario('push preferences', async ({ page }) => {
-  await openApp(page, { user: await signInSeedUser('amaka'), path: 'notifications/settings' });
+  const user = await signInSeedUser('amaka');
+  await captureLoadingAndError(page, 'push-preferences', /push-preferences/, () =>
+    openApp(page, { user, path: 'notifications/settings' })
+  );
+
+  await pressButton(page, 'Try again');
   await page.getByRole('switch', { name: 'Your listings' }).click();
   await captureScreen(page, 'push-preferences');
 

@@ -8,7 +8,8 @@ import {
   pressButton,
 } from '../../tests/e2e/support/app';
 import { signInSeedUser, signUpTenant } from '../../tests/support/accounts';
-import { captureScreen, scenario } from './capture';
+import { captureScreen, respondWithServerError, scenario } from './capture';
+import { LONG_EMAIL, LONG_NAME } from './longContent';
 
 scenario('profile signed out', async ({ page }) => {
   await openApp(page);
@@ -47,8 +48,8 @@ scenario('profile of an admin', async ({ page }) => {
 });
 
 scenario('profile with no email', async ({ page }) => {
-  const displayName = 'Olúwadámilọ́lá Chukwuemeka Abdulrahman-Fashola';
-  await openApp(page, { user: await signUpTenant({ displayName, identifier: '0803 123 0001' }) });
+  const user = await signUpTenant({ displayName: LONG_NAME, identifier: '0803 123 0001' });
+  await openApp(page, { user });
   await openTab(page, 'Profile');
   await captureScreen(page, 'profile-no-email');
 });
@@ -59,10 +60,16 @@ scenario('profile form', async ({ page, context }) => {
   await pressButton(page, 'Edit profile');
   await captureScreen(page, 'profile-form');
 
+  await page.route('**/me/avatar', respondWithServerError);
   await pressButton(page, 'Add a photo');
   const fileChooser = page.waitForEvent('filechooser');
   await pressButton(page, /Choose/);
   await (await fileChooser).setFiles(path.join(import.meta.dirname, '../seed/images/pool-01.jpg'));
+  await getButton(page, 'Try again').waitFor();
+  await captureScreen(page, 'profile-form-photo-error');
+
+  await page.unroute('**/me/avatar');
+  await pressButton(page, 'Try again');
   await getButton(page, 'Remove').waitFor();
   await captureScreen(page, 'profile-form-photo');
 
@@ -80,6 +87,17 @@ scenario('profile form', async ({ page, context }) => {
   await context.setOffline(true);
   await getVisibleText(page, 'You’re offline').waitFor();
   await captureScreen(page, 'profile-form-offline');
+});
+
+scenario('profile form with a long email', async ({ page }) => {
+  const user = await signUpTenant({ displayName: LONG_NAME, identifier: LONG_EMAIL });
+  await openApp(page, { user });
+  await openTab(page, 'Profile');
+  await pressButton(page, 'Edit profile');
+  await captureScreen(page, 'profile-form-long');
+
+  await pressButton(page, /^Email/);
+  await captureScreen(page, 'profile-form-email-long');
 });
 
 scenario('licences', async ({ page }) => {

@@ -20,7 +20,7 @@ scenario('verification', async ({ page }) => {
   const halima = await signInSeedUser('halima');
   await halima.patch(`/listings/${queue.items[0].id}`, { address: '24 Third Avenue' });
   await pressButton(page, 'Verify');
-  await getVisibleText(page, 'Go through the checklist again').scrollIntoViewIfNeeded();
+  await getVisibleText(page, 'Go through the checklist again').waitFor();
   await captureScreen(page, 'verification-conflict');
 });
 
@@ -37,7 +37,10 @@ scenario('rejection', async ({ page }) => {
 
 scenario('verification with no data', async ({ page }) => {
   const admin = await getAdmin();
-  await openApp(page, { user: admin, mode: 'admin' });
+  await captureLoadingAndError(page, 'verification-queue', /admin\/listings/, () =>
+    openApp(page, { user: admin, mode: 'admin' })
+  );
+  await pressButton(page, 'Try again');
   await captureLoadingAndError(page, 'verification', /admin\/listings\/./, () =>
     pressButton(page, /3-bed duplex in Gwarinpa/)
   );

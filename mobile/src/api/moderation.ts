@@ -25,7 +25,14 @@ export function useRecentReviewsQuery(): PagedQuery<Page<ModeratedReview>> {
 }
 
 function invalidateModeratedContent(): void {
-  void invalidateResources('moderation', 'reviews', 'listings', 'rentalRequests', 'verification');
+  void invalidateResources(
+    'moderation',
+    'reviews',
+    'listings',
+    'rentalRequests',
+    'verification',
+    'admin'
+  );
 }
 
 export function useReportDecisionMutation(

@@ -8,7 +8,7 @@ import type {
 } from '@zaure/domain/accounts';
 import { useEffect } from 'react';
 import { useDevice } from '../lib/device';
-import { updateSession, useCurrentUser } from '../stores/sessionStore';
+import { getSession, updateSession, useCurrentUser } from '../stores/sessionStore';
 import { sendRequest } from './httpClient';
 import { uploadPhoto } from './photoUpload';
 import { invalidateResources, queryClient } from './queryClient';
@@ -30,6 +30,11 @@ export function useCurrentUserSync(): void {
   useEffect(() => {
     if (user) updateSession({ user });
   }, [user]);
+}
+
+/** No socket event reports a role that the `admin:grant` command adds. */
+export function refetchProfile(): void {
+  void queryClient.refetchQueries({ queryKey: getProfileKey(getSession()?.user.id), stale: true });
 }
 
 export async function cacheProfile(user: User): Promise<void> {

@@ -72,7 +72,7 @@ export function AdminBookingContent({ booking }: { booking: AdminBooking }): Rea
           icon="receipt-outline"
           tone="neutral"
           title="Payment reference"
-          subtitle="Copy it for the payment provider"
+          subtitle="For the provider"
           trailing={<CopyButton name="payment reference" text={payment.providerRef} />}
         />
       )}

@@ -7,6 +7,7 @@ import { showToast } from '../../lib/toasts';
 import { AppText } from '../common/AppText';
 import { MenuRow } from '../common/Menu';
 import { ErrorNotice } from '../common/Notice';
+import { PillButton } from '../common/PillButton';
 import { Sheet } from '../common/Sheet';
 import { SubmitButton } from '../common/SubmitButton';
 import { ReasonPicker } from '../moderation/ReasonPicker';
@@ -52,6 +53,12 @@ export function SuspendRow({ account }: { account: AdminAccount }): ReactElement
               offlineAction="suspend them"
               isLoading={suspendMutation.isPending}
               onPress={() => suspendAccount(selectedReason)}
+            />
+            <PillButton
+              variant="secondary"
+              label="Not now"
+              onPress={sheet.close}
+              className="-mt-1"
             />
           </>
         )}

@@ -40,6 +40,11 @@ export function DecisionButtons({ listing, uncheckedCount }: DecisionButtonsProp
 
   return (
     <>
+      {isOnline && uncheckedCount > 0 && (
+        <AppText variant="caption" color="textMuted" className="text-center">
+          {formatCount(uncheckedCount, 'check')} left before you can verify
+        </AppText>
+      )}
       <View className="flex-row gap-3">
         <PillButton
           variant="danger"
@@ -55,11 +60,6 @@ export function DecisionButtons({ listing, uncheckedCount }: DecisionButtonsProp
           className="flex-1"
         />
       </View>
-      {isOnline && uncheckedCount > 0 && (
-        <AppText variant="caption" color="textMuted" className="text-center">
-          {formatCount(uncheckedCount, 'check')} left before you can verify
-        </AppText>
-      )}
       <OfflineHint action="verify or reject it" />
       <RejectionSheet
         listing={listing}

@@ -1,6 +1,8 @@
+import { useFocusEffect } from '@react-navigation/native';
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { refetchProfile } from '../../api/profile';
 import { AccountLayout } from '../../components/accounts/AccountLayout';
 import { AccountSummary } from '../../components/accounts/AccountSummary';
 import { ActivityMenu } from '../../components/accounts/ActivityMenu';
@@ -26,6 +28,7 @@ function LogoAvatar(): ReactElement {
 
 export function AccountScreen(): ReactElement {
   const user = useCurrentUser();
+  useFocusEffect(refetchProfile);
 
   return (
     <AccountLayout avatar={user ? <Avatar user={user} size={88} /> : <LogoAvatar />}>

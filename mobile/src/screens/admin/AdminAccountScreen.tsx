@@ -68,7 +68,8 @@ function RecordsMenu({ account }: { account: AdminAccount }): ReactElement {
 function ActionsMenu({ account }: { account: AdminAccount }): ReactElement | null {
   const isOwnAccount = useCurrentUser()?.id === account.id;
   const { phone, suspendedAt } = account;
-  const arePayoutsHeld = suspendedAt !== null && account.roles.includes('owner');
+  // An erased owner has a payoutAccount only while money is owed.
+  const arePayoutsHeld = suspendedAt !== null && account.payoutAccount !== null;
   if (isOwnAccount || (account.erasedAt && !arePayoutsHeld)) return null;
 
   return (

@@ -9,9 +9,17 @@ import { StackHeader } from '../../components/common/StackHeader';
 import { NotificationListItem } from '../../components/notifications/NotificationListItem';
 import { UnreadSummary } from '../../components/notifications/UnreadSummary';
 import { useOpenNotification } from '../../hooks/useOpenNotification';
+import { useActiveMode, type AppMode } from '../../stores/preferencesStore';
+
+const EMPTY_MESSAGES: Record<AppMode, string> = {
+  tenant: 'News about your bookings, payments and saved searches will appear here.',
+  owner: 'News about your listings, bookings and payouts will appear here.',
+  admin: 'A ticket appears here until an admin answers it.',
+};
 
 export function NotificationsScreen(): ReactElement {
   const navigation = useNavigation();
+  const mode = useActiveMode();
   const notificationsQuery = useNotificationsQuery();
   const openNotification = useOpenNotification();
   const openPreferences = (): void => navigation.navigate('PushPreferences');
@@ -48,7 +56,7 @@ export function NotificationsScreen(): ReactElement {
           <EmptyView
             icon="notifications"
             title="No notifications yet"
-            message="News about your bookings, payments and saved searches will appear here."
+            message={EMPTY_MESSAGES[mode]}
             action={{ label: 'Choose what we send', onPress: openPreferences }}
           />
         }
