@@ -23,6 +23,8 @@ function startServerOnDatabase(
     databaseUrl,
     photoDirectory: getPhotoDirectory(databaseUrl),
     periodicTaskSchedule: DISABLED_SCHEDULE,
+    // The tests sign up thousands of users.
+    passwordHashOptions: { memoryCost: 8, timeCost: 1 },
   };
   return startDevServer(config, calendarFetcher);
 }

@@ -1,3 +1,4 @@
+import type { Options as Argon2Options } from '@node-rs/argon2';
 import path from 'node:path';
 import { number, object, string, ValidationError, type AnyObjectSchema, type InferType } from 'yup';
 
@@ -16,6 +17,8 @@ export interface ServerConfig {
   periodicTaskSchedule?: string;
   /** The time after which an unfinished job is run again. Defaults to 10 minutes. */
   jobLockTimeoutSeconds?: number;
+  /** Argon2's cost parameters. Defaults to the library's: 19 MiB and two passes. */
+  passwordHashOptions?: Argon2Options;
   logLevel: string;
 }
 

@@ -36,7 +36,7 @@ export async function signUp(context: ServerContext, input: SignUpInput): Promis
     displayName: input.displayName,
     email: isEmail ? input.identifier : null,
     phone: isEmail ? null : input.identifier,
-    passwordHash: await hashPassword(input.password),
+    passwordHash: await hashPassword(input.password, context.config.passwordHashOptions),
     createdAt: context.clock.getCurrentTime(),
   });
   if (!user) {

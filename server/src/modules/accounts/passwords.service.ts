@@ -33,7 +33,7 @@ export async function changePassword(
   input: PasswordChangeInput
 ): Promise<void> {
   await assertCurrentPassword(context, user, input.password);
-  const passwordHash = await hashPassword(input.newPassword);
+  const passwordHash = await hashPassword(input.newPassword, context.config.passwordHashOptions);
   await context.database
     .transaction()
     .execute((transaction) => replacePassword(context, transaction, user.id, passwordHash));
@@ -46,7 +46,7 @@ export async function resetPasswordWithCode(
   input: PasswordResetInput
 ): Promise<Session> {
   // Hashing comes first, so that an unknown account takes about as long as a known one.
-  const passwordHash = await hashPassword(input.newPassword);
+  const passwordHash = await hashPassword(input.newPassword, context.config.passwordHashOptions);
   const user = await findUserByIdentifier(context.database, input.identifier);
   if (!user) throw createFieldError('code', REJECTED_CODE_MESSAGE);
 
