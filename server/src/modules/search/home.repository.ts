@@ -5,7 +5,8 @@ import { prepareQuery } from '../../lib/preparedQuery';
 import { selectListingSummary, type ListingSummaryRow } from '../listings/summaries.repository';
 import { selectPopularLocations } from '../locations/matches.repository';
 import { selectCoverPhoto, type PhotoRow } from '../photos/photos.repository';
-import { ALL_LISTINGS_SCOPE_ID, createDistanceOrder } from './searchQuery';
+import { createDistanceOrder } from './searchOrder';
+import { ALL_LISTINGS_SCOPE_ID } from './searchQuery';
 
 interface PopularAreaRow {
   area: LocationSuggestion;

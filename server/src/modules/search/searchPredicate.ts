@@ -1,86 +1,37 @@
 import { getLagosDate } from '@zaure/domain/calendarDates';
 import type { SearchFilters } from '@zaure/domain/search';
-import type { MapArea } from '@zaure/domain/searchMap';
 import { MAX_PERIOD_COUNTS } from '@zaure/domain/stays';
 import { sql, type RawBuilder } from 'kysely';
 import { isListingAvailable } from '../availability/availability.repository';
+import type { FilterCondition, FilterName, FilterReader } from './filterCondition';
+import { MAP_AREA_CONDITION, RADIUS_CONDITION } from './geographicConditions';
 
-type FilterName = keyof SearchFilters;
-
-/** Returns a filter as SQL text, or SQL NULL when it is not set. */
-type FilterReader = (name: FilterName) => RawBuilder<unknown>;
-
-/** A condition on the search_entries row `entry`. It applies when the filter is set. */
-interface FilterCondition {
-  filterName: FilterName;
-  build(read: FilterReader, now: Date): RawBuilder<unknown>;
+function selectPriceBound(readFilter: FilterReader, name: FilterName): RawBuilder<number> {
+  return sql`get_comparable_price(${readFilter(name)}::bigint, ${readFilter('priceUnit')}::price_unit)`;
 }
 
-type Bounds = Record<keyof MapArea, RawBuilder<number>>;
-
-const KM_PER_DEGREE = 111;
-
-function selectPriceBound(read: FilterReader, name: FilterName): RawBuilder<number> {
-  return sql`get_comparable_price(${read(name)}::bigint, ${read('priceUnit')}::price_unit)`;
-}
-
-function hasComparableUnit(read: FilterReader): RawBuilder<boolean> {
-  const isNightly = sql`${read('priceUnit')} = 'night'`;
+function hasComparableUnit(readFilter: FilterReader): RawBuilder<boolean> {
+  const isNightly = sql`${readFilter('priceUnit')} = 'night'`;
   // An ordered index scan can use a range of the enum, but not a list of its values.
   return sql`entry.price_unit
     BETWEEN CASE WHEN ${isNightly} THEN 'night'::price_unit ELSE 'month' END
     AND CASE WHEN ${isNightly} THEN 'night'::price_unit ELSE 'year' END`;
 }
 
-function hasAmenities(read: FilterReader): RawBuilder<boolean> {
-  const mask = sql`get_amenity_mask(${read('amenities')}::jsonb)`;
-  // The first comparison follows from the second, and lets an index narrow the scan. The second
-  // is an equality, but for `=` the planner would assume that only 0.5% of rows match.
-  return sql`entry.amenity_mask >= ${mask} AND (entry.amenity_mask & ${mask}) >= ${mask}`;
+function selectAmenityMask(readFilter: FilterReader): RawBuilder<number> {
+  return sql`get_amenity_mask(${readFilter('amenities')}::jsonb)`;
 }
 
-function isWithinBounds({ south, north, west, east }: Bounds): RawBuilder<boolean> {
-  // The bands select ranges of the map index. coalesce hides the exact latitude from the planner,
-  // which would otherwise apply its selectivity twice.
-  return sql`
-    entry.longitude BETWEEN ${west} AND ${east}
-    AND coalesce(entry.latitude BETWEEN ${south} AND ${north}, false)
-    AND get_latitude_band(entry.latitude) = ANY (list_latitude_bands(${south}, ${north}))
-  `;
+function hasAmenities(readFilter: FilterReader): RawBuilder<boolean> {
+  const mask = selectAmenityMask(readFilter);
+  // This is an equality, but for `=` the planner would assume that only 0.5% of rows match.
+  return sql`(entry.amenity_mask & ${mask}) >= ${mask}`;
 }
 
-function isInMapArea(read: FilterReader): RawBuilder<boolean> {
-  return isWithinBounds({
-    south: sql`${read('south')}::float8`,
-    north: sql`${read('north')}::float8`,
-    west: sql`${read('west')}::float8`,
-    east: sql`${read('east')}::float8`,
-  });
-}
-
-function isWithinRadius(read: FilterReader): RawBuilder<boolean> {
-  const latitude = sql`${read('latitude')}::float8`;
-  const longitude = sql`${read('longitude')}::float8`;
-  const radius = sql`${read('radiusKm')}::float8 / cos(radians(${latitude}))`;
-  const degrees = sql`${radius} / ${sql.lit(KM_PER_DEGREE)}`;
-  // The planner can estimate the enclosing square, but not the distance.
-  const isInEnclosingSquare = isWithinBounds({
-    south: sql`${latitude} - ${degrees}`,
-    north: sql`${latitude} + ${degrees}`,
-    west: sql`${longitude} - ${degrees}`,
-    east: sql`${longitude} + ${degrees}`,
-  });
-  return sql`
-    ${isInEnclosingSquare}
-    AND project_coordinates(entry.latitude, entry.longitude)
-      <-> project_coordinates(${latitude}, ${longitude}) <= ${radius}
-  `;
-}
-
-function isAvailableForDates(read: FilterReader, now: Date): RawBuilder<boolean> {
+function isAvailableForDates(readFilter: FilterReader, now: Date): RawBuilder<boolean> {
   // The startDate of a saved search can be in the past.
-  const startDate = sql`greatest(${read('startDate')}::date, ${getLagosDate(now)}::date)`;
-  const endDate = sql`${read('endDate')}::date`;
+  const startDate = sql`greatest(${readFilter('startDate')}::date, ${getLagosDate(now)}::date)`;
+  const endDate = sql`${readFilter('endDate')}::date`;
   // A part of a month or a year is booked as a whole one, so it counts toward the minimum.
   const hasValidLength = sql`
     ${endDate} > add_periods(${startDate}, entry.min_period_count - 1, entry.price_unit)
@@ -95,33 +46,45 @@ function isAvailableForDates(read: FilterReader, now: Date): RawBuilder<boolean>
 }
 
 const FILTER_CONDITIONS: FilterCondition[] = [
-  { filterName: 'type', build: (read) => sql`entry.type = ${read('type')}::listing_type` },
-  { filterName: 'priceUnit', build: hasComparableUnit },
+  {
+    filterName: 'type',
+    buildCondition: (readFilter) => sql`entry.type = ${readFilter('type')}::listing_type`,
+  },
+  { filterName: 'priceUnit', buildCondition: hasComparableUnit },
   {
     filterName: 'minPriceKobo',
-    build: (read) => sql`entry.comparable_price_kobo >= ${selectPriceBound(read, 'minPriceKobo')}`,
+    buildCondition: (readFilter) =>
+      sql`entry.comparable_price_kobo >= ${selectPriceBound(readFilter, 'minPriceKobo')}`,
   },
   {
     filterName: 'maxPriceKobo',
-    build: (read) => sql`entry.comparable_price_kobo <= ${selectPriceBound(read, 'maxPriceKobo')}`,
+    buildCondition: (readFilter) =>
+      sql`entry.comparable_price_kobo <= ${selectPriceBound(readFilter, 'maxPriceKobo')}`,
   },
-  { filterName: 'amenities', build: hasAmenities },
+  {
+    filterName: 'amenities',
+    buildCondition: hasAmenities,
+    buildIndexCondition: (readFilter) =>
+      sql`entry.amenity_mask >= ${selectAmenityMask(readFilter)}`,
+  },
   {
     filterName: 'furnishing',
-    build: (read) => sql`entry.is_furnished = (${read('furnishing')} = 'furnished')`,
+    buildCondition: (readFilter) =>
+      sql`entry.is_furnished = (${readFilter('furnishing')} = 'furnished')`,
   },
-  { filterName: 'hasConstantPower', build: () => sql`entry.has_constant_power` },
+  { filterName: 'hasConstantPower', buildCondition: () => sql`entry.has_constant_power` },
   {
     filterName: 'guestCount',
-    build: (read) => sql`entry.max_guests >= ${read('guestCount')}::integer`,
+    buildCondition: (readFilter) => sql`entry.max_guests >= ${readFilter('guestCount')}::integer`,
   },
   {
     filterName: 'minBedroomCount',
-    build: (read) => sql`entry.bedroom_count >= ${read('minBedroomCount')}::integer`,
+    buildCondition: (readFilter) =>
+      sql`entry.bedroom_count >= ${readFilter('minBedroomCount')}::integer`,
   },
-  { filterName: 'north', build: isInMapArea },
-  { filterName: 'radiusKm', build: isWithinRadius },
-  { filterName: 'startDate', build: isAvailableForDates },
+  MAP_AREA_CONDITION,
+  RADIUS_CONDITION,
+  { filterName: 'startDate', buildCondition: isAvailableForDates },
 ];
 
 function joinConditions(conditions: RawBuilder<unknown>[]): RawBuilder<boolean> {
@@ -130,23 +93,26 @@ function joinConditions(conditions: RawBuilder<unknown>[]): RawBuilder<boolean> 
 
 /** True when `entry` satisfies `filters`, which are the result of normalizeFilters. */
 export function matchesFilters(filters: SearchFilters, now: Date): RawBuilder<boolean> {
-  const read: FilterReader = (name) => {
+  const readFilter: FilterReader = (name) => {
     const value = filters[name] ?? null;
     return sql.val(Array.isArray(value) ? JSON.stringify(value) : value);
   };
-  return joinConditions(
-    FILTER_CONDITIONS.filter(({ filterName }) => filters[filterName] !== undefined).map(
-      ({ build }) => build(read, now)
-    )
+  const conditions = FILTER_CONDITIONS.filter(
+    ({ filterName }) => filters[filterName] !== undefined
   );
+  return joinConditions([
+    ...conditions.flatMap(({ buildIndexCondition }) => buildIndexCondition?.(readFilter) ?? []),
+    ...conditions.map(({ buildCondition }) => buildCondition(readFilter, now)),
+  ]);
 }
 
 /** The conditions of matchesFilters, for filters that are stored in a jsonb column. */
 export function matchesStoredFilters(filtersColumn: string, now: Date): RawBuilder<boolean> {
-  const read: FilterReader = (name) => sql`(${sql.ref(filtersColumn)} ->> ${sql.lit(name)})`;
+  const readFilter: FilterReader = (name) => sql`(${sql.ref(filtersColumn)} ->> ${sql.lit(name)})`;
   return joinConditions(
     FILTER_CONDITIONS.map(
-      ({ filterName, build }) => sql`(${read(filterName)} IS NULL OR ${build(read, now)})`
+      ({ filterName, buildCondition }) =>
+        sql`(${readFilter(filterName)} IS NULL OR ${buildCondition(readFilter, now)})`
     )
   );
 }
