@@ -5,7 +5,7 @@ import express, { type Express, type Router } from 'express';
 import helmet from 'helmet';
 import { createHealthRouter } from './health.routes';
 import type { ServerContext } from './lib/context';
-import { handleError } from './lib/errorHandler';
+import { handleError, MAX_BODY_KILOBYTES } from './lib/errorHandler';
 import { createNotFoundError } from './lib/httpError';
 import { sendJson } from './lib/jsonResponse';
 import { MEDIA_PATH } from './lib/photoStorage';
@@ -35,7 +35,11 @@ export function createApp(context: ServerContext, additionalRouter?: Router): Ex
     response.set('Cache-Control', 'no-store');
     next();
   });
-  app.use(API_BASE_PATH, express.json({ limit: '100kb' }), createApiRouter(context));
+  app.use(
+    API_BASE_PATH,
+    express.json({ limit: `${MAX_BODY_KILOBYTES}kb` }),
+    createApiRouter(context)
+  );
   app.use(createSiteRouter(context));
 
   app.use(() => {

@@ -2,6 +2,8 @@ import type { NextFunction, Request, Response } from 'express';
 import type { Logger } from 'pino';
 import { HttpError } from './httpError';
 
+export const MAX_BODY_KILOBYTES = 100;
+
 /** Returns the error that the user sees, and logs any error that is not an HttpError. */
 export function toHttpError(error: unknown, logger: Logger): HttpError {
   if (error instanceof HttpError) return error;
@@ -11,8 +13,9 @@ export function toHttpError(error: unknown, logger: Logger): HttpError {
 
 /** Express and its middleware report a bad request through the error's status property. */
 function convertParserError(error: unknown): HttpError | undefined {
-  if (error instanceof HttpError || !(error instanceof Error && 'status' in error))
+  if (error instanceof HttpError || !(error instanceof Error && 'status' in error)) {
     return undefined;
+  }
   switch (error.status) {
     case 400:
       return new HttpError(400, 'invalid_input', 'We could not read that request.');
@@ -24,7 +27,11 @@ function convertParserError(error: unknown): HttpError | undefined {
         'We could not send that part of the file.'
       );
     case 413:
-      return new HttpError(413, 'body_too_large', 'That is too much to send. The limit is 100 kB.');
+      return new HttpError(
+        413,
+        'body_too_large',
+        `That is too much to send. The limit is ${MAX_BODY_KILOBYTES} kB.`
+      );
     case 415:
       return new HttpError(415, 'unsupported_encoding', 'Send the request as UTF-8 JSON.');
     default:

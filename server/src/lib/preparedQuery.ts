@@ -28,6 +28,7 @@ const statementNameByText = new Map<string, string>();
 /**
  * Defines a query that is built once per process and planned once per connection, which for a
  * lookup is most of its cost. Use it only where one plan suits every argument, unlike in a search.
+ * A query that runs in a transaction must name its columns, since runStatement cannot retry it.
  */
 export function prepareQuery<Arguments, Row>(
   buildQuery: (bindArgument: ArgumentBinder<Arguments>, database: Database) => CompilableQuery<Row>

@@ -41,9 +41,8 @@ export function createRateLimiter(pool: Pool): RateLimiter {
       try {
         await getCounter(limit).consume(key);
       } catch (error) {
-        if (error instanceof RateLimiterRes)
-          throw new HttpError(429, 'rate_limited', limit.message);
-        throw error;
+        if (!(error instanceof RateLimiterRes)) throw error;
+        throw new HttpError(429, 'rate_limited', limit.message);
       }
     },
     async resetCount(limit, key) {
