@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Share } from 'react-native';
+import { Platform, Share } from 'react-native';
 import { getServerUrl } from '../../support/apiClient';
 import { blockDates } from '../../support/availability';
 import { createPendingListing, createVerifiedListing } from '../../support/listings';
@@ -75,6 +75,17 @@ describe('virtual tour', () => {
     expect(webView).toHaveProp('source', { uri: TOUR_URL });
     expect(webView).not.toHaveProp('onMessage');
     expect(webView).not.toHaveProp('injectedJavaScript');
+  });
+
+  test('is not embedded on Android while the app has the camera permission', async () => {
+    jest
+      .spyOn(jest.requireMock('expo-image-picker'), 'useCameraPermissions')
+      .mockReturnValue([{ granted: true }]);
+    await openListing(await createVerifiedListing({ tourUrl: TOUR_URL }));
+
+    await pressButton('Virtual tour');
+
+    expect(screen.queryAllByTestId('web-view')).toHaveLength(Platform.OS === 'android' ? 0 : 1);
   });
 
   test('shows the loaded page under its host name', async () => {
