@@ -11,6 +11,7 @@ test.each([
   ['', ['011', '058', '033']],
   ['firstbank', ['011']],
   [' GT bank ', ['058']],
+  ['guaranty trust', ['058']],
   ['U.B.A', ['033']],
   ['zenith', []],
 ])('finds the banks that match "%s"', (query, expectedCodes) => {
