@@ -168,3 +168,12 @@ test('refunds a second success for one booking', async () => {
     refunds: [{ paymentId: payment.id, amountKobo: 63_000_00, status: 'succeeded' }],
   });
 });
+
+test('hides the refund of a wrong amount from the owner', async () => {
+  await setPaymentOutcome(payment, 'succeeded', { amountKobo: 50_000_00 });
+  await payBooking(booking);
+
+  const response = await booking.owner.get(`/bookings/${booking.id}`);
+
+  expect(response.body.refunds).toEqual([]);
+});

@@ -14,6 +14,16 @@ test('resolves the name of an account number typed with spaces', async () => {
   expect(response.body).toEqual({ accountName: 'Tunde Bakare' });
 });
 
+test('refuses the 31st account lookup in an hour', async () => {
+  const owner = await signUpOwner();
+  const input = { bankCode: '058', accountNumber: '0123454821' };
+  await Promise.all(Array.from({ length: 30 }, () => owner.post('/payout-account/resolve', input)));
+
+  const response = await owner.post('/payout-account/resolve', input);
+
+  expect(response.status).toBe(429);
+});
+
 test('shows a saved account without its full number', async () => {
   const owner = await signUpOwner();
   await requestPayoutAccount(owner, { accountName: 'A name that the client chose' });

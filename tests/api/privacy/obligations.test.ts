@@ -11,6 +11,7 @@ import {
   reloadBooking,
 } from '../../support/bookings';
 import { runJobs, setClock } from '../../support/control';
+import { createAcceptedInspection, reloadInspection } from '../../support/inspections';
 import { createVerifiedListing } from '../../support/listings';
 import { setPaymentOutcome, setRefundOutcome, startPayment } from '../../support/payments';
 import {
@@ -101,6 +102,14 @@ test('declines a request that the erased owner had not answered', async () => {
     status: 'declined',
     refunds: [{ amountKobo: 630_000_00 }],
   });
+});
+
+test('cancels an accepted inspection with the erased owner', async () => {
+  const inspection = await createAcceptedInspection();
+
+  await eraseUser(inspection.owner);
+
+  expect((await reloadInspection(inspection)).status).toBe('cancelled');
 });
 
 test('refunds a payment that arrives after the owner was erased', async () => {
