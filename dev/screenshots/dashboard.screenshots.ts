@@ -1,13 +1,11 @@
-import { getLagosDate } from '@zaure/domain/calendarDates';
 import { getVisibleText, openApp, openTab, pressButton } from '../../tests/e2e/support/app';
-import { signInSeedUser, signUpOwner, signUpTenant } from '../../tests/support/accounts';
+import { signInSeedUser, signUpOwner } from '../../tests/support/accounts';
 import {
-  createApartmentListing,
-  createConfirmedBooking,
-  createRequestedBooking,
-} from '../../tests/support/bookings';
+  createDraftListing,
+  createPendingListing,
+  rejectListing,
+} from '../../tests/support/listings';
 import { captureLoadingAndError, captureScreen, scenario } from './capture';
-import { FREE_RANGE } from './showcaseListings';
 
 scenario('dashboard', async ({ page, context }) => {
   const user = await signInSeedUser('tunde');
@@ -40,8 +38,12 @@ scenario('first-time owner', async ({ page }) => {
     openTab(page, 'Bookings')
   );
   await pressButton(page, 'Try again');
-  await page.getByText('Nothing to answer').waitFor();
+  await page.getByText('No confirmed bookings').waitFor();
   await captureScreen(page, 'owner-bookings-empty');
+
+  await page.getByRole('radio', { name: 'Pending' }).click();
+  await page.getByText('Nothing to answer').waitFor();
+  await captureScreen(page, 'owner-bookings-pending-empty');
 });
 
 scenario('owner bookings', async ({ page }) => {
@@ -67,28 +69,14 @@ scenario('owner bookings', async ({ page }) => {
   await captureScreen(page, 'owner-bookings-past');
 });
 
-scenario('owner with long names and the highest price', async ({ page }) => {
-  const displayName = 'Olúwadámilọ́lá Chukwuemeka Abdulrahman-Ògúnlẹ́yẹ';
-  const owner = await signUpOwner({ displayName });
-  const tenant = await signUpTenant({ displayName });
-  const title = 'Waterfront penthouse with a private jetty, a cinema and staff quarters';
-  const listing = await createApartmentListing({ title, priceKobo: 1_000_000_000_00 }, owner);
-  await createConfirmedBooking(
-    listing,
-    { startDate: getLagosDate(new Date()), periodCount: 1 },
-    tenant
-  );
-  await createRequestedBooking(listing, { startDate: FREE_RANGE.startDate }, tenant);
+scenario('owner with no verified listing', async ({ page }) => {
+  const { owner } = await rejectListing(await createPendingListing());
+  await createDraftListing({ title: 'Garden studio' }, owner);
 
   await openApp(page, { user: owner, mode: 'owner' });
-  await page.getByText('Needs your answer').waitFor();
-  await captureScreen(page, 'dashboard-long-content');
+  await page.getByText('Not live yet').waitFor();
+  await captureScreen(page, 'dashboard-unverified');
 
-  await pressButton(page, /Earned in/);
-  await getVisibleText(page, /^Scheduled/).waitFor();
-  await captureScreen(page, 'earnings-long-content');
-
-  await pressButton(page, /Scheduled/);
-  await page.getByText('1 booking').waitFor();
-  await captureScreen(page, 'payout-long-content');
+  await pressButton(page, /Leaving today/);
+  await captureScreen(page, 'dashboard-departures-empty');
 });

@@ -4,6 +4,7 @@ import {
   getButton,
   getVisibleText,
   openApp,
+  openTab,
   pressButton,
   restartApp,
 } from '../../tests/e2e/support/app';
@@ -32,7 +33,11 @@ async function interruptUploads(page: Page) {
 scenario('editor: new listing', async ({ page }) => {
   const user = await signInSeedUser('tunde');
   await openApp(page, { user, mode: 'owner', path: 'owner/listings' });
+  await getButton(page, /Copy one of your listings/).waitFor();
   await captureScreen(page, 'editor-type');
+  await pressButton(page, /Copy one of your listings/);
+  await captureScreen(page, 'editor-copy');
+  await pressButton(page, 'Close');
 
   await pressButton(page, 'Next');
   await getVisibleText(page, 'Where is it?').waitFor();
@@ -97,6 +102,11 @@ scenario('editor: draft photos', async ({ page, context }) => {
   await pressButton(page, 'Keep it');
   await pressButton(page, 'Add photos');
   await captureScreen(page, 'editor-photo-source');
+  await page.evaluate(() => localStorage.setItem('photoPermission', 'denied'));
+  await pressButton(page, 'Choose from your photos');
+  await getButton(page, 'Open Settings').waitFor();
+  await captureScreen(page, 'editor-photo-access-denied');
+  await page.evaluate(() => localStorage.removeItem('photoPermission'));
   await pressButton(page, 'Close');
 
   await interruptUploads(page);
@@ -107,6 +117,13 @@ scenario('editor: draft photos', async ({ page, context }) => {
   await context.setOffline(true);
   await getVisibleText(page, 'You’re offline').waitFor();
   await captureScreen(page, 'editor-offline');
+
+  await context.setOffline(false);
+  await restartApp(page);
+  await openTab(page, 'Listings');
+  await page.getByRole('checkbox', { name: 'Draft' }).click();
+  await getVisibleText(page, 'Uploading 2 photos').waitFor();
+  await captureScreen(page, 'owner-listings-uploading');
 });
 
 scenario('editor: submitted listings', async ({ page }) => {
@@ -130,6 +147,8 @@ scenario('editor: submitted listings', async ({ page }) => {
   await pressButton(page, 'Keep editing');
   await pressButton(page, 'Back');
   await captureScreen(page, 'editor-review-unsaved');
+  await pressButton(page, 'Discard');
+  await captureScreen(page, 'editor-discard');
 });
 
 scenario('editor: hotel with a map failure and a distant pin', async ({ page }) => {

@@ -70,6 +70,10 @@ scenario('owner listings with long and missing content', async ({ page }) => {
   await openListingsTab(page, owner);
   await getButton(page, 'Finish listing').waitFor();
   await captureScreen(page, 'owner-listings-long');
+
+  await selectStatus(page, 'Verified');
+  await getVisibleText(page, 'No verified listings').waitFor();
+  await captureScreen(page, 'owner-listings-filter-empty');
 });
 
 scenario('share page', async ({ page }) => {

@@ -8,7 +8,7 @@ import {
 } from '../../tests/e2e/support/app';
 import { signInSeedUser, signUpOwner } from '../../tests/support/accounts';
 import { getSeedListing } from '../seed/listings';
-import { captureLoadingAndError, captureScreen, scenario } from './capture';
+import { captureLoadingAndError, captureScreen, scenario, scrollToElement } from './capture';
 
 scenario('reviews of a listing', async ({ page, server }) => {
   const listing = await getSeedListing(server, '2-bed near the lagoon');
@@ -19,10 +19,34 @@ scenario('reviews of a listing', async ({ page, server }) => {
   await pressButton(page, 'Try again');
   await page.getByLabel(/^5 stars:/).waitFor();
   await captureScreen(page, 'reviews');
+});
 
-  await restartApp(page, `listings/${listing.id}`);
-  await getButton(page, /Show all \d+ reviews/).scrollIntoViewIfNeeded();
+scenario('reviews section of a listing', async ({ page, context, server }) => {
+  const listing = await getSeedListing(server, '2-bed near the lagoon');
+  const heading = page.getByRole('heading', { name: 'Reviews' });
+  await captureLoadingAndError(page, 'reviews-section', /reviews/, async () => {
+    await openApp(page, { path: `listings/${listing.id}` });
+    await scrollToElement(heading);
+  });
+
+  await context.setOffline(true);
+  await getVisibleText(page, 'You’re offline').waitFor();
+  await pressButton(page, 'Try again');
+  await scrollToElement(getVisibleText(page, 'No connection'));
+  await captureScreen(page, 'reviews-section-offline');
+
+  await context.setOffline(false);
+  await getButton(page, /Show all \d+ reviews/).waitFor();
+  await scrollToElement(heading);
   await captureScreen(page, 'reviews-section');
+});
+
+scenario('review form before the stay', async ({ page }) => {
+  const user = await signInSeedUser('amaka');
+  const { body } = await user.get('/bookings', { segment: 'upcoming' });
+  await openApp(page, { user, path: `bookings/${body.items[0].id}/review` });
+  await getVisibleText(page, 'Not open for review').waitFor();
+  await captureScreen(page, 'review-form-not-open');
 });
 
 scenario('reviews of an owner', async ({ page }) => {

@@ -48,8 +48,10 @@ scenario('search filters', async ({ page }) => {
   await enterSearchText(page, 'Lekki');
   await pressButton(page, /^Lekki Area/);
   await pressButton(page, 'Dates');
-  await pressButton(page, 'Next month');
-  await pressButton(page, 'Next month');
+  await pressButton(page, /^Change month/);
+  await captureScreen(page, 'filters-months');
+
+  await page.getByRole('radiogroup', { name: 'Month' }).getByRole('radio').nth(2).click();
   await pressButton(page, /^22 /);
   await pressButton(page, /^25 /);
   await captureScreen(page, 'filters-dates');

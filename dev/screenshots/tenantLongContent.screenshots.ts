@@ -38,9 +38,7 @@ scenario.beforeEach(async () => {
 });
 
 scenario('long content: checkout', async ({ page }) => {
-  const endDate = addToDate(STAY.startDate, STAY.periodCount, 'year');
-  await openCheckout(page, listing, tenant, { startDate: STAY.startDate, endDate });
-  await getVisibleText(page, 'Your money is protected').scrollIntoViewIfNeeded();
+  await openCheckout(page, listing, tenant, FREE_RANGE);
   await captureScreen(page, 'checkout-long');
 
   await pressButton(page, /^Pay ₦/);

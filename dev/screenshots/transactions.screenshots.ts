@@ -9,7 +9,7 @@ scenario('tenant payments history', async ({ page }) => {
 
   await captureLoadingAndError(page, 'receipt', /\/receipt/, () =>
     page
-      .getByRole('button', { name: /lagoon Payment/ })
+      .getByRole('button', { name: /lagoon −₦/ })
       .first()
       .click()
   );

@@ -46,6 +46,7 @@ test('excludes the end date from the nights of a range', () => {
 test.each([
   ['2027-03-12', '2027-03-15', '12 – 15 Mar'],
   ['2027-02-28', '2027-03-02', '28 Feb – 2 Mar'],
+  ['2027-12-20', '2028-01-03', '20 Dec – 3 Jan'],
   ['2027-04-01', '2028-04-01', '1 Apr 2027 – 1 Apr 2028'],
 ])('formats %s to %s as "%s"', (startDate, endDate, expectedText) => {
   expect(formatDateRange({ startDate, endDate })).toBe(expectedText);

@@ -85,11 +85,13 @@ export function groupConsecutiveNights(dates: CalendarDate[]): DateRange[] {
   return ranges;
 }
 
-/** "12 – 15 Mar", "28 Feb – 2 Mar" or, across years, "1 Apr 2027 – 1 Apr 2028". */
+const MAX_YEARLESS_RANGE_DAYS = 90;
+
+/** "12 – 15 Mar", "20 Dec – 3 Jan" or, for a long range across years, "1 Apr 2027 – 1 Apr 2028". */
 export function formatDateRange({ startDate, endDate }: DateRange): string {
   const start = dayjs.utc(startDate);
   const end = dayjs.utc(endDate);
-  if (!start.isSame(end, 'year')) {
+  if (!start.isSame(end, 'year') && end.diff(start, 'day') > MAX_YEARLESS_RANGE_DAYS) {
     return `${start.format('D MMM YYYY')} – ${end.format('D MMM YYYY')}`;
   }
   return `${start.format(start.isSame(end, 'month') ? 'D' : 'D MMM')} – ${end.format('D MMM')}`;

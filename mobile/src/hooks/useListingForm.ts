@@ -22,6 +22,7 @@ import {
   removeSavedEdits,
   useListingEdits,
 } from '../stores/listingEditsStore';
+import { countUploads, usePhotoUploads } from '../stores/photoUploadsStore';
 import { useDraftAutosave } from './useDraftAutosave';
 
 interface TextBinding {
@@ -54,13 +55,14 @@ export interface ListingForm {
 
 export function useListingForm(listing: OwnerListing): ListingForm {
   const edits = useListingEdits(listing.id);
+  const uploads = usePhotoUploads(listing.id);
   const updateMutation = useUpdateListingMutation();
   const [visibleErrors, setVisibleErrors] = useState<EditorError[]>([]);
   const inputsRef = useRef(new Map<string, TextInput | null | undefined>());
   useDraftAutosave(listing, edits);
 
   const values = { ...toEditorValues(listing), ...edits };
-  const submissionErrors = listSubmissionErrors(listing, edits);
+  const submissionErrors = listSubmissionErrors(listing, edits, countUploads(uploads, 'pending'));
   const editedListing = {
     ...listing,
     ...parseEdits(listing, edits).input,

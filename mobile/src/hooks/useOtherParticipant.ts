@@ -1,7 +1,8 @@
 import type { PublicUser } from '@zaure/domain/accounts';
-import type { Conversation } from '@zaure/domain/messages';
+import type { BookingRole } from '@zaure/domain/bookings';
 import { useViewerRole } from './useViewerRole';
 
-export function useOtherParticipant(conversation: Conversation): PublicUser {
-  return useViewerRole(conversation) === 'tenant' ? conversation.owner : conversation.tenant;
+/** `participants` is a booking or a conversation. */
+export function useOtherParticipant(participants: Record<BookingRole, PublicUser>): PublicUser {
+  return useViewerRole(participants) === 'tenant' ? participants.owner : participants.tenant;
 }

@@ -2,6 +2,7 @@ import {
   LISTING_FIELD_NAMES,
   listingInputSchema,
   listMissingItems,
+  MIN_PHOTO_COUNT,
   type ListingFieldName,
   type ListingInput,
   type OwnerListing,
@@ -28,6 +29,11 @@ interface ParsedEdits {
   input: ListingInput;
   errors: EditorError[];
 }
+
+const PENDING_UPLOADS_ERROR: EditorError = {
+  field: 'photos',
+  message: 'Wait for your photos to upload.',
+};
 
 function parsePriceText(text: string): number | null {
   if (text.trim() === '') return null;
@@ -89,12 +95,19 @@ export function parseEdits(
 }
 
 /** Returns everything that prevents submitting, with at most one error per field. */
-export function listSubmissionErrors(listing: OwnerListing, edits: ListingEdits): EditorError[] {
+export function listSubmissionErrors(
+  listing: OwnerListing,
+  edits: ListingEdits,
+  pendingUploadCount: number
+): EditorError[] {
   const { input, errors } = parseEdits(listing, edits);
-  const missingItems = listMissingItems({ ...listing, ...input }, listing.photos.length)
+  const expectedPhotoCount = listing.photos.length + pendingUploadCount;
+  const missingItems = listMissingItems({ ...listing, ...input }, expectedPhotoCount)
     .map(({ field, message }) => ({ field: toEditorField(field), message }))
     .filter(({ field }) => !errors.some((error) => error.field === field));
-  return [...missingItems, ...errors];
+  const needsUploads =
+    listing.photos.length < MIN_PHOTO_COUNT && expectedPhotoCount >= MIN_PHOTO_COUNT;
+  return [...(needsUploads ? [PENDING_UPLOADS_ERROR] : []), ...missingItems, ...errors];
 }
 
 /** Returns the field errors of a save that the server refused. */

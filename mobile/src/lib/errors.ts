@@ -22,3 +22,10 @@ export function hasErrorCode(error: unknown, code: string): boolean {
 export function getErrorMessage(error: unknown): string {
   return error instanceof RequestError ? error.message : 'Something went wrong. Try again.';
 }
+
+/** For use beside a retry button, which the server's message for internal_error would repeat. */
+export function getLoadErrorMessage(error: unknown): string {
+  return hasErrorCode(error, 'internal_error')
+    ? 'The problem is on our side, not with your phone or your network.'
+    : getErrorMessage(error);
+}

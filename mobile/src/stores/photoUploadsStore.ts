@@ -51,6 +51,10 @@ export function usePhotoUploads(listingId: string): PhotoUpload[] {
   );
 }
 
+export function countUploads(uploads: PhotoUpload[], status: PhotoUpload['status']): number {
+  return uploads.filter((upload) => upload.status === status).length;
+}
+
 export function useNextPendingUpload(): PhotoUpload | undefined {
   return usePhotoUploadsStore(({ uploads }) => uploads.find(({ status }) => status === 'pending'));
 }

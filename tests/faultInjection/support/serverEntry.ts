@@ -6,9 +6,9 @@ import { TEST_START_TIME } from '../../support/control';
 
 export type Fault = 'payment_timeout' | 'push_timeout' | 'push_failure';
 
-const { SERVER_CONFIG, SMTP_URL } = process.env;
-const server = await startDevServer(JSON.parse(SERVER_CONFIG));
-if (SMTP_URL) server.context.mailer = createSmtpMailer(SMTP_URL, 'hello@zaure.example');
+const smtpUrl = process.env.SMTP_URL;
+const server = await startDevServer(JSON.parse(process.env.SERVER_CONFIG));
+if (smtpUrl) server.context.mailer = createSmtpMailer(smtpUrl, 'hello@zaure.example');
 const { clock, paymentProvider, pushSender } = server.fakes;
 let activeFaults: Fault[] = [];
 let droppedResponseCount = 0;

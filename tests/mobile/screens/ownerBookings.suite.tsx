@@ -64,7 +64,7 @@ describe('booking requests', () => {
     await pressButton('Accept request');
     await pressButton('See confirmed bookings');
 
-    expect(await screen.findByText('1 Mar – 1 Jun')).toBeOnTheScreen();
+    expect(await screen.findByText('1 Mar 2027 – 1 Jun 2027')).toBeOnTheScreen();
   });
 
   test('sends the reason for a decline to the tenant', async () => {
@@ -98,7 +98,9 @@ describe('booking requests', () => {
 
     await pressButton('Accept request');
 
-    expect(await screen.findAllByText('The time to accept this request has passed.')).toHaveLength(1);
+    expect(await screen.findAllByText('The time to accept this request has passed.')).toHaveLength(
+      1
+    );
   });
 
   test('disables Accept after the deadline', async () => {

@@ -11,13 +11,13 @@ import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { getToday } from '../../lib/clock';
 import { useIsOnline } from '../../stores/connectionStore';
 import type { DayDisplay } from '../calendar/DayCell';
-import { MonthCalendar } from '../calendar/MonthCalendar';
+import { getMonthStart, MonthCalendar } from '../calendar/MonthCalendar';
 import { CalendarSyncRows } from '../calendarSync/CalendarSyncRows';
 import { QueryFallback } from '../common/QueryFallback';
 import { ScrollBody } from '../common/ScrollBody';
 import { SkeletonBlock, SkeletonGroup, SkeletonRow } from '../common/Skeletons';
-import { CalendarLegend } from './CalendarLegend';
 import { BookingSummaryList } from './BookingSummaryList';
+import { CalendarLegend } from './CalendarLegend';
 import { OccupiedDaySheet } from './OccupiedDaySheet';
 import { getOwnerDayDisplay } from './ownerDayDisplay';
 import { RangeActions } from './RangeActions';
@@ -34,8 +34,8 @@ function CalendarDetailsSkeleton(): ReactElement {
 
 interface AvailabilityEditorProps {
   listingId: string;
-  /** The first date of the visible month. */
-  month: CalendarDate;
+  /** The first date of the visible month. Undefined shows the current month. */
+  month: CalendarDate | undefined;
   onMonthChange(month: CalendarDate): void;
   /** Scrolls with the calendar. */
   header: ReactElement;
@@ -43,7 +43,7 @@ interface AvailabilityEditorProps {
 
 export function AvailabilityEditor({
   listingId,
-  month,
+  month = getMonthStart(getToday()),
   onMonthChange,
   header,
 }: AvailabilityEditorProps): ReactElement {

@@ -33,7 +33,7 @@ export function BookingDetails({ booking, viewerRole }: BookingDetailsProps): Re
       title={`${isTenant ? 'Listed' : 'Booked'} by ${otherParty.displayName}`}
       subtitle={formatStaySize(booking)}
       leading={<Avatar user={otherParty} />}
-      trailing={<ResponseDeadlineBadge booking={booking} />}
+      trailing={!isTenant && <ResponseDeadlineBadge booking={booking} />}
     />
   );
 

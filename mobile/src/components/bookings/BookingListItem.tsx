@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Booking, BookingRole } from '@zaure/domain/bookings';
-import { formatDateRange } from '@zaure/domain/calendarDates';
 import { formatNaira } from '@zaure/domain/money';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { formatStayDates } from '../checkout/stayLabels';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { PhotoImage } from '../common/PhotoImage';
@@ -45,7 +45,7 @@ export function BookingListItem({
             {viewerRole === 'owner' ? tenant.displayName : listing.location.name}
           </AppText>
           <AppText variant="small" weight="semibold">
-            {formatDateRange(booking)}
+            {formatStayDates(booking, booking.priceUnit)}
           </AppText>
           <View className="mt-2 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
             <BookingStatusBadge booking={booking} />

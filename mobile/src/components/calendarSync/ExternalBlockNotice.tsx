@@ -13,7 +13,7 @@ export function ExternalBlockNotice({ listingId, date }: ExternalBlockNoticeProp
   const { data: feeds = [] } = useCalendarFeedsQuery(listingId);
   const feedNames = feeds
     .filter((feed) => feed.blockedRanges.some((range) => includesNight(range, date)))
-    .map((feed) => feed.name);
+    .map((feed) => `“${feed.name}”`);
   const sourceText = feedNames.join(' and ') || 'another calendar';
 
   return (

@@ -6,6 +6,7 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useRemoveFeedMutation } from '../../api/calendarSync';
 import { useMutationSheet } from '../../hooks/useMutationSheet';
+import { showToast } from '../../lib/toasts';
 import { AppText } from '../common/AppText';
 import { ConfirmationSheet } from '../common/ConfirmationSheet';
 import { IconCard } from '../common/IconCard';
@@ -27,6 +28,11 @@ export function ImportSection({ listingId, feeds }: ImportSectionProps): ReactEl
   function openSheet(feed: CalendarFeed): void {
     setSelectedFeed(feed);
     sheet.open();
+  }
+
+  function handleRemoveSuccess(): void {
+    sheet.close();
+    showToast('success', 'Calendar removed.');
   }
 
   return (
@@ -61,7 +67,9 @@ export function ImportSection({ listingId, feeds }: ImportSectionProps): ReactEl
           title={`Remove ${selectedFeed.name}?`}
           message="Its nights will open for booking on Zaure, and we will stop checking it. Nothing changes in the calendar itself."
           confirmLabel="Remove calendar"
-          onConfirm={() => removeMutation.mutate(selectedFeed.id, { onSuccess: sheet.close })}
+          onConfirm={() =>
+            removeMutation.mutate(selectedFeed.id, { onSuccess: handleRemoveSuccess })
+          }
         />
       )}
     </Section>

@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { getErrorMessage, hasErrorCode } from '../../lib/errors';
+import { getLoadErrorMessage, hasErrorCode } from '../../lib/errors';
 import { EmptyView } from './EmptyView';
 import { SignedOutView } from './SignedOutView';
-
-const SERVER_FAULT_MESSAGE = 'The problem is on our side, not with your phone or your network.';
 
 interface QueryFallbackProps {
   query: { error: Error | null; isPaused: boolean; refetch(): Promise<unknown> };
@@ -26,7 +24,7 @@ export function QueryFallback({ query, skeleton }: QueryFallbackProps): ReactEle
   }
   if (!query.error) return skeleton;
 
-  const message = getErrorMessage(query.error);
+  const message = getLoadErrorMessage(query.error);
   if (hasErrorCode(query.error, 'unauthenticated')) {
     return (
       <SignedOutView
@@ -51,7 +49,7 @@ export function QueryFallback({ query, skeleton }: QueryFallbackProps): ReactEle
     <EmptyView
       icon="alert-circle"
       title="This did not load"
-      message={hasErrorCode(query.error, 'internal_error') ? SERVER_FAULT_MESSAGE : message}
+      message={message}
       action={{ label: 'Try again', onPress: query.refetch }}
     />
   );

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { getLoadErrorMessage } from '../../lib/errors';
 import { Card } from './Card';
 import { IconCard } from './IconCard';
 import { IconCircle } from './IconCircle';
@@ -6,7 +7,7 @@ import { ListRow } from './ListRow';
 import { PillButton } from './PillButton';
 
 interface SectionFallbackProps {
-  query: { isError: boolean; isPaused: boolean; refetch(): Promise<unknown> };
+  query: { error: Error | null; isPaused: boolean; refetch(): Promise<unknown> };
   /** Completes "… did not load": "Reviews". */
   subject: string;
   skeleton: ReactElement;
@@ -24,13 +25,13 @@ export function SectionFallback({ query, subject, skeleton }: SectionFallbackPro
       />
     );
   }
-  if (!query.isError) return skeleton;
+  if (!query.error) return skeleton;
 
   return (
     <Card className="gap-3 p-3.5">
       <ListRow
         title={`${subject} did not load`}
-        subtitle="Something went wrong."
+        subtitle={getLoadErrorMessage(query.error)}
         leading={<IconCircle icon="alert-circle-outline" tone="neutral" />}
       />
       <PillButton isCompact variant="tint" label="Try again" onPress={query.refetch} />

@@ -23,7 +23,7 @@ export function TabHeader({ title, overline, action }: TabHeaderProps): ReactEle
               {overline}
             </AppText>
           )}
-          <AppText role="heading" variant="display" numberOfLines={1}>
+          <AppText role="heading" variant="display" numberOfLines={2} adjustsFontSizeToFit>
             {title}
           </AppText>
         </View>

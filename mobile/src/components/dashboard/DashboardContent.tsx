@@ -7,10 +7,10 @@ import { setOwnerSegment, type OwnerSegment } from '../../stores/ownerSegmentSto
 import { IconCard } from '../common/IconCard';
 import { OwnerInspectionsSection } from '../inspections/OwnerInspectionsSection';
 import { RentalDemandCard } from '../rentalRequests/RentalDemandCard';
-import { EarningsHero } from './EarningsHero';
 import { BookingCountTile } from './BookingCountTile';
-import { PayoutAlert } from './PayoutAlert';
 import { BookingRequestsSection } from './BookingRequestsSection';
+import { EarningsHero } from './EarningsHero';
+import { PayoutAlert } from './PayoutAlert';
 import { UnverifiedListingsSection } from './UnverifiedListingsSection';
 
 function formatRating({ ratingAverage, ratingCount }: Dashboard): string {
@@ -36,9 +36,9 @@ export function DashboardContent({ dashboard }: { dashboard: Dashboard }): React
         requests={dashboard.requests}
         onSeeAll={() => openBookings('pending')}
       />
-      <OwnerInspectionsSection />
       {!isEarning && unverifiedListings}
       <PayoutAlert dashboard={dashboard} />
+      <OwnerInspectionsSection />
       <View className="flex-row gap-3">
         <BookingCountTile
           icon="log-in-outline"

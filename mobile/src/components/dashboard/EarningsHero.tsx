@@ -15,7 +15,7 @@ function formatNextPayout({ nextPayout, hasPayoutAccount }: Dashboard): string {
 
   const amountText = formatNaira(nextPayout.amountKobo);
   if (new Date(nextPayout.dueAt) > getCurrentTime()) {
-    return `Next payout ${amountText} on ${formatLagosTime(nextPayout.dueAt, 'D MMM')}`;
+    return `Next payout ${amountText} on ${formatLagosTime(nextPayout.dueAt, 'D\u00A0MMM')}`;
   }
   return `${amountText} is ${hasPayoutAccount ? 'on its way' : 'waiting for you'}`;
 }

@@ -67,7 +67,7 @@ export function FirstListingInvitation(): ReactElement {
       <SubmitButton
         label="List your place"
         offlineAction="list your place"
-        className="px-6 pb-4 pt-3"
+        className="border-t border-border bg-surface px-6 py-3"
         onPress={() => navigation.navigate('ListingEditor', {})}
       />
     </>

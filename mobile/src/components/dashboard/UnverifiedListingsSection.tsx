@@ -6,6 +6,7 @@ import { ListRow } from '../common/ListRow';
 import { Menu } from '../common/Menu';
 import { PhotoImage } from '../common/PhotoImage';
 import { Section } from '../common/Section';
+import { TextButton } from '../common/TextButton';
 import { formatListingTitle } from '../ownerListings/draftLabels';
 
 function formatNextStep({ status, rejectionReason, missingItems }: OwnerListingSummary): string {
@@ -22,8 +23,16 @@ export function UnverifiedListingsSection({
   const navigation = useNavigation();
   if (listings.length === 0) return null;
 
+  const seeAllButton = (
+    <TextButton
+      label="See all"
+      accessibilityLabel="See all listings"
+      className="-my-2"
+      onPress={() => navigation.navigate('Tabs', { screen: 'OwnerListings' })}
+    />
+  );
   return (
-    <Section title="Not live yet">
+    <Section title="Not live yet" action={seeAllButton}>
       <Menu>
         {listings.map((listing) => (
           <ListRow

@@ -7,6 +7,7 @@ import {
 import { formatNaira } from '@zaure/domain/money';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { preventBreakAfterNumbers } from '../../lib/noBreakText';
 import { AppText } from '../common/AppText';
 import { CircleButton } from '../common/CircleButton';
 
@@ -38,34 +39,33 @@ export function MonthSummary({
 }: MonthSummaryProps): ReactElement {
   const { month } = earnings;
 
+  // The negative margins keep the buttons' 44-point targets from adding height to the month's line.
   return (
     <View>
-      <View className="flex-row flex-wrap-reverse items-center justify-end gap-x-2">
-        <View accessible aria-live="polite" className="shrink grow">
-          <AppText variant="small" color="textMuted">
-            {formatMonth(month)}
-          </AppText>
-          <AppText variant="display" numberOfLines={1} adjustsFontSizeToFit>
-            {formatNaira(earnings.totalKobo)}
-          </AppText>
-        </View>
-        <View className="flex-row gap-2">
-          <CircleButton
-            icon="chevron-back"
-            label="Previous month"
-            isDisabled={knownMonths.every((knownMonth) => knownMonth >= month)}
-            onPress={() => onMonthChange(addMonths(month, -1))}
-          />
-          <CircleButton
-            icon="chevron-forward"
-            label="Next month"
-            isDisabled={knownMonths.every((knownMonth) => knownMonth <= month)}
-            onPress={() => onMonthChange(addMonths(month, 1))}
-          />
-        </View>
+      <View className="z-10 -my-2.5 -mr-3 flex-row items-center">
+        <AppText aria-live="polite" variant="small" color="textMuted" className="flex-1">
+          {formatMonth(month)}
+        </AppText>
+        <CircleButton
+          variant="plain"
+          icon="chevron-back"
+          label="Previous month"
+          isDisabled={knownMonths.every((knownMonth) => knownMonth >= month)}
+          onPress={() => onMonthChange(addMonths(month, -1))}
+        />
+        <CircleButton
+          variant="plain"
+          icon="chevron-forward"
+          label="Next month"
+          isDisabled={knownMonths.every((knownMonth) => knownMonth <= month)}
+          onPress={() => onMonthChange(addMonths(month, 1))}
+        />
       </View>
+      <AppText variant="display" numberOfLines={1} adjustsFontSizeToFit>
+        {formatNaira(earnings.totalKobo)}
+      </AppText>
       <AppText variant="small" color="textMuted">
-        {formatBreakdown(earnings)}
+        {preventBreakAfterNumbers(formatBreakdown(earnings))}
       </AppText>
     </View>
   );

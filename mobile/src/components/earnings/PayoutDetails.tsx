@@ -7,6 +7,7 @@ import { invalidatePayouts, useRetryPayoutMutation } from '../../api/payouts';
 import { formatDateTime } from '../../lib/timeFormat';
 import { showErrorToast } from '../../lib/toasts';
 import { BookingStatusBadge } from '../bookings/BookingStatusBadge';
+import { Menu, MenuRow } from '../common/Menu';
 import { Notice } from '../common/Notice';
 import { ScrollBody } from '../common/ScrollBody';
 import { Section } from '../common/Section';
@@ -72,6 +73,13 @@ export function PayoutDetails({ payout }: { payout: Payout }): ReactElement {
           />
         ))}
       </Section>
+      <Menu>
+        <MenuRow
+          icon="help-buoy-outline"
+          title="Ask about this payout"
+          onPress={() => navigation.navigate('TicketForm', { bookingId: payout.bookings[0]?.id })}
+        />
+      </Menu>
     </ScrollBody>
   );
 }

@@ -8,6 +8,7 @@ import { Fragment, type ReactElement } from 'react';
 import { listLoadedItems } from '../../api/pagination';
 import { usePayoutsQuery } from '../../api/payouts';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { preventBreakAfterNumbers } from '../../lib/noBreakText';
 import { AppText } from '../common/AppText';
 import { Divider } from '../common/Divider';
 import { ListRow } from '../common/ListRow';
@@ -53,15 +54,17 @@ export function PayoutList({ month }: { month: CalendarMonth }): ReactElement {
           {index > 0 && <Divider />}
           <ListRow
             title={formatLagosTime(payout.dueAt, 'D MMMM')}
-            subtitle={formatBookings(payout)}
             trailing={
               <AmountWithStatus
                 amountText={formatNaira(payout.amountKobo)}
                 badge={<PayoutStatusBadge payout={payout} />}
               />
             }
-            onPress={() => navigation.navigate('Payout', { payoutId: payout.id })}
-          />
+            onPress={() => navigation.navigate('Payout', { payoutId: payout.id })}>
+            <AppText variant="small" color="textMuted" numberOfLines={2}>
+              {preventBreakAfterNumbers(formatBookings(payout))}
+            </AppText>
+          </ListRow>
         </Fragment>
       ))}
       <ShowMoreButton query={payoutsQuery} />

@@ -1,6 +1,7 @@
 import { formatNaira } from '@zaure/domain/money';
 import { calculatePrice, SERVICE_FEE_PERCENT, type PriceUnit } from '@zaure/domain/pricing';
 import type { ReactElement } from 'react';
+import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Divider } from '../common/Divider';
 import { ValueRow } from '../common/ValueRow';
@@ -16,17 +17,15 @@ export function EarningsPreview({
   priceUnit,
 }: EarningsPreviewProps): ReactElement | null {
   if (priceKobo === null || priceUnit === null) return null;
-  const { subtotalKobo, serviceFeeKobo, totalKobo } = calculatePrice(priceKobo, 1);
+  const { subtotalKobo, totalKobo } = calculatePrice(priceKobo, 1);
 
   return (
     <Card className="gap-2 p-4">
-      <ValueRow label="Tenants pay" value={formatNaira(totalKobo)} />
-      <ValueRow
-        label={`Service fee (${SERVICE_FEE_PERCENT}%)`}
-        value={`−${formatNaira(serviceFeeKobo)}`}
-      />
-      <Divider />
       <ValueRow isTotal label={`You get each ${priceUnit}`} value={formatNaira(subtotalKobo)} />
+      <Divider />
+      <AppText variant="small" color="textMuted">
+        Tenants pay {formatNaira(totalKobo)}, which includes our {SERVICE_FEE_PERCENT}% service fee.
+      </AppText>
     </Card>
   );
 }

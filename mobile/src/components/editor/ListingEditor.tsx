@@ -6,6 +6,7 @@ import type { InputStep } from '../../lib/editorSteps';
 import { discardListingEdits } from '../../stores/listingEditsStore';
 import { ConfirmationSheet } from '../common/ConfirmationSheet';
 import { StackHeader } from '../common/StackHeader';
+import { formatListingTitle } from '../ownerListings/draftLabels';
 import { DetailsStep } from './DetailsStep';
 import { EditorFooter } from './EditorFooter';
 import { LocationStep } from './LocationStep';
@@ -45,6 +46,10 @@ export function ListingEditor({ title, listing, isNew }: ListingEditorProps): Re
     closeSheet();
   }
 
+  const listingHeading = {
+    title: formatListingTitle(form.editedListing),
+    message: 'Tap any section to change it.',
+  };
   const footer = (
     <EditorFooter
       form={form}
@@ -63,13 +68,13 @@ export function ListingEditor({ title, listing, isNew }: ListingEditorProps): Re
       />
       <StepLayout
         step={step}
-        title={step === 'review' && !isNew ? form.editedListing.title : undefined}
+        heading={step === 'review' && !isNew ? listingHeading : undefined}
         isProgressShown={isNew}
         footer={footer}>
         {Step ? (
           <Step form={form} />
         ) : (
-          <ReviewStep form={form} isPreviewFirst={isNew} onOpenStep={openStep} />
+          <ReviewStep form={form} isNew={isNew} onOpenStep={openStep} />
         )}
       </StepLayout>
       <MissingItemsSheet

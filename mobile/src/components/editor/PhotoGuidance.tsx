@@ -1,7 +1,7 @@
 import { MAX_PHOTO_COUNT, MIN_PHOTO_COUNT } from '@zaure/domain/listingDrafts';
 import { formatCount } from '@zaure/domain/text';
 import type { ReactElement } from 'react';
-import { retryFailedUploads, type PhotoUpload } from '../../stores/photoUploadsStore';
+import { countUploads, retryFailedUploads, type PhotoUpload } from '../../stores/photoUploadsStore';
 import { Notice } from '../common/Notice';
 import { SubmitButton } from '../common/SubmitButton';
 
@@ -38,7 +38,9 @@ interface PhotoGuidanceProps {
 
 /** What to do next on the photo step. */
 export function PhotoGuidance({ photoCount, uploads }: PhotoGuidanceProps): ReactElement {
-  const failedCount = uploads.filter(({ status }) => status === 'failed').length;
+  const failedCount = countUploads(uploads, 'failed');
+  const pendingCount = countUploads(uploads, 'pending');
+  const isUploadingEnough = pendingCount > 0 && photoCount + pendingCount >= MIN_PHOTO_COUNT;
 
   return (
     <>
@@ -52,7 +54,11 @@ export function PhotoGuidance({ photoCount, uploads }: PhotoGuidanceProps): Reac
           onPress={retryFailedUploads}
         />
       )}
-      <PhotoCountNotice photoCount={photoCount} />
+      {isUploadingEnough ? (
+        <Notice icon="cloud-upload-outline" message="You can carry on while your photos upload." />
+      ) : (
+        <PhotoCountNotice photoCount={photoCount} />
+      )}
     </>
   );
 }

@@ -3,6 +3,7 @@ import type { ListingForm } from '../../hooks/useListingForm';
 import type { InputStep } from '../../lib/editorSteps';
 import { FieldLayout } from '../common/FieldLayout';
 import { Notice } from '../common/Notice';
+import { ResumeButton } from '../ownerListings/ResumeButton';
 import { EarningsPreview } from './EarningsPreview';
 import { StatusNotice } from './StatusNotice';
 import { StepMenu } from './StepMenu';
@@ -10,12 +11,12 @@ import { TenantCardPreview } from './TenantCardPreview';
 
 interface ReviewStepProps {
   form: ListingForm;
-  /** Orders the tenant preview before the step menu. */
-  isPreviewFirst: boolean;
+  /** A new listing shows its preview first. An existing one shows its status and its steps first. */
+  isNew: boolean;
   onOpenStep(step: InputStep): void;
 }
 
-export function ReviewStep({ form, isPreviewFirst, onOpenStep }: ReviewStepProps): ReactElement {
+export function ReviewStep({ form, isNew, onOpenStep }: ReviewStepProps): ReactElement {
   const { listing, editedListing } = form;
 
   const preview = (
@@ -33,13 +34,14 @@ export function ReviewStep({ form, isPreviewFirst, onOpenStep }: ReviewStepProps
   );
   return (
     <>
-      <StatusNotice listing={listing} />
+      {!isNew && <StatusNotice listing={listing} />}
+      {listing.status === 'paused' && <ResumeButton listingId={listing.id} />}
       {form.hasChanges('review') && listing.status !== 'draft' && (
         <Notice tone="warning" message="You have changes that are not saved yet." />
       )}
-      {isPreviewFirst && preview}
+      {isNew && preview}
       <StepMenu form={form} onOpenStep={onOpenStep} />
-      {!isPreviewFirst && preview}
+      {!isNew && preview}
     </>
   );
 }

@@ -33,7 +33,7 @@ export function StatusNotice({ listing }: { listing: OwnerListing }): ReactEleme
         <Notice
           tone="neutral"
           icon="pause-circle-outline"
-          message="Paused. Resume it from Listings to take bookings again."
+          message="Paused. Tenants cannot find or book it."
         />
       );
     case 'rejected':

@@ -6,7 +6,12 @@ import { EDITOR_STEPS, type EditorStep } from '../../lib/editorSteps';
 import { AppText } from '../common/AppText';
 import { ScrollBody } from '../common/ScrollBody';
 
-const STEP_HEADINGS: Record<EditorStep, { title: string; message: string }> = {
+interface StepHeading {
+  title: string;
+  message: string;
+}
+
+const STEP_HEADINGS: Record<EditorStep, StepHeading> = {
   type: {
     title: 'What are you listing?',
     message: 'Six short steps. We save as you go.',
@@ -18,7 +23,7 @@ const STEP_HEADINGS: Record<EditorStep, { title: string; message: string }> = {
     message: `Add ${MIN_PHOTO_COUNT} to ${MAX_PHOTO_COUNT} photos. The first is the cover.`,
   },
   price: { title: 'Set your price', message: 'You get all of it. Tenants pay our fee on top.' },
-  review: { title: 'Review your listing', message: 'Tap any section to change it.' },
+  review: { title: 'Review your listing', message: 'Scroll down to change anything.' },
 };
 
 function StepProgress({ step }: { step: EditorStep }): ReactElement {
@@ -45,8 +50,8 @@ function StepProgress({ step }: { step: EditorStep }): ReactElement {
 
 interface StepLayoutProps {
   step: EditorStep;
-  /** Replaces the step's own title. */
-  title?: string | null;
+  /** Replaces the step's own heading. */
+  heading?: StepHeading;
   isProgressShown: boolean;
   footer: ReactNode;
   children: ReactNode;
@@ -54,20 +59,18 @@ interface StepLayoutProps {
 
 export function StepLayout({
   step,
-  title,
+  heading = STEP_HEADINGS[step],
   isProgressShown,
   footer,
   children,
 }: StepLayoutProps): ReactElement {
-  const heading = STEP_HEADINGS[step];
-
   // The key returns the scroll position to the top for each step.
   return (
     <ScrollBody key={step} footer={footer}>
       {isProgressShown && <StepProgress step={step} />}
       <View className="gap-0.5">
-        <AppText role="heading" variant="title">
-          {title ?? heading.title}
+        <AppText role="heading" variant="title" numberOfLines={3}>
+          {heading.title}
         </AppText>
         <AppText color="textMuted">{heading.message}</AppText>
       </View>

@@ -3,7 +3,8 @@ import type { CancellationPolicy } from '@zaure/domain/listings';
 import { formatNaira } from '@zaure/domain/money';
 import { formatCount } from '@zaure/domain/text';
 import type { InputStep } from '../../lib/editorSteps';
-import type { PhotoUpload } from '../../stores/photoUploadsStore';
+import { preventBreakAfterNumbers } from '../../lib/noBreakText';
+import { countUploads, type PhotoUpload } from '../../stores/photoUploadsStore';
 import type { IconName } from '../common/Icon';
 import { formatBedroomCount, LISTING_TYPE_DISPLAY } from '../listings/listingLabels';
 import { findPowerLabel } from '../livingConditions/powerLabels';
@@ -23,7 +24,7 @@ export const POLICY_DISPLAY: Record<CancellationPolicy, { title: string; subtitl
 };
 
 function joinPresentParts(parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  return preventBreakAfterNumbers(parts.filter(Boolean).join(' · '));
 }
 
 /** One line per step that says what it holds. */
@@ -32,7 +33,7 @@ export function getStepSummaries(
   uploads: PhotoUpload[]
 ): Record<InputStep, string> {
   const { priceUnit, minPeriodCount } = listing;
-  const pendingCount = uploads.filter(({ status }) => status === 'pending').length;
+  const pendingCount = countUploads(uploads, 'pending');
   const failedCount = uploads.length - pendingCount;
 
   return {

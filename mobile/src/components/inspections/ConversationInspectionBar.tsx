@@ -31,11 +31,11 @@ function BarButton({ label, tone, onPress }: BarButtonProps): ReactElement {
       aria-label={label}
       onPress={onPress}
       className={clsx(
-        'mx-4 my-1 min-h-11 flex-row items-center gap-2 rounded-field pl-3.5 pr-2.5 active:opacity-70',
+        'mx-4 my-1 min-h-11 flex-row items-center gap-1.5 rounded-field py-1.5 pl-3 pr-2 active:opacity-70',
         backgroundClassName
       )}>
       <Icon name="eye-outline" size={20} color={color} />
-      <AppText variant="small" weight="bold" color={color} numberOfLines={1} className="flex-1">
+      <AppText variant="small" weight="bold" color={color} className="flex-1">
         {label}
       </AppText>
       <Icon name="chevron-forward" size={18} color={color} />

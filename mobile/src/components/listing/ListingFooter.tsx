@@ -3,21 +3,18 @@ import { calculateQuote } from '@zaure/domain/bookings';
 import { formatDateRange } from '@zaure/domain/calendarDates';
 import { getDisplayedPrice, type DisplayedPrice } from '@zaure/domain/displayedPrice';
 import type { Listing } from '@zaure/domain/listings';
-import { formatNaira } from '@zaure/domain/money';
 import type { Stay } from '@zaure/domain/stays';
 import { formatCount } from '@zaure/domain/text';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useOwnBooking } from '../../hooks/useOwnBooking';
 import type { StayChoice } from '../../hooks/useStayChoice';
 import { useIsOnline } from '../../stores/connectionStore';
 import { useCurrentUser } from '../../stores/sessionStore';
 import { DatesTakenNotice } from '../checkout/DatesTakenNotice';
-import { AppText } from '../common/AppText';
 import { Notice } from '../common/Notice';
 import { OfflineHint } from '../common/OfflineHint';
-import { PillButton, type PillButtonProps } from '../common/PillButton';
 import { ListingMessageButton } from '../messages/MessageButtons';
+import { PriceBar } from './PriceBar';
 
 interface ListingFooterProps {
   listing: Listing;
@@ -33,29 +30,6 @@ function getStayPrice(rate: Pick<Listing, 'priceKobo' | 'priceUnit'>, stay?: Sta
       ? formatDateRange(quote)
       : formatCount(stay.periodCount, rate.priceUnit);
   return { totalKobo: quote.totalKobo, periodLabel };
-}
-
-interface PriceBarProps {
-  price: DisplayedPrice;
-  action: PillButtonProps;
-  secondaryAction?: ReactElement;
-}
-
-function PriceBar({ price, action, secondaryAction }: PriceBarProps): ReactElement {
-  return (
-    <View className="flex-row items-center gap-2">
-      <View className="flex-1">
-        <AppText variant="heading" color="brand" numberOfLines={1} adjustsFontSizeToFit>
-          {formatNaira(price.totalKobo)}
-        </AppText>
-        <AppText variant="caption" color="textMuted">
-          {price.periodLabel}, with fees
-        </AppText>
-      </View>
-      {secondaryAction}
-      <PillButton {...action} className="min-w-[34%]" />
-    </View>
-  );
 }
 
 /** The price with the viewer's next action. Render it inside ScreenFooter. */

@@ -19,7 +19,8 @@ function ReviewsLink({ listing }: { listing: Listing }): ReactElement {
     <Pressable
       role="button"
       onPress={() => navigation.navigate('ListingReviews', { listingId: listing.id })}
-      className="min-h-11 flex-row items-center gap-1.5 active:opacity-60">
+      hitSlop={12}
+      className="flex-row items-center gap-1.5 active:opacity-60">
       <RatingLabel listing={listing} />
       <AppText aria-hidden variant="small" weight="bold" className="underline">
         {formatCount(listing.ratingCount, 'review')}
@@ -32,7 +33,11 @@ function FactTile({ icon, label }: { icon: IconName; label: string }): ReactElem
   return (
     <View className="flex-1 items-center gap-1 rounded-field bg-surfaceSubtle px-0.5 py-3">
       <Icon name={icon} color="brand" />
-      <AppText variant="small" weight="semibold" numberOfLines={1} adjustsFontSizeToFit>
+      <AppText
+        variant="small"
+        weight="semibold"
+        maxFontSizeMultiplier={1.3}
+        className="text-center">
         {label}
       </AppText>
     </View>
@@ -43,8 +48,8 @@ function FactTile({ icon, label }: { icon: IconName; label: string }): ReactElem
 export function ListingHeadline({ listing }: { listing: Listing }): ReactElement {
   return (
     <View>
-      <View className="flex-row flex-wrap items-center justify-between">
-        <View className="min-h-11 flex-row items-center gap-2">
+      <View className="flex-row flex-wrap items-center justify-between gap-y-2 pb-2.5 pt-3">
+        <View className="flex-row items-center gap-2">
           {listing.status === 'verified' && (
             <Badge tone="success" icon="shield-checkmark" label="Verified" />
           )}

@@ -2,8 +2,9 @@ import type { Listing } from '@zaure/domain/listings';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePhotoPagerHeight } from '../../hooks/usePhotoPagerHeight';
 import { ListingHeader } from './ListingHeader';
-import { PHOTO_PAGER_HEIGHT, PhotoPager } from './PhotoPager';
+import { PhotoPager } from './PhotoPager';
 
 // The header's height plus the strip of the pager that holds its buttons.
 const HEADER_OVERLAP = 128;
@@ -15,7 +16,7 @@ interface ListingLayoutProps {
 
 /** The photo pager with content below it, under a header that turns solid past the photos. */
 export function ListingLayout({ listing, children }: ListingLayoutProps): ReactElement {
-  const solidOffset = PHOTO_PAGER_HEIGHT - HEADER_OVERLAP - useSafeAreaInsets().top;
+  const solidOffset = usePhotoPagerHeight() - HEADER_OVERLAP - useSafeAreaInsets().top;
   const [isHeaderSolid, setIsHeaderSolid] = useState(false);
 
   return (

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { usePhotoPagerHeight } from '../../hooks/usePhotoPagerHeight';
 import { SkeletonBlock, SkeletonGroup, SkeletonRow } from '../common/Skeletons';
 import { ListingHeader } from './ListingHeader';
-import { PHOTO_PAGER_HEIGHT } from './PhotoPager';
 
 export function ListingSkeleton(): ReactElement {
   return (
     <View className="flex-1">
       <ListingHeader isSolid={false} />
       <SkeletonGroup className="gap-0">
-        <View style={{ height: PHOTO_PAGER_HEIGHT }}>
+        <View style={{ height: usePhotoPagerHeight() }}>
           <SkeletonBlock className="flex-1" />
         </View>
         <View className="-mt-6 gap-4 rounded-t-sheet bg-background p-6">

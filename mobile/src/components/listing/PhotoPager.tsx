@@ -4,13 +4,12 @@ import { clsx } from 'clsx';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactElement } from 'react';
 import { FlatList, Pressable, useWindowDimensions, View } from 'react-native';
+import { usePhotoPagerHeight } from '../../hooks/usePhotoPagerHeight';
 import { GRADIENTS } from '../../theme/colors';
 import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
 import { PhotoImage } from '../common/PhotoImage';
 import { PhotoViewerOverlay } from './PhotoViewerOverlay';
-
-export const PHOTO_PAGER_HEIGHT = 340;
 
 const PILL_SIDES = {
   left: { positionClassName: 'left-6', fillClassName: 'bg-photoControl', color: 'navy' },
@@ -57,12 +56,13 @@ function PagerPill({
 export function PhotoPager({ listing }: { listing: Listing }): ReactElement {
   const navigation = useNavigation();
   const { width } = useWindowDimensions();
+  const height = usePhotoPagerHeight();
   const [pageIndex, setPageIndex] = useState(0);
   const [viewerIndex, setViewerIndex] = useState<number>();
   const { id: listingId, photos, tourUrl } = listing;
 
   return (
-    <View style={{ height: PHOTO_PAGER_HEIGHT }} className="bg-surfaceSubtle">
+    <View style={{ height }} className="bg-surfaceSubtle">
       <FlatList
         horizontal
         pagingEnabled
@@ -77,7 +77,7 @@ export function PhotoPager({ listing }: { listing: Listing }): ReactElement {
             role="button"
             aria-label={`Open photo ${index + 1} of ${photos.length}`}
             onPress={() => setViewerIndex(index)}
-            style={{ width, height: PHOTO_PAGER_HEIGHT }}>
+            style={{ width, height }}>
             <PhotoImage photo={photo} variant="card" className="flex-1" />
           </Pressable>
         )}

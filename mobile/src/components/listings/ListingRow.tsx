@@ -7,7 +7,7 @@ import { formatListingSubtitle } from './listingLabels';
 
 interface ListingRowProps extends Pick<
   ListRowProps,
-  'trailing' | 'children' | 'onPress' | 'className'
+  'maxTitleLines' | 'trailing' | 'children' | 'onPress' | 'className'
 > {
   listing: Pick<OwnerListingSummary, 'type' | 'location' | 'coverPhoto'> & { title: string };
   isLarge?: boolean;
@@ -21,9 +21,9 @@ export function ListingRow({
 }: ListingRowProps): ReactElement {
   return (
     <ListRow
+      maxTitleLines={2}
       {...rowProps}
       title={listing.title}
-      maxTitleLines={2}
       subtitle={formatListingSubtitle(listing)}
       leading={
         <PhotoImage

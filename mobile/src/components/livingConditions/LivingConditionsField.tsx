@@ -4,15 +4,15 @@ import { AppText } from '../common/AppText';
 import { PillButton } from '../common/PillButton';
 import { SelectField } from '../common/SelectField';
 import { Sheet } from '../common/Sheet';
-import { CONDITION_DISPLAYS, NOT_STATED_LABEL } from './conditionLabels';
+import { CONDITION_DISPLAYS, countAnswers, NOT_STATED_LABEL } from './conditionLabels';
 import { ConditionQuestions, type ConditionQuestionsProps } from './ConditionQuestions';
 import { findPowerLabel } from './powerLabels';
 
 /** "24h power · 4 of 5 answered". Undefined with no answer. */
 function findAnswerSummary(conditions: LivingConditions): string | undefined {
-  const answered = CONDITION_DISPLAYS.filter(({ formatAnswer }) => formatAnswer(conditions));
-  if (answered.length === 0) return undefined;
-  const countLabel = `${answered.length} of ${CONDITION_DISPLAYS.length} answered`;
+  const answerCount = countAnswers(conditions);
+  if (answerCount === 0) return undefined;
+  const countLabel = `${answerCount} of ${CONDITION_DISPLAYS.length} answered`;
   const powerLabel = findPowerLabel(conditions);
   return powerLabel ? `${powerLabel} · ${countLabel}` : countLabel;
 }

@@ -9,7 +9,7 @@ import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
 import { IconCircle } from '../common/IconCircle';
 import { ListRow } from '../common/ListRow';
-import { CONDITION_DISPLAYS, NOT_STATED_LABEL } from './conditionLabels';
+import { CONDITION_DISPLAYS, countAnswers, NOT_STATED_LABEL } from './conditionLabels';
 import { findPowerComparison, formatStatedHours } from './powerLabels';
 
 interface AnswerRowProps {
@@ -44,12 +44,22 @@ interface LivingConditionsSectionProps {
 export function LivingConditionsSection({ listing }: LivingConditionsSectionProps): ReactElement {
   const power = findStatedPower(listing);
   const sourceLabel = power ? 'As stated by the owner' : NOT_STATED_LABEL;
+  const powerComparison = findPowerComparison(listing);
 
+  if (countAnswers(listing) === 0 && !powerComparison) {
+    return (
+      <ListRow
+        title="Power, water and flooding"
+        subtitle={NOT_STATED_LABEL}
+        leading={<IconCircle icon="flash-outline" tone="neutral" />}
+      />
+    );
+  }
   return (
     <View className="gap-3">
       <ListRow
         title={power ? `Power ${formatStatedHours(power)} a day` : 'Hours of power'}
-        subtitle={findPowerComparison(listing) ?? sourceLabel}
+        subtitle={powerComparison ?? sourceLabel}
         leading={<IconCircle icon="flash-outline" tone={power ? 'warning' : 'neutral'} />}
       />
       <View className="gap-2.5 rounded-card bg-surfaceSubtle px-3.5 py-3.5">

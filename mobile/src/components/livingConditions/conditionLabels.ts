@@ -79,3 +79,7 @@ export const CONDITION_DISPLAYS: ConditionDisplay[] = [
     formatAnswer: ({ floodFrequency }) => floodFrequency && FLOOD_FREQUENCY_LABELS[floodFrequency],
   },
 ];
+
+export function countAnswers(conditions: LivingConditions): number {
+  return CONDITION_DISPLAYS.filter(({ formatAnswer }) => formatAnswer(conditions)).length;
+}

@@ -23,7 +23,7 @@ const LOCATION_KIND_DISPLAY: Record<LocationKind, { label: string; icon: IconNam
 /** "Area in Eti-Osa, Lagos", "LGA in Lagos" or "State". */
 function describeLocation({ name, kind, lga, state }: Location): string {
   const { label } = LOCATION_KIND_DISPLAY[kind];
-  if (lga === null) return label;
+  if (lga === null || (kind === 'city' && name === state)) return label;
   // A city spans several LGAs.
   const isLgaOmitted = lga === name || kind === 'city';
   return isLgaOmitted ? `${label} in ${state}` : `${label} in ${lga}, ${state}`;

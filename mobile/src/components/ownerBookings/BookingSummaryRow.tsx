@@ -2,6 +2,7 @@ import type { BookingSummary } from '@zaure/domain/bookings';
 import { formatDateRange } from '@zaure/domain/calendarDates';
 import { formatCount } from '@zaure/domain/text';
 import type { ReactElement } from 'react';
+import { preventBreakAfterNumbers } from '../../lib/noBreakText';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { ListRow, type ListRowProps } from '../common/ListRow';
@@ -22,12 +23,14 @@ export function BookingSummaryRow({
   onOpenBooking,
   ...rowProps
 }: BookingSummaryRowProps): ReactElement {
+  const stayText = `${formatDateRange(booking)} · ${formatCount(booking.guestCount, 'guest')}`;
+
   return (
     <ListRow
       {...rowProps}
       title={booking.tenant.displayName}
       maxTitleLines={2}
-      subtitle={`${formatDateRange(booking)} · ${formatCount(booking.guestCount, 'guest')}`}
+      subtitle={preventBreakAfterNumbers(stayText)}
       leading={isAvatarShown && <Avatar user={booking.tenant} />}
       onPress={() => onOpenBooking(booking.id)}>
       {listingTitle !== undefined && (

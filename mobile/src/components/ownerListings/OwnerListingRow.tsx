@@ -4,7 +4,10 @@ import type { ListRowProps } from '../common/ListRow';
 import { ListingRow } from '../listings/ListingRow';
 import { formatListingTitle } from './draftLabels';
 
-interface OwnerListingRowProps extends Pick<ListRowProps, 'trailing' | 'onPress'> {
+interface OwnerListingRowProps extends Pick<
+  ListRowProps,
+  'maxTitleLines' | 'trailing' | 'onPress'
+> {
   listing: OwnerListingSummary;
 }
 

@@ -1,7 +1,7 @@
 import { formatCount } from '@zaure/domain/text';
 import type { ReactElement } from 'react';
 import { useIsOnline } from '../../stores/connectionStore';
-import { usePhotoUploads } from '../../stores/photoUploadsStore';
+import { countUploads, usePhotoUploads } from '../../stores/photoUploadsStore';
 import { Notice } from '../common/Notice';
 
 /** Reports the listing's photos that are still on the phone. Renders nothing without any. */
@@ -10,7 +10,7 @@ export function UploadsNotice({ listingId }: { listingId: string }): ReactElemen
   const uploads = usePhotoUploads(listingId);
   if (uploads.length === 0) return null;
 
-  const pendingCount = uploads.filter(({ status }) => status === 'pending').length;
+  const pendingCount = countUploads(uploads, 'pending');
   if (pendingCount === 0) {
     return (
       <Notice

@@ -1,7 +1,7 @@
 import type { Booking } from '@zaure/domain/bookings';
-import { formatDateRange } from '@zaure/domain/calendarDates';
 import { formatNaira } from '@zaure/domain/money';
 import type { ReactElement } from 'react';
+import { formatStayDates } from '../checkout/stayLabels';
 import { AppText } from '../common/AppText';
 import { BrandGradient } from '../common/BrandGradient';
 import { Skyline } from '../common/Skyline';
@@ -17,7 +17,7 @@ export function PaymentSummary({ booking }: { booking: Booking }): ReactElement 
         {formatNaira(booking.totalKobo)}
       </AppText>
       <AppText variant="small" weight="bold" color="navy">
-        {formatDateRange(booking)}, with fees
+        {formatStayDates(booking, booking.priceUnit)}
       </AppText>
     </BrandGradient>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useCloseRentalRequestMutation } from '../../api/rentalRequests';
 import { useMutationSheet } from '../../hooks/useMutationSheet';
-import { playSuccessHaptic } from '../../lib/haptics';
+import { showToast } from '../../lib/toasts';
 import { ConfirmationSheet } from '../common/ConfirmationSheet';
 import { SubmitButton } from '../common/SubmitButton';
 
@@ -9,6 +9,12 @@ import { SubmitButton } from '../common/SubmitButton';
 export function CloseRequestButton({ rentalRequestId }: { rentalRequestId: string }): ReactElement {
   const closeMutation = useCloseRentalRequestMutation(rentalRequestId);
   const sheet = useMutationSheet(closeMutation);
+
+  function closeRequest(): void {
+    closeMutation.mutate(undefined, {
+      onSuccess: () => showToast('success', 'Your request is closed.'),
+    });
+  }
 
   return (
     <>
@@ -24,7 +30,7 @@ export function CloseRequestButton({ rentalRequestId }: { rentalRequestId: strin
         message="Owners will no longer find it or respond to it. You keep the responses and chats that you already have."
         confirmLabel="Yes, close it"
         cancelLabel="Keep it open"
-        onConfirm={() => closeMutation.mutate(undefined, { onSuccess: playSuccessHaptic })}
+        onConfirm={closeRequest}
       />
     </>
   );

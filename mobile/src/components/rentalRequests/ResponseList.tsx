@@ -26,7 +26,7 @@ function NoResponsesCard({ isOpen }: { isOpen: boolean }): ReactElement {
     <IconCard
       icon="hourglass-outline"
       title="Waiting for owners"
-      subtitle="We will tell you when one responds."
+      subtitle="Your request is posted. We will tell you when an owner responds."
     />
   );
 }

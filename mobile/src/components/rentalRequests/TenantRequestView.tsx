@@ -21,20 +21,17 @@ export function TenantRequestView({
   const navigation = useNavigation();
   const { status, responseCount, takedownReason } = rentalRequest;
 
-  const action =
-    status === 'open' ? (
-      <CloseRequestButton rentalRequestId={rentalRequest.id} />
-    ) : (
-      <PillButton
-        icon="refresh"
-        label="Post it again"
-        onPress={() => navigation.navigate('RentalRequestForm', { template: rentalRequest })}
-      />
-    );
+  const repostButton = status === 'closed' && takedownReason === null && (
+    <PillButton
+      icon="refresh"
+      label="Post it again"
+      onPress={() => navigation.navigate('RentalRequestForm', { template: rentalRequest })}
+    />
+  );
 
   return (
     <ScrollBody
-      footer={takedownReason === null && action}
+      footer={repostButton}
       onRefresh={() => invalidateResources('rentalRequests')}
       className="gap-6 px-6 pt-5">
       <RequestHeadline rentalRequest={rentalRequest} />
@@ -47,6 +44,7 @@ export function TenantRequestView({
       <Section title="What you asked for">
         <RequestFacts rentalRequest={rentalRequest} />
       </Section>
+      {status === 'open' && <CloseRequestButton rentalRequestId={rentalRequest.id} />}
     </ScrollBody>
   );
 }

@@ -10,6 +10,8 @@ import {
 } from '../listings/listingLabels';
 import { CONSTANT_POWER_LABEL } from '../livingConditions/powerLabels';
 
+const MAX_NAMED_AMENITY_COUNT = 3;
+
 // Each findXLabel returns undefined when its filter is not in use.
 
 export function findDatesLabel({ startDate, endDate }: ListingFilters): string | undefined {
@@ -62,10 +64,16 @@ export function listFilterLabels(filters: ListingFilters): string[] {
   ].filter((label) => label !== undefined);
 }
 
+function listSummaryLabels(filters: ListingFilters): string[] {
+  const { amenities = [], ...otherFilters } = filters;
+  if (amenities.length <= MAX_NAMED_AMENITY_COUNT) return listFilterLabels(filters);
+  return [...listFilterLabels(otherFilters), `${amenities.length} amenities`];
+}
+
 /** The line under an area's name: "12 – 15 Mar · 2 guests". */
 export function summarizeSearch({ area, filters }: SearchCriteria): string {
   const { radiusKm } = area.filters;
-  const labels = [...(radiusKm ? [`Within ${radiusKm} km`] : []), ...listFilterLabels(filters)];
+  const labels = [...(radiusKm ? [`Within ${radiusKm} km`] : []), ...listSummaryLabels(filters)];
   return labels.join(' · ') || 'Any type · Any dates';
 }
 

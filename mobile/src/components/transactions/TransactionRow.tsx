@@ -7,10 +7,10 @@ import {
   type TransactionKind,
 } from '@zaure/domain/transactions';
 import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
 import type { ColorName } from '../../theme/colors';
+import { AppText } from '../common/AppText';
 import { IconCircle, type IconCircleProps } from '../common/IconCircle';
-import { ListRow } from '../common/ListRow';
-import { AmountWithStatus } from './AmountWithStatus';
 import { TransactionStatusBadge } from './StatusBadges';
 
 const KIND_DISPLAY: Record<TransactionKind, IconCircleProps & { label: string }> = {
@@ -35,21 +35,29 @@ export function TransactionRow({ entry }: { entry: TransactionEntry }): ReactEle
     else navigation.navigate('Booking', { bookingId });
   }
 
+  // The lines are separate rows, so a large amount takes width from the title only.
   return (
-    <ListRow
-      title={bookingCount > 1 ? formatCount(bookingCount, 'booking') : entry.listingTitle}
-      maxTitleLines={2}
-      subtitle={`${label} · ${formatLagosTime(entry.occurredAt, 'D MMM')}`}
-      leading={<IconCircle icon={icon} tone={entry.status === 'failed' ? 'neutral' : tone} />}
-      trailing={
-        <AmountWithStatus
-          amountText={formatSignedNaira(entry.amountKobo)}
-          color={getAmountColor(entry)}
-          badge={<TransactionStatusBadge entry={entry} />}
-        />
-      }
-      className="py-3"
+    <Pressable
+      role="button"
       onPress={openEntry}
-    />
+      className="flex-row items-center gap-3 py-3 active:opacity-60">
+      <IconCircle icon={icon} tone={entry.status === 'failed' ? 'neutral' : tone} />
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row items-center gap-3">
+          <AppText weight="bold" numberOfLines={1} className="flex-1">
+            {bookingCount > 1 ? formatCount(bookingCount, 'booking') : entry.listingTitle}
+          </AppText>
+          <AppText weight="bold" color={getAmountColor(entry)}>
+            {formatSignedNaira(entry.amountKobo)}
+          </AppText>
+        </View>
+        <View className="flex-row items-center gap-2">
+          <AppText variant="small" color="textMuted" className="flex-1">
+            {label} · {formatLagosTime(entry.occurredAt, 'D MMM')}
+          </AppText>
+          <TransactionStatusBadge entry={entry} />
+        </View>
+      </View>
+    </Pressable>
   );
 }

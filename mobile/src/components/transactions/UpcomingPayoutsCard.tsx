@@ -17,7 +17,7 @@ export function UpcomingPayoutsCard(): ReactElement | null {
       <IconCard
         icon="wallet-outline"
         title={`${formatNaira(totalKobo - paidKobo)} still to come`}
-        subtitle="See when each payout is due"
+        subtitle="See when it is due"
         onPress={() => navigation.navigate('Earnings')}
       />
     </View>

@@ -39,6 +39,10 @@ export function SignInScreen(): ReactElement {
     completeSignIn();
   });
 
+  function openSignUp(): void {
+    navigation.navigate('SignUp', { identifier: form.getValues('identifier') });
+  }
+
   function openPasswordReset(): void {
     navigation.navigate('ResetCodeRequest', { identifier: form.getValues('identifier') });
   }
@@ -69,11 +73,7 @@ export function SignInScreen(): ReactElement {
         onPress={handleSubmit}
       />
       <View>
-        <PromptLink
-          prompt="New to Zaure?"
-          label="Create an account"
-          onPress={() => navigation.navigate('SignUp')}
-        />
+        <PromptLink prompt="New to Zaure?" label="Create an account" onPress={openSignUp} />
         <PromptLink
           prompt="Cannot sign in?"
           label="Get help"

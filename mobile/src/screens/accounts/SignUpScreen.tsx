@@ -1,5 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { signUpInputSchema } from '@zaure/domain/accounts';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -19,13 +19,15 @@ import { useSignInCompletion } from '../../hooks/useSignInCompletion';
 import { createSubmitHandler } from '../../lib/forms';
 import { showToast } from '../../lib/toasts';
 
-export function SignUpScreen(): ReactElement {
+export function SignUpScreen({
+  route,
+}: StaticScreenProps<{ identifier?: string } | undefined>): ReactElement {
   const navigation = useNavigation();
   const signUpMutation = useSignUpMutation();
   const completeSignIn = useSignInCompletion();
   const form = useForm({
     resolver: yupResolver(signUpInputSchema),
-    defaultValues: { displayName: '', identifier: '', password: '' },
+    defaultValues: { displayName: '', identifier: route.params?.identifier ?? '', password: '' },
   });
 
   const handleSubmit = createSubmitHandler(form, async (input) => {

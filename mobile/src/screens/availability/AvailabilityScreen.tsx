@@ -1,19 +1,29 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import type { CalendarDate } from '@zaure/domain/calendarDates';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { useOwnerListingQuery } from '../../api/ownerListings';
 import { AvailabilityEditor } from '../../components/availability/AvailabilityEditor';
 import { ListingSwitcher } from '../../components/availability/ListingSwitcher';
-import { getMonthStart } from '../../components/calendar/MonthCalendar';
 import { QueryFallback } from '../../components/common/QueryFallback';
 import { SkeletonBlock, SkeletonGroup, SkeletonRow } from '../../components/common/Skeletons';
 import { StackHeader } from '../../components/common/StackHeader';
-import { getToday } from '../../lib/clock';
+
+const SKELETON_DAY_COUNT = 31;
 
 function AvailabilitySkeleton(): ReactElement {
   return (
     <SkeletonGroup>
       <SkeletonBlock className="h-[70px] rounded-card" />
-      <SkeletonBlock className="h-80 rounded-card" />
+      <SkeletonBlock className="my-3 h-5 w-32 self-center rounded-full" />
+      <View className="flex-row flex-wrap">
+        {Array.from({ length: SKELETON_DAY_COUNT }, (_, index) => (
+          <View key={index} className="w-[14.28%] items-center py-2">
+            <SkeletonBlock className="h-8 w-8 rounded-full" />
+          </View>
+        ))}
+      </View>
+      <SkeletonBlock className="h-11 rounded-field" />
       <SkeletonRow />
     </SkeletonGroup>
   );
@@ -23,7 +33,7 @@ export function AvailabilityScreen({
   route,
 }: StaticScreenProps<{ listingId: string }>): ReactElement {
   // The visible month stays when the owner switches to another listing.
-  const [month, setMonth] = useState(getMonthStart(getToday()));
+  const [selectedMonth, setSelectedMonth] = useState<CalendarDate>();
   const listingQuery = useOwnerListingQuery(route.params.listingId);
   const listing = listingQuery.data;
 
@@ -34,8 +44,8 @@ export function AvailabilityScreen({
         <AvailabilityEditor
           key={listing.id}
           listingId={listing.id}
-          month={month}
-          onMonthChange={setMonth}
+          month={selectedMonth}
+          onMonthChange={setSelectedMonth}
           header={<ListingSwitcher listing={listing} />}
         />
       ) : (

@@ -1,5 +1,6 @@
 import { getMonth, type CalendarMonth } from '@zaure/domain/earnings';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { useEarningsQuery } from '../../api/earnings';
 import { QueryFallback } from '../../components/common/QueryFallback';
 import { SkeletonBlock, SkeletonGroup, SkeletonRow } from '../../components/common/Skeletons';
@@ -9,12 +10,18 @@ import { EarningsOverview } from '../../components/earnings/EarningsOverview';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { getToday } from '../../lib/clock';
 
+const SKELETON_BAR_HEIGHTS = ['h-14', 'h-20', 'h-36', 'h-24', 'h-16', 'h-28'];
+
 function EarningsSkeleton(): ReactElement {
   return (
     <SkeletonGroup>
       <SkeletonBlock className="h-4 w-24 rounded-full" />
       <SkeletonBlock className="h-10 w-48 rounded-field" />
-      <SkeletonBlock className="h-40 rounded-card" />
+      <View className="flex-row items-end gap-3 py-3">
+        {SKELETON_BAR_HEIGHTS.map((height) => (
+          <SkeletonBlock key={height} className={`${height} flex-1 rounded-field`} />
+        ))}
+      </View>
       <SkeletonBlock className="h-[70px] rounded-card" />
       <SkeletonRow />
       <SkeletonRow />

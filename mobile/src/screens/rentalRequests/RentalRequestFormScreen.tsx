@@ -19,6 +19,7 @@ import {
   MoveInDateField,
 } from '../../components/rentalRequests/RequestFormFields';
 import { createSubmitHandler } from '../../lib/forms';
+import { playSuccessHaptic } from '../../lib/haptics';
 import {
   rentalRequestFormSchema,
   toRentalRequestFormValues,
@@ -26,7 +27,6 @@ import {
   type RentalRequestFormValues,
   type RentalRequestTemplate,
 } from '../../lib/rentalRequestForm';
-import { showToast } from '../../lib/toasts';
 import { offerPushPermission } from '../../stores/pushOfferStore';
 
 export function RentalRequestFormScreen({
@@ -56,7 +56,7 @@ export function RentalRequestFormScreen({
 
   const submitRequest = createSubmitHandler(form, async (values) => {
     const { id } = await createMutation.mutateAsync(toRentalRequestInput(values));
-    showToast('success', 'Your request is posted.');
+    playSuccessHaptic();
     offerPushPermission('rentalRequest');
     if (navigation.isFocused()) {
       navigation.dispatch(StackActions.replace('RentalRequest', { rentalRequestId: id }));

@@ -73,6 +73,7 @@ export function QuickFilterChips(): ReactElement {
         showsHorizontalScrollIndicator={false}
         contentContainerClassName="gap-2 px-4 pb-2 pt-0.5">
         <SortChip />
+        <SheetChip title="Dates" valueLabel={findDatesLabel(filters)} Fields={DatesFilter} />
         <SheetChip title="Type" valueLabel={findTypeLabel(filters)} Fields={TypeFilter} />
         <Chip
           label={CONSTANT_POWER_LABEL}
@@ -80,7 +81,6 @@ export function QuickFilterChips(): ReactElement {
           isSelected={filters.hasConstantPower ?? false}
           onPress={handlePowerPress}
         />
-        <SheetChip title="Dates" valueLabel={findDatesLabel(filters)} Fields={DatesFilter} />
         <SheetChip title="Budget" valueLabel={findPriceLabel(filters)} Fields={PriceFilter} />
         <SheetChip
           title="Bedrooms"

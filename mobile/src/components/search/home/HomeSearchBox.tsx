@@ -17,7 +17,8 @@ const MIN_REGULAR_WINDOW_WIDTH = 360;
 export function HomeSearchBox(): ReactElement {
   const navigation = useNavigation();
   const { isAvailable, isLocating, searchNearby } = useNearbySearch(useOpenSearch());
-  const isCompact = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = width / fontScale < MIN_REGULAR_WINDOW_WIDTH;
 
   function openLocationEntry(): void {
     updateActiveSearch(DEFAULT_CRITERIA);

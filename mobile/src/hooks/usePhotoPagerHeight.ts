@@ -1,0 +1,5 @@
+import { useIsShortWindow } from './useIsShortWindow';
+
+export function usePhotoPagerHeight(): number {
+  return useIsShortWindow() ? 280 : 340;
+}
