@@ -57,8 +57,10 @@ export function selectMatches(
   const isNearestFirst = order.sortValueType === 'float8';
   const direction = sql.raw(order.direction);
   const fullOrder = sql`sort_value ${direction}, sequence_number ${direction}`;
-  // The GiST index orders by distance alone, so WITH TIES leaves ties to the outer query.
+  // The GiST index orders by distance alone, so WITH TIES leaves ties to the outer query. Other
+  // orders omit it, because it turns a top-N sort into a full one.
   const indexOrder = isNearestFirst ? sql`sort_value` : fullOrder;
+  const tieOption = isNearestFirst ? sql`WITH TIES` : sql`ONLY`;
   // The geographic indexes are partial, and the planner needs a constant to choose them.
   const scopeId = scopeIds.includes(ALL_LISTINGS_SCOPE_ID) ? ALL_LISTINGS_SCOPE_ID : sql`scope.id`;
   // indexCondition applies the radius. Repeating it would lower the row estimate until the planner
@@ -77,7 +79,7 @@ export function selectMatches(
     SELECT DISTINCT listing_id, sort_value, sequence_number
     FROM unnest(${scopeIds}::integer[]) scope (id), ${order.partitions ?? sql``} LATERAL (
       ${filterByDates(candidates, indexOrder, criteria)}
-      ORDER BY ${indexOrder} FETCH FIRST ${sql.lit(limit)} ROWS WITH TIES
+      ORDER BY ${indexOrder} FETCH FIRST ${sql.lit(limit)} ROWS ${tieOption}
     ) scope_matches
     ORDER BY ${fullOrder} LIMIT ${limit}
   )`;
