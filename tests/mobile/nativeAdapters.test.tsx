@@ -15,7 +15,6 @@ import * as Location from 'expo-location';
 import * as Notifications from 'expo-notifications';
 import { Appearance, Platform } from 'react-native';
 
-jest.mock('expo-haptics');
 jest.mock('expo-image-picker');
 jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),

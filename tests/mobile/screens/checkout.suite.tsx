@@ -20,7 +20,7 @@ test('goes from a search to a paid booking', async () => {
 
   await submitSearchText('Ikeja');
   await screen.findByRole('button', { name: 'Save search' });
-  await pressButton(/Garden short-let/);
+  await pressButton(/^Garden short-let/);
   await pressButton('12 February 2027');
   await pressButton('15 February 2027');
   await pressButton('Book');

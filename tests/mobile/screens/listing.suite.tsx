@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import * as ImagePicker from 'expo-image-picker';
 import { Platform, Share } from 'react-native';
 import { getServerUrl } from '../../support/apiClient';
 import { blockDates } from '../../support/availability';
@@ -78,9 +79,7 @@ describe('virtual tour', () => {
   });
 
   test('is not embedded on Android while the app has the camera permission', async () => {
-    jest
-      .spyOn(jest.requireMock('expo-image-picker'), 'useCameraPermissions')
-      .mockReturnValue([{ granted: true }]);
+    jest.spyOn(ImagePicker, 'useCameraPermissions').mockReturnValue([{ granted: true }]);
     await openListing(await createVerifiedListing({ tourUrl: TOUR_URL }));
 
     await pressButton('Virtual tour');

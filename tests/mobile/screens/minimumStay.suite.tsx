@@ -43,7 +43,7 @@ test('resets the minimum when the owner changes the price unit', async () => {
   await pressControl('radio', 'A year');
   await pressButton('Save changes');
   await pressButton('Save and send for checking');
-  await screen.findByText('Changes saved.');
+  await screen.findByText('Saved and sent for checking.');
 
   expect(await reloadListing(listing)).toMatchObject({ priceUnit: 'year', minPeriodCount: 1 });
 });
