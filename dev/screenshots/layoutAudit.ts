@@ -6,8 +6,9 @@ export function listLayoutViolations(page: Page) {
     .locator('[dir=auto]:not([aria-hidden=true] *)')
     .filter({ visible: true })
     .evaluateAll((elements) => {
-      // A longer run of letters, such as a pasted link, cannot fit on one line.
-      const WORD_PATTERN = /₦[\d,.]+|(?<![\p{L}\d])[\p{L}\d]{2,20}(?![\p{L}\d])/gu;
+      // A link, or a run of more than 20 letters, cannot fit on one line.
+      const WORD_PATTERN =
+        /₦[\d,.]+|(?<![\p{L}\p{M}\d]|:\/\/\S*)[\p{L}\p{M}\d]{2,20}(?![\p{L}\p{M}\d])/gu;
 
       function listSplitWords(textNode: Node) {
         return [...textNode.textContent.matchAll(WORD_PATTERN)]
