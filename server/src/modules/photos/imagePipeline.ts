@@ -19,8 +19,8 @@ const PLACEHOLDER_SIDE_PX = 32;
 const AVATAR_SIDE_PX = 320;
 const JPEG_OR_PNG_SIGNATURE = /^(ffd8ff|89504e470d0a1a0a)/;
 
-// sharp shares libuv's four threads with token verification, password hashing and file reads.
-const limitConcurrency = pLimit(2);
+// A conversion occupies a core, and one of the four libuv threads that password hashing also uses.
+const limitConcurrency = pLimit(1);
 // Each input is read once, so libvips's cache would only retain memory and deleted files.
 sharp.cache(false);
 
