@@ -12,8 +12,13 @@ test.each([
   expect(parseIdentifier(text)).toEqual({ kind: 'phone', value: '+2348031234567' });
 });
 
-test('accepts a foreign phone number', () => {
-  expect(parseIdentifier('+1 (312) 555-0142')).toEqual({ kind: 'phone', value: '+13125550142' });
+test.each([
+  ['+1 (312) 555-0142', '+13125550142'],
+  ['009 44 7400 123456', '+447400123456'],
+  ['0044 7400 123456', '+447400123456'],
+  ['00971 50 123 4567', '+971501234567'],
+])('normalizes the foreign phone number "%s" to %s', (text, expectedValue) => {
+  expect(parseIdentifier(text)).toEqual({ kind: 'phone', value: expectedValue });
 });
 
 test('normalizes an email address', () => {

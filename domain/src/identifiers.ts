@@ -1,5 +1,6 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import { string } from 'yup';
+import { removeInvisibleCharacters } from './text';
 
 /** A normalized sign-in identifier: a lower-case email address or an E.164 phone number. */
 export interface Identifier {
@@ -13,16 +14,18 @@ const emailSchema = string()
   .email()
   .matches(/\.[a-z]{2,}$/);
 
-// Text copied from a contacts app carries zero-width characters and direction marks.
-const INVISIBLE_CHARACTERS = /[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
+function parsePhoneIdentifier(text: string): Identifier | undefined {
+  const phoneNumber = parsePhoneNumberFromString(text, 'NG');
+  return phoneNumber?.isValid() ? { kind: 'phone', value: phoneNumber.number } : undefined;
+}
 
 export function parseIdentifier(text: string): Identifier | undefined {
-  const visibleText = text.replace(INVISIBLE_CHARACTERS, '').trim().toLowerCase();
+  const visibleText = removeInvisibleCharacters(text).trim().toLowerCase();
   if (visibleText.includes('@')) {
     return emailSchema.isValidSync(visibleText) ? { kind: 'email', value: visibleText } : undefined;
   }
-  const phoneNumber = parsePhoneNumberFromString(visibleText, 'NG');
-  return phoneNumber?.isValid() ? { kind: 'phone', value: phoneNumber.number } : undefined;
+  // The international prefix is 009 in Nigeria, but 00 in most other countries.
+  return parsePhoneIdentifier(visibleText) ?? parsePhoneIdentifier(visibleText.replace(/^00/, '+'));
 }
 
 /** "0803 123 4567" for a Nigerian E.164 number, and "+44 7911 123456" for any other. */

@@ -25,8 +25,26 @@ export function createLocationIdSchema(): NumberSchema {
 }
 
 /** "Lekki Phase 1, Eti-Osa, Lagos", with a repeated name written once. */
-export function formatLocation({ name, lga, state }: Location): string {
-  return [...new Set([name, lga ?? state, state])].join(', ');
+export function formatLocation({ name, kind, lga, state }: Location): string {
+  // A city can span several LGAs, and lga is only that of its centre.
+  const names = lga === null || kind === 'city' ? [name, state] : [name, lga, state];
+  return [...new Set(names)].join(', ');
+}
+
+/** "Lagos", "lagos." and "Lagos State" have one key. */
+function toAreaKey(name: string): string {
+  return name.toLowerCase().replace(/( state)?\.?$/, '');
+}
+
+/** "14 Unity Close, Ikeja, Lagos", whether or not the owner typed the area in `address`. */
+export function formatFullAddress(address: string, location: Location): string {
+  const locationText = formatLocation(location);
+  const areaKeys = [...locationText.split(', '), 'Nigeria'].map(toAreaKey);
+  const streetParts = address
+    .split(',')
+    .map((part) => part.trim())
+    .filter((part) => part !== '' && !areaKeys.includes(toAreaKey(part)));
+  return [...streetParts, locationText].join(', ');
 }
 
 const EARTH_RADIUS_KM = 6371;

@@ -72,6 +72,9 @@ describe('containment', () => {
   test('ignores an alias in an address for a neighbourhood of another LGA', () =>
     expectTitles('Apapa GRA', []));
 
+  test('"Nigeria" finds every listing', () =>
+    expectTitles('Nigeria', Object.keys(ADDRESS_BY_LOCATION).sort()));
+
   test('applies to locationId', async () => {
     const locationId = await getLocationId('Port Harcourt');
 

@@ -22,15 +22,16 @@ interface SearchArea {
   correctedQuery?: string;
 }
 
-export type ResolvedSearch = SearchArea & SearchCriteria;
+type ResolvedSearch = SearchArea & SearchCriteria;
 
 /** Applies defaults and drops values that select everything, so equal searches have equal filters. */
 function normalizeFilters(filters: SearchFilters): SearchFilters {
   const amenities = AMENITIES.filter((amenity) => filters.amenities?.includes(amenity));
+  const isWholeCountry = filters.query?.toLowerCase() === 'nigeria';
   const hasPriceBound = (filters.minPriceKobo ?? filters.maxPriceKobo) !== undefined;
   return {
     ...filters,
-    query: filters.query && !filters.locationId ? filters.query : undefined,
+    query: filters.query && !filters.locationId && !isWholeCountry ? filters.query : undefined,
     radiusKm: filters.latitude === undefined ? undefined : (filters.radiusKm ?? DEFAULT_RADIUS_KM),
     priceUnit: filters.priceUnit ?? (hasPriceBound ? getDefaultPriceUnit(filters.type) : undefined),
     amenities: amenities.length > 0 ? amenities : undefined,

@@ -1,4 +1,4 @@
-import { formatLocation } from '@zaure/domain/locations';
+import { formatFullAddress, formatLocation } from '@zaure/domain/locations';
 import type { Receipt } from '@zaure/domain/receipts';
 import type { ServerContext } from '../../lib/context';
 import { createNotFoundError } from '../../lib/httpError';
@@ -18,7 +18,7 @@ export async function getReceipt(
   const { payment } = row;
   if (!payment || !booking.paidAt) throw createNotFoundError('receipt');
 
-  const areaText = formatLocation(booking.listing.location);
+  const { location } = booking.listing;
   return {
     bookingId,
     reference: booking.reference,
@@ -26,7 +26,9 @@ export async function getReceipt(
     tenantName: booking.tenant.displayName,
     ownerName: booking.owner.displayName,
     listingTitle: booking.listing.title,
-    address: booking.address ? `${booking.address}, ${areaText}` : areaText,
+    address: booking.address
+      ? formatFullAddress(booking.address, location)
+      : formatLocation(location),
     startDate: booking.startDate,
     endDate: booking.endDate,
     periodCount: booking.periodCount,
