@@ -1,7 +1,8 @@
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { blockDates, listUnavailableDates } from '../../support/availability';
 import {
   createApartmentListing,
+  createConfirmedBooking,
   createPendingBooking,
   reloadBooking,
   requestCancellation,
@@ -112,4 +113,39 @@ test('refunds a late payment of a tenant who was erased', async () => {
   await runJobs();
 
   expect(await getRefundedKobo(payment)).toBe(63_000_00);
+});
+
+describe('a late payment for a hotel that still has a free room', () => {
+  let hotel;
+  let hotelBooking;
+  let hotelPayment;
+
+  beforeEach(async () => {
+    hotel = await createVerifiedListing({ type: 'hotel', roomCount: 2 });
+    hotelBooking = await createPendingBooking(hotel, { startDate: '2027-03-01', periodCount: 3 });
+    hotelPayment = await startPayment(hotelBooking);
+  });
+
+  test('is refunded when the tenant booked those nights again after the hold expired', async () => {
+    await setClock(LATE_PAYMENT_TIME);
+    await createConfirmedBooking(hotel, { startDate: '2027-03-01' }, hotelBooking.tenant);
+
+    await setPaymentOutcome(hotelPayment, 'succeeded');
+    await runJobs();
+
+    expect(await getRefundedKobo(hotelPayment)).toBe(63_000_00);
+  });
+
+  test.each([
+    ['a second room during the hold', '2027-02-01T08:14:59Z', '2027-03-01'],
+    ['the following nights', LATE_PAYMENT_TIME, '2027-03-04'],
+  ])('is applied when the tenant booked %s', async (_name, bookingTime, startDate) => {
+    await setClock(bookingTime);
+    await createConfirmedBooking(hotel, { startDate }, hotelBooking.tenant);
+    await setClock(LATE_PAYMENT_TIME);
+
+    await setPaymentOutcome(hotelPayment, 'succeeded');
+
+    expect(await reloadBooking(hotelBooking)).toMatchObject({ status: 'confirmed' });
+  });
 });

@@ -6,7 +6,7 @@ import {
   createPendingBooking,
   requestCancellation,
 } from '../../support/bookings';
-import { runJobs, setClock } from '../../support/control';
+import { runJobs, runJobsAt, setClock } from '../../support/control';
 import { createPayout } from '../../support/earnings';
 import { createVerifiedListing } from '../../support/listings';
 import { setPaymentOutcome, startPayment } from '../../support/payments';
@@ -70,6 +70,19 @@ test('omits an abandoned attempt', async () => {
   const { items } = await getHistory(booking.tenant);
 
   expect(items).toEqual([]);
+});
+
+test.each([
+  ['2027-02-04T07:59:59Z', ['pending']],
+  ['2027-02-04T08:00:00Z', []],
+])('at %s lists an uncompleted attempt from 1 February as %j', async (now, expectedStatuses) => {
+  const booking = await createPendingBooking(await createVerifiedListing());
+  await startPayment(booking, 'card');
+  await runJobsAt(now);
+
+  const { items } = await getHistory(booking.tenant);
+
+  expect(items.map(({ status }) => status)).toEqual(expectedStatuses);
 });
 
 test('lists a payout at the time that it was paid', async () => {

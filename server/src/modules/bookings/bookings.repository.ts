@@ -89,6 +89,26 @@ export function listExpiredListingHolds(
   return queryExpiredListingHolds(database, { listingId, now });
 }
 
+/** Whether the tenant booked and paid for a night of `hold` again after `hold` expired. */
+export async function hasReplacementBooking(
+  database: Database,
+  hold: BookingRow
+): Promise<boolean> {
+  const row = await database
+    .selectFrom('bookings')
+    .select('id')
+    .where('tenantId', '=', hold.tenantId)
+    .where('listingId', '=', hold.listingId)
+    .where('createdAt', '>=', hold.holdExpiresAt)
+    .where('startDate', '<', hold.endDate)
+    .where('endDate', '>', hold.startDate)
+    .where('paidAt', 'is not', null)
+    .where('closedAt', 'is', null)
+    .limit(1)
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
 export function listExpiredHolds(database: Database, now: Date): Promise<{ id: string }[]> {
   return database
     .selectFrom('bookings')

@@ -5,6 +5,7 @@ import { getUser } from '../accounts/users.repository';
 import { listUnavailableDates } from '../availability/availability.repository';
 import { insertBookingBlocks } from '../availability/blocks.repository';
 import { notifyBookingPaid } from './bookingNotifications';
+import { hasReplacementBooking } from './bookings.repository';
 import { releaseExpiredHolds } from './deadlines.service';
 import { transitionBooking, type LockedBooking } from './transitions.service';
 
@@ -18,6 +19,8 @@ export async function reserveDatesForPayment(
   if (listing.status !== 'verified' || booking.startDate < getLagosDate(now)) return false;
   const tenant = await getUser(transaction, booking.tenantId);
   if (tenant.erasedAt) return false;
+  // In a hotel the dates are still free, so the tenant would be charged for a second room.
+  if (await hasReplacementBooking(transaction, booking)) return false;
 
   // An expired hold has its blocks until it is released, but a feed can have blocked its nights.
   if (booking.status === 'pending_payment') {

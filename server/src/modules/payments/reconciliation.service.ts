@@ -9,12 +9,13 @@ import {
   findPayment,
   getPayment,
   listPaymentsDueForCheck,
+  markPaymentFailed,
   updatePayment,
   type PaymentRow,
 } from './payments.repository';
 import { getPaymentProvider } from './providerAccess';
 
-// Periodic checks of an unpaid attempt end after this period. A webhook or a poll still reconciles.
+// After this period an unpaid attempt is abandoned, and only a webhook reconciles it.
 const CHECK_PERIOD_DAYS = 3;
 // The interval between periodic checks is this fraction of the payment's age.
 const CHECK_BACKOFF_FACTOR = 0.25;
@@ -70,6 +71,9 @@ async function checkOpenPayment(context: ServerContext, paymentId: string): Prom
 
   const reconciledPayment = await getPayment(database, { id: paymentId });
   const nextCheckAt = calculateNextCheckTime(reconciledPayment, clock.getCurrentTime());
+  if (!nextCheckAt && reconciledPayment.status === 'pending') {
+    await markPaymentFailed(database, paymentId, 'abandoned');
+  }
   await updatePayment(database, paymentId, { nextCheckAt });
 }
 
