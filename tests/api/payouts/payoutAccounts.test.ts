@@ -1,5 +1,6 @@
 import { expect, test, vi } from 'vitest';
 import { signUpOwner } from '../../support/accounts';
+import { listEmails, runJobs } from '../../support/control';
 import { requestPayoutAccount } from '../../support/payouts';
 import { testServer } from '../support/testServer';
 
@@ -74,6 +75,18 @@ test('notifies the owner of a changed account', async () => {
   expect(notifications.items[0].payload.body).toBe(
     'Payouts go to the Zenith Bank account ending 4321 after a 48-hour pause. If this was not you, contact support now.'
   );
+});
+
+test('emails the owner about a changed account', async () => {
+  const owner = await signUpOwner();
+  await requestPayoutAccount(owner);
+
+  await requestPayoutAccount(owner, { accountNumber: '0987654321' });
+  await runJobs();
+
+  expect(await listEmails(owner.email)).toMatchObject([
+    { subject: 'Your Zaure bank account was changed' },
+  ]);
 });
 
 test('responds with 503 when the provider does not return its banks', async () => {

@@ -11,6 +11,7 @@ import { createFieldError } from '../../lib/httpError';
 import type { BankAccount } from '../../lib/payoutProvider';
 import type { RateLimit } from '../../lib/rateLimiter';
 import { assertCurrentPassword } from '../accounts/credentials.service';
+import { enqueueCredentialChangeEmail } from '../accounts/emails.service';
 import type { UserRow } from '../accounts/users.repository';
 import { findPayoutAccount, upsertPayoutAccount } from './payoutAccounts.repository';
 import { notifyAccountSaved } from './payoutNotifications';
@@ -81,6 +82,9 @@ export async function savePayoutAccount(
     const account = { ...bankAccount, ownerId: owner.id, payoutsResumeAt };
     await upsertPayoutAccount(transaction, account);
     await notifyAccountSaved(context, transaction, account, previousAccount !== undefined);
+    // Whoever made the change can also mute the push, but cannot stop the email.
+    if (previousAccount)
+      await enqueueCredentialChangeEmail(context, transaction, owner, 'bank account');
     return account;
   });
   return toPayoutAccount(savedAccount, now);
