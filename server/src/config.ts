@@ -28,7 +28,9 @@ interface ProductionConfig extends ServerConfig {
 }
 
 const requiredVariable = string().required('${path} must be set');
-const integerVariable = number().typeError('${path} must be a number, got ${originalValue}');
+const integerVariable = number()
+  .typeError('${path} must be a number, got ${originalValue}')
+  .integer('${path} must be an integer, got ${originalValue}');
 
 const databaseVariables = object({ DATABASE_URL: requiredVariable });
 const serverVariables = databaseVariables.shape({

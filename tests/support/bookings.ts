@@ -3,7 +3,7 @@ import { calculateQuote } from '@zaure/domain/bookings';
 import { addToDate, getLagosInstant } from '@zaure/domain/calendarDates';
 import { signUpTenant, type TestUser } from './accounts';
 import { getSuccessBody } from './apiClient';
-import { runJobs, setClock } from './control';
+import { runJobsAt, setClock } from './control';
 import { createVerifiedListing } from './listings';
 import { setPaymentOutcome, startPayment } from './payments';
 
@@ -53,8 +53,7 @@ export async function createConfirmedBooking(listing, overrides = {}, tenant?: T
 
 /** Leaves the clock at 09:00 on the day after endDate. Earlier stays complete too. */
 export async function completeBooking(booking) {
-  await setClock(getLagosInstant(addToDate(booking.endDate, 1, 'day'), 9));
-  await runJobs();
+  await runJobsAt(getLagosInstant(addToDate(booking.endDate, 1, 'day'), 9));
   return reloadBooking(booking);
 }
 

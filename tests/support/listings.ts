@@ -1,4 +1,5 @@
-import { getAdmin, signUpOwner, type TestUser } from './accounts';
+import { signUpOwner, type TestUser } from './accounts';
+import { postAsAdmin } from './admin';
 import { getSuccessBody, signedOutClient } from './apiClient';
 
 /** An 8 × 6 px PNG. */
@@ -70,9 +71,8 @@ export function getPublicListing(listing) {
 }
 
 async function decideListing(listing, decision: 'verify' | 'reject', reason?: string) {
-  const admin = await getAdmin();
   const { revision } = await reloadListing(listing);
-  const request = admin.post(`/admin/listings/${listing.id}/${decision}`, { revision, reason });
+  const request = postAsAdmin(`/listings/${listing.id}/${decision}`, { revision, reason });
   return { ...(await getSuccessBody(request)), owner: listing.owner };
 }
 

@@ -1,5 +1,6 @@
 // A ticket fixture is the Ticket response whose `user` is a TestUser.
-import { getAdmin, signUpTenant, type TestUser } from './accounts';
+import { signUpTenant, type TestUser } from './accounts';
+import { postAsAdmin } from './admin';
 import { getSuccessBody } from './apiClient';
 
 export function requestTicket(user: TestUser, overrides = {}) {
@@ -30,14 +31,12 @@ export function replyAsUser(ticket, body = 'Is there any news?') {
   return ticket.user.post(`/tickets/${ticket.id}/messages`, { body });
 }
 
-export async function replyAsSupport(ticket, body = 'We are checking.') {
-  const admin = await getAdmin();
-  return admin.post(`/admin/tickets/${ticket.id}/messages`, { body });
+export function replyAsSupport(ticket, body = 'We are checking.') {
+  return postAsAdmin(`/tickets/${ticket.id}/messages`, { body });
 }
 
-export async function resolveTicket(ticket) {
-  const admin = await getAdmin();
-  return admin.post(`/admin/tickets/${ticket.id}/resolve`);
+export function resolveTicket(ticket) {
+  return postAsAdmin(`/tickets/${ticket.id}/resolve`);
 }
 
 /** Oldest first. */

@@ -44,7 +44,7 @@ export async function runWithLockedBooking<Result>(
   return result;
 }
 
-/** The only way in which a booking's status changes. Returns `locked` with the updated booking. */
+/** The only way in which a booking's status changes. The result has the updated booking. */
 export async function transitionBooking(
   lockedBooking: LockedBooking,
   actor: BookingActor,

@@ -77,7 +77,7 @@ function getNextStatus(
   return nextStatus;
 }
 
-/** The caller holds the row locks of `previous` and its conversation. */
+/** The caller holds the row locks of previousInspection and its conversation. */
 async function applyCommand(
   context: ServerContext,
   transaction: Transaction,

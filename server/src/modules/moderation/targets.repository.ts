@@ -3,7 +3,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../lib/database';
 
 /**
- * The id of the user who is responsible for `target`. It is undefined when the target was erased or
+ * The id of the user who is responsible for the target. Undefined when the target was erased or
  * was never visible to viewerId.
  */
 export async function findTargetUserId(

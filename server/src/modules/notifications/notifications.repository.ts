@@ -8,7 +8,7 @@ import type { TimeSequenceKeyset } from '../../lib/pagination';
 export type NotificationRow = Selectable<Notifications>;
 
 /** Newest first. */
-export function listNotifications(
+export function listNotificationRows(
   database: Database,
   userId: string,
   rowCount: number,

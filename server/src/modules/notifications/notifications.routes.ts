@@ -8,18 +8,16 @@ import {
 import { pageQuerySchema, type Page } from '@zaure/domain/pagination';
 import { Router, type Response } from 'express';
 import type { ServerContext } from '../../lib/context';
-import { createPage, decodeCursor, timeSequenceCursorSchema } from '../../lib/pagination';
 import { validateId, validateInput } from '../../lib/validation';
 import { authenticateRequest } from '../accounts/authentication.service';
-import { toNotification } from './notifications.mapper';
 import {
   countUnreadNotifications,
-  listNotifications,
   markAllNotificationsRead,
   markNotificationRead,
 } from './notifications.repository';
 import { getPushPreferences, setPushPreference } from './push.repository';
 import { registerPushToken } from './pushTokens.service';
+import { listNotifications } from './viewing.service';
 
 export function createNotificationsRouter(context: ServerContext): Router {
   const { database, clock } = context;
@@ -27,15 +25,8 @@ export function createNotificationsRouter(context: ServerContext): Router {
 
   router.get('/notifications', async (request, response: Response<Page<Notification>>) => {
     const user = await authenticateRequest(context, request);
-    const { cursor, limit } = await validateInput(pageQuerySchema, request.query);
-    const keyset = decodeCursor(timeSequenceCursorSchema, cursor);
-    const rows = await listNotifications(database, user.id, limit + 1, keyset);
-    response.json(
-      createPage(rows, limit, toNotification, ({ createdAt, sequenceNumber }) => ({
-        time: createdAt,
-        sequenceNumber,
-      }))
-    );
+    const query = await validateInput(pageQuerySchema, request.query);
+    response.json(await listNotifications(context, user.id, query));
   });
 
   router.get(
