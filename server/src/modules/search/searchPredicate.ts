@@ -6,6 +6,9 @@ import { isListingAvailable } from '../availability/availability.repository';
 import type { FilterCondition, FilterName, FilterReader } from './filterCondition';
 import { MAP_AREA_CONDITION, RADIUS_CONDITION } from './geographicConditions';
 
+const HALF_MONTH_NIGHT_COUNT = 15;
+const HALF_YEAR_NIGHT_COUNT = 183;
+
 function selectPriceBound(readFilter: FilterReader, name: FilterName): RawBuilder<number> {
   return sql`get_comparable_price(${readFilter(name)}::bigint, ${readFilter('priceUnit')}::price_unit)`;
 }
@@ -26,6 +29,15 @@ function hasAmenities(readFilter: FilterReader): RawBuilder<boolean> {
   const mask = selectAmenityMask(readFilter);
   // This is an equality, but for `=` the planner would assume that only 0.5% of rows match.
   return sql`(entry.amenity_mask & ${mask}) >= ${mask}`;
+}
+
+function spansHalfOfPriceUnit(readFilter: FilterReader): RawBuilder<boolean> {
+  const nightCount = sql`${readFilter('endDate')}::date - ${readFilter('startDate')}::date`;
+  return sql`entry.price_unit <= CASE
+    WHEN ${nightCount} >= ${HALF_YEAR_NIGHT_COUNT} THEN 'year'::price_unit
+    WHEN ${nightCount} >= ${HALF_MONTH_NIGHT_COUNT} THEN 'month'
+    ELSE 'night'
+  END`;
 }
 
 function isAvailableForDates(readFilter: FilterReader, now: Date): RawBuilder<boolean> {
@@ -84,19 +96,33 @@ const FILTER_CONDITIONS: FilterCondition[] = [
   },
   MAP_AREA_CONDITION,
   RADIUS_CONDITION,
-  { filterName: 'startDate', buildCondition: isAvailableForDates },
+  { filterName: 'endDate', buildCondition: spansHalfOfPriceUnit },
 ];
+
+const AVAILABILITY_CONDITION: FilterCondition = {
+  filterName: 'startDate',
+  buildCondition: isAvailableForDates,
+};
 
 function joinConditions(conditions: RawBuilder<unknown>[]): RawBuilder<boolean> {
   return conditions.length > 0 ? sql.join(conditions, sql` AND `).$castTo() : sql.lit(true);
 }
 
-/** True when `entry` satisfies `filters`, which are the result of normalizeFilters. */
-export function matchesFilters(filters: SearchFilters, now: Date): RawBuilder<boolean> {
-  const readFilter: FilterReader = (name) => {
+function createFilterReader(filters: SearchFilters): FilterReader {
+  return (name) => {
     const value = filters[name] ?? null;
     return sql.val(Array.isArray(value) ? JSON.stringify(value) : value);
   };
+}
+
+/** True when `entry` can be booked for the dates of `filters`, which must have a startDate. */
+export function matchesAvailability(filters: SearchFilters, now: Date): RawBuilder<boolean> {
+  return isAvailableForDates(createFilterReader(filters), now);
+}
+
+/** True when `entry` satisfies the normalized `filters`, apart from availability. */
+export function matchesFilters(filters: SearchFilters, now: Date): RawBuilder<boolean> {
+  const readFilter = createFilterReader(filters);
   const conditions = FILTER_CONDITIONS.filter(
     ({ filterName }) => filters[filterName] !== undefined
   );
@@ -106,11 +132,11 @@ export function matchesFilters(filters: SearchFilters, now: Date): RawBuilder<bo
   ]);
 }
 
-/** The conditions of matchesFilters, for filters that are stored in a jsonb column. */
+/** Combines matchesFilters and matchesAvailability, for filters stored in a jsonb column. */
 export function matchesStoredFilters(filtersColumn: string, now: Date): RawBuilder<boolean> {
   const readFilter: FilterReader = (name) => sql`(${sql.ref(filtersColumn)} ->> ${sql.lit(name)})`;
   return joinConditions(
-    FILTER_CONDITIONS.map(
+    [...FILTER_CONDITIONS, AVAILABILITY_CONDITION].map(
       ({ filterName, buildCondition }) =>
         sql`(${readFilter(filterName)} IS NULL OR ${buildCondition(readFilter, now)})`
     )

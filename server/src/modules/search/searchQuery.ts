@@ -1,7 +1,7 @@
 import type { SearchFilters, SearchSort } from '@zaure/domain/search';
 import { sql, type RawBuilder } from 'kysely';
 import { getSearchOrder, type SearchOrder } from './searchOrder';
-import { matchesFilters } from './searchPredicate';
+import { matchesAvailability, matchesFilters } from './searchPredicate';
 
 export const ALL_LISTINGS_SCOPE_ID = 0;
 
@@ -34,13 +34,13 @@ function followsKeyset(order: SearchOrder, keyset: SearchKeyset): RawBuilder<boo
 function filterByDates(
   candidates: RawBuilder<unknown>,
   order: RawBuilder<unknown>,
-  { filters: { startDate, endDate }, now }: SearchCriteria
+  { filters, now }: SearchCriteria
 ): RawBuilder<unknown> {
-  if (!startDate) return candidates;
+  if (!filters.startDate) return candidates;
   // A limit that the planner cannot read keeps the filter above the sort and favours an ordered scan.
   return sql`
     SELECT * FROM (${candidates} ORDER BY ${order} LIMIT (SELECT NULL::bigint)) entry
-    WHERE ${matchesFilters({ startDate, endDate }, now)}
+    WHERE ${matchesAvailability(filters, now)}
   `;
 }
 
@@ -73,7 +73,7 @@ export function selectMatches(
     WHERE entry.scope_id = ${scopeId}
       AND ${order.indexCondition}
       AND ${keyset ? followsKeyset(order, keyset) : true}
-      AND ${matchesFilters({ ...filters, radiusKm, startDate: undefined }, now)}
+      AND ${matchesFilters({ ...filters, radiusKm }, now)}
   `;
   return sql`(
     SELECT DISTINCT listing_id, sort_value, sequence_number
