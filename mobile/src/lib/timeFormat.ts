@@ -1,5 +1,6 @@
 import {
   countNights,
+  formatDate,
   formatLagosTime,
   getLagosDate,
   type CalendarDate,
@@ -7,9 +8,7 @@ import {
 import { formatCount } from '@zaure/domain/text';
 import dayjs from 'dayjs';
 import { getCurrentTime, getToday } from './clock';
-
-// The no-break space keeps "pm" with its hour when the line wraps.
-const TIME_TEMPLATE = 'h:mm\u00A0a';
+import { preventBreaks } from './noBreakText';
 
 /** Negative for a date before today. */
 export function countDaysUntil(date: CalendarDate): number {
@@ -23,17 +22,22 @@ export function countDaysSince(instant: string): number {
 
 /** "2:00 pm" in Lagos time. */
 export function formatTimeOfDay(instant: Date | string): string {
-  return formatLagosTime(instant, TIME_TEMPLATE);
+  return preventBreaks(formatLagosTime(instant, 'h:mm a'));
 }
 
-function getDayTemplate(instant: Date | string): string {
-  const isCurrentYear = getToday().startsWith(formatLagosTime(instant, 'YYYY'));
-  return isCurrentYear ? 'D MMM' : 'D MMM YYYY';
+export function isInCurrentYear(date: CalendarDate): boolean {
+  return formatDate(date, 'YYYY') === formatDate(getToday(), 'YYYY');
 }
 
-/** "11 Mar, 2:00 pm" in Lagos time, with the year when it is not the current one. */
+/** "4 Mar" in Lagos time, with the year when it is not the current one. */
+export function formatDay(instant: Date | string): string {
+  const date = getLagosDate(instant);
+  return preventBreaks(formatDate(date, isInCurrentYear(date) ? 'D MMM' : 'D MMM YYYY'));
+}
+
+/** "11 Mar, 2:00 pm". */
 export function formatDateTime(instant: Date | string): string {
-  return formatLagosTime(instant, `${getDayTemplate(instant)}, ${TIME_TEMPLATE}`);
+  return `${formatDay(instant)}, ${formatTimeOfDay(instant)}`;
 }
 
 /** "Today", "Yesterday" or "4 Mar". */
@@ -41,7 +45,7 @@ export function formatRelativeDay(instant: string): string {
   const dayCount = countDaysSince(instant);
   if (dayCount === 0) return 'Today';
   if (dayCount === 1) return 'Yesterday';
-  return formatLagosTime(instant, getDayTemplate(instant));
+  return formatDay(instant);
 }
 
 /** "Just now", "5 minutes ago", "2 hours ago", and after a day as formatRelativeDay. */

@@ -4,10 +4,13 @@ import type { Listing } from '@zaure/domain/listings';
 import { getFirstName } from '@zaure/domain/text';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { preventBreaks } from '../../lib/noBreakText';
 import { IconCircle } from '../common/IconCircle';
 import { ListRow } from '../common/ListRow';
 import { CancellationPolicyRow } from './CancellationPolicyRow';
 import { getStayEventLabels } from './stayLabels';
+
+const RESPONSE_TIME_TEXT = preventBreaks(`${OWNER_RESPONSE_HOURS} hours`);
 
 interface BookingTermsProps {
   listing: Listing;
@@ -17,14 +20,14 @@ interface BookingTermsProps {
 /** How a booking of this listing is confirmed, cancelled and paid out. */
 export function BookingTerms({ listing, startDate }: BookingTermsProps): ReactElement {
   const ownerName = getFirstName(listing.owner.displayName);
-  const startLabel = getStayEventLabels(listing.priceUnit).start.toLowerCase();
+  const startLabel = preventBreaks(getStayEventLabels(listing.priceUnit).start.toLowerCase());
 
   return (
     <View className="gap-4">
       <CancellationPolicyRow policy={listing.cancellationPolicy} startDate={startDate} />
       {requiresOwnerApproval(listing.type) && (
         <ListRow
-          title={`${ownerName} answers within ${OWNER_RESPONSE_HOURS} hours`}
+          title={`${ownerName} answers within ${RESPONSE_TIME_TEXT}`}
           subtitle="Full refund if declined or not answered."
           leading={<IconCircle icon="time-outline" tone="warning" />}
         />

@@ -14,8 +14,9 @@ import { StayRulesNotice } from '../minimumStay/StayRulesNotice';
 import { formatStayDate, formatStayDates } from './stayLabels';
 
 function getPrompt({ stay, priceUnit, minPeriodCount, selection, isTaken }: StayChoice): string {
-  if (stay)
+  if (stay) {
     return `${formatCount(stay.periodCount, priceUnit)} · ${formatStayDates(stay, priceUnit)}`;
+  }
   if (priceUnit !== 'night') return 'Choose the day you move in.';
   if (!selection.startDate || isTaken) return 'Choose the day you check in.';
   if (minPeriodCount === 1) return 'Now choose the day you check out.';

@@ -2,8 +2,8 @@ import { formatDate, type CalendarDate } from '@zaure/domain/calendarDates';
 import type { PriceUnit } from '@zaure/domain/pricing';
 import { calculateEndDate, getCheckInTime, type Stay } from '@zaure/domain/stays';
 import { formatCount } from '@zaure/domain/text';
-import { getToday } from '../../lib/clock';
-import { formatTimeOfDay } from '../../lib/timeFormat';
+import { preventBreaks } from '../../lib/noBreakText';
+import { formatTimeOfDay, isInCurrentYear } from '../../lib/timeFormat';
 
 interface StayEventLabels {
   start: string;
@@ -17,19 +17,25 @@ export function getStayEventLabels(priceUnit: PriceUnit): StayEventLabels {
     : { start: 'Move in', end: 'Move out', ended: 'Moved out' };
 }
 
-/** "Fri 12 Mar", or "12 Mar 2028" outside the current year and for months and years. */
-export function formatStayDate(date: CalendarDate, priceUnit: PriceUnit = 'night'): string {
-  const isCurrentYear = getToday().startsWith(formatDate(date, 'YYYY'));
-  const template = isCurrentYear && priceUnit === 'night' ? 'ddd D MMM' : 'D MMM YYYY';
-  // No-break spaces make a range wrap between its dates.
-  return formatDate(date, template).replaceAll(' ', '\u00A0');
+const WEEKDAY_TEMPLATE = 'ddd D MMM';
+
+function getDateTemplate(date: CalendarDate, priceUnit: PriceUnit): string {
+  if (priceUnit !== 'night') return 'D MMM YYYY';
+  return isInCurrentYear(date) ? WEEKDAY_TEMPLATE : `${WEEKDAY_TEMPLATE} YYYY`;
 }
 
-/** "Fri 12 Mar – Mon 15 Mar" or "1 Apr 2027 – 1 Apr 2028". */
+/** "Fri 12 Mar", "Mon 3 Jan 2028" outside the current year, or "1 Apr 2027" for months and years. */
+export function formatStayDate(date: CalendarDate, priceUnit: PriceUnit = 'night'): string {
+  return preventBreaks(formatDate(date, getDateTemplate(date, priceUnit)));
+}
+
+/** "Fri 12 Mar – Mon 15 Mar", "Mon 20 Dec – Mon 3 Jan 2028" or "1 Apr 2027 – 1 Apr 2028". */
 export function formatStayDates(stay: Stay, priceUnit: PriceUnit): string {
-  return [stay.startDate, calculateEndDate(stay, priceUnit)]
-    .map((date) => formatStayDate(date, priceUnit))
-    .join(' – ');
+  const startText =
+    priceUnit === 'night'
+      ? preventBreaks(formatDate(stay.startDate, WEEKDAY_TEMPLATE))
+      : formatStayDate(stay.startDate, priceUnit);
+  return `${startText} – ${formatStayDate(calculateEndDate(stay, priceUnit), priceUnit)}`;
 }
 
 /** "3 nights · check in from 2:00 pm". */

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatDate, formatLagosTime } from '@zaure/domain/calendarDates';
+import { formatDate } from '@zaure/domain/calendarDates';
 import type { Dashboard } from '@zaure/domain/dashboard';
 import { formatNaira } from '@zaure/domain/money';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { getCurrentTime, getToday } from '../../lib/clock';
+import { formatDay } from '../../lib/timeFormat';
 import { AppText } from '../common/AppText';
 import { BrandGradient } from '../common/BrandGradient';
 import { Icon } from '../common/Icon';
@@ -15,7 +16,7 @@ function formatNextPayout({ nextPayout, hasPayoutAccount }: Dashboard): string {
 
   const amountText = formatNaira(nextPayout.amountKobo);
   if (new Date(nextPayout.dueAt) > getCurrentTime()) {
-    return `Next payout ${amountText} on ${formatLagosTime(nextPayout.dueAt, 'D\u00A0MMM')}`;
+    return `Next payout ${amountText} on ${formatDay(nextPayout.dueAt)}`;
   }
   return `${amountText} is ${hasPayoutAccount ? 'on its way' : 'waiting for you'}`;
 }

@@ -6,6 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useInspectionActionMutation } from '../../api/inspections';
 import type { InspectionState } from '../../hooks/useInspectionState';
+import { preventBreakAfterNumbers } from '../../lib/noBreakText';
 import { useIsOnline } from '../../stores/connectionStore';
 import { ConfirmationSheet } from '../common/ConfirmationSheet';
 import { Notice } from '../common/Notice';
@@ -31,7 +32,7 @@ export function InspectionActions({ inspection, state }: InspectionActionsProps)
   const closingAction = state.canApply('decline') ? 'decline' : 'cancel';
   const closingLabel = CLOSING_LABELS[closingAction];
   const name = getFirstName(state.otherParty.displayName);
-  const timeText = formatInspectionTime(inspection.startsAt);
+  const timeText = preventBreakAfterNumbers(formatInspectionTime(inspection.startsAt));
   const buttonProps = { isCompact: true, isDisabled: isOffline, className: 'flex-auto' };
 
   const closeSheet = (): void => setSheetAction(undefined);

@@ -3,6 +3,7 @@ import { formatInspectionTime } from '@zaure/domain/inspectionSlots';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSoonestInspections } from '../../hooks/useSoonestInspections';
+import { preventBreakAfterNumbers } from '../../lib/noBreakText';
 import { IconCard } from '../common/IconCard';
 
 /** Leads from the top of the tenant's bookings to their upcoming inspections, if there are any. */
@@ -13,17 +14,14 @@ export function TenantInspectionsCard(): ReactElement | null {
   if (!nextInspection) return null;
 
   const needsAnswer = inspections.some(({ status }) => status === 'awaiting_tenant');
+  const timeText = preventBreakAfterNumbers(formatInspectionTime(nextInspection.startsAt));
   return (
     <View className="pb-4">
       <IconCard
         icon="eye-outline"
         tone={needsAnswer ? 'warning' : 'success'}
         title="Your inspections"
-        subtitle={
-          needsAnswer
-            ? 'A new time needs your answer'
-            : `Next: ${formatInspectionTime(nextInspection.startsAt)}`
-        }
+        subtitle={needsAnswer ? 'A new time needs your answer' : `Next: ${timeText}`}
         onPress={() => navigation.navigate('Inspections')}
       />
     </View>

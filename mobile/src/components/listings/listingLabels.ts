@@ -2,6 +2,7 @@ import type { OwnerListingSummary } from '@zaure/domain/listingDrafts';
 import type { Amenity, Furnishing, ListingType } from '@zaure/domain/listings';
 import type { PriceUnit } from '@zaure/domain/pricing';
 import { formatCount } from '@zaure/domain/text';
+import { preventBreaks } from '../../lib/noBreakText';
 import type { IconName } from '../common/Icon';
 
 export const LISTING_TYPE_DISPLAY: Record<ListingType, { label: string; icon: IconName }> = {
@@ -62,7 +63,7 @@ export function formatListingSubtitle({
   type,
   location,
 }: Pick<OwnerListingSummary, 'type' | 'location'>): string {
-  // A no-break space keeps the number of "Lekki Phase 1" from wrapping alone.
-  const locationName = location?.name.replace(/ (?=\d+$)/, '\u00A0');
+  // The number of "Lekki Phase 1" must not wrap alone.
+  const locationName = location?.name.replace(/ \d+$/, preventBreaks);
   return [type && LISTING_TYPE_DISPLAY[type].label, locationName].filter(Boolean).join(' · ');
 }

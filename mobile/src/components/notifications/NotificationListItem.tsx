@@ -1,6 +1,7 @@
 import type { Notification } from '@zaure/domain/notifications';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { preventBreakAfterNumbers } from '../../lib/noBreakText';
 import { formatTimeOfDay } from '../../lib/timeFormat';
 import { AppText } from '../common/AppText';
 import { DayHeading } from '../common/DayHeading';
@@ -32,7 +33,7 @@ export function NotificationListItem({
       <DayHeading instant={createdAt} previousInstant={previousNotification?.createdAt} />
       <ListRow
         title={payload.title}
-        subtitle={payload.body}
+        subtitle={preventBreakAfterNumbers(payload.body)}
         leading={
           <View className="self-start">
             <IconCircle {...getNotificationIcon(kind)} />

@@ -1,4 +1,4 @@
-import { formatLagosTime, getLagosDate } from '@zaure/domain/calendarDates';
+import { getLagosDate } from '@zaure/domain/calendarDates';
 import type { Location } from '@zaure/domain/locations';
 import {
   MAX_UNANSWERED_COUNT,
@@ -7,7 +7,7 @@ import {
   type RentalRequest,
 } from '@zaure/domain/rentalRequests';
 import { formatCount } from '@zaure/domain/text';
-import { countDaysSince, countDaysUntil, formatElapsedTime } from '../../lib/timeFormat';
+import { countDaysSince, countDaysUntil, formatDay, formatElapsedTime } from '../../lib/timeFormat';
 import type { BadgeProps } from '../common/Badge';
 import { FURNISHING_LABELS, LISTING_TYPE_DISPLAY } from '../listings/listingLabels';
 
@@ -44,7 +44,7 @@ export function getRentalRequestBadge({
 }: RentalRequest): BadgeProps {
   if (takedownReason) return { tone: 'danger', label: 'Removed' };
   if (status === 'closed') {
-    return { tone: 'neutral', label: `Closed ${formatLagosTime(closesAt, 'D MMM')}` };
+    return { tone: 'neutral', label: `Closed ${formatDay(closesAt)}` };
   }
   const dayCount = countDaysUntil(getLagosDate(closesAt));
   if (dayCount < 1) return { tone: 'warning', label: 'Closes today' };
