@@ -2,6 +2,7 @@ import {
   useMutation,
   useQuery,
   type InfiniteData,
+  type QueryKey,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -52,7 +53,7 @@ export function useBookingsQuery(
   });
 }
 
-export function getBookingQueryKey(bookingId: string): string[] {
+export function getBookingQueryKey(bookingId: string): QueryKey {
   return ['bookings', 'detail', bookingId];
 }
 
@@ -67,8 +68,9 @@ function copyBookingFromLists(bookingId: string): void {
     const booking = listLoadedItems(list).find(({ id }) => id === bookingId);
     const updatedAt = queryClient.getQueryState(listKey)?.dataUpdatedAt ?? 0;
     const detailUpdatedAt = queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
-    if (booking && updatedAt > detailUpdatedAt)
+    if (booking && updatedAt > detailUpdatedAt) {
       queryClient.setQueryData(queryKey, booking, { updatedAt });
+    }
   }
 }
 

@@ -41,8 +41,9 @@ async function sendHttpRequest<Body>(
     return response.data;
   } catch (error) {
     if (!isAxiosError<ErrorBody | undefined>(error) || config.signal?.aborted) throw error;
-    if (error.response?.data?.code)
+    if (error.response?.data?.code) {
       throw new RequestError(error.response.data, error.response.status);
+    }
     void checkServerHealth();
     throw new RequestError(UNREACHABLE_ERROR);
   }

@@ -49,13 +49,13 @@ function getLatestInspectionQueryKey(key: Partial<InspectionKey>): QueryKey {
 }
 
 function findCachedInspection(inspectionId: string): Inspection | undefined {
-  const latest = queryClient
+  const latestInspections = queryClient
     .getQueriesData<LatestInspection>({ queryKey: ['inspections', 'latest'] })
     .flatMap(([, data]) => data?.inspection ?? []);
-  const listed = queryClient
+  const listedInspections = queryClient
     .getQueriesData<InfiniteData<Page<Inspection>>>({ queryKey: ['inspections', 'list'] })
     .flatMap(([, data]) => listLoadedItems(data));
-  return [...latest, ...listed].find(({ id }) => id === inspectionId);
+  return [...latestInspections, ...listedInspections].find(({ id }) => id === inspectionId);
 }
 
 export function useInspectionQuery(inspectionId: string): UseQueryResult<Inspection> {

@@ -53,14 +53,13 @@ export function useNotificationsQuery(): PagedQuery<Page<Notification>> {
 
 /** Zero while signed out. */
 export function useUnreadNotificationCount(): number {
-  const isSignedIn = useIsSignedIn();
-  const { data } = useQuery({
+  const { data, isEnabled } = useQuery({
     queryKey: ['notifications', 'unreadCount'],
     queryFn: () => sendRequest<UnreadNotificationCount>('GET', '/notifications/unread-count'),
-    enabled: isSignedIn,
+    enabled: useIsSignedIn(),
     meta: { persist: true, isSilent: true },
   });
-  return isSignedIn && data ? data.unreadCount : 0;
+  return isEnabled && data ? data.unreadCount : 0;
 }
 
 export function useMarkNotificationReadMutation(): UseMutationResult<void, Error, string> {

@@ -2,6 +2,7 @@ import {
   useMutation,
   useMutationState,
   useQuery,
+  type QueryKey,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -17,7 +18,7 @@ import { AVAILABILITY_REFETCH_INTERVAL_MS } from './availability';
 import { sendRequest } from './httpClient';
 import { invalidateResources, queryClient } from './queryClient';
 
-function getCalendarKey(listingId: string): string[] {
+function getCalendarQueryKey(listingId: string): QueryKey {
   return ['availability', listingId, 'ownerCalendar'];
 }
 
@@ -27,12 +28,12 @@ export function useOwnerCalendarQuery(
   range: DateRange
 ): UseQueryResult<OwnerCalendar> {
   const pendingChanges = useMutationState({
-    filters: { mutationKey: getCalendarKey(listingId), status: 'pending' },
+    filters: { mutationKey: getCalendarQueryKey(listingId), status: 'pending' },
     select: (mutation) => availabilityInputSchema.cast(mutation.state.variables),
   });
 
   return useQuery({
-    queryKey: [...getCalendarKey(listingId), range],
+    queryKey: [...getCalendarQueryKey(listingId), range],
     queryFn: ({ signal }) =>
       sendRequest<OwnerCalendar>('GET', `/listings/${listingId}/calendar`, {
         params: range,
@@ -47,7 +48,7 @@ export function useOwnerCalendarQuery(
 export function useAvailabilityMutation(
   listingId: string
 ): UseMutationResult<void, Error, AvailabilityInput> {
-  const calendarKey = getCalendarKey(listingId);
+  const calendarKey = getCalendarQueryKey(listingId);
 
   return useMutation({
     mutationKey: calendarKey,

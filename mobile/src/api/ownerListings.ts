@@ -1,6 +1,7 @@
 import {
   useMutation,
   useQuery,
+  type QueryKey,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -28,7 +29,7 @@ interface ListingDuplication {
   shouldCopyPhotos: boolean;
 }
 
-export function getOwnerListingKey(listingId: string | undefined): unknown[] {
+export function getOwnerListingQueryKey(listingId: string | undefined): QueryKey {
   return ['ownerListings', 'detail', listingId];
 }
 
@@ -45,7 +46,7 @@ export function invalidateListings(): Promise<void> {
 }
 
 function cacheListing(listing: OwnerListing): void {
-  queryClient.setQueryData(getOwnerListingKey(listing.id), listing);
+  queryClient.setQueryData(getOwnerListingQueryKey(listing.id), listing);
   void invalidateListings();
 }
 
@@ -70,7 +71,7 @@ export function listSubmittedListings(
 /** The query is disabled while listingId is undefined. */
 export function useOwnerListingQuery(listingId: string | undefined): UseQueryResult<OwnerListing> {
   return useQuery({
-    queryKey: getOwnerListingKey(listingId),
+    queryKey: getOwnerListingQueryKey(listingId),
     queryFn: ({ signal }) =>
       sendRequest<OwnerListing>('GET', `/owner/listings/${listingId}`, { signal }),
     enabled: listingId !== undefined,
@@ -141,7 +142,7 @@ export function useDeleteDraftMutation(): UseMutationResult<void, Error, string>
     onSuccess(_body, listingId) {
       discardListingEdits(listingId);
       removeUploads((upload) => upload.listingId === listingId);
-      queryClient.removeQueries({ queryKey: getOwnerListingKey(listingId) });
+      queryClient.removeQueries({ queryKey: getOwnerListingQueryKey(listingId) });
       void invalidateListings();
     },
   });

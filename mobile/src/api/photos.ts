@@ -3,14 +3,14 @@ import type { OwnerListing } from '@zaure/domain/listingDrafts';
 import type { Photo } from '@zaure/domain/listings';
 import { showErrorToast } from '../lib/toasts';
 import { sendRequest } from './httpClient';
-import { getOwnerListingKey, invalidateListings } from './ownerListings';
+import { getOwnerListingQueryKey, invalidateListings } from './ownerListings';
 import { queryClient } from './queryClient';
 
 const REORDER_MUTATION_KEY = ['photoOrder'];
 
 function updateCachedPhotos(listingId: string, updatePhotos: (photos: Photo[]) => Photo[]): void {
   queryClient.setQueryData<OwnerListing>(
-    getOwnerListingKey(listingId),
+    getOwnerListingQueryKey(listingId),
     (listing) => listing && { ...listing, photos: updatePhotos(listing.photos) }
   );
 }
@@ -36,7 +36,7 @@ export function useReorderPhotosMutation(
         data: { photoIds: photos.map(({ id }) => id) },
       }),
     async onMutate(photos) {
-      await queryClient.cancelQueries({ queryKey: getOwnerListingKey(listingId) });
+      await queryClient.cancelQueries({ queryKey: getOwnerListingQueryKey(listingId) });
       updateCachedPhotos(listingId, () => photos);
     },
     onError: (error) => showErrorToast(error),

@@ -1,4 +1,9 @@
-import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  type QueryKey,
+  type UseMutationResult,
+} from '@tanstack/react-query';
 import type {
   ContactInput,
   ContactKind,
@@ -13,7 +18,7 @@ import { sendRequest } from './httpClient';
 import { uploadPhoto } from './photoUpload';
 import { invalidateResources, queryClient } from './queryClient';
 
-function getProfileKey(userId: string | undefined): unknown[] {
+function getProfileQueryKey(userId: string | undefined): QueryKey {
   return ['me', 'profile', userId];
 }
 
@@ -21,7 +26,7 @@ function getProfileKey(userId: string | undefined): unknown[] {
 export function useCurrentUserSync(): void {
   const userId = useCurrentUser()?.id;
   const { data: user } = useQuery({
-    queryKey: getProfileKey(userId),
+    queryKey: getProfileQueryKey(userId),
     queryFn: ({ signal }) => sendRequest<User>('GET', '/me', { signal }),
     enabled: userId !== undefined,
     meta: { isSilent: true },
@@ -34,11 +39,14 @@ export function useCurrentUserSync(): void {
 
 /** No socket event reports a role that the `admin:grant` command adds. */
 export function refetchProfile(): void {
-  void queryClient.refetchQueries({ queryKey: getProfileKey(getSession()?.user.id), stale: true });
+  void queryClient.refetchQueries({
+    queryKey: getProfileQueryKey(getSession()?.user.id),
+    stale: true,
+  });
 }
 
 export async function cacheProfile(user: User): Promise<void> {
-  const queryKey = getProfileKey(user.id);
+  const queryKey = getProfileQueryKey(user.id);
   // A request that started before the change would overwrite it.
   await queryClient.cancelQueries({ queryKey });
   queryClient.setQueryData(queryKey, user);
