@@ -48,7 +48,7 @@ export function BookingActions({ booking, onPay, onBookAgain }: BookingActionsPr
   if (!nextAction) return <BookingMessageButton booking={booking} />;
   return (
     <View className="flex-row items-center gap-3">
-      <BookingMessageButton booking={booking} isIconOnly />
+      <BookingMessageButton booking={booking} isIconOnly isCompact={viewerRole === 'owner'} />
       <View className="flex-1">{nextAction}</View>
     </View>
   );

@@ -3,11 +3,11 @@ import { canTransition } from '@zaure/domain/bookingTransitions';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { useOtherParticipant } from '../../hooks/useOtherParticipant';
 import { CancellationPolicyRow } from '../checkout/CancellationPolicyRow';
 import { Avatar } from '../common/Avatar';
 import { Divider } from '../common/Divider';
 import { ListRow } from '../common/ListRow';
+import { OwnerRow } from '../listings/OwnerRow';
 import { ResponseDeadlineBadge } from '../ownerBookings/ResponseDeadlineBadge';
 import { BookingSupportMenu, PayoutHoldNotice } from '../support/BookingSupport';
 import { BookingAmounts } from './BookingAmounts';
@@ -22,29 +22,31 @@ interface BookingDetailsProps {
   viewerRole: BookingRole;
 }
 
+function TenantRow({ booking }: { booking: Booking }): ReactElement {
+  return (
+    <ListRow
+      title={`Booked by ${booking.tenant.displayName}`}
+      subtitle={formatStaySize(booking)}
+      leading={<Avatar user={booking.tenant} />}
+      trailing={<ResponseDeadlineBadge booking={booking} />}
+    />
+  );
+}
+
 /** Everything under BookingHero, which its first card overlaps. */
 export function BookingDetails({ booking, viewerRole }: BookingDetailsProps): ReactElement {
   const now = useCurrentTime(10_000);
   const isTenant = viewerRole === 'tenant';
   const canCancel = canTransition(booking, 'cancelled', viewerRole, now);
-  const otherParty = useOtherParticipant(booking);
-  const otherPartyRow = (
-    <ListRow
-      title={`${isTenant ? 'Listed' : 'Booked'} by ${otherParty.displayName}`}
-      subtitle={formatStaySize(booking)}
-      leading={<Avatar user={otherParty} />}
-      trailing={!isTenant && <ResponseDeadlineBadge booking={booking} />}
-    />
-  );
 
   return (
     <View className="-mt-8 gap-4 px-6">
       <StayCard booking={booking} />
       <PayoutHoldNotice booking={booking} viewerRole={viewerRole} />
-      {!isTenant && otherPartyRow}
+      {!isTenant && <TenantRow booking={booking} />}
       <BookingTimeline steps={listTimelineSteps(booking, viewerRole, now)} />
       <Divider />
-      {isTenant && otherPartyRow}
+      {isTenant && <OwnerRow owner={booking.owner} />}
       {isTenant && canCancel && booking.status === 'confirmed' && (
         <CancellationPolicyRow policy={booking.cancellationPolicy} startDate={booking.startDate} />
       )}

@@ -14,7 +14,17 @@ interface StatusIconProps {
   color: ColorName;
 }
 
-const STATUS_DISPLAY: Record<BookingStatus, StatusIconProps & Record<BookingRole, string>> = {
+/** The icon, and the title for each role. */
+type StatusDisplay = StatusIconProps & Record<BookingRole, string>;
+
+const EXPIRED_DISPLAY: StatusDisplay = {
+  icon: 'hourglass-outline',
+  color: 'brandSolid',
+  tenant: 'Booking expired',
+  owner: 'Booking expired',
+};
+
+const STATUS_DISPLAY: Record<BookingStatus, StatusDisplay> = {
   pending_payment: {
     icon: 'wallet-outline',
     color: 'brandSolid',
@@ -70,7 +80,8 @@ interface BookingHeroProps {
 
 export function BookingHero({ booking, viewerRole }: BookingHeroProps): ReactElement {
   const paddingTop = useSafeAreaInsets().top + 18;
-  const display = STATUS_DISPLAY[booking.status];
+  const isExpired = booking.cancellationReason === 'hold_expired';
+  const display = isExpired ? EXPIRED_DISPLAY : STATUS_DISPLAY[booking.status];
 
   return (
     <BrandGradient
@@ -85,7 +96,7 @@ export function BookingHero({ booking, viewerRole }: BookingHeroProps): ReactEle
         variant="title"
         color="navy"
         className="text-center">
-        {booking.cancellationReason === 'hold_expired' ? 'Booking expired' : display[viewerRole]}
+        {display[viewerRole]}
       </AppText>
       <AppText selectable variant="small" weight="bold" color="navy">
         Reference {booking.reference}

@@ -47,7 +47,7 @@ export function BookingLayout({
     <View className="flex-1">
       <ScreenStatusBar backdrop="gradient" />
       <OverlayHeader isSolid={isHeaderSolid} background={<BrandGradient className="flex-1" />}>
-        <View className="-ml-2">
+        <View className="-ml-2 -mr-1">
           <CircleButton variant="plain" color="navy" {...exitAction} />
         </View>
         {isHeaderSolid && (

@@ -16,7 +16,8 @@ interface BookingStatusBadgeProps {
 }
 
 export function BookingStatusBadge({ booking }: BookingStatusBadgeProps): ReactElement {
-  if (booking.cancellationReason === 'hold_expired')
+  if (booking.cancellationReason === 'hold_expired') {
     return <Badge label="Expired" tone="neutral" />;
+  }
   return <Badge {...STATUS_BADGES[booking.status]} />;
 }

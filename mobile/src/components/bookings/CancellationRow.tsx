@@ -22,13 +22,18 @@ import { TextField } from '../common/TextField';
 import { ValueRow } from '../common/ValueRow';
 
 function getConsequence(booking: Booking, viewerRole: BookingRole, refundKobo: number): string {
-  if (!booking.paidAt)
+  if (!booking.paidAt) {
     return 'The dates become free for others. Any money you already sent is refunded in full.';
+  }
   if (viewerRole === 'owner') {
     return `${getFirstName(booking.tenant.displayName)} gets a full refund, and you are not paid for this stay.`;
   }
-  if (refundKobo > 0)
+  if (refundKobo === booking.totalKobo) {
     return 'The refund goes back to the card or account you paid from. This cannot be undone.';
+  }
+  if (refundKobo > 0) {
+    return 'Moderate cancellation refunds 50%, to the card or account you paid from. This cannot be undone.';
+  }
   const deadline = getRefundDeadline(booking.cancellationPolicy, booking.startDate);
   return `The time for a refund ended on ${formatDateTime(deadline)}. This cannot be undone.`;
 }

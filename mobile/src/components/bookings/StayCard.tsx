@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Booking } from '@zaure/domain/bookings';
-import { formatLocation } from '@zaure/domain/locations';
+import { formatFullAddress, formatLocation } from '@zaure/domain/locations';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { SHADOWS } from '../../theme/shadows';
@@ -32,7 +32,9 @@ export function StayCard({ booking }: { booking: Booking }): ReactElement {
         subtitle={address ? locationText : addressHint}
         leading={<Icon name="location-outline" color="brand" />}
         trailing={
-          address ? <CopyButton name="address" text={`${address}, ${locationText}`} /> : undefined
+          address ? (
+            <CopyButton name="address" text={formatFullAddress(address, listing.location)} />
+          ) : undefined
         }
         className={address ? '-mr-2.5' : 'mr-0'}
       />

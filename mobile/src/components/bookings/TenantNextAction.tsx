@@ -7,7 +7,7 @@ import { getCurrentTime } from '../../lib/clock';
 import { formatDateTime, formatTimeOfDay } from '../../lib/timeFormat';
 import { Notice } from '../common/Notice';
 import { PillButton } from '../common/PillButton';
-import { formatDaysUntil, formatRefund } from './bookingLabels';
+import { formatTimeUntil, formatRefund } from './bookingLabels';
 
 /** The last row of a tenant's booking card: what to do, or what happens next. */
 export function TenantNextAction({ booking }: { booking: Booking }): ReactElement | null {
@@ -31,11 +31,12 @@ export function TenantNextAction({ booking }: { booking: Booking }): ReactElemen
   }
   if (status === 'confirmed') {
     const hasCheckedIn = getCurrentTime() >= getCheckInTime(startDate);
-    const dayText = formatDaysUntil(hasCheckedIn ? endDate : startDate).toLowerCase();
+    const stayLabel = booking.priceUnit === 'night' ? 'stay' : 'tenancy';
+    const timeText = formatTimeUntil(hasCheckedIn ? endDate : startDate).toLowerCase();
     return (
       <Notice
         icon="key-outline"
-        message={`Your stay ${hasCheckedIn ? 'ends' : 'starts'} ${dayText}`}
+        message={`Your ${stayLabel} ${hasCheckedIn ? 'ends' : 'starts'} ${timeText}`}
       />
     );
   }

@@ -5,6 +5,9 @@ import type { Refund, RefundStatus } from '@zaure/domain/payments';
 import { formatCount } from '@zaure/domain/text';
 import { countDaysUntil } from '../../lib/timeFormat';
 
+const MAX_COUNTDOWN_DAYS = 60;
+const AVERAGE_DAYS_PER_MONTH = 365 / 12;
+
 export const BOOKING_SEGMENT_LABELS: Record<BookingSegment, string> = {
   upcoming: 'Upcoming',
   pending: 'Pending',
@@ -23,11 +26,13 @@ export function formatStaySize({ periodCount, priceUnit, guestCount }: BookingSu
   return `${formatCount(periodCount, priceUnit)} · ${formatCount(guestCount, 'guest')}`;
 }
 
-/** "Today", "Tomorrow" or "In 7 days". */
-export function formatDaysUntil(date: CalendarDate): string {
+/** "Today", "Tomorrow", "In 7 days" or "In 5 months". */
+export function formatTimeUntil(date: CalendarDate): string {
   const dayCount = countDaysUntil(date);
   if (dayCount <= 0) return 'Today';
-  return dayCount === 1 ? 'Tomorrow' : `In ${formatCount(dayCount, 'day')}`;
+  if (dayCount === 1) return 'Tomorrow';
+  if (dayCount <= MAX_COUNTDOWN_DAYS) return `In ${dayCount} days`;
+  return `In ${Math.round(dayCount / AVERAGE_DAYS_PER_MONTH)} months`;
 }
 
 /** "₦63,000 refunded". */

@@ -6,7 +6,7 @@ import { getFirstName } from '@zaure/domain/text';
 import { formatDateTime } from '../../lib/timeFormat';
 import { formatStayDate, getStayEventLabels } from '../checkout/stayLabels';
 import { PAYMENT_METHOD_DISPLAY } from '../payments/paymentLabels';
-import { formatDaysUntil, formatRefund } from './bookingLabels';
+import { formatRefund, formatTimeUntil } from './bookingLabels';
 
 type ViewerRole = BookingRole | 'support';
 
@@ -27,13 +27,8 @@ function getPartyName(booking: Booking, party: BookingRole, viewerRole: ViewerRo
   return party === viewerRole ? 'You' : getFirstName(booking[party].displayName);
 }
 
-function findPaymentStep({
-  status,
-  paidAt,
-  payment,
-  totalKobo,
-  holdExpiresAt,
-}: Booking): TimelineStep | undefined {
+function findPaymentStep(booking: Booking, viewerRole: ViewerRole): TimelineStep | undefined {
+  const { status, paidAt, payment, totalKobo, holdExpiresAt } = booking;
   if (status === 'pending_payment') {
     return {
       state: 'waiting',
@@ -45,7 +40,7 @@ function findPaymentStep({
   const methodText = payment ? `, by ${PAYMENT_METHOD_DISPLAY[payment.method].name}` : '';
   return {
     state: 'done',
-    title: `Paid ${formatNaira(totalKobo)}`,
+    title: `${getPartyName(booking, 'tenant', viewerRole)} paid ${formatNaira(totalKobo)}`,
     detail: formatDateTime(paidAt) + methodText,
   };
 }
@@ -59,10 +54,19 @@ function findConfirmationStep(booking: Booking, viewerRole: ViewerRole): Timelin
     return { state: 'done', title, detail: formatDateTime(confirmedAt) };
   }
   if (status !== 'requested' || !responseDueAt) return undefined;
+
+  const deadlineText = formatDateTime(responseDueAt);
+  if (viewerRole === 'owner') {
+    return {
+      state: 'waiting',
+      title: 'Waiting for your answer',
+      detail: `The request expires on ${deadlineText}`,
+    };
+  }
   return {
     state: 'waiting',
-    title: viewerRole === 'owner' ? 'Waiting for your answer' : `Waiting for ${ownerName}`,
-    detail: `Full refund if not accepted by ${formatDateTime(responseDueAt)}`,
+    title: `Waiting for ${ownerName}`,
+    detail: `Full refund if not accepted by ${deadlineText}`,
   };
 }
 
@@ -107,14 +111,14 @@ function findStayStep(
 ): TimelineStep | undefined {
   const labels = getStayEventLabels(priceUnit);
   if (status === 'completed') {
-    return { state: 'done', title: labels.ended, detail: formatStayDate(endDate) };
+    return { state: 'done', title: labels.ended, detail: formatStayDate(endDate, priceUnit) };
   }
   if (status !== 'confirmed' && status !== 'requested') return undefined;
 
   const isInProgress = status === 'confirmed' && now >= getCheckInTime(startDate);
   return isInProgress
-    ? { state: 'upcoming', title: labels.end, detail: formatDaysUntil(endDate) }
-    : { state: 'upcoming', title: labels.start, detail: formatDaysUntil(startDate) };
+    ? { state: 'upcoming', title: labels.end, detail: formatTimeUntil(endDate) }
+    : { state: 'upcoming', title: labels.start, detail: formatTimeUntil(startDate) };
 }
 
 /** What has happened to a booking and what comes next. */
@@ -124,7 +128,7 @@ export function listTimelineSteps(
   now: Date
 ): TimelineStep[] {
   return [
-    findPaymentStep(booking),
+    findPaymentStep(booking, viewerRole),
     findConfirmationStep(booking, viewerRole),
     findCancellationStep(booking, viewerRole),
     ...booking.refunds.map(getRefundStep),

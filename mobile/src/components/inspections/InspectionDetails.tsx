@@ -33,8 +33,9 @@ export function InspectionDetails({ inspection, onRefresh }: InspectionDetailsPr
   const openListing = (): void => navigation.navigate('Listing', { listingId: listing.id });
 
   function renderFooter(): ReactElement | undefined {
-    if (state.isOpen)
+    if (state.isOpen) {
       return <InspectionActions key={startsAt} inspection={inspection} state={state} />;
+    }
     if (!isTenant || !isListed) return undefined;
     return (
       <PillButton

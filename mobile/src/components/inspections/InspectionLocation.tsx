@@ -1,5 +1,5 @@
 import type { Inspection } from '@zaure/domain/inspections';
-import { formatLocation } from '@zaure/domain/locations';
+import { formatFullAddress, formatLocation } from '@zaure/domain/locations';
 import type { ReactElement } from 'react';
 import { openMapsApp } from '../../lib/directions';
 import { CopyButton } from '../common/CopyButton';
@@ -32,7 +32,7 @@ export function InspectionLocation({
       <ListRow
         title={address}
         subtitle={locationText}
-        trailing={<CopyButton name="address" text={`${address}, ${locationText}`} />}
+        trailing={<CopyButton name="address" text={formatFullAddress(address, listing.location)} />}
         className="-mr-2.5"
       />
       <PinMap coordinates={exactCoordinates} isApproximate={false} />

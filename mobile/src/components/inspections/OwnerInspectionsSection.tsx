@@ -10,11 +10,13 @@ const MAX_CARDS_PER_GROUP = 2;
 /** The soonest inspections that need an answer, then the soonest others. */
 export function OwnerInspectionsSection(): ReactElement | null {
   const navigation = useNavigation();
-  const unanswered = useSoonestInspections('owner', 'unanswered');
-  const upcoming = useSoonestInspections('owner', 'upcoming');
-  const unansweredIds = new Set(unanswered.map(({ id }) => id));
-  const others = upcoming.filter(({ id }) => !unansweredIds.has(id));
-  const inspections = [unanswered, others].flatMap((group) => group.slice(0, MAX_CARDS_PER_GROUP));
+  const unansweredInspections = useSoonestInspections('owner', 'unanswered');
+  const upcomingInspections = useSoonestInspections('owner', 'upcoming');
+  const unansweredIds = new Set(unansweredInspections.map(({ id }) => id));
+  const otherInspections = upcomingInspections.filter(({ id }) => !unansweredIds.has(id));
+  const inspections = [unansweredInspections, otherInspections].flatMap((group) =>
+    group.slice(0, MAX_CARDS_PER_GROUP)
+  );
   if (inspections.length === 0) return null;
 
   return (

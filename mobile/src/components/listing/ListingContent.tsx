@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatLagosTime } from '@zaure/domain/calendarDates';
 import type { DateSelection } from '@zaure/domain/dateSelection';
 import type { Listing } from '@zaure/domain/listings';
 import type { Stay } from '@zaure/domain/stays';
@@ -10,14 +9,13 @@ import { BookingTerms } from '../checkout/BookingTerms';
 import { PriceBreakdown } from '../checkout/PriceBreakdown';
 import { StayPicker } from '../checkout/StayPicker';
 import { StaySheet } from '../checkout/StaySheet';
-import { Avatar } from '../common/Avatar';
 import { Divider } from '../common/Divider';
-import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
 import { ScreenFooter } from '../common/ScreenFooter';
 import { Section } from '../common/Section';
 import { TextButton } from '../common/TextButton';
 import { ListingInspectionCard } from '../inspections/ListingInspectionCard';
+import { OwnerRow } from '../listings/OwnerRow';
 import { LivingConditionsSection } from '../livingConditions/LivingConditionsSection';
 import { ReportButton } from '../moderation/ReportButton';
 import { ListingReviewsSection } from '../reviews/ListingReviewsSection';
@@ -87,11 +85,7 @@ export function ListingContent({
     <>
       <ListingLayout listing={listing}>
         <ListingHeadline listing={listing} />
-        <ListRow
-          title={`Listed by ${owner.displayName}`}
-          subtitle={`On Zaure since ${formatLagosTime(owner.createdAt, 'YYYY')}`}
-          leading={<Avatar user={owner} />}
-        />
+        <OwnerRow owner={owner} />
         <ListingInspectionCard listing={listing} />
         <Divider />
         <LivingConditionsSection listing={listing} />

@@ -1,5 +1,6 @@
 import type { Booking } from '@zaure/domain/bookings';
 import { getFirstName } from '@zaure/domain/text';
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
 import { useOpenConversation } from '../../hooks/useOpenConversation';
@@ -11,9 +12,10 @@ import { PillButton, type PillButtonProps } from '../common/PillButton';
 /** As tall as the PillButton beside it in a footer. */
 function RoundMessageButton({
   label,
+  isCompact,
   isLoading,
   onPress,
-}: Pick<PillButtonProps, 'label' | 'isLoading' | 'onPress'>): ReactElement {
+}: Pick<PillButtonProps, 'label' | 'isCompact' | 'isLoading' | 'onPress'>): ReactElement {
   const palette = usePalette();
 
   return (
@@ -23,7 +25,10 @@ function RoundMessageButton({
       aria-busy={isLoading}
       disabled={isLoading}
       onPress={onPress}
-      className="h-[54px] w-[54px] items-center justify-center rounded-full bg-surfaceSubtle active:opacity-60">
+      className={clsx(
+        'items-center justify-center rounded-full bg-surfaceSubtle active:opacity-60',
+        isCompact ? 'h-11 w-11' : 'h-[54px] w-[54px]'
+      )}>
       {isLoading ? <ActivityIndicator color={palette.text} /> : <Icon name="chatbox-outline" />}
     </Pressable>
   );
@@ -40,16 +45,18 @@ interface BookingMessageButtonProps {
   booking: Booking;
   /** For a footer that has another main action. */
   isIconOnly?: boolean;
+  isCompact?: boolean;
 }
 
 export function BookingMessageButton({
   booking,
   isIconOnly = false,
+  isCompact = false,
 }: BookingMessageButtonProps): ReactElement {
   const { openConversation, isOpening } = useOpenConversation(booking.listingId, booking);
   const isOwner = useViewerRole(booking) === 'owner';
   const label = isOwner ? 'Message tenant' : `Message ${getFirstName(booking.owner.displayName)}`;
-  const buttonProps = { label, isLoading: isOpening, onPress: openConversation };
+  const buttonProps = { label, isCompact, isLoading: isOpening, onPress: openConversation };
 
   return isIconOnly ? (
     <RoundMessageButton {...buttonProps} />

@@ -9,7 +9,7 @@ import { Skyline } from '../common/Skyline';
 export function PaymentSummary({ booking }: { booking: Booking }): ReactElement {
   return (
     <BrandGradient direction="diagonal" className="overflow-hidden rounded-sheet px-5 py-4">
-      <Skyline />
+      <Skyline className="opacity-50" />
       <AppText variant="small" weight="bold" color="navy" numberOfLines={1}>
         {booking.listing.title}
       </AppText>

@@ -6,7 +6,7 @@ export function UnknownOutcome(): ReactElement {
   return (
     <PaymentOutcome
       icon="shield-checkmark"
-      message="Please do not pay again. If the money left your account, it counts for this booking. If not, you can try again here.">
+      message="Please do not pay again yet. If the money left your account, it counts for this booking. If it did not, we will tell you here.">
       <WaitingStatus title="Waiting for your bank" />
     </PaymentOutcome>
   );

@@ -17,8 +17,9 @@ export function getPaymentStep(booking: Booking, payment: Payment | null, now: D
     payment.receivedKobo === payment.amountKobo;
 
   // No retry is offered while money may have been taken.
-  if (booking.paidAt || isAwaitingBooking || (isPending && payment.isOutcomeUnknown))
+  if (booking.paidAt || isAwaitingBooking || (isPending && payment.isOutcomeUnknown)) {
     return { name: 'checking' };
+  }
   if (!isHoldLive(booking, now)) return { name: 'expired' };
   if (!isPending || !payment.instructions) return { name: 'choosing' };
   return { name: 'paying', payment, instructions: payment.instructions };

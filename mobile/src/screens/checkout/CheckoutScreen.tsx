@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useListingQuery } from '../../api/listings';
 import { CheckoutForm } from '../../components/checkout/CheckoutForm';
 import { QueryFallback } from '../../components/common/QueryFallback';
-import { CardListSkeleton } from '../../components/common/Skeletons';
+import { SkeletonBlock, SkeletonGroup, SkeletonRow } from '../../components/common/Skeletons';
 import { StackHeader } from '../../components/common/StackHeader';
 
 type CheckoutScreenProps = StaticScreenProps<{
@@ -13,7 +13,19 @@ type CheckoutScreenProps = StaticScreenProps<{
   guestCount?: number;
 }>;
 
-/** Only quotes. The booking and its hold are created by Pay. */
+function CheckoutSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup>
+      <SkeletonBlock className="h-[76px] rounded-card" />
+      <SkeletonBlock className="h-36 rounded-card" />
+      <SkeletonBlock className="h-32 rounded-card" />
+      <SkeletonRow />
+      <SkeletonRow />
+    </SkeletonGroup>
+  );
+}
+
+/** Shows a quote. The booking and its hold are created when the tenant presses Pay. */
 export function CheckoutScreen({ route }: CheckoutScreenProps): ReactElement {
   const { listingId, stay, guestCount = 1 } = route.params;
   const listingQuery = useListingQuery(listingId);
@@ -28,7 +40,7 @@ export function CheckoutScreen({ route }: CheckoutScreenProps): ReactElement {
           initialGuestCount={guestCount}
         />
       ) : (
-        <QueryFallback query={listingQuery} skeleton={<CardListSkeleton />} />
+        <QueryFallback query={listingQuery} skeleton={<CheckoutSkeleton />} />
       )}
     </>
   );
