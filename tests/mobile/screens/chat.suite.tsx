@@ -41,6 +41,14 @@ async function returnToInbox() {
   await pressControl('tab', /Inbox/);
 }
 
+test('shows an owner the safety note for owners', async () => {
+  const { id, owner } = await createConversation();
+
+  await renderApp({ user: owner, path: `conversations/${id}` });
+
+  expect(await screen.findByText(/never charge for an inspection/)).toBeOnTheScreen();
+});
+
 describe('the composer', () => {
   test('is replaced by a link to support when the owner has blocked the tenant', async () => {
     const conversation = await createConversation();

@@ -31,7 +31,7 @@ function BarButton({ label, tone, onPress }: BarButtonProps): ReactElement {
       aria-label={label}
       onPress={onPress}
       className={clsx(
-        'mx-4 my-1 min-h-11 flex-row items-center gap-1.5 rounded-field py-1.5 pl-3 pr-2 active:opacity-70',
+        'mx-4 mb-2 min-h-11 flex-row items-center gap-1.5 rounded-field py-1.5 pl-3 pr-2 active:opacity-70',
         backgroundClassName
       )}>
       <Icon name="eye-outline" size={20} color={color} />

@@ -5,8 +5,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CircleButton } from '../common/CircleButton';
 import { ScreenStatusBar } from '../common/ScreenStatusBar';
 
-/** The first child of a chat screen. `children` follow the back button in a row. */
-export function ChatHeaderBar({ children }: { children: ReactNode }): ReactElement {
+interface ChatHeaderBarProps {
+  /** Follows the back button in a row. */
+  children: ReactNode;
+  /** Shown between that row and the border that the messages scroll under. */
+  pinnedContent?: ReactNode;
+}
+
+/** The first child of a chat screen. */
+export function ChatHeaderBar({ children, pinnedContent }: ChatHeaderBarProps): ReactElement {
   const navigation = useNavigation();
 
   return (
@@ -21,6 +28,7 @@ export function ChatHeaderBar({ children }: { children: ReactNode }): ReactEleme
         />
         {children}
       </View>
+      {pinnedContent}
     </View>
   );
 }

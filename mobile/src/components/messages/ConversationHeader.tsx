@@ -13,28 +13,26 @@ import { SubjectCard } from './SubjectCard';
 export function ConversationHeader({ conversation }: { conversation: Conversation }): ReactElement {
   const otherParticipant = useOtherParticipant(conversation);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  // On a small phone, the cards and the keyboard together leave no room for messages.
+  const pinnedContent = !isKeyboardVisible && (
+    <>
+      <SubjectCard conversation={conversation} />
+      <ConversationInspectionBar conversation={conversation} />
+    </>
+  );
 
   return (
-    <>
-      <ChatHeaderBar>
-        <Avatar user={otherParticipant} />
-        <View className="flex-1">
-          <AppText role="heading" weight="bold" numberOfLines={1}>
-            {otherParticipant.displayName}
-          </AppText>
-          <AppText variant="small" color="textMuted">
-            {otherParticipant.id === conversation.owner.id ? 'Owner' : 'Tenant'}
-          </AppText>
-        </View>
-        <ConversationMenu conversation={conversation} />
-      </ChatHeaderBar>
-      {/* On a small phone, the card and the keyboard together leave no room for messages. */}
-      {!isKeyboardVisible && (
-        <>
-          <SubjectCard conversation={conversation} />
-          <ConversationInspectionBar conversation={conversation} />
-        </>
-      )}
-    </>
+    <ChatHeaderBar pinnedContent={pinnedContent}>
+      <Avatar user={otherParticipant} />
+      <View className="flex-1">
+        <AppText role="heading" weight="bold" numberOfLines={1}>
+          {otherParticipant.displayName}
+        </AppText>
+        <AppText variant="small" color="textMuted">
+          {otherParticipant.id === conversation.owner.id ? 'Owner' : 'Tenant'}
+        </AppText>
+      </View>
+      <ConversationMenu conversation={conversation} />
+    </ChatHeaderBar>
   );
 }

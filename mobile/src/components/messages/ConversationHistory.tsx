@@ -10,6 +10,7 @@ import { useConversationInspection } from '../../hooks/useConversationInspection
 import { useOtherParticipant } from '../../hooks/useOtherParticipant';
 import { useReadReceipts } from '../../hooks/useReadReceipts';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { useViewerRole } from '../../hooks/useViewerRole';
 import type { ChatMessage } from '../../lib/chatMessages';
 import { Notice } from '../common/Notice';
 import { InspectionCard } from '../inspections/InspectionCard';
@@ -19,7 +20,10 @@ import { FailureActions } from './FailureActions';
 import { OlderMessagesStatus } from './OlderMessagesStatus';
 import { SuggestedQuestions } from './SuggestedQuestions';
 
-const SAFETY_NOTE = 'Stay safe: pay only in Zaure, and never pay for an inspection.';
+const SAFETY_NOTES = {
+  tenant: 'Stay safe: pay only in Zaure, and never pay for an inspection.',
+  owner: 'Stay safe: take payment only in Zaure, and never charge for an inspection.',
+};
 
 /** Without history, the message from the inbox still lets the user read and reply offline. */
 function listStoredMessages(
@@ -37,6 +41,7 @@ export function ConversationHistory({
 }): ReactElement {
   const { id: conversationId, lastMessage } = conversation;
   const otherParticipant = useOtherParticipant(conversation);
+  const viewerRole = useViewerRole(conversation);
   const inspection = useConversationInspection(conversation);
   const messagesQuery = useMessagesQuery(conversationId);
   const history = messagesQuery.data;
@@ -75,7 +80,7 @@ export function ConversationHistory({
           {hasOlderMessages ? (
             <OlderMessagesStatus query={messagesQuery} />
           ) : (
-            <Notice icon="shield-checkmark-outline" message={SAFETY_NOTE} />
+            <Notice icon="shield-checkmark-outline" message={SAFETY_NOTES[viewerRole]} />
           )}
           {messages.length === 0 && <SuggestedQuestions conversation={conversation} />}
         </View>

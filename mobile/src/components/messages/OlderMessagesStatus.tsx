@@ -19,8 +19,9 @@ export function OlderMessagesStatus({ query }: { query: PagedQuery<unknown> }): 
   const palette = usePalette();
   const isOnline = useIsOnline();
 
-  if (!isOnline)
+  if (!isOnline) {
     return <StatusText>Earlier messages will load when you are back online.</StatusText>;
+  }
   if (query.isFetching) {
     return (
       <ActivityIndicator

@@ -34,7 +34,7 @@ function SubjectLayout({
   onPress,
 }: SubjectLayoutProps): ReactElement {
   return (
-    <Card onPress={onPress} className="mx-4 mb-1 mt-3 flex-row items-center gap-3 p-2.5">
+    <Card onPress={onPress} className="mx-4 mb-2 flex-row items-center gap-3 p-2.5">
       {leading}
       <View className="flex-1">
         <AppText weight="bold" numberOfLines={1}>
