@@ -63,6 +63,17 @@ test.each([
   expect(response.status).toBe(expectedStatus);
 });
 
+test('counts the 180 days of a session from its last refresh', async () => {
+  const { session } = await signUpTenant();
+  await setClock('2027-07-01T08:00:00Z');
+  const { body: rotatedTokens } = await requestRefresh(session);
+  await setClock('2027-12-01T08:00:00Z');
+
+  const response = await requestRefresh(rotatedTokens);
+
+  expect(response.status).toBe(200);
+});
+
 test('revokes the session when a refresh token is reused after 30 seconds', async () => {
   const { session } = await signUpTenant();
   const { body: rotatedTokens } = await requestRefresh(session);

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { signUpTenant } from '../../support/accounts';
 import {
   createApartmentListing,
+  createCompletedBooking,
   createConfirmedBooking,
   createPendingBooking,
   createRequestedBooking,
@@ -22,8 +23,11 @@ test('hides the address from a tenant whose booking is only requested', async ()
   expect(booking).toMatchObject({ address: null, exactCoordinates: null });
 });
 
-test('shows the address to a tenant whose booking is confirmed', async () => {
-  const booking = await createConfirmedBooking(await createVerifiedListing());
+test.each([
+  ['confirmed', createConfirmedBooking],
+  ['completed', createCompletedBooking],
+])('shows the address to a tenant whose booking is %s', async (_status, createBooking) => {
+  const booking = await createBooking(await createVerifiedListing());
 
   expect(booking).toMatchObject({
     address: '14 Unity Close',

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { signUpTenant } from '../../support/accounts';
 import { getSuccessBody } from '../../support/apiClient';
+import { runJobsAt } from '../../support/control';
 import {
   respondToInspection,
   cancelInspection,
@@ -47,6 +48,15 @@ test('shows the exact location of the listing after the owner accepts', async ()
   const listing = await getListingAs(inspection.tenant, inspection);
 
   expect(listing).toMatchObject({ address: '14 Unity Close', latitude: 6.5965, longitude: 3.342 });
+});
+
+test('keeps showing the address of the listing after the inspection is completed', async () => {
+  const inspection = await createAcceptedInspection();
+  await runJobsAt('2027-02-04T08:00:00Z');
+
+  const listing = await getListingAs(inspection.tenant, inspection);
+
+  expect(listing.address).toBe('14 Unity Close');
 });
 
 test('hides the address of the listing from another tenant', async () => {

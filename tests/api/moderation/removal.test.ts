@@ -1,9 +1,13 @@
 import { addUserRole } from '@zaure/server/modules/accounts/users.repository';
 import { expect, test } from 'vitest';
-import { signUpOwner, signUpTenant } from '../../support/accounts';
+import { getAdmin, signUpOwner, signUpTenant } from '../../support/accounts';
 import { getAsAdmin, listAuditEntries, postAsAdmin } from '../../support/admin';
-import { createConfirmedBooking, reloadBooking } from '../../support/bookings';
-import { createVerifiedListing, reloadListing } from '../../support/listings';
+import {
+  createCompletedBooking,
+  createConfirmedBooking,
+  reloadBooking,
+} from '../../support/bookings';
+import { createPendingListing, createVerifiedListing, reloadListing } from '../../support/listings';
 import {
   createReport,
   hideReview,
@@ -13,7 +17,7 @@ import {
 } from '../../support/moderation';
 import { requestDeletion, withdrawDeletion } from '../../support/privacy';
 import { createRentalRequest, reloadRentalRequest } from '../../support/rentalRequests';
-import { createReviews } from '../../support/reviews';
+import { createReviews, postReview } from '../../support/reviews';
 import { isListingFound } from '../../support/search';
 import { listNotifications } from '../support/notifications';
 import { testServer } from '../support/testServer';
@@ -35,6 +39,19 @@ test('recomputes the rating with a restored review', async () => {
   await postAsAdmin(`/reviews/${review.id}/restore`);
 
   expect(await reloadListing(listing)).toMatchObject({ ratingAverage: 3, ratingCount: 2 });
+});
+
+test('notifies the author of the reason for hiding a review', async () => {
+  const booking = await createCompletedBooking(await createVerifiedListing());
+  const { body: review } = await postReview(booking);
+
+  await hideReview(review, 'It is abusive.');
+
+  const [notification] = await listNotifications(booking.tenant);
+  expect(notification).toMatchObject({
+    kind: 'review_hidden',
+    payload: { body: 'It is abusive.' },
+  });
 });
 
 test('requires a reason to hide a review', async () => {
@@ -133,6 +150,17 @@ test('hides a rental request that was taken down from owners', async () => {
   await takeDownRentalRequest(rentalRequest);
 
   expect((await reloadRentalRequest(rentalRequest, await signUpOwner())).status).toBe(404);
+});
+
+test.each([
+  ['listing', createPendingListing, takeDownListing],
+  ['rental request', createRentalRequest, takeDownRentalRequest],
+])('refuses to take down the admin’s own %s', async (_name, createContent, takeDownContent) => {
+  const content = await createContent({}, await getAdmin());
+
+  const response = await takeDownContent(content);
+
+  expect(response).toMatchObject({ status: 403, body: { code: 'own_account' } });
 });
 
 test('audits each takedown', async () => {

@@ -105,6 +105,16 @@ test('pays a failed payout once after concurrent retries', async () => {
   expect(await getReceivedKobo(accountNumber)).toBe(60_000_00);
 });
 
+test('sends a retried payout to the current bank account', async () => {
+  await attemptTransfer('failed');
+  const newAccountNumber = await addPayoutAccount(owner);
+
+  await requestRetry();
+  await runJobsAt('2027-03-04T13:00:00Z');
+
+  expect(await getReceivedKobo(newAccountNumber)).toBe(60_000_00);
+});
+
 test.each(['succeeded', 'timeout'])(
   'refuses a retry after the transfer outcome %s',
   async (outcome) => {

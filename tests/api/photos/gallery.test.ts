@@ -189,3 +189,16 @@ describe('deleting', () => {
     expect(response.status).toBe(404);
   });
 });
+
+test.each([
+  ['reordering', (listing, photos) => reorderPhotos(listing, photos.toReversed())],
+  ['deleting', (listing, photos) => deletePhoto(listing, photos[0])],
+])('%s increments the revision', async (_name, changePhotos) => {
+  const draft = await createDraftListing();
+  const photos = await addPhotos(draft, 2);
+  const { revision } = await reloadListing(draft);
+
+  await changePhotos(draft, photos);
+
+  expect((await reloadListing(draft)).revision).toBe(revision + 1);
+});

@@ -1,3 +1,4 @@
+import { withdrawDeletion } from '@zaure/server/modules/privacy/deletionRequests.service';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { signUpTenant } from '../../support/accounts';
 import { listAuditEntries } from '../../support/admin';
@@ -146,7 +147,7 @@ test('refuses a message to an erased user', async () => {
   expect(error.message).toBe('This person has left Zaure.');
 });
 
-describe('after an erasure fails partway, the periodic task', () => {
+describe('after an erasure fails partway', () => {
   let listing;
   let booking;
 
@@ -157,14 +158,21 @@ describe('after an erasure fails partway, the periodic task', () => {
     await expect(eraseUser(listing.owner)).rejects.toThrow('got 500');
   });
 
-  test('completes the erasure', async () => {
+  // Calls the service, as a request does that was authenticated just before the erasure started.
+  test('a withdrawal is refused', async () => {
+    const withdrawal = withdrawDeletion(testServer.context, listing.owner.id);
+
+    await expect(withdrawal).rejects.toMatchObject({ code: 'erasure_started' });
+  });
+
+  test('the periodic task completes the erasure', async () => {
     await runJobs();
 
     expect((await reloadBooking(booking)).listing.title).toBe('Deleted listing');
     expect((await listStoredFiles()).join()).not.toContain(listing.photos[0].id);
   });
 
-  test('does not repeat a cancellation in concurrent runs', async () => {
+  test('concurrent runs of the periodic task do not repeat a cancellation', async () => {
     await Promise.all([runJobs(), runJobs()]);
 
     const notifications = await listNotifications(booking.tenant);

@@ -73,6 +73,15 @@ test('refuses a new request from a tenant who requested deletion', async () => {
   expect(response).toMatchObject({ status: 409, body: { code: 'deletion_requested' } });
 });
 
+test('refuses a response from an owner who requested deletion', async () => {
+  const owner = await signUpOwner();
+  await requestDeletion(owner);
+
+  const response = await postRentalResponse(owner, await createRentalRequest());
+
+  expect(response).toMatchObject({ status: 409, body: { code: 'deletion_requested' } });
+});
+
 test('shows the tenant why an admin removed the request', async () => {
   const rentalRequest = await createRentalRequest();
   await takeDownRentalRequest(rentalRequest, 'Spam.');

@@ -1,3 +1,4 @@
+import { addUserRole } from '@zaure/server/modules/accounts/users.repository';
 import { beforeEach, expect, test } from 'vitest';
 import { getAdmin } from '../../support/accounts';
 import { getAsAdmin, refundBooking, releasePayout } from '../../support/admin';
@@ -19,6 +20,7 @@ import {
   requestProblemReport,
   resolveTicket,
 } from '../../support/tickets';
+import { testServer } from '../support/testServer';
 
 let listing;
 let booking;
@@ -159,6 +161,15 @@ test("refuses a refund of an admin's own booking", async () => {
   const ownBooking = await createConfirmedBooking(listing, stay, await getAdmin());
 
   const response = await refundBooking(ownBooking, 63_000_00);
+
+  expect(response.body.code).toBe('own_booking');
+});
+
+test("refuses a release of an admin's own payout", async () => {
+  await reportProblem(booking);
+  await addUserRole(testServer.context.database, listing.owner.id, 'admin');
+
+  const response = await listing.owner.post(`/admin/bookings/${booking.id}/release`);
 
   expect(response.body.code).toBe('own_booking');
 });
