@@ -33,7 +33,10 @@ function listControlsWithoutRole(page: Page) {
     .evaluateAll((controls) => controls.map((control) => `no role: "${control.textContent}"`));
 }
 
-/** Lists text below WCAG AA contrast, and controls that lack a role or a label. */
+/**
+ * Lists text below WCAG AA contrast, and controls that lack a role or a label. axe measures only
+ * text on a solid colour. tests/mobile/contrast.test.ts checks the gradient's colours.
+ */
 export async function listAccessibilityViolations(page: Page) {
   return [...(await listAxeViolations(page)), ...(await listControlsWithoutRole(page))];
 }

@@ -12,7 +12,7 @@ const ANIMATION_DURATION_MS = 300;
 /** Each scenario gets its own copy of the sample data, whose dates follow the real clock. */
 export const scenario = endToEndTest.extend({ startTime: null });
 
-/** Aligns the element with the bottom of the screen's header. */
+/** Scrolls the element to the top, with a margin for a header that overlays the content. */
 export function scrollToElement(locator: Locator) {
   return locator.evaluate((element: HTMLElement) => {
     element.style.scrollMarginTop = '124px';
@@ -43,11 +43,22 @@ async function waitForStableLayout(page: Page) {
   }).toPass({ intervals: [0] });
 }
 
+interface CaptureOptions {
+  /** Scrolled to in each variant, because its offset depends on the viewport and the font scale. */
+  scrollTarget?: Locator;
+  /** Skips the accessibility audit, which needs the page's timers to finish. */
+  isClockPaused?: boolean;
+}
+
 /**
  * Writes screenshots/<variant>/<name>.png for each variant, and fails the scenario at its end for
  * each audit violation. Wait for the state's content first.
  */
-export async function captureScreen(page: Page, name: string) {
+export async function captureScreen(
+  page: Page,
+  name: string,
+  { scrollTarget, isClockPaused = false }: CaptureOptions = {}
+) {
   await expect
     .poll(() =>
       page.evaluate(() =>
@@ -60,11 +71,15 @@ export async function captureScreen(page: Page, name: string) {
     const fileName = `${variant.name}/${name}.png`;
     await applyVariant(page, variant);
     await waitForStableLayout(page);
+    if (scrollTarget) {
+      await scrollToElement(scrollTarget);
+      await waitForStableLayout(page);
+    }
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
 
     const violations = await listLayoutViolations(page);
     // Colours, roles and labels do not depend on the viewport or the font scale.
-    if (variant.name === 'light' || variant.name === 'dark') {
+    if (!isClockPaused && (variant.name === 'light' || variant.name === 'dark')) {
       violations.push(...(await listAccessibilityViolations(page)));
     }
     expect.soft(violations, fileName).toEqual([]);

@@ -43,8 +43,13 @@ scenario('profile of an admin', async ({ page }) => {
 
   // Paused timers keep the transition on the screen.
   await page.clock.pauseAt(Date.now() + 5_000);
-  await pressButton(page, 'Switch to owner mode');
-  await captureScreen(page, 'profile-mode-transition');
+  await pressButton(page, 'Switch to admin mode');
+  await captureScreen(page, 'profile-mode-transition', { isClockPaused: true });
+
+  await page.clock.resume();
+  await getVisibleText(page, 'Listings, oldest first').waitFor();
+  await openTab(page, 'Profile');
+  await captureScreen(page, 'profile-admin-mode');
 });
 
 scenario('profile with no email', async ({ page }) => {
@@ -75,6 +80,9 @@ scenario('profile form', async ({ page, context }) => {
 
   await pressButton(page, 'Change password');
   await captureScreen(page, 'profile-form-password');
+
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'profile-form-password-invalid');
   await pressButton(page, 'Go back');
 
   await pressButton(page, /^Phone number/);
@@ -87,6 +95,10 @@ scenario('profile form', async ({ page, context }) => {
   await context.setOffline(true);
   await getVisibleText(page, 'You’re offline').waitFor();
   await captureScreen(page, 'profile-form-offline');
+
+  await pressButton(page, 'Go back');
+  await getButton(page, 'Keep editing').waitFor();
+  await captureScreen(page, 'profile-form-discard');
 });
 
 scenario('profile form with a long email', async ({ page }) => {
