@@ -51,7 +51,7 @@ describe('submitting', () => {
     const response = await draft.owner.post(`/listings/${draft.id}/submit`, { hasNoExtraFees });
 
     expect(response.status).toBe(400);
-    expect(response.body.message).toContain('agency, legal, caution or inspection fee');
+    expect(response.body.message).toBe('Confirm that you charge no extra fees.');
   });
 
   test('accepts a repeated request', async () => {

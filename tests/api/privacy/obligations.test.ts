@@ -90,7 +90,7 @@ test('notifies the guest of the cancellation without the listing’s title', asy
 
   const notifications = await listNotifications(booking.tenant);
   const { payload } = notifications.find(({ kind }) => kind === 'booking_cancelled');
-  expect(payload.body).toBe('Deleted listing, 1 – 4 Mar. We are refunding ₦63,000.');
+  expect(payload.body).toBe('Deleted listing (1 – 4 Mar). We are refunding ₦63,000.');
 });
 
 test('declines a request that the erased owner had not answered', async () => {

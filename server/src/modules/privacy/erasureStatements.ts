@@ -21,6 +21,8 @@ export function createErasureStatements(
     SELECT id FROM bookings
     WHERE tenant_id = ${userId} OR owner_id = ${userId} AND paid_at IS NOT NULL
   )`;
+  // Matches the text of describeStay.
+  const isStayNotification = sql`starts_with(payload ->> 'body', title || ' (')`;
 
   return {
     // Other users' notifications are found through rows that later statements change.
@@ -37,17 +39,17 @@ export function createErasureStatements(
           WHERE tickets.user_id = ${userId} AND payload ->> 'ticketId' = tickets.id::text`,
       sql`DELETE FROM notifications USING tickets
           WHERE booking_id IN ${bookingIds} AND payload ->> 'ticketId' = tickets.id::text`,
-      // Keeps notifications of a refund, and those of a stay, whose body starts with the title.
+      // Keeps notifications of a refund, and those of a stay, whose title is replaced next.
       sql`DELETE FROM notifications USING listings
           WHERE owner_id = ${userId} AND payload ->> 'listingId' = listings.id::text
-            AND NOT starts_with(kind, 'refund_') AND NOT starts_with(payload ->> 'body', title || ', ')`,
+            AND NOT starts_with(kind, 'refund_') AND NOT ${isStayNotification}`,
       sql`UPDATE notifications
           SET payload = payload || jsonb_build_object(
             'body', ${ERASED_TITLE} || substr(payload ->> 'body', char_length(title) + 1)
           )
           FROM listings
           WHERE owner_id = ${userId} AND payload ->> 'listingId' = listings.id::text
-            AND starts_with(payload ->> 'body', title || ', ')`,
+            AND ${isStayNotification}`,
     ],
 
     hiddenListings: [sql`DELETE FROM hidden_listings WHERE owner_id = ${userId}`],
