@@ -28,7 +28,7 @@ test('notifies the owner of a new booking with their share', async () => {
 
   expect(await listPayloads(booking.owner, booking)).toMatchObject([
     {
-      body: 'Bright 2-bed with a balcony, 1 – 4 Mar. You earn ₦60,000.',
+      body: 'Bright 2-bed with a balcony (1 – 4 Mar). You earn ₦60,000.',
       path: `bookings/${booking.id}`,
       mode: 'owner',
     },

@@ -30,7 +30,7 @@ export async function notifyBookingParty(
 
 /** "2-bed near the lagoon, 12 – 15 Mar". */
 export function describeStay({ listing, booking }: LockedBooking): string {
-  return `${listing.title}, ${formatDateRange(booking)}`;
+  return `${listing.title} (${formatDateRange(booking)})`;
 }
 
 export async function notifyBookingPaid(
