@@ -144,8 +144,7 @@ export const listingInputSchema = object({
 }).concat(livingConditionsSchema);
 export type ListingInput = InferType<typeof listingInputSchema>;
 
-const NO_EXTRA_FEES_MESSAGE =
-  'Confirm that you will not ask for an agency, legal, caution or inspection fee.';
+const NO_EXTRA_FEES_MESSAGE = 'Confirm that you charge no extra fees.';
 
 export const submissionInputSchema = object({
   hasNoExtraFees: createBooleanSchema('the fee confirmation')

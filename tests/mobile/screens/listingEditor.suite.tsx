@@ -23,9 +23,17 @@ describe('saving', () => {
   test('saves a draft without a button press', async () => {
     const listing = await openEditor(await createDraftListing(), /^Details/);
 
-    await fillField('Title', 'Garden flat ');
+    await fillField('Title', 'Garden flat');
 
     await expectSavedFields(listing, { title: 'Garden flat' });
+  });
+
+  test('keeps a trailing space in the field after an autosave', async () => {
+    const listing = await openEditor(await createDraftListing(), /^Details/);
+
+    await fillField('Title', 'Garden flat ');
+    await expectSavedFields(listing, { title: 'Garden flat' });
+
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Garden flat ');
   });
 
@@ -93,7 +101,7 @@ describe('review', () => {
 
     await pressButton('Submit again');
 
-    expect(await screen.findByText(/^Confirm that you will not ask/)).toBeOnTheScreen();
+    expect(await screen.findByText('Confirm that you charge no extra fees.')).toBeOnTheScreen();
   });
 
   test('shows the reason for a rejection', async () => {
@@ -115,12 +123,20 @@ describe('a verified listing', () => {
     await expectSavedFields(listing, { title: 'Garden flat', status: 'verified' });
   });
 
-  test('saves a new price only after the warning is confirmed', async () => {
+  test('keeps its price while the reverification warning is open', async () => {
+    const listing = await openEditor(await createVerifiedListing(), /^Price and policy/);
+    await fillField('Your price', '1.5m');
+
+    await pressButton('Save changes');
+    await screen.findByText('We will need to verify it again');
+
+    await expectSavedFields(listing, { priceKobo: 20_000_00, status: 'verified' });
+  });
+
+  test('returns to pending when a new price is confirmed', async () => {
     const listing = await openEditor(await createVerifiedListing(), /^Price and policy/);
     await fillField('Your price', '1.5m');
     await pressButton('Save changes');
-    await screen.findByText('We will need to verify it again');
-    await expectSavedFields(listing, { priceKobo: 20_000_00, status: 'verified' });
 
     await pressButton('Save and send for checking');
 
