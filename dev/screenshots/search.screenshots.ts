@@ -77,6 +77,34 @@ scenario('search filters', async ({ page }) => {
   await captureScreen(page, 'results-sort');
 });
 
+scenario('search with no match', async ({ page, context }) => {
+  await openApp(page);
+  await submitSearchText(page, 'Victoria Island');
+  await pressButton(page, 'Dates');
+  await pressButton(page, 'Next month');
+  await pressButton(page, /^20 /);
+  await captureScreen(page, 'filters-check-in');
+  await applyFilters(page);
+
+  await pressButton(page, 'Budget');
+  await fillField(page, 'Maximum', '10,000');
+  await getButton(page, 'No places match yet').waitFor();
+  await captureScreen(page, 'filters-budget');
+  await applyFilters(page);
+  await getButton(page, 'Keep only my dates').waitFor();
+  await captureScreen(page, 'results-no-match');
+
+  await pressButton(page, /^Change area/);
+  await fillField(page, 'Area, LGA or city', 'Qwxz');
+  await getVisibleText(page, 'No area has that name').waitFor();
+  await captureScreen(page, 'location-entry-empty');
+
+  await context.setOffline(true);
+  await fillField(page, 'Area, LGA or city', 'Wuse');
+  await getVisibleText(page, 'No connection').waitFor();
+  await captureScreen(page, 'location-entry-offline');
+});
+
 scenario('search map', async ({ page }) => {
   await grantPosition(page, IKOYI_POSITION);
   await openApp(page, { user: await signInSeedUser('amaka') });
@@ -90,6 +118,16 @@ scenario('search map', async ({ page }) => {
   await dragMap(page, 10);
   await getButton(page, 'Search this area').waitFor();
   await captureScreen(page, 'map-selected');
+
+  await pressButton(page, 'Filters');
+  await fillField(page, 'Maximum', '1,000');
+  await applyFilters(page);
+  await pressButton(page, 'Search this area');
+  await getVisibleText(page, 'No places here.').waitFor();
+  await captureScreen(page, 'map-empty');
+
+  await pressButton(page, 'Map data credits');
+  await captureScreen(page, 'map-credits');
 });
 
 scenario('search near me', async ({ page }) => {

@@ -30,6 +30,8 @@ export const DEFAULT_CRITERIA: SearchCriteria = {
 };
 
 const WIDER_RADIUS_KM = 30;
+// The last option of the bedrooms filter is "4+".
+const MAX_FILTER_BEDROOM_COUNT = 4;
 
 export function createLocationArea({ id, name, kind, state }: Location): SearchArea {
   const isStateOmitted = name === state || kind === 'city';
@@ -38,6 +40,13 @@ export function createLocationArea({ id, name, kind, state }: Location): SearchA
 
 export function createTextArea(query: string): SearchArea {
   return { label: query, filters: { query } };
+}
+
+/** Returns a minBedroomCount of 2 for "2 bedroom flat in Yaba", and no filter for "Yaba". */
+export function parseQueryFilters(query: string): ListingFilters {
+  const countText = /\b([1-9])[ -]?bed(room)?s?\b/i.exec(query)?.[1];
+  if (countText === undefined) return {};
+  return { minBedroomCount: Math.min(Number(countText), MAX_FILTER_BEDROOM_COUNT) };
 }
 
 export function createNearbyArea(position: Coordinates): SearchArea {

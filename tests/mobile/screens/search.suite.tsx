@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
+import { BackHandler } from 'react-native';
 import { createListingIn } from '../../support/search';
 import {
   emitForegroundEvent,
@@ -60,6 +61,18 @@ test('searches the suggested area that is pressed', async () => {
   await waitFor(() => expect(listResultTitles()).toEqual(['Yaba apartment']));
 });
 
+test.each([
+  ['2 bedroom flat in Yaba', '2+ bedrooms'],
+  ['6-bed duplex, Yaba', '4+ bedrooms'],
+  ['2 Bedford Road, Yaba', 'Bedrooms'],
+])('a search for "%s" labels the bedrooms filter "%s"', async (text, expectedLabel) => {
+  await renderApp();
+
+  await submitSearchText(text);
+
+  expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
+});
+
 test('lists a search on Home under its corrected spelling', async () => {
   await renderApp();
   await submitSearchText('Ikja');
@@ -78,6 +91,39 @@ test('widens a search that has no results', async () => {
   await pressButton('Search within 30 km');
 
   expect(await screen.findByText('2 places')).toBeOnTheScreen();
+});
+
+test('keeps the dates when the other filters of a search with no results are cleared', async () => {
+  await renderApp({ path: 'search' });
+  await pressControl('checkbox', 'Swimming pool');
+  await pressButton('Dates');
+  await pressButton('12 February 2027');
+  await pressButton('15 February 2027');
+  await pressButton('No places match yet');
+
+  await pressButton('Keep only my dates');
+
+  expect(await screen.findByText('for 3 nights, with fees')).toBeOnTheScreen();
+});
+
+test('returns from the map to the list on "Go back"', async () => {
+  await renderApp({ path: 'search' });
+  await pressButton('Map');
+
+  await pressButton('Go back');
+
+  expect(await screen.findByRole('button', { name: 'Map' })).toBeOnTheScreen();
+});
+
+test('returns from the map to the list on the hardware back button', async () => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderApp({ path: 'search' });
+  await pressButton('Map');
+  const [, handleBackPress] = addEventListener.mock.lastCall;
+
+  await act(async () => handleBackPress());
+
+  expect(await screen.findByRole('button', { name: 'Map' })).toBeOnTheScreen();
 });
 
 test('counts the matches before the filters are applied', async () => {
@@ -122,6 +168,16 @@ test('opens the month that is selected in the month grid', async () => {
   await pressControl('radio', 'December 2027');
 
   expect(await screen.findByLabelText('20 December 2027')).toBeOnTheScreen();
+});
+
+test('names the selected check-in date while another month is shown', async () => {
+  await renderApp({ path: 'search' });
+  await pressButton('Dates');
+  await pressButton('20 February 2027');
+
+  await pressButton('Next month');
+
+  expect(screen.getByText(/^From 20 Feb\./)).toBeOnTheScreen();
 });
 
 test('does not prompt for the location permission before "Near me" is pressed', async () => {

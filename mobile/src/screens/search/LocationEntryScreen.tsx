@@ -11,19 +11,21 @@ import {
   createLocationArea,
   createTextArea,
   NATIONWIDE_AREA,
+  parseQueryFilters,
   type SearchCriteria,
 } from '../../lib/searchCriteria';
-import { updateActiveSearch } from '../../stores/searchStore';
+import { updateActiveSearch, useActiveSearch } from '../../stores/searchStore';
 
-/** Changes the area of the active search and keeps its filters. */
+/** Changes the area of the active search, and adds any filter that the typed text names. */
 export function LocationEntryScreen(): ReactElement {
   const navigation = useNavigation();
+  const { filters } = useActiveSearch();
   const [text, setText] = useState('');
   const query = text.trim();
 
   function showResults(changes: Partial<SearchCriteria>): void {
     Keyboard.dismiss();
-    updateActiveSearch(changes);
+    updateActiveSearch({ filters: { ...filters, ...parseQueryFilters(query) }, ...changes });
     // popTo replaces this screen when the stack has no results screen.
     navigation.dispatch(StackActions.popTo('SearchResults'));
   }

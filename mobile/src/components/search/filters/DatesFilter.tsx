@@ -1,4 +1,4 @@
-import { countNights, formatDateRange } from '@zaure/domain/calendarDates';
+import { countNights, formatDate, formatDateRange } from '@zaure/domain/calendarDates';
 import type { DateSelection } from '@zaure/domain/dateSelection';
 import { formatCount } from '@zaure/domain/text';
 import { useState, type ReactElement } from 'react';
@@ -15,7 +15,8 @@ import type { FilterFieldProps } from './filterForm';
 
 function describeSelection({ startDate, endDate }: DateSelection): string {
   if (!startDate) return 'Choose your check-in or move-in day.';
-  if (!endDate) return 'Add a check-out day, or leave it open for a long let.';
+  if (!endDate)
+    return `From ${formatDate(startDate, 'D MMM')}. For a short stay, add a check-out day.`;
   const range = { startDate, endDate };
   return `${formatDateRange(range)} · ${formatCount(countNights(range), 'night')}`;
 }

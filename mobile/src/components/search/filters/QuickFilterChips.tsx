@@ -75,13 +75,13 @@ export function QuickFilterChips(): ReactElement {
         <SortChip />
         <SheetChip title="Dates" valueLabel={findDatesLabel(filters)} Fields={DatesFilter} />
         <SheetChip title="Type" valueLabel={findTypeLabel(filters)} Fields={TypeFilter} />
+        <SheetChip title="Budget" valueLabel={findPriceLabel(filters)} Fields={PriceFilter} />
         <Chip
           label={CONSTANT_POWER_LABEL}
           icon={filters.hasConstantPower ? 'flash' : 'flash-outline'}
           isSelected={filters.hasConstantPower ?? false}
           onPress={handlePowerPress}
         />
-        <SheetChip title="Budget" valueLabel={findPriceLabel(filters)} Fields={PriceFilter} />
         <SheetChip
           title="Bedrooms"
           valueLabel={findBedroomsLabel(filters)}

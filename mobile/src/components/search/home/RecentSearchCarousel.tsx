@@ -19,9 +19,9 @@ export function RecentSearchCarousel(): ReactElement {
       renderItem={(search) => (
         <Card
           onPress={() => openSearch(search)}
-          className="w-[220px] flex-row items-center gap-3 p-2.5">
+          className="max-w-[272px] flex-row items-center gap-3 py-2.5 pl-2.5 pr-4">
           <IconCircle icon="time-outline" />
-          <View className="flex-1">
+          <View className="shrink">
             <AppText weight="bold" numberOfLines={1}>
               {search.area.label}
             </AppText>

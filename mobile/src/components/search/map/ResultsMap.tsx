@@ -24,9 +24,15 @@ interface ResultsMapProps {
 
 function MapSkeleton(): ReactElement {
   return (
-    <SkeletonGroup className="px-4">
-      <SkeletonBlock className="aspect-[0.62] w-full rounded-sheet" />
-    </SkeletonGroup>
+    <View className="absolute inset-0 justify-center bg-surfaceSubtle">
+      <SkeletonGroup className="gap-5 px-12">
+        <SkeletonBlock className="ml-10 h-8 w-16 rounded-full" />
+        <SkeletonBlock className="h-8 w-16 self-end rounded-full" />
+        <SkeletonBlock className="h-11 w-11 self-center rounded-full" />
+        <SkeletonBlock className="h-8 w-16 rounded-full" />
+        <SkeletonBlock className="mr-10 h-8 w-16 self-end rounded-full" />
+      </SkeletonGroup>
+    </View>
   );
 }
 

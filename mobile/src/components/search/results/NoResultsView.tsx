@@ -16,11 +16,16 @@ export function NoResultsView({ location }: { location: Location | null }): Reac
   const runSignedIn = useSignInGuard();
   const { area, filters } = useActiveSearch();
   const widerArea = findWiderArea(area, location);
+  const { startDate, endDate, ...otherFilters } = filters;
   const hasFilters = listFilterLabels(filters).length > 0;
+  const canKeepDates = startDate !== undefined && listFilterLabels(otherFilters).length > 0;
   const isUnknownArea = area.filters.query !== undefined && location === null;
 
   const [mainAction, ...otherActions] = [
-    hasFilters && { label: 'Clear filters', onPress: () => updateActiveSearch({ filters: {} }) },
+    hasFilters && {
+      label: canKeepDates ? 'Keep only my dates' : 'Clear filters',
+      onPress: () => updateActiveSearch({ filters: canKeepDates ? { startDate, endDate } : {} }),
+    },
     widerArea !== undefined && {
       label: `Search within ${widerArea.filters.radiusKm} km`,
       onPress: () => updateActiveSearch({ area: widerArea }),

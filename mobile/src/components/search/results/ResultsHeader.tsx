@@ -11,8 +11,13 @@ import { ScreenStatusBar } from '../../common/ScreenStatusBar';
 import { FiltersButton } from '../filters/FiltersButton';
 import { summarizeSearch } from '../searchLabels';
 
+interface ResultsHeaderProps {
+  search: SearchCriteria;
+  onBack(): void;
+}
+
 /** Has no background and is stacked above its siblings, so the map can extend behind it. */
-export function ResultsHeader({ search }: { search: SearchCriteria }): ReactElement {
+export function ResultsHeader({ search, onBack }: ResultsHeaderProps): ReactElement {
   const navigation = useNavigation();
   const summary = summarizeSearch(search);
 
@@ -21,12 +26,7 @@ export function ResultsHeader({ search }: { search: SearchCriteria }): ReactElem
       style={{ paddingTop: useSafeAreaInsets().top + 8 }}
       className="z-10 flex-row items-center gap-2 px-4 pb-3">
       <ScreenStatusBar backdrop="background" />
-      <CircleButton
-        variant="floating"
-        icon="chevron-back"
-        label="Go back"
-        onPress={navigation.goBack}
-      />
+      <CircleButton variant="floating" icon="chevron-back" label="Go back" onPress={onBack} />
       <Pressable
         role="button"
         aria-label={`Change area: ${search.area.label}, ${summary}`}

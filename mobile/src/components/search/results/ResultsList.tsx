@@ -6,6 +6,7 @@ import type { PagedQuery } from '../../../api/pagination';
 import { toSearchFilters, type SearchCriteria } from '../../../lib/searchCriteria';
 import { AppText } from '../../common/AppText';
 import { PagedList } from '../../common/PagedList';
+import { SkeletonBlock, SkeletonGroup } from '../../common/Skeletons';
 import { ListingCard } from '../../listings/ListingCard';
 import { ListingCardsSkeleton } from '../../listings/ListingCardsSkeleton';
 import { SaveSearchButton } from '../../savedSearches/SaveSearchButton';
@@ -20,6 +21,20 @@ interface ResultsListProps {
   search: SearchCriteria;
   query: PagedQuery<SearchPage>;
   onShowMap(): void;
+}
+
+function ResultsSkeleton(): ReactElement {
+  return (
+    <>
+      <View aria-hidden>
+        <SkeletonGroup className="flex-row justify-between px-6 pt-4">
+          <SkeletonBlock className="h-4 w-20 rounded-full" />
+          <SkeletonBlock className="h-4 w-24 rounded-full" />
+        </SkeletonGroup>
+      </View>
+      <ListingCardsSkeleton />
+    </>
+  );
 }
 
 export function ResultsList({ search, query, onShowMap }: ResultsListProps): ReactElement {
@@ -51,7 +66,7 @@ export function ResultsList({ search, query, onShowMap }: ResultsListProps): Rea
         renderItem={(listing) => (
           <ListingCard listing={listing} stay={search.filters} distanceKm={listing.distanceKm} />
         )}
-        skeleton={<ListingCardsSkeleton />}
+        skeleton={<ResultsSkeleton />}
         emptyView={<NoResultsView location={firstPage?.location ?? null} />}
         extraBottomPadding={MAP_BUTTON_INSET}
       />
