@@ -19,6 +19,16 @@ scenario('sign in', async ({ page, context }) => {
   await captureScreen(page, 'sign-in-offline');
 });
 
+scenario('sign-in in progress', async ({ page }) => {
+  await openApp(page, { path: 'sign-in' });
+  await fillField(page, 'Email or phone number', '+44 7400 123456');
+  await fillField(page, 'Password', 'a long password');
+  // A request stays pending while its route is unhandled.
+  await page.route('**/auth/sign-in', () => undefined);
+  await pressButton(page, 'Sign in');
+  await captureScreen(page, 'sign-in-submitting');
+});
+
 scenario('sign up', async ({ page }) => {
   await openApp(page, { path: 'sign-up' });
   await captureScreen(page, 'sign-up');
@@ -50,6 +60,12 @@ scenario('password reset', async ({ page }) => {
   await pressButton(page, 'Save and sign in');
   await getVisibleText(page, 'That code is not right').waitFor();
   await captureScreen(page, 'password-reset-refused');
+
+  await pressButton(page, 'Get a new one');
+  await fillField(page, 'Email or phone number', 'amaka@zaure.example');
+  await pressButton(page, 'Send code');
+  await getVisibleText(page, 'Check your spam folder').waitFor();
+  await captureScreen(page, 'password-reset-email');
 });
 
 scenario('introduction', async ({ page }) => {

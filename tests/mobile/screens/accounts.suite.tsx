@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { sendRequest } from '@zaure/mobile/src/api/httpClient';
 import { getSession } from '@zaure/mobile/src/stores/sessionStore';
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
+import { Linking } from 'react-native';
 import { getAdmin, signUpTenant } from '../../support/accounts';
 import { setClock } from '../../support/control';
 import { getLatestResetCode } from '../../support/passwordReset';
@@ -18,6 +19,14 @@ import { submitCredentials } from '../support/signIn';
 async function openProfile(user) {
   await renderApp({ user });
   await pressControl('tab', 'Profile');
+}
+
+async function submitResetCodeRequest(identifier) {
+  await renderApp({ path: 'sign-in' });
+  await fillField('Email or phone number', identifier);
+  await pressButton('Forgot password?');
+  await pressButton('Send code');
+  await screen.findByText('Enter your code');
 }
 
 async function confirmSignOut() {
@@ -64,6 +73,14 @@ describe('sign-in', () => {
     expect(screen.getByRole('button', { name: 'Sign in' })).toBeDisabled();
   });
 
+  test('omits queued messages from the offline banner while signed out', async () => {
+    await renderApp({ path: 'sign-in' });
+
+    await setNetworkConnected(false);
+
+    expect(screen.getByText('You’re offline.')).toBeOnTheScreen();
+  });
+
   test('resumes the interrupted action after sign-up', async () => {
     await renderApp();
     await pressButton('Notifications');
@@ -91,11 +108,7 @@ describe('sign-in', () => {
 
   test('signs in with a reset code', async () => {
     const user = await signUpTenant();
-    await renderApp({ path: 'sign-in' });
-    await fillField('Email or phone number', user.email);
-    await pressButton('Forgot password?');
-    await pressButton('Send code');
-    await screen.findByText('Enter your code');
+    await submitResetCodeRequest(user.email);
 
     await fillField('6-digit code', await getLatestResetCode(user.email));
     await fillField('New password', 'a new password');
@@ -103,6 +116,15 @@ describe('sign-in', () => {
 
     await screen.findByRole('tab', { name: 'Search', selected: true });
     expect(getSession().user.id).toBe(user.id);
+  });
+
+  test('offers an email to support after a reset code is requested by phone number', async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    await submitResetCodeRequest('+44 7400 123456');
+
+    await pressButton('Email us');
+
+    expect(openUrl).toHaveBeenCalledWith('mailto:support@zaure.example');
   });
 });
 

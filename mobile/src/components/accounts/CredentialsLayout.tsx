@@ -1,7 +1,9 @@
+import { clsx } from 'clsx';
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useSignInDismissal } from '../../hooks/useSignInCompletion';
 import { usePalette } from '../../theme/PaletteProvider';
 import { AppText } from '../common/AppText';
@@ -10,6 +12,9 @@ import { ScreenStatusBar } from '../common/ScreenStatusBar';
 import { ScrollBody } from '../common/ScrollBody';
 import { Skyline } from '../common/Skyline';
 import { Wordmark } from './Wordmark';
+
+// With less space under the form, the skyline would be drawn behind the form's last lines.
+const MIN_SKYLINE_SPACE = 48;
 
 interface CredentialsLayoutProps {
   title: string;
@@ -25,6 +30,8 @@ export function CredentialsLayout({
   const dismissSignIn = useSignInDismissal();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const isShortWindow = useIsShortWindow();
+  const [freeHeight, setFreeHeight] = useState(0);
 
   return (
     <LinearGradient
@@ -32,19 +39,23 @@ export function CredentialsLayout({
       style={{ paddingTop: insets.top }}
       className="flex-1">
       <ScreenStatusBar backdrop="background" />
-      <ScrollBody className="gap-4 px-6 pt-3">
-        <Skyline color="textMuted" />
+      <ScrollBody className="px-6 pt-3">
+        {freeHeight >= MIN_SKYLINE_SPACE && <Skyline color="textMuted" />}
         <View className="flex-row items-center justify-between">
           <Wordmark />
           <CircleButton icon="close" label="Close" onPress={dismissSignIn} />
         </View>
-        <View className="gap-2 pb-2 pt-6">
+        <View className={clsx('gap-2', isShortWindow ? 'py-4' : 'pb-6 pt-10')}>
           <AppText role="heading" variant="display">
             {title}
           </AppText>
           <AppText color="textMuted">{message}</AppText>
         </View>
-        <View className="gap-4 pb-20">{children}</View>
+        <View className="gap-4">{children}</View>
+        <View
+          onLayout={(event) => setFreeHeight(event.nativeEvent.layout.height)}
+          className="grow"
+        />
       </ScrollBody>
     </LinearGradient>
   );

@@ -3,20 +3,20 @@ import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useScreenReaderAnnouncement } from '../../hooks/useScreenReaderAnnouncement';
 import { useIsOnline } from '../../stores/connectionStore';
+import { useIsSignedIn } from '../../stores/sessionStore';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-
-const OFFLINE_MESSAGE = 'You’re offline. Messages will send later.';
 
 /** Pushes its children down while offline. The banner then covers the top inset for them. */
 export function ConnectionBanner({ children }: { children: ReactNode }): ReactElement {
   const isOnline = useIsOnline();
+  const message = useIsSignedIn() ? 'You’re offline. Messages will send later.' : 'You’re offline.';
   const insets = useSafeAreaInsets();
   const contentInsets = useMemo(
     () => (isOnline ? insets : { ...insets, top: 0 }),
     [isOnline, insets]
   );
-  useScreenReaderAnnouncement(isOnline ? undefined : OFFLINE_MESSAGE);
+  useScreenReaderAnnouncement(isOnline ? undefined : message);
 
   return (
     <View className="flex-1">
@@ -25,7 +25,7 @@ export function ConnectionBanner({ children }: { children: ReactNode }): ReactEl
           <View className="flex-row items-center justify-center gap-2 px-4 py-2">
             <Icon name="cloud-offline-outline" size={18} color="white" />
             <AppText variant="small" weight="bold" color="white" className="shrink">
-              {OFFLINE_MESSAGE}
+              {message}
             </AppText>
           </View>
         </View>

@@ -66,7 +66,7 @@ export function PillButton({
             appearance.className
           )}>
           {hasGradient && <BrandGradient className="absolute inset-0 rounded-full" />}
-          {isLoading && <ActivityIndicator color={palette[appearance.color]} />}
+          {isLoading && <ActivityIndicator aria-hidden color={palette[appearance.color]} />}
           {icon && !isLoading && <Icon name={icon} size={20} color={appearance.color} />}
           <AppText
             variant={isCompact ? 'small' : 'body'}

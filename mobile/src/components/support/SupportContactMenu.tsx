@@ -1,19 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useSupportContactQuery } from '../../api/tickets';
 import { useSignInGuard } from '../../hooks/useSignInGuard';
-import { showToast } from '../../lib/toasts';
 import { useIsSignedIn } from '../../stores/sessionStore';
-import { CopyButton } from '../common/CopyButton';
+import { ContactRow } from '../common/ContactRow';
 import { Menu, MenuRow } from '../common/Menu';
-
-function composeEmail(address: string): void {
-  openURL(`mailto:${address}`).catch(() =>
-    showToast('info', 'Copy the address and paste it in your email app.')
-  );
-}
 
 export function SupportEmailRow(): ReactElement {
   const contactQuery = useSupportContactQuery();
@@ -31,20 +22,7 @@ export function SupportEmailRow(): ReactElement {
       />
     );
   }
-  return (
-    <View className="-mr-3 flex-row items-center">
-      <View className="flex-1">
-        <MenuRow
-          icon="mail-outline"
-          title="Email us"
-          subtitle={supportEmail}
-          trailing={false}
-          onPress={() => composeEmail(supportEmail)}
-        />
-      </View>
-      <CopyButton name="support email" text={supportEmail} />
-    </View>
-  );
+  return <ContactRow kind="email" title="Email us" value={supportEmail} />;
 }
 
 /** The ways to reach support. Email needs no account. */

@@ -12,11 +12,12 @@ import { useResetPasswordMutation } from '../../api/accounts';
 import { NEW_PASSWORD_INPUT_PROPS } from '../../components/accounts/credentialInputProps';
 import { CredentialsLayout } from '../../components/accounts/CredentialsLayout';
 import { PromptLink } from '../../components/accounts/PromptLink';
+import { ResetCodeNotice } from '../../components/accounts/ResetCodeNotice';
 import { FormSubmitButton } from '../../components/common/FormSubmitButton';
 import { FormTextField } from '../../components/common/FormTextField';
-import { Notice } from '../../components/common/Notice';
 import { useSignInCompletion } from '../../hooks/useSignInCompletion';
 import { createSubmitHandler } from '../../lib/forms';
+import { preventBreaks } from '../../lib/noBreakText';
 import { showToast } from '../../lib/toasts';
 
 type PasswordResetScreenProps = StaticScreenProps<{
@@ -34,7 +35,10 @@ export function PasswordResetScreen({ route }: PasswordResetScreenProps): ReactE
     resolver: yupResolver(passwordResetInputSchema),
     defaultValues: { identifier, code: '', newPassword: '' },
   });
-  const identifierText = identifier.includes('@') ? identifier : formatPhoneNumber(identifier);
+  const isEmailIdentifier = identifier.includes('@');
+  const identifierText = isEmailIdentifier
+    ? identifier
+    : preventBreaks(formatPhoneNumber(identifier));
 
   const handleSubmit = createSubmitHandler(form, async (input) => {
     await resetMutation.mutateAsync(input);
@@ -47,10 +51,7 @@ export function PasswordResetScreen({ route }: PasswordResetScreenProps): ReactE
       title="Enter your code"
       message={`Use the latest code for ${identifierText}. It works for ${RESET_CODE_LIFETIME_MINUTES} minutes.`}>
       {supportEmail && (
-        <Notice
-          icon="mail-outline"
-          message={`If that account has an email, the code is on its way. Check your spam folder too. No email on your account? Ask ${supportEmail} for a code.`}
-        />
+        <ResetCodeNotice isEmailIdentifier={isEmailIdentifier} supportEmail={supportEmail} />
       )}
       <FormTextField
         control={form.control}

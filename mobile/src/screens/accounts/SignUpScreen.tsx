@@ -52,6 +52,7 @@ export function SignUpScreen({
         {...NEXT_KEY_PROPS}
         control={form.control}
         name="identifier"
+        hint="Foreign number? Start with its code, like +44 or +1."
         onSubmitEditing={() => form.setFocus('password')}
       />
       <FormTextField
