@@ -4,11 +4,11 @@ import { getVisibleText, openApp, pressButton } from '../../tests/e2e/support/ap
 import { getStayPath } from '../../tests/e2e/support/checkout';
 import { signInSeedUser } from '../../tests/support/accounts';
 import { blockDates } from '../../tests/support/availability';
-import { captureLoadingAndError, captureScreen, scenario, scrollToElement } from './capture';
+import { captureLoadingAndError, captureScreen, scenario } from './capture';
 import { FREE_RANGE, getShowcaseListing } from './showcaseListings';
 
-function scrollToHeading(page: Page, name: string | RegExp) {
-  return scrollToElement(page.getByRole('heading', { name }).last());
+function getHeading(page: Page, name: string) {
+  return page.getByRole('heading', { name }).last();
 }
 
 scenario('listing detail', async ({ page, context }) => {
@@ -20,17 +20,17 @@ scenario('listing detail', async ({ page, context }) => {
   await page.getByText('Listed by').waitFor();
   await captureScreen(page, 'listing');
 
-  await scrollToHeading(page, 'About this place');
-  await captureScreen(page, 'listing-about');
-  await scrollToHeading(page, 'Where it is');
-  await captureScreen(page, 'listing-location');
-  await scrollToHeading(page, 'Availability');
-  await captureScreen(page, 'listing-calendar');
+  await captureScreen(page, 'listing-about', {
+    scrollTarget: getHeading(page, 'About this place'),
+  });
+  await captureScreen(page, 'listing-location', { scrollTarget: getHeading(page, 'Where it is') });
+  await captureScreen(page, 'listing-calendar', { scrollTarget: getHeading(page, 'Availability') });
 
   await blockDates(listing, listNights(FREE_RANGE));
   await page.getByText('Those dates were just taken.').waitFor();
   await captureScreen(page, 'listing-dates-taken');
 
+  await pressButton(page, 'Clear dates');
   await context.setOffline(true);
   await page.getByText('You’re offline').waitFor();
   await captureScreen(page, 'listing-offline');
@@ -63,6 +63,8 @@ scenario('listing seen by its owner', async ({ page }) => {
   await openApp(page, { user: listing.owner, path: `listings/${listing.id}` });
   await page.getByText('Edit listing').waitFor();
   await captureScreen(page, 'listing-own');
+
+  await captureScreen(page, 'reviews-section-empty', { scrollTarget: getHeading(page, 'Reviews') });
 });
 
 scenario('listing no longer listed', async ({ page }) => {

@@ -13,7 +13,7 @@ import { createCompletedBooking } from '../../tests/support/bookings';
 import { editListing, verifyListing } from '../../tests/support/listings';
 import { postReview } from '../../tests/support/reviews';
 import { listSuggestions, saveSearch } from '../../tests/support/search';
-import { captureScreen, scenario, scrollToElement } from './capture';
+import { captureScreen, scenario } from './capture';
 import { LONG_LISTING_INPUT, LONG_NAME } from './longContent';
 import { FREE_RANGE, getShowcaseListing } from './showcaseListings';
 
@@ -74,11 +74,13 @@ scenario('long listing detail', async ({ page }) => {
   await getVisibleText(page, 'Listed by').waitFor();
   await captureScreen(page, 'listing-long');
 
-  await scrollToElement(getVisibleText(page, '12 bedrooms'));
-  await captureScreen(page, 'listing-long-owner');
+  await captureScreen(page, 'listing-long-owner', {
+    scrollTarget: getVisibleText(page, '12 bedrooms'),
+  });
 
-  await scrollToElement(page.getByRole('heading', { name: 'What you pay' }));
-  await captureScreen(page, 'listing-long-price');
+  await captureScreen(page, 'listing-long-price', {
+    scrollTarget: page.getByRole('heading', { name: 'What you pay' }),
+  });
 });
 
 scenario('review of a long listing', async ({ page }) => {

@@ -9,7 +9,7 @@ import { pressAnswer } from '../../tests/e2e/support/livingConditions';
 import { submitSearchText } from '../../tests/e2e/support/search';
 import { getAdmin, signInSeedUser } from '../../tests/support/accounts';
 import { getSeedListing } from '../seed/listings';
-import { captureScreen, scenario, scrollToElement } from './capture';
+import { captureScreen, scenario } from './capture';
 import { getShowcaseListing } from './showcaseListings';
 
 const LISTING_TITLES_BY_STATE = {
@@ -23,8 +23,9 @@ scenario('living conditions of a listing', async ({ page, server }) => {
   for (const [state, title] of Object.entries(LISTING_TITLES_BY_STATE)) {
     const listing = await getSeedListing(server, title);
     await restartApp(page, `listings/${listing.id}`);
-    await scrollToElement(getVisibleText(page, 'Listed by'));
-    await captureScreen(page, `conditions-${state}`);
+    const scrollTarget = getVisibleText(page, 'Listed by');
+    await scrollTarget.waitFor();
+    await captureScreen(page, `conditions-${state}`, { scrollTarget });
   }
 });
 
@@ -44,8 +45,9 @@ scenario('living conditions in the editor', async ({ page }) => {
   const listing = await getShowcaseListing('2-bed near the lagoon');
   await openApp(page, { user: listing.owner, mode: 'owner', path: `owner/listings/${listing.id}` });
   await pressButton(page, /^Details/);
-  await scrollToElement(getVisibleText(page, 'Furnishing'));
-  await captureScreen(page, 'conditions-editor');
+  await captureScreen(page, 'conditions-editor', {
+    scrollTarget: getVisibleText(page, 'Furnishing'),
+  });
 
   await pressButton(page, /^Power, water and flooding/);
   await page.getByRole('heading', { name: 'Living conditions' }).waitFor();
@@ -64,6 +66,7 @@ scenario('living conditions in verification', async ({ page }) => {
   await pressButton(page, /3-bed duplex in Gwarinpa/);
   await getButton(page, 'Reject').waitFor();
   await captureScreen(page, 'conditions-changed');
-  await scrollToElement(getVisibleText(page, 'Minimum stay'));
-  await captureScreen(page, 'conditions-verification');
+  await captureScreen(page, 'conditions-verification', {
+    scrollTarget: getVisibleText(page, 'Minimum stay'),
+  });
 });

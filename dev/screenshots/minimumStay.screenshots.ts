@@ -5,7 +5,7 @@ import { submitSearchText } from '../../tests/e2e/support/search';
 import { signInSeedUser } from '../../tests/support/accounts';
 import { blockDates } from '../../tests/support/availability';
 import { editListing } from '../../tests/support/listings';
-import { captureScreen, scenario, scrollToElement } from './capture';
+import { captureScreen, scenario } from './capture';
 import { FREE_RANGE, getShowcaseListing } from './showcaseListings';
 
 scenario('let apartment', async ({ page }) => {
@@ -16,8 +16,9 @@ scenario('let apartment', async ({ page }) => {
   await pressButton(page, /Available from/);
   await getVisibleText(page, 'Listed by').waitFor();
   await captureScreen(page, 'minimum-stay-listing');
-  await scrollToElement(page.getByRole('heading', { name: 'Availability' }));
-  await captureScreen(page, 'minimum-stay-months');
+  await captureScreen(page, 'minimum-stay-months', {
+    scrollTarget: page.getByRole('heading', { name: 'Availability' }),
+  });
 });
 
 scenario('minimum nights in the calendar', async ({ page }) => {
@@ -25,8 +26,9 @@ scenario('minimum nights in the calendar', async ({ page }) => {
   await editListing(listing, { minPeriodCount: 3 });
   await blockDates(listing, [addToDate(FREE_RANGE.startDate, 9, 'day')]);
   await openApp(page, { path: `listings/${listing.id}?startDate=${FREE_RANGE.startDate}` });
-  await scrollToElement(page.getByRole('heading', { name: 'Availability' }));
-  await captureScreen(page, 'minimum-stay-nights');
+  await captureScreen(page, 'minimum-stay-nights', {
+    scrollTarget: page.getByRole('heading', { name: 'Availability' }),
+  });
 });
 
 scenario('minimum raised during checkout', async ({ page }) => {

@@ -32,19 +32,24 @@ scenario('reviews section of a listing', async ({ page, context, server }) => {
   await context.setOffline(true);
   await getVisibleText(page, 'You’re offline').waitFor();
   await pressButton(page, 'Try again');
-  await scrollToElement(getVisibleText(page, 'No connection'));
-  await captureScreen(page, 'reviews-section-offline');
+  await captureScreen(page, 'reviews-section-offline', {
+    scrollTarget: getVisibleText(page, 'No connection'),
+  });
 
   await context.setOffline(false);
+  await restartApp(page, `listings/${listing.id}`);
   await getButton(page, /Show all \d+ reviews/).waitFor();
-  await scrollToElement(heading);
-  await captureScreen(page, 'reviews-section');
+  await captureScreen(page, 'reviews-section', { scrollTarget: heading });
 });
 
 scenario('review form before the stay', async ({ page }) => {
   const user = await signInSeedUser('amaka');
   const { body } = await user.get('/bookings', { segment: 'upcoming' });
-  await openApp(page, { user, path: `bookings/${body.items[0].id}/review` });
+  await captureLoadingAndError(page, 'review-form', /\/bookings\//, () =>
+    openApp(page, { user, path: `bookings/${body.items[0].id}/review` })
+  );
+
+  await pressButton(page, 'Try again');
   await getVisibleText(page, 'Not open for review').waitFor();
   await captureScreen(page, 'review-form-not-open');
 });

@@ -4,11 +4,12 @@ import {
   openApp,
   openTab,
   pressButton,
+  restartApp,
 } from '../../tests/e2e/support/app';
 import { signInSeedUser, signUpTenant } from '../../tests/support/accounts';
 import { captureLoadingAndError, captureScreen, scenario } from './capture';
 
-scenario('saved items', async ({ page }) => {
+scenario('saved items', async ({ page, context }) => {
   await openApp(page, { user: await signInSeedUser('amaka') });
   await openTab(page, 'Wishlist');
   await getVisibleText(page, 'Verified').waitFor();
@@ -16,8 +17,9 @@ scenario('saved items', async ({ page }) => {
 
   await page.mouse.move(200, 400);
   await page.mouse.wheel(0, 4000);
-  await getVisibleText(page, 'No longer listed').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'wishlist-unlisted');
+  await captureScreen(page, 'wishlist-unlisted', {
+    scrollTarget: getVisibleText(page, 'No longer listed'),
+  });
 
   await pressButton(page, 'Saved searches');
   await getButton(page, /^Delete the search/).waitFor();
@@ -25,6 +27,11 @@ scenario('saved items', async ({ page }) => {
 
   await pressButton(page, /^Delete the search/);
   await captureScreen(page, 'saved-searches-delete');
+
+  await pressButton(page, 'Keep it');
+  await context.setOffline(true);
+  await getVisibleText(page, 'You’re offline').waitFor();
+  await captureScreen(page, 'saved-searches-offline');
 });
 
 scenario('saved items of a new tenant', async ({ page }) => {
@@ -41,7 +48,7 @@ scenario('saved items of a new tenant', async ({ page }) => {
     pressButton(page, 'Saved searches')
   );
   await pressButton(page, 'Try again');
-  await getVisibleText(page, 'No saved searches yet.').waitFor();
+  await getVisibleText(page, 'No saved searches yet').waitFor();
   await captureScreen(page, 'saved-searches-empty');
 });
 
@@ -49,4 +56,7 @@ scenario('saved items while signed out', async ({ page }) => {
   await openApp(page);
   await openTab(page, 'Wishlist');
   await captureScreen(page, 'wishlist-signed-out');
+
+  await restartApp(page, 'saved-searches');
+  await captureScreen(page, 'saved-searches-signed-out');
 });

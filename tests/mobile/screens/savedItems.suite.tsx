@@ -109,5 +109,5 @@ test('deletes a saved search after confirmation', async () => {
 
   await pressButton('Delete search');
 
-  expect(await screen.findByText('No saved searches yet.')).toBeOnTheScreen();
+  expect(await screen.findByText('No saved searches yet')).toBeOnTheScreen();
 });

@@ -1,3 +1,4 @@
+import { SERVICE_FEE_PERCENT } from '@zaure/domain/pricing';
 import type { ComponentType } from 'react';
 import type { SvgProps } from 'react-native-svg';
 import ProtectedPaymentArtwork from '../../../assets/introduction/protected-payment.svg';
@@ -31,7 +32,7 @@ export const INTRODUCTION_PAGES: IntroductionPageContent[] = [
   {
     Artwork: WholePriceArtwork,
     title: 'The price is the whole price',
-    message: 'What you see includes our 5% service fee. Nothing is added after checkout.',
+    message: `What you see includes our ${SERVICE_FEE_PERCENT}% service fee. Nothing is added after checkout.`,
     highlights: [
       { icon: 'checkmark-circle', label: 'No agency fee' },
       { icon: 'checkmark-circle', label: 'No inspection fee' },

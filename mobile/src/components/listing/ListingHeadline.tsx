@@ -20,8 +20,11 @@ function ReviewsLink({ listing }: { listing: Listing }): ReactElement {
       role="button"
       onPress={() => navigation.navigate('ListingReviews', { listingId: listing.id })}
       hitSlop={12}
-      className="flex-row items-center gap-1.5 active:opacity-60">
+      className="flex-row items-center gap-1 active:opacity-60">
       <RatingLabel listing={listing} />
+      <AppText aria-hidden variant="small" weight="bold">
+        ·
+      </AppText>
       <AppText aria-hidden variant="small" weight="bold" className="underline">
         {formatCount(listing.ratingCount, 'review')}
       </AppText>
@@ -69,7 +72,7 @@ export function ListingHeadline({ listing }: { listing: Listing }): ReactElement
       <StayRuleBadges listing={listing} className="mt-3" />
       <View className="mt-4 flex-row gap-2">
         <FactTile icon="bed-outline" label={formatBedroomCount(listing.bedroomCount)} />
-        <FactTile icon="water-outline" label={formatCount(listing.bathroomCount, 'bathroom')} />
+        <FactTile icon="water-outline" label={formatCount(listing.bathroomCount, 'bath')} />
         <FactTile icon="people-outline" label={formatCount(listing.maxGuests, 'guest')} />
       </View>
     </View>

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../common/AppText';
 import { findPowerLabel } from '../livingConditions/powerLabels';
-import { AvailableFromCaption } from '../minimumStay/StayRuleBadges';
+import { AvailableFromCaption } from '../minimumStay/AvailableFromCaption';
 import { ListingCardFrame } from './ListingCardFrame';
 import { ListingCardPhoto } from './ListingCardPhoto';
 import { ListingCardPrice } from './ListingCardPrice';

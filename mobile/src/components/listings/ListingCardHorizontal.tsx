@@ -5,7 +5,7 @@ import { FactLabel } from '../common/FactLabel';
 import { ListRow } from '../common/ListRow';
 import { PhotoImage } from '../common/PhotoImage';
 import { findPowerLabel } from '../livingConditions/powerLabels';
-import { AvailableFromCaption } from '../minimumStay/StayRuleBadges';
+import { AvailableFromCaption } from '../minimumStay/AvailableFromCaption';
 import { ListingCardFrame, type RequestedStay } from './ListingCardFrame';
 import { ListingCardPrice } from './ListingCardPrice';
 import { formatListingSubtitle } from './listingLabels';

@@ -12,6 +12,7 @@ interface OptionalChoiceFieldProps<Value> extends OptionalFieldProps<Value> {
   options: readonly Value[];
   formatOption(option: Value): string;
   formatAccessibilityLabel?(option: Value): string;
+  optionClassName?: string;
 }
 
 /** Selects at most one option. Pressing the selected option sets the value to null. */
@@ -19,6 +20,7 @@ export function OptionalChoiceField<Value extends string | number>({
   options,
   formatOption,
   formatAccessibilityLabel,
+  optionClassName,
   value,
   onChange,
   ...fieldProps
@@ -36,7 +38,7 @@ export function OptionalChoiceField<Value extends string | number>({
             accessibilityLabel={formatAccessibilityLabel?.(option)}
             isSelected={option === value}
             onPress={() => onChange(option === value ? null : option)}
-            className="min-w-11"
+            className={optionClassName}
           />
         ))}
       </View>

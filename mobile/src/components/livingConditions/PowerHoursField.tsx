@@ -18,6 +18,7 @@ export function PowerHoursField(props: OptionalFieldProps<number>): ReactElement
       options={listHourOptions(props.value)}
       formatOption={String}
       formatAccessibilityLabel={(hours) => formatCount(hours, 'hour')}
+      optionClassName="min-w-11 !px-1"
     />
   );
 }

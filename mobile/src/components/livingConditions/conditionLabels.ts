@@ -7,6 +7,7 @@ import type {
   WaterSource,
 } from '@zaure/domain/livingConditions';
 import { formatCount } from '@zaure/domain/text';
+import { preventBreakAfterNumbers } from '../../lib/noBreakText';
 import type { IconName } from '../common/Icon';
 
 export const NOT_STATED_LABEL = 'Not stated';
@@ -57,7 +58,7 @@ function formatBackupPower({ backupPowerSource, backupPowerHours }: PowerSupply)
   if (backupPowerSource === null) return null;
   const sourceLabel = BACKUP_POWER_LABELS[backupPowerSource];
   if (backupPowerHours === null) return sourceLabel;
-  return `${sourceLabel}, ${formatCount(backupPowerHours, 'hour')}`;
+  return preventBreakAfterNumbers(`${sourceLabel}, ${formatCount(backupPowerHours, 'hour')}`);
 }
 
 export const CONDITION_DISPLAYS: ConditionDisplay[] = [

@@ -2,7 +2,6 @@ import type { ListingSummary } from '@zaure/domain/listings';
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { findAvailableFromLabel, findMinimumStayLabel } from './stayRuleLabels';
 
@@ -21,21 +20,5 @@ export function StayRuleBadges({ listing, className }: StayRuleBadgesProps): Rea
       {availableFromLabel && <Badge tone="warning" label={availableFromLabel} />}
       {minimumStayLabel && <Badge tone="neutral" label={minimumStayLabel} />}
     </View>
-  );
-}
-
-/** For a card that is too narrow for StayRuleBadges. */
-export function AvailableFromCaption({
-  listing,
-}: {
-  listing: ListingSummary;
-}): ReactElement | null {
-  const label = findAvailableFromLabel(listing);
-  if (!label) return null;
-
-  return (
-    <AppText variant="caption" weight="extrabold" color="warning">
-      {label}
-    </AppText>
   );
 }

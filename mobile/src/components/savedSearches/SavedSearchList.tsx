@@ -27,7 +27,7 @@ export function SavedSearchList(): ReactElement {
   }
 
   const header = (
-    <View className="gap-2 pb-4">
+    <View className="items-start gap-2 pb-4">
       <AppText variant="small" color="textMuted">
         With alerts on, we tell you as soon as a matching place is verified.
       </AppText>
@@ -52,7 +52,7 @@ export function SavedSearchList(): ReactElement {
         emptyView={
           <EmptyView
             icon="bookmark"
-            title="No saved searches yet."
+            title="No saved searches yet"
             message="Tap “Save search” above your results and we will tell you when a new place matches."
             action={{
               label: 'Start searching',

@@ -1,19 +1,29 @@
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { Booking } from '@zaure/domain/bookings';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useBookingQuery } from '../../api/bookings';
 import { EmptyView } from '../../components/common/EmptyView';
 import { QueryFallback } from '../../components/common/QueryFallback';
-import { SkeletonBlock, SkeletonGroup, SkeletonRow } from '../../components/common/Skeletons';
+import { SkeletonBlock, SkeletonGroup } from '../../components/common/Skeletons';
 import { StackHeader } from '../../components/common/StackHeader';
 import { ReviewForm } from '../../components/reviews/ReviewForm';
 import { useCurrentUser } from '../../stores/sessionStore';
 
 function ReviewFormSkeleton(): ReactElement {
   return (
-    <SkeletonGroup className="gap-8 px-6 pt-8">
-      <SkeletonRow />
-      <SkeletonBlock className="h-12 w-60 self-center rounded-full" />
+    <SkeletonGroup className="gap-12 px-6 pt-6">
+      <View className="flex-row items-center gap-3">
+        <SkeletonBlock className="h-[76px] w-[76px] rounded-field" />
+        <View className="flex-1 gap-2">
+          <SkeletonBlock className="h-4 w-4/5 rounded-full" />
+          <SkeletonBlock className="h-3 w-1/2 rounded-full" />
+        </View>
+      </View>
+      <View className="items-center gap-4 pb-8">
+        <SkeletonBlock className="h-6 w-52 rounded-full" />
+        <SkeletonBlock className="h-11 w-64 rounded-full" />
+      </View>
       <SkeletonBlock className="h-32 rounded-field" />
     </SkeletonGroup>
   );
