@@ -1,4 +1,4 @@
-import { formatBudget, type RentalRequest } from '@zaure/domain/rentalRequests';
+import type { RentalRequest } from '@zaure/domain/rentalRequests';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../common/AppText';
@@ -8,28 +8,21 @@ import {
   formatRequestTitle,
   getRentalRequestBadge,
 } from './rentalRequestLabels';
+import { BudgetRow } from './RequestBudget';
 
 export function RequestHeadline({ rentalRequest }: { rentalRequest: RentalRequest }): ReactElement {
-  const { budgetKobo, budgetUnit, createdAt } = rentalRequest;
-
   return (
     <View className="gap-1">
       <View className="flex-row flex-wrap items-center justify-between gap-2 pb-1">
         <Badge {...getRentalRequestBadge(rentalRequest)} />
         <AppText variant="small" color="textMuted">
-          {formatPostingTime(createdAt)}
+          {formatPostingTime(rentalRequest.createdAt)}
         </AppText>
       </View>
       <AppText role="heading" variant="title">
         {formatRequestTitle(rentalRequest)}
       </AppText>
-      <View accessible className="flex-row flex-wrap items-baseline gap-x-1.5">
-        <AppText color="textMuted">Budget</AppText>
-        <AppText variant="heading" color={budgetKobo ? 'brand' : 'textMuted'}>
-          {formatBudget(budgetKobo)}
-        </AppText>
-        {budgetKobo !== null && <AppText color="textMuted">a {budgetUnit}</AppText>}
-      </View>
+      <BudgetRow rentalRequest={rentalRequest} variant="heading" />
     </View>
   );
 }

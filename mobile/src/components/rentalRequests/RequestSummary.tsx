@@ -1,10 +1,11 @@
-import { formatBudget, type RentalRequest } from '@zaure/domain/rentalRequests';
+import type { RentalRequest } from '@zaure/domain/rentalRequests';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { formatStayDate } from '../checkout/stayLabels';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { FactLabel } from '../common/FactLabel';
+import { ListRow } from '../common/ListRow';
 import { LISTING_TYPE_DISPLAY } from '../listings/listingLabels';
 import {
   formatPostingTime,
@@ -12,6 +13,11 @@ import {
   formatRequestedProperty,
   formatRequestTitle,
 } from './rentalRequestLabels';
+import { BudgetColumn, BudgetRow } from './RequestBudget';
+
+// Outside these limits, a budget beside the title leaves too little width for a name.
+const MIN_COLUMN_WINDOW_WIDTH = 360;
+const MAX_COLUMN_BUDGET_KOBO = 99_999_999_00;
 
 interface RequestSummaryProps {
   rentalRequest: RentalRequest;
@@ -24,33 +30,21 @@ export function RequestSummary({
   rentalRequest,
   isTenantShown = false,
 }: RequestSummaryProps): ReactElement {
-  const { tenant, type, budgetKobo, budgetUnit, moveInDate, note } = rentalRequest;
+  const { tenant, type, budgetKobo, moveInDate, note } = rentalRequest;
+  const { width, fontScale } = useWindowDimensions();
+  const hasBudgetColumn =
+    width / fontScale >= MIN_COLUMN_WINDOW_WIDTH && (budgetKobo ?? 0) <= MAX_COLUMN_BUDGET_KOBO;
 
   return (
     <View className="gap-2.5">
-      <View className="flex-row flex-wrap items-center justify-end gap-x-3">
-        <View className="grow basis-32 flex-row items-center gap-3">
-          {isTenantShown && <Avatar user={tenant} />}
-          <View className="flex-1">
-            <AppText weight="bold" numberOfLines={2}>
-              {isTenantShown ? tenant.displayName : formatRequestTitle(rentalRequest)}
-            </AppText>
-            <AppText variant="small" color="textMuted" numberOfLines={1}>
-              {formatPostingTime(rentalRequest.createdAt)}
-            </AppText>
-          </View>
-        </View>
-        <View className="items-end gap-0.5">
-          <AppText
-            weight={budgetKobo ? 'extrabold' : 'bold'}
-            color={budgetKobo ? 'brand' : 'textMuted'}>
-            {formatBudget(budgetKobo)}
-          </AppText>
-          <AppText variant="caption" color="textMuted">
-            {budgetKobo ? `a ${budgetUnit}` : 'Budget'}
-          </AppText>
-        </View>
-      </View>
+      <ListRow
+        title={isTenantShown ? tenant.displayName : formatRequestTitle(rentalRequest)}
+        maxTitleLines={2}
+        subtitle={formatPostingTime(rentalRequest.createdAt)}
+        leading={isTenantShown && <Avatar user={tenant} />}
+        trailing={hasBudgetColumn && <BudgetColumn rentalRequest={rentalRequest} />}
+      />
+      {!hasBudgetColumn && <BudgetRow rentalRequest={rentalRequest} />}
       <View className="gap-1">
         <FactLabel icon="location-outline" text={formatRequestedArea(rentalRequest)} />
         <View className="flex-row flex-wrap gap-x-4 gap-y-1">
