@@ -10,7 +10,7 @@ import { fillField, getButton, getVisibleText, openApp, pressButton } from './su
 import { test } from './support/fixtures';
 import { chooseLocation } from './support/locations';
 import { restartOffline } from './support/offline';
-import { submitSearchText } from './support/search';
+import { applyFilters, submitSearchText } from './support/search';
 
 test('acceptance check 8: an owner sees the name, budget, LGA and location of a request', async ({
   page,
@@ -65,6 +65,18 @@ test('a search with no results starts a request for its area', async ({ page }) 
   await pressButton(page, 'Post a request');
 
   await expect(getButton(page, 'LGA or area: Ajah, Eti-Osa, Lagos')).toBeVisible();
+});
+
+test('a request from a search has the bedrooms filter as its note', async ({ page }) => {
+  await openApp(page, { user: await signUpTenant() });
+  await submitSearchText(page, 'Ajah');
+  await pressButton(page, 'Bedrooms');
+  await page.getByRole('radio', { name: '2+' }).click();
+  await applyFilters(page);
+
+  await pressButton(page, 'Post a request');
+
+  await expect(page.getByLabel('Note (optional)')).toHaveValue('At least 2 bedrooms.');
 });
 
 test('shows a request with its responses offline after a restart', async ({ page }) => {

@@ -9,6 +9,7 @@ import {
   type RentalRequest,
   type RentalRequestInput,
 } from '@zaure/domain/rentalRequests';
+import { formatCount } from '@zaure/domain/text';
 import { mixed, string, type InferType } from 'yup';
 import { formatAmountText } from './amountText';
 import { getToday } from './clock';
@@ -34,6 +35,7 @@ export function toRentalRequestTemplate(
   filters: ListingFilters,
   location: Location | null
 ): RentalRequestTemplate {
+  const { minBedroomCount } = filters;
   return {
     type: filters.type ?? (filters.priceUnit === 'night' ? 'shortlet' : undefined),
     location: location ?? undefined,
@@ -41,6 +43,8 @@ export function toRentalRequestTemplate(
     budgetUnit: filters.priceUnit,
     moveInDate: filters.startDate,
     furnishing: filters.furnishing,
+    // A request has no field for bedrooms.
+    note: minBedroomCount ? `At least ${formatCount(minBedroomCount, 'bedroom')}.` : undefined,
   };
 }
 
