@@ -19,6 +19,20 @@ const importZones = [
   })),
 ];
 
+const TEST_GLOBAL_NAMES = [
+  '__dirname',
+  'afterAll',
+  'afterEach',
+  'beforeAll',
+  'beforeEach',
+  'Buffer',
+  'describe',
+  'expect',
+  'jest',
+  'NodeJS',
+  'test',
+];
+
 export default defineConfig([
   globalIgnores(['**/dist', '**/.expo', '**/*.generated.ts', 'dev/.data', 'test-results']),
   expoConfig,
@@ -53,5 +67,13 @@ export default defineConfig([
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
+  },
+  {
+    // tsc does not check these files, so a missing import would fail only at run time.
+    files: ['tests/**', 'dev/screenshots/**'],
+    languageOptions: {
+      globals: Object.fromEntries(TEST_GLOBAL_NAMES.map((name) => [name, 'readonly'])),
+    },
+    rules: { 'no-undef': 'error' },
   },
 ]);
