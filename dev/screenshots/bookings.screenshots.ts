@@ -1,4 +1,4 @@
-import { addToDate } from '@zaure/domain/calendarDates';
+import { addToDate, getLagosInstant } from '@zaure/domain/calendarDates';
 import {
   getButton,
   getVisibleText,
@@ -11,9 +11,11 @@ import { signInSeedUser, signUpTenant } from '../../tests/support/accounts';
 import { getSuccessBody } from '../../tests/support/apiClient';
 import {
   createConfirmedBooking,
+  createPendingBooking,
   createRequestedBooking,
   requestDecline,
 } from '../../tests/support/bookings';
+import { runJobs, setClock } from '../../tests/support/control';
 import { setRefundOutcome } from '../../tests/support/payments';
 import { captureLoadingAndError, captureScreen, scenario } from './capture';
 import { FREE_RANGE, getShowcaseListing } from './showcaseListings';
@@ -31,6 +33,23 @@ scenario('tenant bookings', async ({ page }) => {
   await page.getByRole('button', { name: 'Completed' }).first().click();
   await page.getByText('Stay complete').waitFor();
   await captureScreen(page, 'booking-completed');
+});
+
+scenario('tenant bookings with an unpaid one', async ({ page, context }) => {
+  const listing = await getShowcaseListing('2-bed near the lagoon');
+  const { tenant } = await createPendingBooking(listing, { startDate: FREE_RANGE.startDate });
+  await openApp(page, { user: tenant });
+  await openTab(page, 'Bookings');
+  await getButton(page, /^Finish paying/).waitFor();
+  await captureScreen(page, 'bookings-unpaid');
+
+  await context.setOffline(true);
+  await getVisibleText(page, 'You’re offline').waitFor();
+  await captureScreen(page, 'bookings-offline');
+
+  await pressButton(page, /^Finish paying/);
+  await getVisibleText(page, 'Connect to the internet to pay').waitFor();
+  await captureScreen(page, 'payment-offline');
 });
 
 scenario('tenant bookings with none', async ({ page }) => {
@@ -70,6 +89,16 @@ scenario('booking cancellation', async ({ page }) => {
   await pressButton(page, 'Yes, cancel it');
   await page.getByRole('heading', { name: 'Booking cancelled' }).waitFor();
   await captureScreen(page, 'booking-cancelled');
+});
+
+scenario('booking cancellation after the refund deadline', async ({ page }) => {
+  const listing = await getShowcaseListing('2-bed near the lagoon');
+  await setClock(getLagosInstant(FREE_RANGE.startDate, 9));
+  const booking = await createConfirmedBooking(listing, { startDate: FREE_RANGE.startDate });
+  await openApp(page, { user: booking.tenant, path: `bookings/${booking.id}` });
+  await pressButton(page, 'Cancel booking');
+  await getVisibleText(page, 'The time for a refund ended').waitFor();
+  await captureScreen(page, 'booking-cancel-no-refund');
 });
 
 scenario('booking request that is declined', async ({ page }) => {

@@ -4,10 +4,11 @@ import { getCardPage, openCheckout, submitCard } from '../../tests/e2e/support/c
 import { signInSeedUser } from '../../tests/support/accounts';
 import { getSuccessBody, signedOutClient } from '../../tests/support/apiClient';
 import { blockDates } from '../../tests/support/availability';
-import { runJobs, setClock } from '../../tests/support/control';
+import { createPendingBooking } from '../../tests/support/bookings';
+import { runJobsAt, setClock } from '../../tests/support/control';
 import { verifyListing } from '../../tests/support/listings';
-import { getPendingPayment, setPaymentOutcome } from '../../tests/support/payments';
-import { captureScreen, scenario } from './capture';
+import { getPendingPayment, setPaymentOutcome, startPayment } from '../../tests/support/payments';
+import { captureLoadingAndError, captureScreen, scenario } from './capture';
 import { FREE_RANGE, getShowcaseListing } from './showcaseListings';
 
 async function getFirstResult(query: object) {
@@ -91,14 +92,33 @@ scenario('checkout until the hold expires', async ({ page }) => {
   await pressButton(page, /^Pay ₦/);
   await getButton(page, 'Pay by card').waitFor();
 
-  await setClock(addToInstant(new Date(), 16, 'minute'));
-  await runJobs();
+  await runJobsAt(addToInstant(new Date(), 16, 'minute'));
   await page.getByText('Your time ran out').waitFor();
   await captureScreen(page, 'payment-expired');
 
   await pressButton(page, 'Close');
   await page.getByText('Booking expired').waitFor();
   await captureScreen(page, 'booking-expired');
+});
+
+scenario('checkout from an expired booking', async ({ page }) => {
+  const listing = await getShowcaseListing('2-bed near the lagoon');
+  const booking = await createPendingBooking(listing, { startDate: FREE_RANGE.startDate });
+  await runJobsAt(booking.holdExpiresAt);
+  await openApp(page, { user: booking.tenant, path: `bookings/${booking.id}` });
+  await captureLoadingAndError(page, 'checkout', /\/listings\//, () =>
+    pressButton(page, 'Book again')
+  );
+});
+
+scenario('transfer of the wrong amount', async ({ page }) => {
+  const listing = await getShowcaseListing('2-bed near the lagoon');
+  const booking = await createPendingBooking(listing, { startDate: FREE_RANGE.startDate });
+  const payment = await startPayment(booking, 'bank_transfer');
+  await setPaymentOutcome(payment, 'succeeded', { amountKobo: 255_000_00 });
+  await openApp(page, { user: booking.tenant, path: `bookings/${booking.id}` });
+  await getVisibleText(page, 'so we are sending it back').waitFor();
+  await captureScreen(page, 'payment-wrong-amount');
 });
 
 scenario('checkout refusals', async ({ page, context }) => {

@@ -21,7 +21,9 @@ scenario('inspection request', async ({ page }) => {
   const listing = await getShowcaseListing('Serviced 3-bed flat');
   const user = await signUpTenant();
   await openApp(page, { user, path: `listings/${listing.id}` });
-  await captureAfterText(page, 'Request a free inspection', 'inspection-offer');
+  await captureScreen(page, 'inspection-offer', {
+    scrollTarget: getVisibleText(page, 'Listed by'),
+  });
 
   await pressButton(page, 'Request a free inspection');
   await page.getByRole('radio', { name: '11:00 am' }).click();
@@ -49,8 +51,6 @@ scenario('inspection request', async ({ page }) => {
 scenario('inspections of a tenant', async ({ page, context }) => {
   await openApp(page, { user: await signInSeedUser('amaka') });
   await openTab(page, 'Bookings');
-  await captureAfterText(page, 'Your inspections', 'inspections-bookings-entry');
-
   await pressButton(page, /Your inspections/);
   await captureAfterText(page, 'Your turn to answer', 'inspections-upcoming');
 
@@ -61,6 +61,7 @@ scenario('inspections of a tenant', async ({ page, context }) => {
   await captureAfterText(page, 'You’re offline', 'inspection-offline');
 
   await context.setOffline(false);
+  await getVisibleText(page, 'You’re offline').waitFor({ state: 'hidden' });
   await pressButton(page, 'Go back');
   await getVisibleText(page, /^Past$/).click();
   await pressButton(page, /Ended/);
@@ -77,6 +78,14 @@ scenario('inspections of an owner', async ({ page }) => {
 
   await pressButton(page, 'Offer another time');
   await captureScreen(page, 'inspection-reschedule');
+});
+
+scenario('inspection from a link', async ({ page }) => {
+  const user = await signInSeedUser('amaka');
+  const { body } = await user.get('/inspections');
+  await captureLoadingAndError(page, 'inspection', /\/inspections/, () =>
+    openApp(page, { user, path: `inspections/${body.items[0].id}` })
+  );
 });
 
 scenario('past inspections', async ({ page }) => {

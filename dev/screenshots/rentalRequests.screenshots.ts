@@ -39,11 +39,14 @@ scenario('posting a rental request', async ({ page }) => {
   await fillField(page, 'Budget (optional)', '4500000');
   await pressButton(page, /^Move-in date/);
   await pressButton(page, 'Done');
-  await captureScreen(page, 'request-form');
+  await captureScreen(page, 'request-form', {
+    scrollTarget: getVisibleText(page, 'What are you looking for?'),
+  });
 
   await fillField(page, 'Note (optional)', 'Two bedrooms, steady power and parking for one car.');
-  await getVisibleText(page, 'We never show them').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'request-form-end');
+  await captureScreen(page, 'request-form-end', {
+    scrollTarget: getVisibleText(page, 'We never show them'),
+  });
 
   await pressButton(page, 'Post request');
   await getVisibleText(page, 'Waiting for owners').waitFor();
@@ -51,8 +54,11 @@ scenario('posting a rental request', async ({ page }) => {
 });
 
 scenario('rental requests of a tenant', async ({ page }) => {
-  await openApp(page, { user: await signInSeedUser('amaka') });
-  await pressButton(page, /^My rental requests/);
+  const user = await signInSeedUser('amaka');
+  await captureLoadingAndError(page, 'requests-tenant', /rental-requests/, () =>
+    openApp(page, { user, path: 'rental-requests' })
+  );
+  await pressButton(page, 'Try again');
   await getButton(page, 'Post a request').waitFor();
   await captureScreen(page, 'requests-tenant');
 

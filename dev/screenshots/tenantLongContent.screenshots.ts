@@ -18,7 +18,7 @@ import { runJobs, setClock } from '../../tests/support/control';
 import { createAcceptedInspection } from '../../tests/support/inspections';
 import { getPendingPayment, setPaymentOutcome } from '../../tests/support/payments';
 import { createRentalRequest, createRentalResponse } from '../../tests/support/rentalRequests';
-import { captureScreen, scenario, scrollToElement } from './capture';
+import { captureScreen, scenario } from './capture';
 import { LONG_LISTING_INPUT, LONG_NAME } from './longContent';
 import { FREE_RANGE } from './showcaseListings';
 
@@ -67,8 +67,9 @@ scenario('long content: tenant bookings', async ({ page }) => {
   await pressButton(page, /Confirmed/);
   await captureScreen(page, 'booking-long');
 
-  await scrollToElement(getVisibleText(page, 'Listed by'));
-  await captureScreen(page, 'booking-amounts-long');
+  await captureScreen(page, 'booking-amounts-long', {
+    scrollTarget: getVisibleText(page, 'Listed by'),
+  });
 
   await pressButton(page, 'Cancel booking');
   await captureScreen(page, 'booking-cancel-sheet-long');
@@ -85,8 +86,9 @@ scenario('long content: payments history', async ({ page }) => {
   await page.getByText('Total paid').waitFor();
   await captureScreen(page, 'receipt-long');
 
-  await getButton(page, 'View booking').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'receipt-amounts-long');
+  await captureScreen(page, 'receipt-amounts-long', {
+    scrollTarget: getButton(page, 'View booking'),
+  });
 });
 
 scenario('long content: chat and inspection', async ({ page }) => {
