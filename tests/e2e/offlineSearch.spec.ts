@@ -1,7 +1,14 @@
 import { expect } from '@playwright/test';
 import { signUpTenant } from '../support/accounts';
 import { createVerifiedListing } from '../support/listings';
-import { getButton, openApp, openTab, pressButton } from './support/app';
+import {
+  getButton,
+  getVisibleText,
+  openApp,
+  openTab,
+  pressButton,
+  restartApp,
+} from './support/app';
 import { test } from './support/fixtures';
 import { restartOffline } from './support/offline';
 import { submitSearchText } from './support/search';
@@ -36,4 +43,15 @@ test('shows an unopened wishlist offline after a restart', async ({ page }) => {
   await openTab(page, 'Wishlist');
 
   await expect(getButton(page, /^Verified Garden flat/)).toBeVisible();
+});
+
+test('shows an opened listing offline after a restart', async ({ page }) => {
+  const listing = await createVerifiedListing({ description: 'A quiet flat behind the market.' });
+  await openApp(page, { path: `listings/${listing.id}` });
+  await restartOffline(page, ['listings', listing.id]);
+
+  await restartApp(page, `listings/${listing.id}`);
+
+  await expect(getVisibleText(page, 'A quiet flat behind the market.')).toBeVisible();
+  await expect(getButton(page, 'Book')).toBeDisabled();
 });

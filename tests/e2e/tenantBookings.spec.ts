@@ -3,14 +3,7 @@ import { createConfirmedBooking } from '../support/bookings';
 import { runJobs } from '../support/control';
 import { createVerifiedListing } from '../support/listings';
 import { getRefundedKobo } from '../support/payments';
-import {
-  getButton,
-  getVisibleText,
-  openApp,
-  openTab,
-  pressButton,
-  restartApp,
-} from './support/app';
+import { getButton, getVisibleText, openApp, openTab, pressButton } from './support/app';
 import { test } from './support/fixtures';
 import { restartOffline } from './support/offline';
 
@@ -41,15 +34,4 @@ test('shows the address of an unopened booking offline after a restart', async (
   await pressButton(page, /^Garden flat.*Confirmed/);
 
   await expect(getVisibleText(page, '7 Palm Avenue')).toBeVisible();
-});
-
-test('shows an opened listing offline after a restart', async ({ page }) => {
-  const listing = await createVerifiedListing({ description: 'A quiet flat behind the market.' });
-  await openApp(page, { path: `listings/${listing.id}` });
-  await restartOffline(page, ['listings', listing.id]);
-
-  await restartApp(page, `listings/${listing.id}`);
-
-  await expect(getVisibleText(page, 'A quiet flat behind the market.')).toBeVisible();
-  await expect(getButton(page, 'Book')).toBeDisabled();
 });
