@@ -31,10 +31,13 @@ function hasAmenities(readFilter: FilterReader): RawBuilder<boolean> {
   return sql`(entry.amenity_mask & ${mask}) >= ${mask}`;
 }
 
-function spansHalfOfPriceUnit(readFilter: FilterReader): RawBuilder<boolean> {
+/** A short range omits long lets, unless the type or the price unit asks for them. */
+function hasUnitForRangeLength(readFilter: FilterReader): RawBuilder<boolean> {
   const nightCount = sql`${readFilter('endDate')}::date - ${readFilter('startDate')}::date`;
   return sql`entry.price_unit <= CASE
-    WHEN ${nightCount} >= ${HALF_YEAR_NIGHT_COUNT} THEN 'year'::price_unit
+    WHEN ${readFilter('type')} = 'apartment' OR ${readFilter('priceUnit')} <> 'night'
+      THEN 'year'::price_unit
+    WHEN ${nightCount} >= ${HALF_YEAR_NIGHT_COUNT} THEN 'year'
     WHEN ${nightCount} >= ${HALF_MONTH_NIGHT_COUNT} THEN 'month'
     ELSE 'night'
   END`;
@@ -96,7 +99,7 @@ const FILTER_CONDITIONS: FilterCondition[] = [
   },
   MAP_AREA_CONDITION,
   RADIUS_CONDITION,
-  { filterName: 'endDate', buildCondition: spansHalfOfPriceUnit },
+  { filterName: 'endDate', buildCondition: hasUnitForRangeLength },
 ];
 
 const AVAILABILITY_CONDITION: FilterCondition = {
