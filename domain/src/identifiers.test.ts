@@ -21,6 +21,10 @@ test.each([
   expect(parseIdentifier(text)).toEqual({ kind: 'phone', value: expectedValue });
 });
 
+test('rejects a North American number with no country code', () => {
+  expect(parseIdentifier('(704) 555-0142')).toBeUndefined();
+});
+
 test('normalizes an email address', () => {
   expect(parseIdentifier(' Amaka@Example.COM ')).toEqual({
     kind: 'email',

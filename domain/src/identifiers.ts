@@ -14,7 +14,11 @@ const emailSchema = string()
   .email()
   .matches(/\.[a-z]{2,}$/);
 
+// Without +1, the digits of "(704) 555-0142" are also a valid Nigerian number.
+const NORTH_AMERICAN_AREA_CODE = /^\([789]\d\d\)/;
+
 function parsePhoneIdentifier(text: string): Identifier | undefined {
+  if (NORTH_AMERICAN_AREA_CODE.test(text)) return undefined;
   const phoneNumber = parsePhoneNumberFromString(text, 'NG');
   return phoneNumber?.isValid() ? { kind: 'phone', value: phoneNumber.number } : undefined;
 }
