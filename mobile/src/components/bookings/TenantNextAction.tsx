@@ -4,6 +4,7 @@ import { getCheckInTime } from '@zaure/domain/stays';
 import { getFirstName } from '@zaure/domain/text';
 import type { ReactElement } from 'react';
 import { getCurrentTime } from '../../lib/clock';
+import { preventBreaks } from '../../lib/noBreakText';
 import { formatDateTime, formatTimeOfDay } from '../../lib/timeFormat';
 import { Notice } from '../common/Notice';
 import { PillButton } from '../common/PillButton';
@@ -32,7 +33,9 @@ export function TenantNextAction({ booking }: { booking: Booking }): ReactElemen
   if (status === 'confirmed') {
     const hasCheckedIn = getCurrentTime() >= getCheckInTime(startDate);
     const stayLabel = booking.priceUnit === 'night' ? 'stay' : 'tenancy';
-    const timeText = formatTimeUntil(hasCheckedIn ? endDate : startDate).toLowerCase();
+    const timeText = preventBreaks(
+      formatTimeUntil(hasCheckedIn ? endDate : startDate).toLowerCase()
+    );
     return (
       <Notice
         icon="key-outline"

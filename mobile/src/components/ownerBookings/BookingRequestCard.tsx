@@ -4,6 +4,7 @@ import { formatNaira } from '@zaure/domain/money';
 import { formatCount } from '@zaure/domain/text';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
+import { preventBreakAfterNumbers, preventBreaks } from '../../lib/noBreakText';
 import { formatStayDate } from '../checkout/stayLabels';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
@@ -14,6 +15,8 @@ import { ResponseDeadlineBadge } from './ResponseDeadlineBadge';
 export function BookingRequestCard({ booking }: { booking: Booking }): ReactElement {
   const navigation = useNavigation();
   const periodText = formatCount(booking.periodCount, booking.priceUnit);
+  const startText = preventBreaks(`${formatStayDate(booking.startDate)} · paid`);
+  const stayText = `${periodText} from ${startText}`;
 
   return (
     <Card className="gap-3 p-4">
@@ -24,7 +27,7 @@ export function BookingRequestCard({ booking }: { booking: Booking }): ReactElem
         <View className="flex-row items-center gap-3">
           <Avatar user={booking.tenant} />
           <View className="flex-1">
-            <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+            <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-0.5">
               <AppText weight="bold" numberOfLines={2} className="shrink">
                 {booking.tenant.displayName}
               </AppText>
@@ -35,9 +38,9 @@ export function BookingRequestCard({ booking }: { booking: Booking }): ReactElem
             </AppText>
           </View>
         </View>
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <AppText variant="small" color="textMuted">
-            {periodText} from {formatStayDate(booking.startDate)} · paid
+        <View className="flex-row items-center gap-3">
+          <AppText variant="small" color="textMuted" className="flex-1">
+            {preventBreakAfterNumbers(stayText)}
           </AppText>
           <AppText weight="extrabold" color="brand">
             {formatNaira(booking.ownerAmountKobo)}
