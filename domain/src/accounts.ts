@@ -93,7 +93,10 @@ function createContactInputSchema(
 
 export const CONTACT_INPUT_SCHEMAS = {
   email: createContactInputSchema('email', 'Enter an email like amaka@example.com.'),
-  phone: createContactInputSchema('phone', 'Enter a phone number like 0803 123 4567.'),
+  phone: createContactInputSchema(
+    'phone',
+    'Enter a phone number like 0803 123 4567 or +44 7400 123456.'
+  ),
 };
 
 export const passwordChangeInputSchema = object({
