@@ -122,7 +122,11 @@ test('sends a push that opens the ticket when support replies', async () => {
   await runJobs();
 
   expect(await listPushes(ticket.user)).toMatchObject([
-    { title: 'Zaure support replied', data: { path: `tickets/${ticket.id}` } },
+    {
+      title: 'Zaure support replied',
+      body: 'About “Where is my receipt?”',
+      data: { path: `tickets/${ticket.id}` },
+    },
   ]);
 });
 

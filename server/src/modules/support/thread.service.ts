@@ -85,7 +85,7 @@ export async function appendSupportMessage(
   await appendMessage(context, lockedTicket, { ...message, sender: 'support' }, queue);
   await notifyUser(context, transaction, ticket.userId, 'support_reply', {
     title: queue === 'resolved' ? 'Your ticket is resolved' : 'Zaure support replied',
-    body: ticket.subject,
+    body: `About “${ticket.subject}”`,
     path: `tickets/${ticket.id}`,
   });
 }
