@@ -23,7 +23,7 @@ export const DELETION_EFFECTS = {
       'Stays that have not started. Yours follow their cancellation policy, and your guests get all their money back.',
   },
   retained: {
-    title: 'What stays',
+    title: 'What we keep',
     description:
       'Bookings, payments and star ratings, under “Deleted user”. Bank details stay only until we have paid what we owe you, and a place’s address until its guest leaves.',
   },

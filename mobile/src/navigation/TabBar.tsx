@@ -40,7 +40,7 @@ export function TabBar({
             aria-label={unreadCount > 0 ? `${title}, ${unreadCount} unread` : title}
             aria-selected={isSelected}
             onPress={selectTab}
-            className="h-14 min-w-14 flex-auto items-center justify-center gap-0.5 pt-1 active:opacity-60">
+            className="h-14 min-w-12 flex-auto items-center justify-center gap-0.5 pt-1 active:opacity-60">
             <View className="h-6">
               {tabBarIcon?.({ focused: isSelected, color: palette[color], size: 24 })}
               <CountBadge count={unreadCount} className="absolute -top-1.5 left-3.5" />
@@ -50,7 +50,7 @@ export function TabBar({
               weight="bold"
               color={color}
               maxFontSizeMultiplier={1.1}
-              className="min-w-14 text-center">
+              className="min-w-12 text-center">
               {title}
             </AppText>
           </Pressable>

@@ -1,4 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { getAdmin } from '../../support/accounts';
 import {
   addPhotos,
@@ -35,6 +36,15 @@ test('disables Verify while the checklist is incomplete', async () => {
   await pressControl('checkbox', /Address matches the pin/);
 
   expect(screen.getByRole('button', { name: 'Verify' })).toBeDisabled();
+});
+
+test('opens the exact pin in the maps app', async () => {
+  const openUrlSpy = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await openVerification(await createPendingListing({ latitude: 6.59651, longitude: 3.34212 }));
+
+  await pressButton('Check the pin in Maps');
+
+  expect(openUrlSpy).toHaveBeenCalledWith(expect.stringContaining('6.59651,3.34212'));
 });
 
 test('shows what changed since the last approval', async () => {

@@ -3,6 +3,7 @@ import type { User } from '@zaure/domain/accounts';
 import { formatErasureDate } from '@zaure/domain/privacy';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { preventBreaks } from '../../lib/noBreakText';
 import { AppText } from '../common/AppText';
 import { IconCard } from '../common/IconCard';
 import { TextButton } from '../common/TextButton';
@@ -29,7 +30,7 @@ export function AccountSummary({ user }: { user: User }): ReactElement {
           icon="hourglass-outline"
           tone="warning"
           title="Deletion requested"
-          subtitle={`We will erase your data by ${formatErasureDate(user.deletionRequestedAt)}.`}
+          subtitle={`We will erase your data by ${preventBreaks(formatErasureDate(user.deletionRequestedAt))}.`}
           onPress={() => navigation.navigate('DataDeletion')}
         />
       )}

@@ -1,18 +1,14 @@
-import { CONTACT_NOUNS, type ContactKind, type Role } from '@zaure/domain/accounts';
+import type { Role } from '@zaure/domain/accounts';
 import type { AdminAccount } from '@zaure/domain/admin';
 import { formatLagosTime } from '@zaure/domain/calendarDates';
-import { formatPhoneNumber } from '@zaure/domain/identifiers';
 import { formatBankAccount, type MaskedBankAccount } from '@zaure/domain/payouts';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { formatEmail } from '../../lib/emailFormat';
 import { formatDateTime } from '../../lib/timeFormat';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { Badge } from '../common/Badge';
-import { CopyButton } from '../common/CopyButton';
-import { Icon } from '../common/Icon';
-import { ListRow } from '../common/ListRow';
+import { ContactRow } from '../common/ContactRow';
 import { Menu, MenuRow } from '../common/Menu';
 import { Notice } from '../common/Notice';
 import { SUSPENSION_REASON_LABELS } from './suspensionLabels';
@@ -43,21 +39,10 @@ function AccountNotices({ account }: { account: AdminAccount }): ReactElement {
         <Notice
           tone="warning"
           icon="trash-outline"
-          message={`Asked for their data to be deleted on ${formatDateTime(deletionRequestedAt)}.`}
+          message={`Deletion requested on ${formatDateTime(deletionRequestedAt)}.`}
         />
       )}
     </>
-  );
-}
-
-function ContactRow({ kind, text }: { kind: ContactKind; text: string }): ReactElement {
-  return (
-    <ListRow
-      title={kind === 'email' ? formatEmail(text) : text}
-      leading={<Icon name={kind === 'email' ? 'mail-outline' : 'call-outline'} color="brand" />}
-      trailing={<CopyButton name={CONTACT_NOUNS[kind]} text={text} />}
-      className="-mr-3 py-1.5"
-    />
   );
 }
 
@@ -103,8 +88,8 @@ export function AccountHeadline({ account }: { account: AdminAccount }): ReactEl
       <AccountNotices account={account} />
       {!account.erasedAt && (
         <Menu>
-          {email && <ContactRow kind="email" text={email} />}
-          {phone && <ContactRow kind="phone" text={formatPhoneNumber(phone)} />}
+          {email && <ContactRow kind="email" value={email} />}
+          {phone && <ContactRow kind="phone" value={phone} />}
           {account.roles.includes('owner') && <BankAccountRow account={account.payoutAccount} />}
         </Menu>
       )}

@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { BookingAmounts } from '../bookings/BookingAmounts';
-import { formatStaySize } from '../bookings/bookingLabels';
 import { BookingStatusBadge } from '../bookings/BookingStatusBadge';
 import { BookingTimeline } from '../bookings/BookingTimeline';
 import { StayCard } from '../bookings/StayCard';
@@ -60,7 +59,7 @@ export function AdminBookingContent({ booking }: { booking: AdminBooking }): Rea
       )}
       <StayCard booking={booking} />
       <Menu>
-        <PartyRow user={booking.tenant} roleLabel={`Tenant · ${formatStaySize(booking)}`} />
+        <PartyRow user={booking.tenant} roleLabel="Tenant" />
         <PartyRow user={booking.owner} roleLabel="Owner" />
       </Menu>
       <BookingTimeline steps={listTimelineSteps(booking, 'support', now)} />

@@ -1,11 +1,10 @@
 import { formatPhoneNumber } from '@zaure/domain/identifiers';
 import { RESET_CODE_LIFETIME_MINUTES } from '@zaure/domain/passwordReset';
-import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useIssueResetCodeMutation } from '../../api/adminAccounts';
 import { useMutationSheet } from '../../hooks/useMutationSheet';
-import { showToast } from '../../lib/toasts';
+import { dialPhoneNumber } from '../../lib/contactApps';
 import { AppText } from '../common/AppText';
 import { ConfirmationSheet } from '../common/ConfirmationSheet';
 import { MenuRow } from '../common/Menu';
@@ -21,10 +20,6 @@ export function ResetCodeRow({ userId, phone }: ResetCodeRowProps): ReactElement
   const code = issueMutation.data?.code;
   const phoneText = formatPhoneNumber(phone);
 
-  function callUser(): void {
-    openURL(`tel:${phone}`).catch(() => showToast('info', `Dial ${phoneText} on a phone.`));
-  }
-
   return (
     <>
       <MenuRow icon="key-outline" title="Issue a reset code" onPress={sheet.open} />
@@ -32,12 +27,12 @@ export function ResetCodeRow({ userId, phone }: ResetCodeRowProps): ReactElement
         <ConfirmationSheet
           {...sheet.props}
           title="Read out this code"
-          message={`It works once, for ${RESET_CODE_LIFETIME_MINUTES} minutes. They tap Forgot password, type their number, then tap Enter it.`}
+          message={`It works once, for ${RESET_CODE_LIFETIME_MINUTES} minutes. They tap “Forgot password?”, type their number, then tap “Enter it”.`}
           variant="primary"
           confirmLabel={`Call ${phoneText}`}
           cancelLabel="Done"
           mutation={undefined}
-          onConfirm={callUser}>
+          onConfirm={() => dialPhoneNumber(phone)}>
           <View className="items-center rounded-card bg-brandTint py-5">
             <AppText selectable variant="display" color="brand" className="tracking-[6px]">
               {code}

@@ -16,6 +16,7 @@ import { Chip } from '../common/Chip';
 import { FormSubmitButton } from '../common/FormSubmitButton';
 import { FormTextField } from '../common/FormTextField';
 import { Sheet } from '../common/Sheet';
+import { ValueRow } from '../common/ValueRow';
 
 const formSchema = supportRefundInputSchema.pick(['note']).shape({
   /** The amount as typed. It has the name of the request's field, so the server's error shows on it. */
@@ -48,7 +49,7 @@ export function SupportRefundSheet({
   isOpen,
   onClose,
 }: SupportRefundSheetProps): ReactElement {
-  const { tenant, owner, totalKobo } = booking;
+  const { totalKobo } = booking;
   const refundMutation = useRefundBookingMutation(booking.id);
   const form = useForm({
     resolver: yupResolver(formSchema),
@@ -71,13 +72,12 @@ export function SupportRefundSheet({
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title="Cancel and refund">
       <AppText color="textMuted">
-        {`${tenant.displayName} paid ${formatNaira(totalKobo)}. Any refund cancels the booking and frees its dates. This cannot be undone.`}
+        {`The tenant paid ${formatNaira(totalKobo)}. Any refund cancels the booking and frees its dates. This cannot be undone.`}
       </AppText>
       <AmountField
         label="Amount to refund"
         value={field.value}
         error={fieldState.error?.message}
-        hint={amounts && `${owner.displayName} then gets ${formatNaira(amounts.ownerAmountKobo)}.`}
         onChangeText={field.onChange}
       />
       <View className="flex-row gap-2">
@@ -96,6 +96,7 @@ export function SupportRefundSheet({
         label="Reason (optional)"
         hint="The tenant and the owner both see it."
       />
+      {amounts && <ValueRow label="The owner gets" value={formatNaira(amounts.ownerAmountKobo)} />}
       <FormSubmitButton
         control={form.control}
         variant="danger"

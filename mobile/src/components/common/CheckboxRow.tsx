@@ -21,7 +21,7 @@ export function CheckboxRow({ label, isChecked, onChange }: CheckboxRowProps): R
       role="checkbox"
       aria-checked={isChecked}
       onPress={handlePress}
-      className="min-h-11 flex-row items-center gap-3 active:opacity-60">
+      className="min-h-11 flex-row items-center gap-3 py-1.5 active:opacity-60">
       <Icon
         name={isChecked ? 'checkbox' : 'square-outline'}
         size={26}

@@ -11,7 +11,7 @@ import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { ScreenFooter } from './ScreenFooter';
 
-// Leaves room for a focused field's error message above the keyboard.
+// Keeps a focused field's error message above the keyboard.
 const FIELD_BOTTOM_OFFSET = 56;
 
 interface ScrollBodyProps {

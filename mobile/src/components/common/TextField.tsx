@@ -4,7 +4,7 @@ import { use, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useTextInputTheme } from '../../hooks/useTextInputTheme';
 import { usePalette } from '../../theme/PaletteProvider';
-import { FONT_FAMILIES } from '../../theme/typography';
+import { FONT_FAMILIES, TEXT_VARIANTS } from '../../theme/typography';
 import { CircleButton } from './CircleButton';
 import { FieldLayout, type FieldProps } from './FieldLayout';
 import { IsInSheetContext } from './Sheet';
@@ -98,7 +98,7 @@ const styles = StyleSheet.create({
     minHeight: 48,
     paddingHorizontal: 14,
     fontFamily: FONT_FAMILIES.medium,
-    fontSize: 16,
+    fontSize: TEXT_VARIANTS.body.fontSize,
   },
   multilineInput: {
     minHeight: 120,

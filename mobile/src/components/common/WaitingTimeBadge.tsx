@@ -7,7 +7,7 @@ import { Badge } from './Badge';
 const MINUTES_PER_DAY = 24 * 60;
 
 function formatWaitingTime(minuteCount: number): string {
-  if (minuteCount < 1) return 'Just submitted';
+  if (minuteCount < 1) return 'Just now';
   if (minuteCount < 60) return `Waiting ${formatCount(minuteCount, 'minute')}`;
   if (minuteCount < MINUTES_PER_DAY) {
     return `Waiting ${formatCount(Math.floor(minuteCount / 60), 'hour')}`;

@@ -2,16 +2,14 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { removalInputSchema, type RemovableContentType } from '@zaure/domain/moderation';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { View } from 'react-native';
 import { useRemovalMutation } from '../../api/moderation';
 import { createSubmitHandler } from '../../lib/forms';
 import { showToast } from '../../lib/toasts';
 import { AppText } from '../common/AppText';
-import { Chip } from '../common/Chip';
 import { FormSubmitButton } from '../common/FormSubmitButton';
-import { FormTextField } from '../common/FormTextField';
 import { PillButton } from '../common/PillButton';
 import { Sheet } from '../common/Sheet';
+import { ReasonField } from './ReasonField';
 import { REMOVAL_DISPLAY } from './removalDisplay';
 
 interface RemovalButtonProps {
@@ -51,21 +49,10 @@ export function RemovalButton({
       />
       <Sheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} title={display.title}>
         <AppText color="textMuted">{display.consequence}</AppText>
-        <View className="flex-row flex-wrap gap-2">
-          {Object.entries(display.presetReasons).map(([label, reason]) => (
-            <Chip
-              key={label}
-              label={label}
-              onPress={() => form.setValue('reason', reason, { shouldValidate: true })}
-            />
-          ))}
-        </View>
-        <FormTextField
-          multiline
-          control={form.control}
-          name="reason"
-          label="Reason"
+        <ReasonField
+          form={form}
           placeholder="Say which rule it breaks"
+          presetReasons={display.presetReasons}
         />
         <FormSubmitButton
           control={form.control}

@@ -37,7 +37,7 @@ export function ReportCard({ report }: { report: Report }): ReactElement {
       <ListRow
         title={reportedUser.displayName}
         maxTitleLines={1}
-        subtitle={`${formatCount(report.reportCount, 'report')} in all`}
+        subtitle={`${formatCount(report.reportCount, 'report')} against them`}
         leading={<Avatar user={reportedUser} />}
         onPress={() => navigation.navigate('AdminAccount', { userId: reportedUser.id })}
       />

@@ -6,13 +6,12 @@ interface RemovalDisplay {
   consequence: string;
   confirmLabel: string;
   successMessage: string;
-  /** A sentence for the reason field, by the label of its chip. */
   presetReasons: Record<string, string>;
 }
 
 const TEXT_REASONS = {
   Abusive: 'It has abusive or offensive words.',
-  'Private details': 'It shares someone’s private details.',
+  Privacy: 'It shares someone’s private details.',
   Spam: 'It is spam or advertising.',
 };
 

@@ -41,7 +41,7 @@ export function ResolveButton({ ticket }: { ticket: Ticket }): ReactElement {
       <ConfirmationSheet
         {...sheet.props}
         title="Resolve this ticket?"
-        message={`We will tell ${ticket.user.displayName}. A reply opens the ticket again.`}
+        message="We send a closing message. Any reply opens the ticket again."
         variant="primary"
         confirmLabel="Resolve ticket"
         onConfirm={resolveTicket}

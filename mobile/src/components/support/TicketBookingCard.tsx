@@ -25,7 +25,7 @@ export function TicketBookingCard({
 
   return (
     // Hidden and not unmounted, because the keyboard can belong to a sheet among `children`.
-    <Card className={clsx('mx-4 mb-1 mt-3 gap-2.5 p-2.5', isKeyboardVisible ? 'hidden' : 'flex')}>
+    <Card className={clsx('mx-4 mb-2 gap-2.5 p-2.5', isKeyboardVisible ? 'hidden' : 'flex')}>
       <ListRow
         title={booking.listing.title}
         maxTitleLines={1}

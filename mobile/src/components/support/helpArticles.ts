@@ -4,6 +4,7 @@ import { RESET_CODE_LIFETIME_MINUTES } from '@zaure/domain/passwordReset';
 import { MAX_USSD_AMOUNT_KOBO } from '@zaure/domain/payments';
 import { ACCOUNT_CHANGE_DELAY_HOURS } from '@zaure/domain/payouts';
 import { SERVICE_FEE_PERCENT } from '@zaure/domain/pricing';
+import { ERASURE_DELAY_DAYS } from '@zaure/domain/privacy';
 import type { IconName } from '../common/Icon';
 
 export const HELP_TOPICS = ['Booking a place', 'Listing a property', 'Your account'] as const;
@@ -126,7 +127,7 @@ export const HELP_ARTICLES: HelpArticle[] = [
     summary: 'Tap Forgot password on the sign-in screen, and we email you a code.',
     paragraphs: [
       `The code works once, for ${RESET_CODE_LIFETIME_MINUTES} minutes. Resetting your password signs you out on every other phone.`,
-      'If your account has only a phone number, email us that number and we will call it with a code. Tap Forgot password, type your number, then tap Enter it.',
+      'If your account has only a phone number, email us that number and we will call it with a code. Tap “Forgot password?”, type your number, then tap “Enter it”.',
       'After 10 wrong passwords, wait 15 minutes or reset your password. If the app says that your account is suspended, email us.',
     ],
   },
@@ -135,7 +136,7 @@ export const HELP_ARTICLES: HelpArticle[] = [
     topic: 'Your account',
     icon: 'trash-outline',
     title: 'Deleting my data',
-    summary: 'Tap Delete my data in Profile. We erase your personal data within 30 days.',
+    summary: `Tap Delete my data in Profile. We erase your personal data within ${ERASURE_DELAY_DAYS} days.`,
     paragraphs: [
       'Your listings and rental requests are hidden at once. You can withdraw the request at any time before we erase your data.',
       'Erasing removes your name, contact details, photos, saved items and everything you wrote. Your upcoming stays are cancelled under their policies, and your guests’ upcoming stays are refunded in full.',

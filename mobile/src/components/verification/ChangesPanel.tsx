@@ -1,8 +1,8 @@
-import { formatLagosTime } from '@zaure/domain/calendarDates';
 import type { Listing } from '@zaure/domain/listings';
 import type { ListingApproval } from '@zaure/domain/verification';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { formatDay } from '../../lib/timeFormat';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Notice } from '../common/Notice';
@@ -27,7 +27,7 @@ function ChangeRow({ label, previousText, currentText }: ApprovalChange): ReactE
 /** What the owner changed since the listing was last verified. */
 export function ChangesPanel({ approval, listing }: ChangesPanelProps): ReactElement {
   const changes = listApprovalChanges(approval, listing);
-  const approvalDay = formatLagosTime(approval.approvedAt, 'D MMM YYYY');
+  const approvalDay = formatDay(approval.approvedAt);
   if (changes.length === 0) {
     return <Notice message={`This is the same as when it was verified on ${approvalDay}.`} />;
   }

@@ -4,15 +4,20 @@ import { getFirstName } from '@zaure/domain/text';
 import { rejectionInputSchema } from '@zaure/domain/verification';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { View } from 'react-native';
 import { useDecisionMutation } from '../../api/verification';
 import { createSubmitHandler } from '../../lib/forms';
 import { AppText } from '../common/AppText';
-import { Chip } from '../common/Chip';
 import { FormSubmitButton } from '../common/FormSubmitButton';
-import { FormTextField } from '../common/FormTextField';
 import { Sheet } from '../common/Sheet';
-import { VERIFICATION_CHECKS } from './verificationChecks';
+import { ReasonField } from '../moderation/ReasonField';
+
+const PRESET_REASONS = {
+  Identity: 'We could not confirm who you are. Check the name and contacts in your profile.',
+  Ownership: 'We could not confirm that you may let this property.',
+  Address: 'The pin does not match the address. Correct one of them.',
+  Photos: 'Add clear, recent photos of this property, inside and outside.',
+  'Extra fees': 'The price must include every charge. Remove the extra fees.',
+};
 
 const formSchema = rejectionInputSchema.pick(['reason']);
 
@@ -32,12 +37,6 @@ export function RejectionSheet({
   const rejectMutation = useDecisionMutation(listing.id, 'reject');
   const form = useForm({ resolver: yupResolver(formSchema), defaultValues: { reason: '' } });
 
-  function appendReason(sentence: string): void {
-    const reason = form.getValues('reason');
-    if (reason.includes(sentence)) return;
-    form.setValue('reason', `${reason} ${sentence}`.trim(), { shouldValidate: true });
-  }
-
   const handleSubmit = createSubmitHandler(form, async ({ reason }) => {
     await rejectMutation.mutateAsync({ revision: listing.revision, reason });
     onClose();
@@ -49,22 +48,10 @@ export function RejectionSheet({
       <AppText color="textMuted">
         {`${getFirstName(listing.owner.displayName)} will see your reason, and can fix the listing and submit it again.`}
       </AppText>
-      <View className="flex-row flex-wrap gap-2">
-        {VERIFICATION_CHECKS.map(({ topic, rejectionReason }) => (
-          <Chip
-            key={topic}
-            icon="add"
-            label={topic}
-            onPress={() => appendReason(rejectionReason)}
-          />
-        ))}
-      </View>
-      <FormTextField
-        multiline
-        control={form.control}
-        name="reason"
-        label="Reason"
+      <ReasonField
+        form={form}
         placeholder="Say what needs to change"
+        presetReasons={PRESET_REASONS}
       />
       <FormSubmitButton
         control={form.control}

@@ -3,7 +3,10 @@ import type { Listing } from '@zaure/domain/listings';
 import { formatCount } from '@zaure/domain/text';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { openMapsApp } from '../../lib/directions';
+import { preventBreakAfterNumbers } from '../../lib/noBreakText';
 import { Menu, MenuRow } from '../common/Menu';
+import { PillButton } from '../common/PillButton';
 import { AmenitiesSection } from '../listing/AmenitiesSection';
 import { DescriptionSection } from '../listing/DescriptionSection';
 import { LocationSection } from '../listing/LocationSection';
@@ -19,10 +22,24 @@ export function SubmittedDetails({ listing }: { listing: Listing }): ReactElemen
 
   return (
     <View className="gap-6 pt-2">
-      <LocationSection listing={listing} />
+      <View className="gap-3">
+        <LocationSection listing={listing} />
+        {/* The bundled map has no streets, so the address can only be checked in a maps app. */}
+        <PillButton
+          isCompact
+          variant="tint"
+          icon="map-outline"
+          label="Check the pin in Maps"
+          onPress={() => openMapsApp(listing)}
+        />
+      </View>
       <DescriptionSection description={listing.description} />
       <Menu>
-        <MenuRow icon={icon} title={label} subtitle={formatListingSize(listing)} />
+        <MenuRow
+          icon={icon}
+          title={label}
+          subtitle={preventBreakAfterNumbers(formatListingSize(listing))}
+        />
         <MenuRow
           icon="calendar-outline"
           title="Minimum stay"

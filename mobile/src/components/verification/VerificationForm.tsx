@@ -8,8 +8,15 @@ import { Notice } from '../common/Notice';
 import { ScrollBody } from '../common/ScrollBody';
 import { DecisionButtons } from './DecisionButtons';
 import { SubmittedDetails } from './SubmittedDetails';
-import { VERIFICATION_CHECKS } from './verificationChecks';
 import { VerificationSummary } from './VerificationSummary';
+
+const CHECKLIST_LABELS = [
+  'Owner’s identity confirmed',
+  'Owner may let this property',
+  'Address matches the pin',
+  'Photos show this property',
+  'The price includes every charge',
+];
 
 interface VerificationFormProps {
   verification: ListingVerification;
@@ -35,7 +42,7 @@ export function VerificationForm({ verification, onRefresh }: VerificationFormPr
   const [checklist, setChecklist] = useState<Checklist>({ revision, checkedLabels: [] });
   const isChecklistStale = checklist.revision !== revision;
   const checkedLabels = isChecklistStale ? [] : checklist.checkedLabels;
-  const uncheckedCount = VERIFICATION_CHECKS.length - checkedLabels.length;
+  const uncheckedCount = CHECKLIST_LABELS.length - checkedLabels.length;
 
   function setChecked(label: string, isChecked: boolean): void {
     const otherLabels = checkedLabels.filter((checkedLabel) => checkedLabel !== label);
@@ -67,7 +74,7 @@ export function VerificationForm({ verification, onRefresh }: VerificationFormPr
     <ScrollBody onRefresh={onRefresh} footer={footer}>
       <VerificationSummary verification={verification} />
       <Card className="px-4 py-2">
-        {VERIFICATION_CHECKS.map(({ label }) => (
+        {CHECKLIST_LABELS.map((label) => (
           <CheckboxRow
             key={label}
             label={label}

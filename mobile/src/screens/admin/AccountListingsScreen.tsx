@@ -1,4 +1,4 @@
-import { type StaticScreenProps } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useAccountListingsQuery } from '../../api/adminAccounts';
 import { AdminListingCard } from '../../components/admin/AdminListingCard';

@@ -3,8 +3,8 @@ import type { TransferKind } from '@zaure/domain/admin';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useFailedTransfersQuery } from '../../api/adminPayments';
+import { EmptyQueueView } from '../../components/admin/EmptyQueueView';
 import { FailedTransferCard } from '../../components/admin/FailedTransferCard';
-import { EmptyView } from '../../components/common/EmptyView';
 import { Notice } from '../../components/common/Notice';
 import { PagedList } from '../../components/common/PagedList';
 import { CardListSkeleton } from '../../components/common/Skeletons';
@@ -35,11 +35,11 @@ export function FailedTransfersScreen({
           </View>
         )}
         emptyView={
-          <EmptyView
+          <EmptyQueueView
             icon="checkmark-circle"
             title={`No failed ${kind}s`}
             message={`A ${kind} appears here when the bank refuses it.`}
-            action={{ label: 'Check again', onPress: transfersQuery.refetch }}
+            query={transfersQuery}
           />
         }
       />

@@ -1,4 +1,3 @@
-import { formatLagosTime } from '@zaure/domain/calendarDates';
 import type { ReactElement } from 'react';
 import { useBlockedUsersQuery } from '../../api/blockedUsers';
 import { Avatar } from '../../components/common/Avatar';
@@ -9,6 +8,7 @@ import { PagedList } from '../../components/common/PagedList';
 import { RowListSkeleton } from '../../components/common/Skeletons';
 import { StackHeader } from '../../components/common/StackHeader';
 import { UnblockButton } from '../../components/moderation/UnblockButton';
+import { formatDay } from '../../lib/timeFormat';
 
 export function BlockedUsersScreen(): ReactElement {
   const blockedUsersQuery = useBlockedUsersQuery();
@@ -25,7 +25,7 @@ export function BlockedUsersScreen(): ReactElement {
           <ListRow
             title={user.displayName}
             maxTitleLines={2}
-            subtitle={`Since ${formatLagosTime(user.blockedAt, 'D MMM YYYY')}`}
+            subtitle={`Since ${formatDay(user.blockedAt)}`}
             leading={<Avatar user={user} />}
             trailing={<UnblockButton key={user.id} user={user} />}
             className="py-3"

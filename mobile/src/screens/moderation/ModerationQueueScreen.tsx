@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useRecentReviewsQuery, useReportQueueQuery } from '../../api/moderation';
-import { EmptyView } from '../../components/common/EmptyView';
+import { EmptyQueueView } from '../../components/admin/EmptyQueueView';
 import { PagedList } from '../../components/common/PagedList';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { CardListSkeleton } from '../../components/common/Skeletons';
@@ -25,11 +25,11 @@ function ReportQueue(): ReactElement {
       skeleton={<CardListSkeleton />}
       renderItem={(report) => <ReportCard key={report.id} report={report} />}
       emptyView={
-        <EmptyView
+        <EmptyQueueView
           icon="flag"
           title="No open reports"
-          message="Listings, reviews, requests, messages and people appear here when someone reports them."
-          action={{ label: 'Check again', onPress: queueQuery.refetch }}
+          message="Anything that tenants and owners report appears here."
+          query={queueQuery}
         />
       }
     />
@@ -45,11 +45,11 @@ function RecentReviewList(): ReactElement {
       skeleton={<CardListSkeleton />}
       renderItem={(review) => <ModeratedReviewCard key={review.id} review={review} />}
       emptyView={
-        <EmptyView
+        <EmptyQueueView
           icon="star"
           title="No reviews yet"
           message="Reviews appear here when tenants post them."
-          action={{ label: 'Check again', onPress: reviewsQuery.refetch }}
+          query={reviewsQuery}
         />
       }
     />

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useNotificationsQuery } from '../../api/notifications';
 import { CircleButton } from '../../components/common/CircleButton';
 import { EmptyView } from '../../components/common/EmptyView';
@@ -29,13 +30,15 @@ export function NotificationsScreen(): ReactElement {
       <StackHeader
         title="Notifications"
         action={
-          <CircleButton
-            variant="plain"
-            color="navy"
-            icon="settings-outline"
-            label="Notification settings"
-            onPress={openPreferences}
-          />
+          <View className="-mr-3">
+            <CircleButton
+              variant="plain"
+              color="navy"
+              icon="settings-outline"
+              label="Notification settings"
+              onPress={openPreferences}
+            />
+          </View>
         }
       />
       <PagedList

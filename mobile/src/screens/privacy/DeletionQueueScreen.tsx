@@ -2,7 +2,7 @@ import { ERASURE_DELAY_DAYS } from '@zaure/domain/privacy';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useDeletionQueueQuery } from '../../api/privacy';
-import { EmptyView } from '../../components/common/EmptyView';
+import { EmptyQueueView } from '../../components/admin/EmptyQueueView';
 import { Notice } from '../../components/common/Notice';
 import { PagedList } from '../../components/common/PagedList';
 import { CardListSkeleton } from '../../components/common/Skeletons';
@@ -27,11 +27,11 @@ export function DeletionQueueScreen(): ReactElement {
         }
         renderItem={(request) => <DeletionRequestCard key={request.id} request={request} />}
         emptyView={
-          <EmptyView
+          <EmptyQueueView
             icon="trash"
             title="No deletion requests"
             message="People appear here when they ask us to delete their data."
-            action={{ label: 'Check again', onPress: queueQuery.refetch }}
+            query={queueQuery}
           />
         }
       />

@@ -6,12 +6,16 @@ import { DisputeActions } from '../../components/admin/DisputeActions';
 import { TransferStartedNotice } from '../../components/admin/TransferStartedNotice';
 import { Avatar } from '../../components/common/Avatar';
 import { ListRow } from '../../components/common/ListRow';
+import { Notice } from '../../components/common/Notice';
+import { ScreenFooter } from '../../components/common/ScreenFooter';
 import { ChatFallback } from '../../components/messages/ChatFallback';
 import { ChatHeaderBar } from '../../components/messages/ChatHeaderBar';
 import { ResolveButton } from '../../components/support/ResolveButton';
 import { TicketBookingCard } from '../../components/support/TicketBookingCard';
-import { TicketThread } from '../../components/support/TicketThread';
+import { TicketComposer } from '../../components/support/TicketComposer';
+import { TicketMessages } from '../../components/support/TicketMessages';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { useCurrentUser } from '../../stores/sessionStore';
 
 function ProblemActions({ bookingId }: { bookingId: string }): ReactElement | null {
   const booking = useAdminBookingQuery(bookingId).data;
@@ -29,6 +33,7 @@ export function AdminTicketScreen({
   route,
 }: StaticScreenProps<{ ticketId: string }>): ReactElement {
   const navigation = useNavigation();
+  const admin = useCurrentUser();
   const ticketQuery = useTicketQuery(route.params.ticketId, 'support');
   const ticket = ticketQuery.data;
   useRefetchOnFocus(ticketQuery);
@@ -36,9 +41,20 @@ export function AdminTicketScreen({
   if (!ticket) return <ChatFallback title="Ticket" query={ticketQuery} />;
 
   const { user, booking } = ticket;
+  const isOwnTicket = user.id === admin?.id;
+  const isOpenProblem = ticket.problemKind !== null && ticket.status === 'open';
+
+  const bookingCard = booking && (
+    <TicketBookingCard
+      booking={booking}
+      onPress={() => navigation.navigate('AdminBooking', { bookingId: booking.id })}>
+      {isOpenProblem && !isOwnTicket && <ProblemActions bookingId={booking.id} />}
+    </TicketBookingCard>
+  );
+
   return (
     <>
-      <ChatHeaderBar>
+      <ChatHeaderBar pinnedContent={bookingCard}>
         <ListRow
           title={user.displayName}
           maxTitleLines={1}
@@ -48,18 +64,16 @@ export function AdminTicketScreen({
           onPress={() => navigation.navigate('AdminAccount', { userId: user.id })}
           className="flex-1"
         />
-        <ResolveButton ticket={ticket} />
+        {!isOwnTicket && <ResolveButton ticket={ticket} />}
       </ChatHeaderBar>
-      {booking && (
-        <TicketBookingCard
-          booking={booking}
-          onPress={() => navigation.navigate('AdminBooking', { bookingId: booking.id })}>
-          {ticket.problemKind && ticket.status === 'open' && (
-            <ProblemActions bookingId={booking.id} />
-          )}
-        </TicketBookingCard>
+      <TicketMessages ticket={ticket} viewer="support" />
+      {isOwnTicket ? (
+        <ScreenFooter>
+          <Notice message="This is your ticket, so another admin must answer it." />
+        </ScreenFooter>
+      ) : (
+        <TicketComposer ticketId={ticket.id} viewer="support" />
       )}
-      <TicketThread ticket={ticket} viewer="support" />
     </>
   );
 }

@@ -1,7 +1,8 @@
 import { TICKET_QUEUES, type TicketQueue } from '@zaure/domain/support';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTicketQueueQuery } from '../../api/tickets';
-import { EmptyView, type EmptyViewProps } from '../../components/common/EmptyView';
+import { EmptyQueueView } from '../../components/admin/EmptyQueueView';
+import type { EmptyViewProps } from '../../components/common/EmptyView';
 import { SegmentedList } from '../../components/common/SegmentedList';
 import { TabHeader } from '../../components/common/TabHeader';
 import { TicketQueueCard } from '../../components/support/TicketQueueCard';
@@ -54,12 +55,7 @@ export function TicketQueueScreen(): ReactElement {
         className="pt-1"
         query={queueQuery}
         renderItem={(ticket) => <TicketQueueCard ticket={ticket} />}
-        emptyView={
-          <EmptyView
-            {...EMPTY_STATES[queue]}
-            action={{ label: 'Check again', onPress: queueQuery.refetch }}
-          />
-        }
+        emptyView={<EmptyQueueView {...EMPTY_STATES[queue]} query={queueQuery} />}
       />
     </>
   );

@@ -8,8 +8,9 @@ import { QueryFallback } from '../../components/common/QueryFallback';
 import { BubblesSkeleton } from '../../components/messages/BubblesSkeleton';
 import { ChatHeaderBar } from '../../components/messages/ChatHeaderBar';
 import { TicketBookingCard } from '../../components/support/TicketBookingCard';
+import { TicketComposer } from '../../components/support/TicketComposer';
+import { TicketMessages } from '../../components/support/TicketMessages';
 import { TicketStatusBadge } from '../../components/support/TicketStatusBadge';
-import { TicketThread } from '../../components/support/TicketThread';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 
 export function TicketScreen({ route }: StaticScreenProps<{ ticketId: string }>): ReactElement {
@@ -27,9 +28,16 @@ export function TicketScreen({ route }: StaticScreenProps<{ ticketId: string }>)
     if (shouldMarkRead) void Promise.allSettled([markTicketRead(ticketId)]);
   }, [ticketId, shouldMarkRead, dataUpdatedAt]);
 
+  const bookingCard = booking && (
+    <TicketBookingCard
+      booking={booking}
+      onPress={() => navigation.navigate('Booking', { bookingId: booking.id })}
+    />
+  );
+
   return (
     <>
-      <ChatHeaderBar>
+      <ChatHeaderBar pinnedContent={bookingCard}>
         <View className="h-11 w-11 items-center justify-center rounded-full bg-brandTint">
           <LogoMark size={26} />
         </View>
@@ -43,14 +51,11 @@ export function TicketScreen({ route }: StaticScreenProps<{ ticketId: string }>)
         </View>
         {ticket && <TicketStatusBadge ticket={ticket} />}
       </ChatHeaderBar>
-      {booking && (
-        <TicketBookingCard
-          booking={booking}
-          onPress={() => navigation.navigate('Booking', { bookingId: booking.id })}
-        />
-      )}
       {ticket ? (
-        <TicketThread ticket={ticket} viewer="user" />
+        <>
+          <TicketMessages ticket={ticket} viewer="user" />
+          <TicketComposer ticketId={ticketId} viewer="user" />
+        </>
       ) : (
         <QueryFallback query={ticketQuery} skeleton={<BubblesSkeleton />} />
       )}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useVerificationQueueQuery } from '../../api/verification';
-import { EmptyView } from '../../components/common/EmptyView';
+import { EmptyQueueView } from '../../components/admin/EmptyQueueView';
 import { PagedList } from '../../components/common/PagedList';
 import { TabHeader } from '../../components/common/TabHeader';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
@@ -18,11 +18,11 @@ export function VerificationQueueScreen(): ReactElement {
         skeleton={<PhotoCardsSkeleton />}
         renderItem={(listing) => <QueueListItem listing={listing} />}
         emptyView={
-          <EmptyView
+          <EmptyQueueView
             icon="shield-checkmark"
             title="Nothing to verify"
             message="Listings appear here when owners submit them."
-            action={{ label: 'Check again', onPress: queueQuery.refetch }}
+            query={queueQuery}
           />
         }
       />

@@ -2,30 +2,18 @@ import type { Ticket, TicketMessage } from '@zaure/domain/support';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { listLoadedItems } from '../../api/pagination';
-import {
-  useTicketMessagesQuery,
-  useTicketReplyMutation,
-  type TicketViewer,
-} from '../../api/tickets';
+import { useTicketMessagesQuery, type TicketViewer } from '../../api/tickets';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import type { ChatMessage } from '../../lib/chatMessages';
 import { formatDateTime } from '../../lib/timeFormat';
-import { showErrorToast } from '../../lib/toasts';
-import { useIsOnline } from '../../stores/connectionStore';
-import {
-  setMessageDraft,
-  useMessageDraft,
-  useMessageDraftsStore,
-} from '../../stores/messageDraftsStore';
 import { AppText } from '../common/AppText';
-import { OfflineHint } from '../common/OfflineHint';
 import { QueryFallback } from '../common/QueryFallback';
 import { BubbleList } from '../messages/BubbleList';
 import { BubblesSkeleton } from '../messages/BubblesSkeleton';
-import { Composer } from '../messages/Composer';
 import { OlderMessagesStatus } from '../messages/OlderMessagesStatus';
+import { AutomaticMessageCard } from './AutomaticMessageCard';
 
-interface TicketThreadProps {
+interface TicketMessagesProps {
   ticket: Ticket;
   viewer: TicketViewer;
 }
@@ -52,7 +40,7 @@ function TicketHeading({ ticket }: { ticket: Ticket }): ReactElement {
   );
 }
 
-function TicketMessages({ ticket, viewer }: TicketThreadProps): ReactElement {
+export function TicketMessages({ ticket, viewer }: TicketMessagesProps): ReactElement {
   const messagesQuery = useTicketMessagesQuery(ticket.id, viewer);
   const { data, hasNextPage, isFetchingNextPage, isError } = messagesQuery;
   useRefetchOnFocus(messagesQuery);
@@ -63,10 +51,17 @@ function TicketMessages({ ticket, viewer }: TicketThreadProps): ReactElement {
 
   if (!data) return <QueryFallback query={messagesQuery} skeleton={<BubblesSkeleton />} />;
   const messages = listLoadedItems(data);
+
+  function renderSystemMessage({ key, body }: ChatMessage): ReactElement | undefined {
+    const isSystemMessage = messages.some(({ id, sender }) => id === key && sender === 'system');
+    return isSystemMessage ? <AutomaticMessageCard body={body} /> : undefined;
+  }
+
   return (
     <BubbleList
       messages={messages.map((message) => toChatMessage(message, viewer))}
       otherPartyName={viewer === 'user' ? 'Zaure support' : ticket.user.displayName}
+      renderCard={viewer === 'support' ? renderSystemMessage : undefined}
       onOldestReached={loadOlderMessages}
       header={
         <View className="pb-3">
@@ -78,46 +73,5 @@ function TicketMessages({ ticket, viewer }: TicketThreadProps): ReactElement {
         </View>
       }
     />
-  );
-}
-
-/** Keeps any text that was typed while sentText was being sent. */
-function removeSentText(ticketId: string, sentText: string): void {
-  const draft = useMessageDraftsStore.getState().draftsByConversationId[ticketId] ?? '';
-  setMessageDraft(ticketId, draft.replace(sentText, '').trimStart());
-}
-
-function TicketComposer({ ticket, viewer }: TicketThreadProps): ReactElement {
-  const isOnline = useIsOnline();
-  const draft = useMessageDraft(ticket.id);
-  const replyMutation = useTicketReplyMutation(ticket.id, viewer);
-
-  function sendDraft(body: string): void {
-    replyMutation
-      .mutateAsync({ body })
-      .then(() => removeSentText(ticket.id, draft), showErrorToast);
-  }
-
-  return (
-    <View className="gap-2">
-      <OfflineHint action="send your reply" />
-      <Composer
-        value={draft}
-        onChangeText={(text) => setMessageDraft(ticket.id, text)}
-        onSend={sendDraft}
-        isSending={replyMutation.isPending}
-        isSendDisabled={!isOnline}
-      />
-    </View>
-  );
-}
-
-/** A ticket's messages as a chat, with the field to reply. */
-export function TicketThread(props: TicketThreadProps): ReactElement {
-  return (
-    <>
-      <TicketMessages {...props} />
-      <TicketComposer {...props} />
-    </>
   );
 }
