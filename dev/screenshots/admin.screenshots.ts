@@ -8,7 +8,7 @@ import {
 } from '../../tests/e2e/support/app';
 import { getAdmin } from '../../tests/support/accounts';
 import { getAsAdmin } from '../../tests/support/admin';
-import { replyAsSupport } from '../../tests/support/tickets';
+import { createTicket, replyAsSupport } from '../../tests/support/tickets';
 import { captureLoadingAndError, captureScreen, scenario } from './capture';
 
 async function openAdminTab(page, tabName: string) {
@@ -47,6 +47,14 @@ scenario('ticket queue', async ({ page }) => {
   await captureScreen(page, 'admin-ticket-resolve');
 });
 
+scenario('ticket of the admin', async ({ page }) => {
+  const admin = await getAdmin();
+  const ticket = await createTicket({}, admin);
+  await openApp(page, { user: admin, mode: 'admin', path: `admin/tickets/${ticket.id}` });
+  await getVisibleText(page, 'I need it for my office.').waitFor();
+  await captureScreen(page, 'admin-ticket-own');
+});
+
 scenario('ticket queue with no data', async ({ page }) => {
   await captureLoadingAndError(page, 'admin-tickets', /admin\/tickets/, () =>
     openAdminTab(page, 'Tickets')
@@ -66,7 +74,10 @@ scenario('failed transfers and the audit log', async ({ page }) => {
   await getButton(page, /Failed refunds.*to retry/).waitFor();
   await captureScreen(page, 'admin-accounts');
 
-  await pressButton(page, /Audit log/);
+  await captureLoadingAndError(page, 'admin-audit-log', /audit-entries/, () =>
+    pressButton(page, /Audit log/)
+  );
+  await pressButton(page, 'Try again');
   await getButton(page, /Account suspended/).waitFor();
   await captureScreen(page, 'admin-audit-log');
 
@@ -103,6 +114,11 @@ scenario('account lookup', async ({ page }) => {
   await pressButton(page, 'Guests’ bookings');
   await getButton(page, /ZR-/).waitFor();
   await captureScreen(page, 'admin-account-bookings');
+
+  await pressButton(page, 'Go back');
+  await pressButton(page, 'Tickets');
+  await getVisibleText(page, 'No tickets').waitFor();
+  await captureScreen(page, 'admin-account-tickets-empty');
 
   await pressButton(page, 'Go back');
   await pressButton(page, 'Suspend account');
@@ -143,10 +159,14 @@ scenario('booking lookup', async ({ page }) => {
   await getButton(page, /ZR-/).waitFor();
   await captureScreen(page, 'admin-lookup-booking');
 
-  await pressButton(page, /ZR-/);
+  await captureLoadingAndError(page, 'admin-booking', /admin\/bookings/, () =>
+    pressButton(page, /ZR-/)
+  );
+  await pressButton(page, 'Try again');
   await getButton(page, 'Release payout').waitFor();
   await captureScreen(page, 'admin-booking');
 
-  await getVisibleText(page, 'Payment reference').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'admin-booking-amounts');
+  await captureScreen(page, 'admin-booking-amounts', {
+    scrollTarget: getVisibleText(page, 'Payment reference'),
+  });
 });

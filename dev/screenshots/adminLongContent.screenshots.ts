@@ -19,7 +19,7 @@ import { setRefundOutcome } from '../../tests/support/payments';
 import { addPayoutAccount } from '../../tests/support/payouts';
 import { requestDeletion, requestErasure } from '../../tests/support/privacy';
 import { reportProblem } from '../../tests/support/tickets';
-import { captureScreen, scenario, scrollToElement } from './capture';
+import { captureScreen, scenario } from './capture';
 import { LONG_EMAIL, LONG_LISTING_INPUT, LONG_NAME } from './longContent';
 
 let listing;
@@ -38,16 +38,19 @@ scenario('long content: a problem as an admin', async ({ page }) => {
   await reportProblem(booking);
   await openApp(page, { user: await getAdmin(), mode: 'admin' });
   await openTab(page, 'Tickets');
-  await scrollToElement(getButton(page, /The gate is locked/));
-  await captureScreen(page, 'admin-tickets-long');
+  await captureScreen(page, 'admin-tickets-long', {
+    scrollTarget: getButton(page, /The gate is locked/),
+  });
 
   await pressButton(page, /The gate is locked/);
   await getButton(page, 'Refund').waitFor();
   await captureScreen(page, 'admin-ticket-long');
 
   await pressButton(page, /penthouse/);
-  await scrollToElement(getVisibleText(page, 'Owner’s payout'));
-  await captureScreen(page, 'admin-booking-long');
+  await getButton(page, 'Copy reference').waitFor();
+  await captureScreen(page, 'admin-booking-long', {
+    scrollTarget: getVisibleText(page, 'Owner’s payout'),
+  });
 
   await pressButton(page, 'Refund');
   await pressButton(page, 'Full refund');
@@ -75,8 +78,9 @@ scenario('long content: verification and moderation', async ({ page }) => {
   await createReport(booking.tenant, 'listing', listing);
   await editListing(listing, { priceKobo: 999_999_999_00 });
   await openApp(page, { user: await getAdmin(), mode: 'admin' });
-  await scrollToElement(getButton(page, /penthouse/));
-  await captureScreen(page, 'verification-queue-long');
+  await captureScreen(page, 'verification-queue-long', {
+    scrollTarget: getButton(page, /penthouse/),
+  });
 
   await pressButton(page, /penthouse/);
   await getButton(page, 'Reject').waitFor();
@@ -84,9 +88,11 @@ scenario('long content: verification and moderation', async ({ page }) => {
 
   await pressButton(page, 'Go back');
   await openTab(page, 'Moderation');
-  await scrollToElement(getVisibleText(page, 'Untrue or misleading'));
-  await scrollToElement(getVisibleText(page, `Reported by ${LONG_NAME}`));
-  await captureScreen(page, 'moderation-long');
+  // The list renders the last report only once the previous one is in view.
+  await getVisibleText(page, 'Untrue or misleading').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'moderation-long', {
+    scrollTarget: getVisibleText(page, `Reported by ${LONG_NAME}`),
+  });
 });
 
 scenario('long content: accounts', async ({ page }) => {

@@ -12,7 +12,7 @@ import { blockUser, createReport, hideReview } from '../../tests/support/moderat
 import { eraseUser } from '../../tests/support/privacy';
 import { createRentalRequest } from '../../tests/support/rentalRequests';
 import { getSeedListing } from '../seed/listings';
-import { captureLoadingAndError, captureScreen, scenario, scrollToElement } from './capture';
+import { captureLoadingAndError, captureScreen, scenario } from './capture';
 
 async function getChatPath(tenant) {
   const { body } = await tenant.get('/conversations');
@@ -48,17 +48,18 @@ scenario('reporting a listing or a review', async ({ page, server }) => {
   const listing = await getSeedListing(server, '2-bed near the lagoon');
   await openApp(page, { user: await signInSeedUser('amaka'), path: `listings/${listing.id}` });
   await getButton(page, /Show all \d+ reviews/).waitFor();
-  await scrollToElement(getButton(page, 'Report this listing'));
-  await captureScreen(page, 'report-listing-button');
+  await captureScreen(page, 'report-listing-button', {
+    scrollTarget: getButton(page, 'Report this listing'),
+  });
 
   await pressButton(page, 'Report this listing');
   await captureScreen(page, 'report-listing');
 
   await restartApp(page, `listings/${listing.id}/reviews`);
-  await getButton(page, 'Report this review').first().waitFor();
+  await getButton(page, 'Report this review').waitFor();
   await captureScreen(page, 'report-review-buttons');
 
-  await getButton(page, 'Report this review').first().click();
+  await pressButton(page, 'Report this review');
   await captureScreen(page, 'report-review');
 });
 
@@ -115,10 +116,14 @@ scenario('moderation', async ({ page }) => {
   await getButton(page, 'Uphold').waitFor();
   await captureScreen(page, 'moderation');
 
-  await getVisibleText(page, note).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'moderation-scrolled');
+  await pressButton(page, 'Uphold');
+  await captureScreen(page, 'moderation-uphold');
 
-  await getButton(page, 'Take down').first().click();
+  await pressButton(page, 'Not now');
+  await getVisibleText(page, note).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'moderation-scrolled', { scrollTarget: getVisibleText(page, note) });
+
+  await pressButton(page, 'Take down');
   await captureScreen(page, 'moderation-takedown');
   await pressButton(page, 'Close');
 

@@ -34,6 +34,11 @@ scenario('delete my data', async ({ page }) => {
   await captureScreen(page, 'deletion-profile');
 });
 
+scenario('delete my data while signed out', async ({ page }) => {
+  await openApp(page, { path: 'delete-my-data' });
+  await captureScreen(page, 'deletion-signed-out');
+});
+
 scenario('deletion queue', async ({ page }) => {
   await requestDeletion(await signInSeedUser('funke'));
   await openApp(page, { user: await getAdmin(), ...QUEUE_LAUNCH_OPTIONS });

@@ -56,16 +56,24 @@ scenario('new ticket', async ({ page }) => {
     .first()
     .click();
   await captureScreen(page, 'ticket-form');
+
+  // The request gets no response.
+  await page.route('**/api/v1/tickets', () => undefined);
+  await pressButton(page, 'Send message');
+  await captureScreen(page, 'ticket-form-submitting');
 });
 
 scenario('help while signed out', async ({ page }) => {
   await openApp(page, { path: 'sign-in' });
   await pressButton(page, 'Get help');
-  await getVisibleText(page, 'support@zaure.example').waitFor();
+  await getButton(page, 'Copy email').waitFor();
   await captureScreen(page, 'help-sign-in');
 
   await restartApp(page, 'help');
   await captureScreen(page, 'help-signed-out');
+
+  await restartApp(page, 'tickets');
+  await captureScreen(page, 'tickets-signed-out');
 });
 
 scenario('problem report', async ({ page }) => {

@@ -13,8 +13,9 @@ scenario('verification', async ({ page }) => {
   await captureScreen(page, 'verification');
 
   for (const checkbox of await page.getByRole('checkbox').all()) await checkbox.click();
-  await getVisibleText(page, 'About this place').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'verification-pin');
+  await captureScreen(page, 'verification-pin', {
+    scrollTarget: getVisibleText(page, 'Where it is'),
+  });
 
   const { body: queue } = await admin.get('/admin/listings');
   const halima = await signInSeedUser('halima');
@@ -24,7 +25,7 @@ scenario('verification', async ({ page }) => {
   await captureScreen(page, 'verification-conflict');
 });
 
-scenario('rejection', async ({ page }) => {
+scenario('rejection', async ({ page, context }) => {
   await openApp(page, { user: await getAdmin(), mode: 'admin' });
   await pressButton(page, /3-bed duplex in Gwarinpa/);
   await pressButton(page, 'Reject');
@@ -33,6 +34,11 @@ scenario('rejection', async ({ page }) => {
 
   await pressButton(page, 'Address');
   await captureScreen(page, 'verification-reject');
+
+  await pressButton(page, 'Close');
+  await context.setOffline(true);
+  await getVisibleText(page, 'You’re offline').waitFor();
+  await captureScreen(page, 'verification-offline');
 });
 
 scenario('verification with no data', async ({ page }) => {
