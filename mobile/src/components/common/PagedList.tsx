@@ -9,6 +9,7 @@ import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { usePalette } from '../../theme/PaletteProvider';
 import { Divider } from './Divider';
+import { ListCell } from './ListCell';
 import { QueryFallback } from './QueryFallback';
 import { ScrollBody } from './ScrollBody';
 import { TextButton } from './TextButton';
@@ -84,6 +85,7 @@ export function PagedList<Item extends { id: string }>({
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => renderItem(item, items[index - 1])}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={SEPARATORS[separator]}
       ListHeaderComponent={header}
       ListFooterComponent={<NextPageStatus query={query} />}
