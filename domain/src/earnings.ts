@@ -54,17 +54,25 @@ export function getMonthlyEarnings(earnings: Earnings, month: CalendarMonth): Mo
   return { month, ...sumEarnings(earnings.months.filter((entry) => entry.month === month)) };
 }
 
+/** currentMonth, or a later month when the chart would start before the owner's first payout. */
+export function getChartEndMonth(earnings: Earnings, currentMonth: CalendarMonth): CalendarMonth {
+  const firstMonth =
+    earnings.months.find(({ month }) => month < currentMonth)?.month ?? currentMonth;
+  const earliestEndMonth = addMonths(firstMonth, CHART_MONTH_COUNT - 1);
+  return earliestEndMonth > currentMonth ? earliestEndMonth : currentMonth;
+}
+
 /**
- * Returns the page of months that contains selectedMonth. One page ends on currentMonth, so
+ * Returns the page of months that contains selectedMonth. One page ends on endMonth, so
  * selecting a visible month never moves the chart.
  */
 export function listChartMonths(
   selectedMonth: CalendarMonth,
-  currentMonth: CalendarMonth
+  endMonth: CalendarMonth
 ): CalendarMonth[] {
-  const monthOffset = dayjs(selectedMonth).diff(currentMonth, 'month');
+  const monthOffset = dayjs(selectedMonth).diff(endMonth, 'month');
   const lastOffset = Math.ceil(monthOffset / CHART_MONTH_COUNT) * CHART_MONTH_COUNT;
-  const firstMonth = addMonths(currentMonth, lastOffset - CHART_MONTH_COUNT + 1);
+  const firstMonth = addMonths(endMonth, lastOffset - CHART_MONTH_COUNT + 1);
   return Array.from({ length: CHART_MONTH_COUNT }, (_, index) => addMonths(firstMonth, index));
 }
 

@@ -9,6 +9,7 @@ interface FormSubmitButtonProps<Values extends FieldValues, Output> {
   variant?: 'primary' | 'danger';
   /** Completes "Connect to the internet to …". */
   offlineAction: string;
+  isDisabled?: boolean;
   onPress(): void;
 }
 

@@ -3,7 +3,7 @@ import type { Dashboard } from '@zaure/domain/dashboard';
 import { formatNaira } from '@zaure/domain/money';
 import type { ReactElement } from 'react';
 import { IconCard } from '../common/IconCard';
-import { PayoutAccountPrompt } from '../earnings/PayoutAccountCard';
+import { PayoutAccountPrompt } from '../earnings/PayoutAccountPrompt';
 
 /** Renders nothing unless the owner must act to be paid. */
 export function PayoutAlert({ dashboard }: { dashboard: Dashboard }): ReactElement | null {

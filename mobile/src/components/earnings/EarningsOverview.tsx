@@ -1,4 +1,5 @@
 import {
+  getChartEndMonth,
   getMonth,
   getMonthlyEarnings,
   listChartMonths,
@@ -42,7 +43,7 @@ export function EarningsOverview({
   }
 
   const currentMonth = getMonth(getToday());
-  const chartMonths = listChartMonths(month, currentMonth);
+  const chartMonths = listChartMonths(month, getChartEndMonth(earnings, currentMonth));
   return (
     <ScrollBody onRefresh={invalidatePayouts}>
       <MonthSummary

@@ -10,15 +10,14 @@ import { useController, useForm, useWatch } from 'react-hook-form';
 import { useAccountNameQuery, useSavePayoutAccountMutation } from '../../api/payoutAccount';
 import { useFormCompletion } from '../../hooks/useFormCompletion';
 import { createSubmitHandler } from '../../lib/forms';
-import { FormErrorNotice } from '../common/FormErrorNotice';
+import { FormSubmitButton } from '../common/FormSubmitButton';
 import { FormTextField } from '../common/FormTextField';
 import { Notice } from '../common/Notice';
 import { ScrollBody } from '../common/ScrollBody';
-import { SubmitButton } from '../common/SubmitButton';
 import { UnsavedChangesGuard } from '../common/UnsavedChangesGuard';
 import { AccountNameStatus } from './AccountNameStatus';
+import { BankAccountCard } from './BankAccountCard';
 import { BankField } from './BankField';
-import { BankAccountCard } from './PayoutAccountCard';
 
 const FIRST_ACCOUNT_MESSAGE = `We pay you here a day after each check-in. If you change the account later, payouts wait ${ACCOUNT_CHANGE_DELAY_HOURS} hours.`;
 const CHANGE_MESSAGE = `After a change, payouts wait ${ACCOUNT_CHANGE_DELAY_HOURS} hours. That gives you time to act if someone else changed your account.`;
@@ -48,16 +47,13 @@ export function PayoutAccountForm({ banks, currentAccount }: PayoutAccountFormPr
 
   // The owner must see the resolved name before saving. Incomplete input gets field errors instead.
   const footer = (
-    <>
-      <FormErrorNotice control={control} />
-      <SubmitButton
-        label={currentAccount ? 'Change account' : 'Save account'}
-        offlineAction="save your account"
-        isLoading={form.formState.isSubmitting}
-        isDisabled={accountNameQuery.isEnabled && !accountNameQuery.data}
-        onPress={handleSubmit}
-      />
-    </>
+    <FormSubmitButton
+      control={control}
+      label={currentAccount ? 'Change account' : 'Save account'}
+      offlineAction="save your account"
+      isDisabled={accountNameQuery.isEnabled && !accountNameQuery.data}
+      onPress={handleSubmit}
+    />
   );
 
   return (

@@ -4,6 +4,7 @@ import type { Payout } from '@zaure/domain/payouts';
 import { formatCount } from '@zaure/domain/text';
 import type { ReactElement } from 'react';
 import { invalidatePayouts, useRetryPayoutMutation } from '../../api/payouts';
+import { playSuccessHaptic } from '../../lib/haptics';
 import { formatDateTime } from '../../lib/timeFormat';
 import { showErrorToast } from '../../lib/toasts';
 import { BookingStatusBadge } from '../bookings/BookingStatusBadge';
@@ -16,7 +17,8 @@ import { BookingSummaryRow } from '../ownerBookings/BookingSummaryRow';
 import { AmountHeadline } from '../transactions/AmountHeadline';
 import { AmountWithStatus } from '../transactions/AmountWithStatus';
 import { PayoutStatusBadge } from '../transactions/StatusBadges';
-import { BankAccountCard, PayoutAccountCard } from './PayoutAccountCard';
+import { BankAccountCard } from './BankAccountCard';
+import { PayoutAccountCard } from './PayoutAccountCard';
 
 function formatPayoutTime({ status, paidAt, dueAt, isTransferInProgress }: Payout): string {
   if (paidAt) return `Sent ${formatDateTime(paidAt)}`;
@@ -31,12 +33,16 @@ export function PayoutDetails({ payout }: { payout: Payout }): ReactElement {
   // The next transfer of any other payout goes to the owner's current account.
   const isDestinationFinal = payout.status === 'paid' || payout.isTransferInProgress;
 
+  function retryPayout(): void {
+    retryMutation.mutate(undefined, { onSuccess: playSuccessHaptic, onError: showErrorToast });
+  }
+
   const retryButton = (
     <SubmitButton
       label="Send again"
       offlineAction="send it again"
       isLoading={retryMutation.isPending}
-      onPress={() => retryMutation.mutate(undefined, { onError: showErrorToast })}
+      onPress={retryPayout}
     />
   );
 

@@ -12,7 +12,7 @@ import { preventBreakAfterNumbers } from '../../lib/noBreakText';
 import { AppText } from '../common/AppText';
 import { Divider } from '../common/Divider';
 import { ListRow } from '../common/ListRow';
-import { QueryFallback } from '../common/QueryFallback';
+import { SectionFallback } from '../common/SectionFallback';
 import { ShowMoreButton } from '../common/ShowMoreButton';
 import { SkeletonList, SkeletonRow } from '../common/Skeletons';
 import { AmountWithStatus } from '../transactions/AmountWithStatus';
@@ -39,7 +39,11 @@ export function PayoutList({ month }: { month: CalendarMonth }): ReactElement {
   const payouts = payoutsQuery.data && listLoadedItems(payoutsQuery.data);
   useRefetchOnFocus(payoutsQuery);
 
-  if (!payouts) return <QueryFallback query={payoutsQuery} skeleton={<PayoutListSkeleton />} />;
+  if (!payouts) {
+    return (
+      <SectionFallback query={payoutsQuery} subject="Payouts" skeleton={<PayoutListSkeleton />} />
+    );
+  }
   if (payouts.length === 0) {
     return (
       <AppText color="textMuted">
