@@ -13,10 +13,10 @@ const STEP_FIELDS: Record<InputStep, EditorFieldName[]> = {
   details: [
     'title',
     'description',
+    'roomCountText',
     'bedroomCount',
     'bathroomCount',
     'maxGuests',
-    'roomCountText',
     'isFurnished',
     'gridPowerHours',
     'backupPowerSource',

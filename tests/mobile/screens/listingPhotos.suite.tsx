@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Paths } from 'expo-file-system';
+import { requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
 import { Linking } from 'react-native';
 import { addPhotos, createDraftListing, reloadListing } from '../../support/listings';
-import { pressButton } from '../support/app';
+import { pressButton, setNetworkConnected } from '../support/app';
 import { expectSavedFields, openEditor } from '../support/editor';
 import { pickPhotos, resizeImage } from '../support/photoPicker';
 
@@ -14,6 +15,19 @@ test('uploads picked photos after the owner leaves the step', async () => {
 
   expect(await screen.findByText('2 photos')).toBeOnTheScreen();
   expect((await reloadListing(listing)).photos).toHaveLength(2);
+});
+
+test('says that queued photos wait for a connection', async () => {
+  await openEditor(await createDraftListing(), /^Photos/);
+  // The connection drops during the permission prompt, so no upload starts.
+  requestMediaLibraryPermissionsAsync.mockImplementationOnce(async () => {
+    await setNetworkConnected(false);
+    return { granted: true };
+  });
+
+  await pickPhotos(['bedroom-01.jpg', 'kitchen-01.jpg', 'bathroom-01.jpg']);
+
+  expect(await screen.findByText('Your photos will upload once you are online.')).toBeOnTheScreen();
 });
 
 test('deletes the copy of a photo on the phone after its upload', async () => {

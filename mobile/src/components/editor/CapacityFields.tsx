@@ -14,13 +14,22 @@ import { formatBedroomCount } from '../listings/listingLabels';
 export function CapacityFields({ form }: { form: ListingForm }): ReactElement {
   const { values, changeValues } = form;
   const isHotel = values.type === 'hotel';
+  const scopeText = isHotel ? 'In one room' : undefined;
 
   return (
     <>
+      {isHotel && (
+        <TextField
+          {...form.bindText('roomCountText')}
+          label="Rooms of this type"
+          hint="How many can be booked on the same night."
+          keyboardType="number-pad"
+        />
+      )}
       <Card className="gap-3 px-4 py-3">
         <StepperRow
           title="Bedrooms"
-          subtitle={values.bedroomCount === 0 ? formatBedroomCount(0) : undefined}
+          subtitle={values.bedroomCount === 0 ? formatBedroomCount(0) : scopeText}
           value={values.bedroomCount}
           min={0}
           max={MAX_BEDROOM_COUNT}
@@ -29,6 +38,7 @@ export function CapacityFields({ form }: { form: ListingForm }): ReactElement {
         <Divider />
         <StepperRow
           title="Bathrooms"
+          subtitle={scopeText}
           value={values.bathroomCount}
           min={0}
           max={MAX_BATHROOM_COUNT}
@@ -44,14 +54,6 @@ export function CapacityFields({ form }: { form: ListingForm }): ReactElement {
           onChange={(maxGuests) => changeValues({ maxGuests })}
         />
       </Card>
-      {isHotel && (
-        <TextField
-          {...form.bindText('roomCountText')}
-          label="Rooms of this type"
-          hint="How many can be booked on the same night."
-          keyboardType="number-pad"
-        />
-      )}
     </>
   );
 }

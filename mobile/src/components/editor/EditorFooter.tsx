@@ -37,7 +37,11 @@ export function EditorFooter({
   if (canSubmitListing(form.listing.status)) {
     return <SubmissionFooter form={form} onInvalid={onInvalid} />;
   }
-  if (!form.hasChanges('review')) return <PillButton label="Done" onPress={closeEditor} />;
+  if (!form.hasChanges('review')) {
+    // The main action of a paused listing is its ResumeButton.
+    const variant = form.listing.status === 'paused' ? 'secondary' : 'primary';
+    return <PillButton variant={variant} label="Done" onPress={closeEditor} />;
+  }
   return (
     <SaveFooter
       form={form}

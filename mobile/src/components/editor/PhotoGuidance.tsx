@@ -1,6 +1,7 @@
 import { MAX_PHOTO_COUNT, MIN_PHOTO_COUNT } from '@zaure/domain/listingDrafts';
 import { formatCount } from '@zaure/domain/text';
 import type { ReactElement } from 'react';
+import { useIsOnline } from '../../stores/connectionStore';
 import { countUploads, retryFailedUploads, type PhotoUpload } from '../../stores/photoUploadsStore';
 import { Notice } from '../common/Notice';
 import { SubmitButton } from '../common/SubmitButton';
@@ -41,6 +42,9 @@ export function PhotoGuidance({ photoCount, uploads }: PhotoGuidanceProps): Reac
   const failedCount = countUploads(uploads, 'failed');
   const pendingCount = countUploads(uploads, 'pending');
   const isUploadingEnough = pendingCount > 0 && photoCount + pendingCount >= MIN_PHOTO_COUNT;
+  const uploadMessage = useIsOnline()
+    ? 'You can carry on while your photos upload.'
+    : 'Your photos will upload once you are online.';
 
   return (
     <>
@@ -55,7 +59,7 @@ export function PhotoGuidance({ photoCount, uploads }: PhotoGuidanceProps): Reac
         />
       )}
       {isUploadingEnough ? (
-        <Notice icon="cloud-upload-outline" message="You can carry on while your photos upload." />
+        <Notice icon="cloud-upload-outline" message={uploadMessage} />
       ) : (
         <PhotoCountNotice photoCount={photoCount} />
       )}

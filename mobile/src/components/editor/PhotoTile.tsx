@@ -9,11 +9,11 @@ import { RemovePhotoButton } from './RemovePhotoButton';
 interface PhotoTileProps {
   photo: Photo;
   index: number;
-  onArrange(): void;
+  onMove(): void;
   onDelete(): void;
 }
 
-export function PhotoTile({ photo, index, onArrange, onDelete }: PhotoTileProps): ReactElement {
+export function PhotoTile({ photo, index, onMove, onDelete }: PhotoTileProps): ReactElement {
   const isOnline = useIsOnline();
   const isCover = index === 0;
 
@@ -23,7 +23,7 @@ export function PhotoTile({ photo, index, onArrange, onDelete }: PhotoTileProps)
         role="button"
         aria-label={`Move photo ${index + 1}`}
         disabled={!isOnline}
-        onPress={() => onArrange()}
+        onPress={() => onMove()}
         className="flex-1 active:opacity-80">
         <PhotoImage
           photo={photo}

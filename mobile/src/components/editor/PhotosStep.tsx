@@ -46,7 +46,7 @@ export function PhotosStep({ form: { listing } }: { form: ListingForm }): ReactE
             key={photo.id}
             photo={photo}
             index={index}
-            onArrange={() => selectPhoto(photo, 'order')}
+            onMove={() => selectPhoto(photo, 'order')}
             onDelete={() => selectPhoto(photo, 'deletion')}
           />
         ))}
