@@ -42,6 +42,11 @@ export function listNightBookings(calendar: OwnerCalendar, date: CalendarDate): 
   return calendar.bookings.filter((booking) => includesNight(booking, date));
 }
 
+/** The rooms with no booking and no hold on `day`, whether or not they are blocked. */
+export function countVacantRooms({ roomCount }: OwnerCalendar, day: CalendarDay): number {
+  return roomCount - day.bookedRoomCount - day.heldRoomCount;
+}
+
 /** Whether a booking, a hold or another calendar takes at least one room on `day`. */
 export function isDayOccupied(day: CalendarDay): boolean {
   return day.hasExternalBlock || day.bookedRoomCount + day.heldRoomCount > 0;
@@ -66,7 +71,7 @@ export function applyAvailabilityChange(
 ): OwnerCalendar {
   const changedDays = change.dates.map((date) => {
     const day = getCalendarDay(calendar, date);
-    const vacantRoomCount = calendar.roomCount - day.bookedRoomCount - day.heldRoomCount;
+    const vacantRoomCount = countVacantRooms(calendar, day);
     const availableRoomCount = change.isBlocked || day.hasExternalBlock ? 0 : vacantRoomCount;
     return { ...day, hasOwnerBlock: change.isBlocked, availableRoomCount };
   });

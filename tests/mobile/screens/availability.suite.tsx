@@ -70,6 +70,15 @@ test('switches to the same month of another listing', async () => {
   expect(await screen.findByLabelText('12 March 2027, blocked')).toBeOnTheScreen();
 });
 
+test('says that an uncached month waits for a connection', async () => {
+  await openMarchCalendar(await createVerifiedListing());
+  await setNetworkConnected(false);
+
+  await pressButton('Next month');
+
+  expect(await screen.findByText(/^This month will load when/)).toBeOnTheScreen();
+});
+
 test('disables the days while offline', async () => {
   await openMarchCalendar(await createVerifiedListing());
 

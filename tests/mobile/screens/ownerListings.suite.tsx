@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { signUpOwner } from '../../support/accounts';
 import {
   createDraftListing,
   createPausedListing,
@@ -31,6 +32,13 @@ test('filters by status', async () => {
   expect(await screen.findByText('No paused listings')).toBeOnTheScreen();
 });
 
+test('hides the status filter from an owner with no listing', async () => {
+  await openListingsTab(await signUpOwner());
+  await screen.findByText('No listings yet');
+
+  expect(screen.queryByRole('checkbox', { name: 'Paused' })).not.toBeOnTheScreen();
+});
+
 test('pauses a listing after confirmation', async () => {
   const { owner } = await createVerifiedListing();
   await openListingsTab(owner);
@@ -57,7 +65,7 @@ test('opens a duplicate in the editor, ready to submit', async () => {
   await openListingsTab(owner);
 
   await pressButton(/^More options/);
-  await pressButton('Duplicate');
+  await pressButton('Make a copy');
 
   expect(await screen.findByRole('button', { name: /^Submit/ })).toBeOnTheScreen();
 });

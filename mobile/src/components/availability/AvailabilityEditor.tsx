@@ -13,8 +13,8 @@ import { useIsOnline } from '../../stores/connectionStore';
 import type { DayDisplay } from '../calendar/DayCell';
 import { getMonthStart, MonthCalendar } from '../calendar/MonthCalendar';
 import { CalendarSyncRows } from '../calendarSync/CalendarSyncRows';
-import { QueryFallback } from '../common/QueryFallback';
 import { ScrollBody } from '../common/ScrollBody';
+import { SectionFallback } from '../common/SectionFallback';
 import { SkeletonBlock, SkeletonGroup, SkeletonRow } from '../common/Skeletons';
 import { BookingSummaryList } from './BookingSummaryList';
 import { CalendarLegend } from './CalendarLegend';
@@ -133,7 +133,11 @@ export function AvailabilityEditor({
           />
         </>
       ) : (
-        <QueryFallback query={calendarQuery} skeleton={<CalendarDetailsSkeleton />} />
+        <SectionFallback
+          query={calendarQuery}
+          subject="This month"
+          skeleton={<CalendarDetailsSkeleton />}
+        />
       )}
     </ScrollBody>
   );

@@ -19,7 +19,7 @@ export function ListingSwitcher({ listing }: { listing: OwnerListingSummary }): 
   if (options.length <= 1 && !listingsQuery.hasNextPage) {
     return (
       <Card className="p-2">
-        <OwnerListingRow listing={listing} maxTitleLines={1} />
+        <OwnerListingRow listing={listing} />
       </Card>
     );
   }
@@ -33,11 +33,7 @@ export function ListingSwitcher({ listing }: { listing: OwnerListingSummary }): 
   return (
     <>
       <Card className="p-2 pr-4" onPress={() => setIsSheetOpen(true)}>
-        <OwnerListingRow
-          listing={listing}
-          maxTitleLines={1}
-          trailing={<Icon name="chevron-down" size={20} />}
-        />
+        <OwnerListingRow listing={listing} trailing={<Icon name="chevron-down" size={20} />} />
       </Card>
       <Sheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} title="Choose a listing">
         {options.map((option) => (

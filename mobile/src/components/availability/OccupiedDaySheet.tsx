@@ -1,7 +1,7 @@
 import type { CalendarDay, OwnerCalendar } from '@zaure/domain/availability';
 import { HOLD_DURATION_MINUTES } from '@zaure/domain/bookings';
 import { formatDate, type CalendarDate } from '@zaure/domain/calendarDates';
-import { getCalendarDay, listNightBookings } from '@zaure/domain/ownerCalendar';
+import { countVacantRooms, getCalendarDay, listNightBookings } from '@zaure/domain/ownerCalendar';
 import { formatCount } from '@zaure/domain/text';
 import type { ReactElement } from 'react';
 import { ExternalBlockNotice } from '../calendarSync/ExternalBlockNotice';
@@ -31,7 +31,7 @@ export function OccupiedDaySheet({
   ...sheetProps
 }: OccupiedDaySheetProps): ReactElement {
   const day = getCalendarDay(calendar, date);
-  const vacantRoomCount = calendar.roomCount - day.bookedRoomCount - day.heldRoomCount;
+  const vacantRoomCount = countVacantRooms(calendar, day);
   const toggleVerb = day.hasOwnerBlock ? 'Unblock' : 'Block';
   const toggleTarget =
     calendar.roomCount === 1 ? 'on Zaure' : formatCount(vacantRoomCount, 'free room');

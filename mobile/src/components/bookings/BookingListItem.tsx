@@ -24,7 +24,10 @@ export function BookingListItem({
 }: BookingListItemProps): ReactElement {
   const navigation = useNavigation();
   const { listing, tenant } = booking;
-  const amountKobo = viewerRole === 'owner' ? booking.ownerAmountKobo : booking.totalKobo;
+  const { title, subtitle, amountKobo } =
+    viewerRole === 'owner'
+      ? { title: tenant.displayName, subtitle: listing.title, amountKobo: booking.ownerAmountKobo }
+      : { title: listing.title, subtitle: listing.location.name, amountKobo: booking.totalKobo };
 
   return (
     <Card className="gap-3 p-3">
@@ -39,10 +42,10 @@ export function BookingListItem({
         />
         <View className="flex-1">
           <AppText weight="bold" numberOfLines={2}>
-            {listing.title}
+            {title}
           </AppText>
-          <AppText variant="small" color="textMuted" numberOfLines={1}>
-            {viewerRole === 'owner' ? tenant.displayName : listing.location.name}
+          <AppText variant="small" color="textMuted" numberOfLines={2}>
+            {subtitle}
           </AppText>
           <AppText variant="small" weight="semibold">
             {formatStayDates(booking, booking.priceUnit)}

@@ -4,6 +4,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from './AppText';
 import { ScreenStatusBar } from './ScreenStatusBar';
 
+/** A longer title does not fit beside an action in the display size, at 320 points wide. */
+const MAX_DISPLAY_TITLE_LENGTH = 14;
+
 interface TabHeaderProps {
   title: string;
   /** A small line above the title. */
@@ -13,6 +16,8 @@ interface TabHeaderProps {
 
 /** The first child of a tab screen. */
 export function TabHeader({ title, overline, action }: TabHeaderProps): ReactElement {
+  const titleVariant = title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display';
+
   return (
     <View style={{ paddingTop: useSafeAreaInsets().top }}>
       <ScreenStatusBar backdrop="background" />
@@ -23,7 +28,7 @@ export function TabHeader({ title, overline, action }: TabHeaderProps): ReactEle
               {overline}
             </AppText>
           )}
-          <AppText role="heading" variant="display" numberOfLines={2} adjustsFontSizeToFit>
+          <AppText role="heading" variant={titleVariant} numberOfLines={2} adjustsFontSizeToFit>
             {title}
           </AppText>
         </View>

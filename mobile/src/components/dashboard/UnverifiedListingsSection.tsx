@@ -38,7 +38,7 @@ export function UnverifiedListingsSection({
           <ListRow
             key={listing.id}
             title={formatListingTitle(listing)}
-            maxTitleLines={1}
+            maxTitleLines={2}
             leading={
               <PhotoImage
                 photo={listing.coverPhoto}

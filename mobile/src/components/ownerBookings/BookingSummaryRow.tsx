@@ -34,7 +34,7 @@ export function BookingSummaryRow({
       leading={isAvatarShown && <Avatar user={booking.tenant} />}
       onPress={() => onOpenBooking(booking.id)}>
       {listingTitle !== undefined && (
-        <AppText variant="small" color="textMuted" numberOfLines={1}>
+        <AppText variant="small" color="textMuted" numberOfLines={2}>
           {listingTitle}
         </AppText>
       )}

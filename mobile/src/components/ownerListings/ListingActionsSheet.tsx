@@ -70,7 +70,7 @@ export function ListingActionsSheet({
         <Menu>
           <ListingActionRow
             icon="copy-outline"
-            title="Duplicate"
+            title="Make a copy"
             subtitle="Start a draft with the same details and photos"
             isLoading={duplicateMutation.isPending}
             onPress={duplicateListing}

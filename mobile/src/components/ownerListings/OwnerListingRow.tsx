@@ -4,10 +4,7 @@ import type { ListRowProps } from '../common/ListRow';
 import { ListingRow } from '../listings/ListingRow';
 import { formatListingTitle } from './draftLabels';
 
-interface OwnerListingRowProps extends Pick<
-  ListRowProps,
-  'maxTitleLines' | 'trailing' | 'onPress'
-> {
+interface OwnerListingRowProps extends Pick<ListRowProps, 'trailing' | 'onPress'> {
   listing: OwnerListingSummary;
 }
 

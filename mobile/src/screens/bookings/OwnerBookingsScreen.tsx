@@ -5,8 +5,10 @@ import { useBookingsQuery } from '../../api/bookings';
 import { useDashboardQuery } from '../../api/dashboard';
 import { BOOKING_SEGMENT_LABELS } from '../../components/bookings/bookingLabels';
 import { BookingListItem } from '../../components/bookings/BookingListItem';
+import { BookingListSkeleton } from '../../components/bookings/BookingListSkeleton';
 import { EmptyView, type EmptyViewProps } from '../../components/common/EmptyView';
 import { SegmentedList } from '../../components/common/SegmentedList';
+import { CardListSkeleton } from '../../components/common/Skeletons';
 import { TabHeader } from '../../components/common/TabHeader';
 import { BookingRequestCard } from '../../components/ownerBookings/BookingRequestCard';
 import {
@@ -69,6 +71,7 @@ export function OwnerBookingsScreen(): ReactElement {
         }}
         query={bookingsQuery}
         renderItem={renderBooking}
+        skeleton={segment === 'pending' ? <CardListSkeleton /> : <BookingListSkeleton />}
         emptyView={<EmptyView action={defaultAction} {...EMPTY_STATES[segment]} />}
       />
     </>

@@ -19,6 +19,7 @@ export function OwnerListingsScreen(): ReactElement {
   const [selectedListing, setSelectedListing] = useState<OwnerListingSummary>();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const listingsQuery = useOwnerListingsQuery(status);
+  const hasNoListings = status === undefined && listingsQuery.data?.pages[0]?.items.length === 0;
   const openNewListing = (): void => navigation.navigate('ListingEditor', {});
 
   function openActions(listing: OwnerListingSummary): void {
@@ -38,7 +39,7 @@ export function OwnerListingsScreen(): ReactElement {
       icon="home"
       title="No listings yet"
       message="List an apartment, short-let or hotel room in about five minutes."
-      action={{ label: 'List a property', onPress: openNewListing }}
+      action={{ label: 'List your place', onPress: openNewListing }}
     />
   );
 
@@ -48,7 +49,7 @@ export function OwnerListingsScreen(): ReactElement {
         title="Listings"
         action={<PillButton isCompact icon="add" label="Add" onPress={openNewListing} />}
       />
-      <StatusFilter selectedStatus={status} onChange={setStatus} />
+      {!hasNoListings && <StatusFilter selectedStatus={status} onChange={setStatus} />}
       <PagedList
         key={status}
         query={listingsQuery}

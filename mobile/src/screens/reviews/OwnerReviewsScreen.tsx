@@ -16,7 +16,7 @@ export function OwnerReviewsScreen(): ReactElement {
         isListingShown
         query={reviewsQuery}
         emptyMessage="We ask each tenant for a review the day after they check out."
-        emptyAction={{ label: 'List a property', onPress: openEditor }}
+        emptyAction={{ label: 'List your place', onPress: openEditor }}
       />
     </>
   );
