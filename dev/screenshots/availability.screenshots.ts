@@ -1,6 +1,8 @@
+import { addToDate } from '@zaure/domain/calendarDates';
 import { getButton, getVisibleText, openApp, pressButton } from '../../tests/e2e/support/app';
+import { createPendingBooking } from '../../tests/support/bookings';
 import { captureLoadingAndError, captureScreen, scenario } from './capture';
-import { prepareCalendarListing } from './showcaseListings';
+import { FREE_RANGE, prepareCalendarListing } from './showcaseListings';
 
 function openCalendar(page, { id, owner }) {
   return openApp(page, { user: owner, mode: 'owner', path: `owner/listings/${id}/calendar` });
@@ -29,6 +31,18 @@ scenario('availability', async ({ page, context }) => {
   await context.setOffline(true);
   await page.getByText('to change your calendar').waitFor();
   await captureScreen(page, 'availability-offline');
+
+  await pressButton(page, 'Next month');
+  await captureScreen(page, 'availability-offline-month');
+});
+
+scenario('held nights', async ({ page }) => {
+  const listing = await prepareCalendarListing('2-bed near the lagoon');
+  await createPendingBooking(listing, { startDate: addToDate(FREE_RANGE.startDate, 4, 'day') });
+  await openCalendar(page, listing);
+
+  await pressButton(page, /held while a tenant pays/);
+  await captureScreen(page, 'availability-held');
 });
 
 scenario('hotel availability', async ({ page }) => {

@@ -67,8 +67,9 @@ scenario('synced calendars', async ({ page, context }) => {
   await readExport(listing);
   await setClock(addToInstant(CALENDAR_TIME, 4, 'minute'));
   await openScreen(page, listing, 'calendar');
-  await getButton(page, /Airbnb calendar/).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'calendar-sync-availability');
+  await captureScreen(page, 'calendar-sync-availability', {
+    scrollTarget: getButton(page, /Airbnb calendar/),
+  });
 
   await pressButton(page, /blocked by another calendar/);
   await captureScreen(page, 'calendar-sync-day');
@@ -105,6 +106,7 @@ scenario('calendar problems', async ({ page }) => {
   await getVisibleText(page, 'You may be double-booked').waitFor();
   await captureScreen(page, 'calendar-sync-conflict');
 
-  await getVisibleText(page, 'the most for one listing').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'calendar-sync-limit');
+  await captureScreen(page, 'calendar-sync-limit', {
+    scrollTarget: getVisibleText(page, 'the most for one listing'),
+  });
 });

@@ -17,8 +17,7 @@ scenario('dashboard', async ({ page, context }) => {
   await page.getByText('Needs your answer').waitFor();
   await captureScreen(page, 'dashboard');
 
-  await page.getByText('We are checking this listing.').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'dashboard-scrolled');
+  await captureScreen(page, 'dashboard-scrolled', { scrollTarget: page.getByText('Not live yet') });
 
   await pressButton(page, /Arriving today/);
   await captureScreen(page, 'dashboard-arrivals');
@@ -44,9 +43,13 @@ scenario('first-time owner', async ({ page }) => {
   await page.getByRole('radio', { name: 'Pending' }).click();
   await page.getByText('Nothing to answer').waitFor();
   await captureScreen(page, 'owner-bookings-pending-empty');
+
+  await page.getByRole('radio', { name: 'Past' }).click();
+  await page.getByText('No past bookings').waitFor();
+  await captureScreen(page, 'owner-bookings-past-empty');
 });
 
-scenario('owner bookings', async ({ page }) => {
+scenario('owner bookings', async ({ page, context }) => {
   await openApp(page, { user: await signInSeedUser('tunde'), mode: 'owner' });
   await openTab(page, 'Bookings');
   await pressButton(page, 'Accept');
@@ -67,6 +70,11 @@ scenario('owner bookings', async ({ page }) => {
   await page.getByRole('radio', { name: 'Past' }).click();
   await getVisibleText(page, 'Completed').waitFor();
   await captureScreen(page, 'owner-bookings-past');
+
+  await context.setOffline(true);
+  await page.getByRole('radio', { name: 'Pending' }).click();
+  await getVisibleText(page, 'to answer').waitFor();
+  await captureScreen(page, 'owner-bookings-offline');
 });
 
 scenario('owner with no verified listing', async ({ page }) => {

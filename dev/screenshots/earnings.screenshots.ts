@@ -3,7 +3,7 @@ import { signInSeedUser, signUpOwner } from '../../tests/support/accounts';
 import { listPayouts } from '../../tests/support/payouts';
 import { captureLoadingAndError, captureScreen, scenario } from './capture';
 
-scenario('earnings', async ({ page }) => {
+scenario('earnings', async ({ page, context }) => {
   const user = await signInSeedUser('tunde');
   await captureLoadingAndError(page, 'earnings', /\/earnings/, () =>
     openApp(page, { user, mode: 'owner', path: 'owner/earnings' })
@@ -20,6 +20,18 @@ scenario('earnings', async ({ page }) => {
   await pressButton(page, /GTBank/);
   await page.getByText('After a change').waitFor();
   await captureScreen(page, 'bank-account-change');
+
+  await context.setOffline(true);
+  await getVisibleText(page, 'to save your account').waitFor();
+  await captureScreen(page, 'bank-account-offline');
+
+  await pressButton(page, 'Go back');
+  await captureScreen(page, 'earnings-offline');
+
+  await pressButton(page, 'Previous month');
+  await captureScreen(page, 'earnings-offline-month', {
+    scrollTarget: getVisibleText(page, 'Payouts will load'),
+  });
 });
 
 scenario('failed payout', async ({ page }) => {

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import {
   fillField,
   getButton,
@@ -56,8 +56,9 @@ scenario('editor: new listing', async ({ page }) => {
   for (const name of ['Wi-Fi', 'Generator', 'Security', 'Balcony']) {
     await page.getByRole('checkbox', { name }).click();
   }
-  await getVisibleText(page, 'A video or 360° tour').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'editor-amenities');
+  await captureScreen(page, 'editor-amenities', {
+    scrollTarget: getVisibleText(page, 'Amenities'),
+  });
 
   await pressButton(page, 'Next');
   await getButton(page, 'Add photos').waitFor();
@@ -76,11 +77,14 @@ scenario('editor: new listing', async ({ page }) => {
   await pressButton(page, 'Next');
   await getButton(page, 'Submit').waitFor();
   await captureScreen(page, 'editor-review');
-  await getVisibleText(page, 'You get each night').scrollIntoViewIfNeeded();
   await pressButton(page, 'Submit');
   await captureScreen(page, 'editor-review-unconfirmed');
 
+  const pendingRoute = new Promise<Route>((resolve) => page.route(/\/submit$/, resolve));
   await confirmAndSubmit(page);
+  await captureScreen(page, 'editor-submitting');
+
+  await (await pendingRoute).continue();
   await getVisibleText(page, 'Sent for verification').waitFor();
   await captureScreen(page, 'editor-submitted');
 });
@@ -158,11 +162,13 @@ scenario('editor: hotel with a map failure and a distant pin', async ({ page }) 
 
   await pressButton(page, /^Location/);
   await getButton(page, 'Reload map').waitFor();
-  await getVisibleText(page, 'km from Ikeja').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'editor-map-error');
+  await captureScreen(page, 'editor-map-error', {
+    scrollTarget: getVisibleText(page, 'km from Ikeja'),
+  });
 
   await pressButton(page, 'Back');
   await pressButton(page, /^Details/);
-  await getVisibleText(page, 'on the same night').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'editor-details-hotel');
+  await captureScreen(page, 'editor-details-hotel', {
+    scrollTarget: getVisibleText(page, 'Rooms of this type'),
+  });
 });

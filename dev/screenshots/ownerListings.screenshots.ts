@@ -7,7 +7,6 @@ import {
   pressButton,
 } from '../../tests/e2e/support/app';
 import { signInSeedUser, signUpOwner, type TestUser } from '../../tests/support/accounts';
-import { getServerUrl } from '../../tests/support/apiClient';
 import { createDraftListing } from '../../tests/support/listings';
 import { captureLoadingAndError, captureScreen, scenario } from './capture';
 
@@ -74,21 +73,4 @@ scenario('owner listings with long and missing content', async ({ page }) => {
   await selectStatus(page, 'Verified');
   await getVisibleText(page, 'No verified listings').waitFor();
   await captureScreen(page, 'owner-listings-filter-empty');
-});
-
-scenario('share page', async ({ page }) => {
-  const tunde = await signInSeedUser('tunde');
-  const { body } = await tunde.get('/owner/listings', { status: 'verified' });
-
-  await page.goto(`${getServerUrl()}/listings/${body.items[0].id}`);
-  await captureScreen(page, 'share-page');
-});
-
-scenario('sample tour page', async ({ page }) => {
-  await page.goto(`${getServerUrl()}/sample-tour`, { waitUntil: 'networkidle' });
-  await page.mouse.move(380, 400);
-  await page.mouse.down();
-  await page.mouse.move(280, 360);
-  await page.mouse.up();
-  await captureScreen(page, 'sample-tour-page');
 });

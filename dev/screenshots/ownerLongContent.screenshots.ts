@@ -42,9 +42,9 @@ scenario('long content: dashboard and earnings', async ({ page }) => {
   await pressButton(page, /Earned in/);
   await getVisibleText(page, 'You changed your bank account').waitFor();
   await captureScreen(page, 'earnings-long');
-
-  await getButton(page, /Scheduled/).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'earnings-payouts-long');
+  await captureScreen(page, 'earnings-payouts-long', {
+    scrollTarget: getButton(page, /Scheduled/),
+  });
 
   await pressButton(page, /Scheduled/);
   await page.getByText('1 booking').waitFor();
@@ -74,8 +74,9 @@ scenario('long content: owner listings and availability', async ({ page }) => {
 
   await pressButton(page, 'Close');
   await pressButton(page, 'Calendar');
-  await getButton(page, /Sync other calendars/).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'availability-long');
+  await captureScreen(page, 'availability-long', {
+    scrollTarget: getButton(page, /Sync other calendars/),
+  });
 
   await pressButton(page, /, booked$/);
   await captureScreen(page, 'availability-day-long');
@@ -87,6 +88,7 @@ scenario('long content: editor', async ({ page }) => {
   await getButton(page, /^Price and policy/).waitFor();
   await captureScreen(page, 'editor-review-long');
 
-  await getVisibleText(page, 'You get each month').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'editor-preview-long');
+  await captureScreen(page, 'editor-preview-long', {
+    scrollTarget: getVisibleText(page, 'You get each month'),
+  });
 });
