@@ -62,7 +62,7 @@ describe('email and phone', () => {
 
   test.each([
     ['email', '0803 123 4567', 'Enter an email like amaka@example.com.'],
-    ['phone', 'amaka@example.com', 'Enter a phone number like 0803 123 4567.'],
+    ['phone', 'amaka@example.com', 'Enter a phone number like 0803 123 4567 or +44 7400 123456.'],
     ['email', '', 'You need an email or a phone number to sign in.'],
   ])('refuses the %s "%s"', async (kind, identifier, expectedMessage) => {
     const user = await signUpTenant();
