@@ -17,7 +17,10 @@ import { SEND_REFUND_JOB, sendPendingRefunds } from './modules/payments/refunds.
 import { SEND_PAYOUT_JOB, sendDuePayouts } from './modules/payouts/transfers.service';
 import { eraseDueUsers } from './modules/privacy/erasure.service';
 import { expireRentalRequests } from './modules/rentalRequests/expiry.service';
-import { SEND_SEARCH_ALERTS_JOB } from './modules/savedSearches/alerts.service';
+import {
+  SEND_RESTORED_LISTING_ALERTS_JOB,
+  SEND_SEARCH_ALERTS_JOB,
+} from './modules/savedSearches/alerts.service';
 
 export const JOBS: Job[] = [
   SEND_EMAIL_JOB,
@@ -26,6 +29,7 @@ export const JOBS: Job[] = [
   SEND_REFUND_JOB,
   SEND_PAYOUT_JOB,
   SEND_SEARCH_ALERTS_JOB,
+  SEND_RESTORED_LISTING_ALERTS_JOB,
   NOTIFY_UNREAD_MESSAGE_JOB,
 ];
 

@@ -1,4 +1,16 @@
-import type { Transaction } from '../../lib/database';
+import type { Database, Transaction } from '../../lib/database';
+
+export function listVerifiedListings(
+  database: Database,
+  ownerId: string
+): Promise<{ id: string }[]> {
+  return database
+    .selectFrom('listings')
+    .select('id')
+    .where('ownerId', '=', ownerId)
+    .where('status', '=', 'verified')
+    .execute();
+}
 
 /** Pauses the owner's verified listings, and records them for restoreHiddenListings. */
 export async function hideVerifiedListings(
@@ -29,12 +41,12 @@ export async function hideVerifiedListings(
     .execute();
 }
 
-/** Returns the restored listings. A listing that became pending or rejected keeps that status. */
-export function restoreHiddenListings(
+/** A listing that became pending or rejected keeps that status. */
+export async function restoreHiddenListings(
   transaction: Transaction,
   ownerId: string
-): Promise<{ id: string }[]> {
-  return transaction
+): Promise<void> {
+  await transaction
     .with('deletedRows', (creator) =>
       creator.deleteFrom('hiddenListings').where('ownerId', '=', ownerId).returning('listingId')
     )
@@ -42,6 +54,5 @@ export function restoreHiddenListings(
     .set({ status: 'verified' })
     .where('id', 'in', (builder) => builder.selectFrom('deletedRows').select('listingId'))
     .where('status', '=', 'paused')
-    .returning('id')
     .execute();
 }

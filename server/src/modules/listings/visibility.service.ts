@@ -3,7 +3,7 @@ import type { Transaction } from '../../lib/database';
 import { HttpError } from '../../lib/httpError';
 import { enqueueJob } from '../../lib/jobQueue';
 import { getUser, type UserRow } from '../accounts/users.repository';
-import { SEND_SEARCH_ALERTS_JOB } from '../savedSearches/alerts.service';
+import { SEND_RESTORED_LISTING_ALERTS_JOB } from '../savedSearches/alerts.service';
 import type { ListingRow } from './listings.repository';
 import { hideVerifiedListings, restoreHiddenListings } from './visibility.repository';
 
@@ -18,9 +18,8 @@ export async function updateListingVisibility(
 ): Promise<void> {
   if (!isAccountActive(owner)) return hideVerifiedListings(transaction, owner.id);
 
-  for (const listing of await restoreHiddenListings(transaction, owner.id)) {
-    await enqueueJob(transaction, SEND_SEARCH_ALERTS_JOB, listing.id);
-  }
+  await restoreHiddenListings(transaction, owner.id);
+  await enqueueJob(transaction, SEND_RESTORED_LISTING_ALERTS_JOB, owner.id);
 }
 
 /** Call it under the lock of `listing`, before its status becomes verified. */

@@ -9,12 +9,23 @@ import {
   isSubmittedListing,
   type SubmittedListingRow,
 } from '../listings/listings.repository';
+import { listVerifiedListings } from '../listings/visibility.repository';
 import { findLocation } from '../locations/locations.repository';
 import { notifyUsers } from '../notifications/delivery.service';
 import { insertSearchAlerts } from './alerts.repository';
 
 /** recordId is the id of the listing that became verified. */
 export const SEND_SEARCH_ALERTS_JOB: Job = { name: 'send_search_alerts', run: sendSearchAlerts };
+
+/** recordId is the id of a restored owner. A job for each listing would occupy every worker. */
+export const SEND_RESTORED_LISTING_ALERTS_JOB: Job = {
+  name: 'send_restored_listing_alerts',
+  async run(context, ownerId) {
+    for (const { id } of await listVerifiedListings(context.database, ownerId)) {
+      await sendSearchAlerts(context, id);
+    }
+  },
+};
 
 async function createAlertPayload(
   database: Database,
