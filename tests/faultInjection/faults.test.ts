@@ -4,12 +4,22 @@ import { openSmtpServer } from '../api/support/smtpServer';
 import { signUpTenant } from '../support/accounts';
 import { setServerUrl } from '../support/apiClient';
 import { blockDates } from '../support/availability';
-import { createConfirmedBooking, createPendingBooking } from '../support/bookings';
+import {
+  createConfirmedBooking,
+  createPendingBooking,
+  reloadBooking,
+  requestCancellation,
+} from '../support/bookings';
 import { listPushes } from '../support/control';
 import { createVerifiedListing } from '../support/listings';
 import { listMessageBodies } from '../support/messages';
 import { requestResetCode } from '../support/passwordReset';
-import { requestPayment, setPaymentOutcome, startPayment } from '../support/payments';
+import {
+  getRefundedKobo,
+  requestPayment,
+  setPaymentOutcome,
+  startPayment,
+} from '../support/payments';
 import { connectSocket, waitForEvent } from '../support/sockets';
 import {
   getBalances,
@@ -100,6 +110,20 @@ describe('under load', () => {
     ]);
 
     expect([response.status, response.body.code]).toEqual([503, 'payments_unavailable']);
+  });
+
+  test('a refund whose response is lost is paid once', async () => {
+    const booking = await createConfirmedBooking(await createVerifiedListing());
+    await setFaults(['refund_timeout']);
+    await requestCancellation(booking.tenant, booking);
+    await expect.poll(() => getRefundedKobo(booking.payment)).toBeGreaterThan(0);
+
+    await setFaults([]);
+
+    await expect
+      .poll(() => reloadBooking(booking))
+      .toMatchObject({ refunds: [{ status: 'succeeded' }] });
+    expect(await getRefundedKobo(booking.payment)).toBe(63_000_00);
   });
 
   test('a push that failed is sent when the push service returns', async () => {

@@ -4,7 +4,7 @@ import { createSmtpMailer } from '@zaure/server/lib/mailer';
 import { registerProcessHandlers } from '@zaure/server/processHandlers';
 import { TEST_START_TIME } from '../../support/control';
 
-export type Fault = 'payment_timeout' | 'push_timeout' | 'push_failure';
+export type Fault = 'payment_timeout' | 'refund_timeout' | 'push_timeout' | 'push_failure';
 
 const smtpUrl = process.env.SMTP_URL;
 const server = await startDevServer(JSON.parse(process.env.SERVER_CONFIG));
@@ -26,7 +26,7 @@ function dropResponses(adapter, methodName: string, fault: Fault) {
 
 dropResponses(paymentProvider, 'createPayment', 'payment_timeout');
 dropResponses(paymentProvider, 'getStatus', 'payment_timeout');
-dropResponses(paymentProvider, 'refund', 'payment_timeout');
+dropResponses(paymentProvider, 'refund', 'refund_timeout');
 dropResponses(pushSender, 'send', 'push_timeout');
 clock.setTime(new Date(TEST_START_TIME));
 registerProcessHandlers(server);
