@@ -1,4 +1,4 @@
-// Composes the pictures in docs/images from the output of `SCREENSHOT_SCALE=2 npm run screenshots`.
+// Composes the pictures in docs/images from the output of `npm run screenshots`.
 import path from 'node:path';
 import sharp from 'sharp';
 
@@ -9,23 +9,46 @@ const SCREEN_HEIGHT = 844;
 const MARGIN = 28;
 const BACKGROUND_COLOR = '#DDE6EF';
 
-const SCREENSHOTS_BY_STRIP = {
-  screens: ['light/home', 'light/results', 'light/listing', 'light/checkout', 'dark/dashboard'],
+/** Keyed by variant, then by the name of the output file. */
+const STRIPS = {
+  light: {
+    screens: ['home', 'results', 'listing', 'checkout', 'dashboard'],
+    search: ['introduction-1', 'location-entry-suggestions', 'filters', 'map-selected', 'wishlist'],
+    booking: ['listing-calendar', 'payment-methods', 'payment-transfer', 'booking-paid', 'receipt'],
+    renting: [
+      'conditions-reported',
+      'request-responses',
+      'chat',
+      'inspection-request',
+      'checkout-yearly',
+    ],
+    owner: ['editor-type', 'editor-photos', 'owner-listings', 'availability', 'earnings'],
+    admin: ['verification-queue', 'verification', 'admin-ticket', 'moderation', 'admin-account'],
+    states: [
+      'results-loading',
+      'wishlist-empty',
+      'inbox-error',
+      'chat-offline',
+      'booking-cancel-sheet',
+    ],
+  },
+  dark: {
+    dark: ['sign-in', 'home', 'listing', 'bookings-upcoming', 'profile'],
+  },
 };
 
 const cornerMask = Buffer.from(
   `<svg width="${SCREEN_WIDTH}" height="${SCREEN_HEIGHT}"><rect width="100%" height="100%" rx="36"/></svg>`
 );
 
-function renderScreen(screenshotName: string): Promise<Buffer> {
-  return sharp(path.join(SCREENSHOT_DIRECTORY, `${screenshotName}.png`))
+function renderScreen(variant: string, screenshotName: string): Promise<Buffer> {
+  return sharp(path.join(SCREENSHOT_DIRECTORY, variant, `${screenshotName}.png`))
     .resize(SCREEN_WIDTH, SCREEN_HEIGHT)
     .composite([{ input: cornerMask, blend: 'dest-in' }])
     .toBuffer();
 }
 
-async function writeStrip(stripName: string, screenshotNames: string[]): Promise<void> {
-  const screens = await Promise.all(screenshotNames.map(renderScreen));
+async function writeStrip(stripName: string, screens: Buffer[]): Promise<void> {
   const getLeftOffset = (index: number): number => MARGIN + index * (SCREEN_WIDTH + MARGIN);
   const size = { width: getLeftOffset(screens.length), height: SCREEN_HEIGHT + 2 * MARGIN };
 
@@ -35,6 +58,9 @@ async function writeStrip(stripName: string, screenshotNames: string[]): Promise
     .toFile(path.join(OUTPUT_DIRECTORY, `${stripName}.jpg`));
 }
 
-for (const [stripName, screenshotNames] of Object.entries(SCREENSHOTS_BY_STRIP)) {
-  await writeStrip(stripName, screenshotNames);
+for (const [variant, strips] of Object.entries(STRIPS)) {
+  for (const [stripName, screenshotNames] of Object.entries(strips)) {
+    const screens = await Promise.all(screenshotNames.map((name) => renderScreen(variant, name)));
+    await writeStrip(stripName, screens);
+  }
 }
