@@ -24,8 +24,10 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const palette = usePalette();
-  const { fontSize, lineHeight, defaultWeight } = TEXT_VARIANTS[variant];
+  const { fontSize, lineHeight: fixedLineHeight, defaultWeight } = TEXT_VARIANTS[variant];
   const fontFamily = FONT_FAMILIES[weight ?? defaultWeight];
+  // With a fixed lineHeight, iOS can shrink fitted text to 4 points: facebook/react-native#52642.
+  const lineHeight = textProps.adjustsFontSizeToFit ? undefined : fixedLineHeight;
 
   return (
     <Text
