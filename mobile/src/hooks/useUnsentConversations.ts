@@ -10,7 +10,7 @@ export function useUnsentConversations(listedConversations: Conversation[]): Con
     useShallow(({ queue }) => queue.map((message) => message.conversationId))
   );
   const draftIds = useMessageDraftsStore(
-    useShallow(({ draftsByConversationId: drafts }) =>
+    useShallow(({ draftsByThreadId: drafts }) =>
       Object.keys(drafts).filter((id) => drafts[id]?.trim() !== '')
     )
   );

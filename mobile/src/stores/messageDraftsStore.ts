@@ -4,27 +4,28 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import { subscribeToSignOut } from './sessionStore';
 
 interface MessageDraftsState {
-  draftsByConversationId: Record<string, string>;
+  /** A thread is a conversation or a ticket. */
+  draftsByThreadId: Record<string, string>;
 }
 
 export const useMessageDraftsStore = create(
-  persist<MessageDraftsState>(() => ({ draftsByConversationId: {} }), {
+  persist<MessageDraftsState>(() => ({ draftsByThreadId: {} }), {
     name: 'messageDrafts',
     storage: createJSONStorage(() => AsyncStorage),
     skipHydration: true,
   })
 );
 
-export function useMessageDraft(conversationId: string): string {
-  return useMessageDraftsStore((state) => state.draftsByConversationId[conversationId] ?? '');
+export function useMessageDraft(threadId: string): string {
+  return useMessageDraftsStore((state) => state.draftsByThreadId[threadId] ?? '');
 }
 
-export function setMessageDraft(conversationId: string, text: string): void {
+export function setMessageDraft(threadId: string, text: string): void {
   useMessageDraftsStore.setState((state) => {
-    const draftsByConversationId = { ...state.draftsByConversationId, [conversationId]: text };
-    if (text === '') delete draftsByConversationId[conversationId];
-    return { draftsByConversationId };
+    const draftsByThreadId = { ...state.draftsByThreadId, [threadId]: text };
+    if (text === '') delete draftsByThreadId[threadId];
+    return { draftsByThreadId };
   });
 }
 
-subscribeToSignOut(() => useMessageDraftsStore.setState({ draftsByConversationId: {} }));
+subscribeToSignOut(() => useMessageDraftsStore.setState({ draftsByThreadId: {} }));

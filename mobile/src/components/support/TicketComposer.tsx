@@ -18,7 +18,7 @@ interface TicketComposerProps {
 
 /** Keeps any text that was typed while sentText was being sent. */
 function removeSentText(ticketId: string, sentText: string): void {
-  const draft = useMessageDraftsStore.getState().draftsByConversationId[ticketId] ?? '';
+  const draft = useMessageDraftsStore.getState().draftsByThreadId[ticketId] ?? '';
   setMessageDraft(ticketId, draft.replace(sentText, '').trimStart());
 }
 
