@@ -47,11 +47,16 @@ export function FeedCard({ listingId, feed, onRemove }: FeedCardProps): ReactEle
       <View className="gap-3 py-3.5">
         <FeedRow feed={feed} trailing={removeButton} className="-mr-3" />
         {feed.failureMessage && (
-          <Notice tone="danger" message={`${feed.failureMessage} Its nights stay blocked.`} />
+          <Notice
+            tone="danger"
+            isAlert={false}
+            message={`${feed.failureMessage} Its nights stay blocked.`}
+          />
         )}
         {feed.conflictingBookings.length > 0 && (
           <Notice
             tone="danger"
+            isAlert={false}
             message="You may be double-booked. Nothing has been cancelled. Check the other calendar, then talk to your guest."
           />
         )}

@@ -19,15 +19,17 @@ interface NoticeProps {
   message: string;
   tone?: Tone;
   icon?: IconName;
+  /** A screen reader reads an alert when it appears. Pass false for a stored status. */
+  isAlert?: boolean;
 }
 
 export function Notice({
   message,
   tone = 'brand',
   icon = DEFAULT_ICONS[tone],
+  isAlert = tone === 'danger',
 }: NoticeProps): ReactElement {
   const { color, backgroundClassName } = TONES[tone];
-  const isAlert = tone === 'danger';
   useScreenReaderAnnouncement(isAlert ? message : undefined);
 
   return (

@@ -37,6 +37,8 @@ export function StatusNotice({ listing }: { listing: OwnerListing }): ReactEleme
         />
       );
     case 'rejected':
-      return <Notice tone="danger" message={`Rejected: ${listing.rejectionReason}`} />;
+      return (
+        <Notice tone="danger" isAlert={false} message={`Rejected: ${listing.rejectionReason}`} />
+      );
   }
 }

@@ -14,7 +14,8 @@ export function ListingStatusNotice({
 }: {
   listing: OwnerListingSummary;
 }): ReactElement | null {
-  if (listing.rejectionReason) return <Notice tone="danger" message={listing.rejectionReason} />;
+  if (listing.rejectionReason)
+    return <Notice tone="danger" isAlert={false} message={listing.rejectionReason} />;
 
   switch (listing.status) {
     case 'draft':

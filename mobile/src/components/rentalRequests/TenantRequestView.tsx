@@ -36,7 +36,11 @@ export function TenantRequestView({
       className="gap-6 px-6 pt-5">
       <RequestHeadline rentalRequest={rentalRequest} />
       {takedownReason !== null && (
-        <Notice tone="danger" message={`The Zaure team removed this request: ${takedownReason}`} />
+        <Notice
+          tone="danger"
+          isAlert={false}
+          message={`The Zaure team removed this request: ${takedownReason}`}
+        />
       )}
       <Section title={responseCount > 0 ? formatCount(responseCount, 'response') : 'Responses'}>
         <ResponseList rentalRequest={rentalRequest} />
