@@ -25,7 +25,7 @@ async function disconnectNetwork(page) {
   await getVisibleText(page, 'You’re offline').waitFor();
 }
 
-test('acceptance check 7: a message sent offline shows "Sending", then delivers on reconnect', async ({
+test('acceptance: a message sent offline shows "Sending", then delivers on reconnect', async ({
   page,
   context,
 }) => {

@@ -19,7 +19,7 @@ import {
 import { test } from './support/fixtures';
 import { grantPosition } from './support/search';
 
-test('acceptance check 2: submitting a listing with 2 photos asks for 3', async ({ page }) => {
+test('acceptance: submitting a listing with 2 photos asks for 3', async ({ page }) => {
   const owner = await signUpOwner();
   await openApp(page, { user: owner, mode: 'owner' });
   await pressButton(page, 'List your place');

@@ -23,7 +23,7 @@ async function pauseAvailabilityWrites(page) {
   return resumeWrites;
 }
 
-test('acceptance check 6: a blocked day is disabled for a viewer within 3 seconds', async ({
+test('acceptance: a blocked day is disabled for a viewer within 3 seconds', async ({
   page: ownerPage,
   browser,
 }) => {

@@ -6,7 +6,7 @@ import { getProfileStatus } from '../support/sessions';
 import { fillField, getVisibleText, openApp, openTab, pressButton } from './support/app';
 import { test } from './support/fixtures';
 
-test('acceptance check 12: confirming "Delete my data" logs a request with a timestamp', async ({
+test('acceptance: confirming "Delete my data" logs a request with a timestamp', async ({
   page,
 }) => {
   const user = await signUpTenant();

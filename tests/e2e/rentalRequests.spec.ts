@@ -12,7 +12,7 @@ import { chooseLocation } from './support/locations';
 import { restartOffline } from './support/offline';
 import { applyFilters, submitSearchText } from './support/search';
 
-test('acceptance check 8: an owner sees the name, budget, LGA and location of a request', async ({
+test('acceptance: an owner sees the name, budget, LGA and location of a request', async ({
   page,
   browser,
 }) => {

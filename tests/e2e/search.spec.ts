@@ -25,9 +25,7 @@ async function scrollToResult(page: Page, title: string) {
   }).toPass({ intervals: [100] });
 }
 
-test('acceptance check 3: a verified listing in Ikeja appears in a search for Ikeja', async ({
-  page,
-}) => {
+test('acceptance: a verified listing in Ikeja appears in a search for Ikeja', async ({ page }) => {
   await createListingIn('Ikeja', { title: 'Garden flat' });
   await createListingIn('Ikoyi', { title: 'Lagoon flat' });
   await openApp(page);
@@ -37,9 +35,7 @@ test('acceptance check 3: a verified listing in Ikeja appears in a search for Ik
   await expect(page.getByRole('button', { name: /^Verified/ })).toHaveText([/Garden flat/]);
 });
 
-test('acceptance check 11: typed search replaces "Near me" when location is denied', async ({
-  page,
-}) => {
+test('acceptance: typed search replaces "Near me" when location is denied', async ({ page }) => {
   await createVerifiedListing({ title: 'Garden flat' });
   await denyLocationPermission(page);
   await openApp(page);
