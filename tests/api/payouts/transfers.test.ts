@@ -157,3 +157,12 @@ test.each([
     expect(await getReceivedKobo(newAccountNumber)).toBe(expectedKobo);
   }
 );
+
+test('reports the postponed due time after a change of bank account', async () => {
+  await addPayoutAccount(owner);
+  await setClock('2027-03-01T13:00:00.000Z');
+
+  await addPayoutAccount(owner);
+
+  expect(await listPayouts(owner)).toMatchObject([{ dueAt: '2027-03-03T13:00:00.000Z' }]);
+});

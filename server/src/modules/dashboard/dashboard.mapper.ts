@@ -1,6 +1,7 @@
 import type { BookingGroup, PayoutPreview } from '@zaure/domain/dashboard';
 import type { ServerContext } from '../../lib/context';
 import { toBooking } from '../bookings/bookings.mapper';
+import { getPostponedDueTime } from '../payouts/payouts.mapper';
 import type { CountedBookingRow } from './dashboard.repository';
 
 export function toBookingGroup(context: ServerContext, rows: CountedBookingRow[]): BookingGroup {
@@ -10,8 +11,7 @@ export function toBookingGroup(context: ServerContext, rows: CountedBookingRow[]
   };
 }
 
-/** No transfer starts before payoutsResumeAt, so it postpones an earlier due time. */
 export function toPayoutPreview(row: PayoutPreview, payoutsResumeAt: Date | null): PayoutPreview {
-  const dueTimeMs = Math.max(Date.parse(row.dueAt), payoutsResumeAt?.getTime() ?? 0);
-  return { id: row.id, amountKobo: row.amountKobo, dueAt: new Date(dueTimeMs).toISOString() };
+  const dueAt = getPostponedDueTime(new Date(row.dueAt), payoutsResumeAt);
+  return { id: row.id, amountKobo: row.amountKobo, dueAt: dueAt.toISOString() };
 }

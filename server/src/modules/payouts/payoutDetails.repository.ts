@@ -12,6 +12,8 @@ import type { PayoutRow } from './payouts.repository';
 
 export interface PayoutDetailRow extends PayoutRow {
   bookings: (BookingSummaryRow & { listingTitle: string })[];
+  /** Null when the owner has no payout account. */
+  payoutsResumeAt: Date | null;
 }
 
 function selectPayoutDetails(
@@ -31,6 +33,13 @@ function selectPayoutDetails(
           .orderBy('bookings.sequenceNumber')
           .$narrowType<{ listingTitle: NotNull }>()
       ).as('bookings')
+    )
+    .select((builder) =>
+      builder
+        .selectFrom('payoutAccounts')
+        .select('payoutsResumeAt')
+        .where('payoutAccounts.ownerId', '=', ownerId)
+        .as('payoutsResumeAt')
     )
     .where('ownerId', '=', ownerId);
 }

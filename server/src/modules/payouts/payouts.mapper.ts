@@ -20,12 +20,21 @@ export function toPayoutAccount(row: PayoutAccountRow, now: Date): PayoutAccount
   };
 }
 
+/** No transfer starts before payoutsResumeAt, so it postpones an earlier dueAt. */
+export function getPostponedDueTime(dueAt: Date, payoutsResumeAt: Date | null): Date {
+  return payoutsResumeAt && payoutsResumeAt > dueAt ? payoutsResumeAt : dueAt;
+}
+
 export function toPayout(context: ServerContext, row: PayoutDetailRow): Payout {
+  const isAwaitingTransfer = row.status === 'scheduled' && row.transferRef === null;
+  const dueAt = isAwaitingTransfer
+    ? getPostponedDueTime(row.dueAt, row.payoutsResumeAt)
+    : row.dueAt;
   return {
     id: row.id,
     status: row.status,
     amountKobo: row.amountKobo,
-    dueAt: row.dueAt.toISOString(),
+    dueAt: dueAt.toISOString(),
     paidAt: row.paidAt?.toISOString() ?? null,
     isTransferInProgress: row.status === 'scheduled' && row.transferRef !== null,
     destination: row.destination && toMaskedBankAccount(row.destination),
