@@ -71,7 +71,7 @@ export function AdminBookingContent({ booking }: { booking: AdminBooking }): Rea
           icon="receipt-outline"
           tone="neutral"
           title="Payment reference"
-          subtitle="For the provider"
+          subtitle="Copy it to ask the provider"
           trailing={<CopyButton name="payment reference" text={payment.providerRef} />}
         />
       )}

@@ -7,12 +7,12 @@ import { Menu } from '../common/Menu';
 import { PhotoImage } from '../common/PhotoImage';
 import { Section } from '../common/Section';
 import { TextButton } from '../common/TextButton';
-import { formatListingTitle } from '../ownerListings/draftLabels';
+import { formatDraftProgress, formatListingTitle } from '../ownerListings/draftLabels';
 
 function formatNextStep({ status, rejectionReason, missingItems }: OwnerListingSummary): string {
-  if (status === 'rejected') return `Needs changes: ${rejectionReason}`;
+  if (status === 'rejected') return `Rejected: ${rejectionReason}`;
   if (status === 'pending') return 'We are checking this listing.';
-  return `Draft. ${missingItems[0]?.message ?? 'It is ready to submit.'}`;
+  return `Draft. ${formatDraftProgress(missingItems)}`;
 }
 
 export function UnverifiedListingsSection({

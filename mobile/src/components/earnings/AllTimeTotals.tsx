@@ -20,7 +20,7 @@ export function AllTimeTotals({ earnings }: { earnings: Earnings }): ReactElemen
 
   return (
     <View className="flex-row flex-wrap gap-3">
-      <TotalTile label="Paid to you so far" amountKobo={paidKobo} />
+      <TotalTile label="Paid, all time" amountKobo={paidKobo} />
       <TotalTile label="Still to come" amountKobo={totalKobo - paidKobo} />
     </View>
   );

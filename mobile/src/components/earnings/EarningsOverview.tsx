@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import {
   getChartEndMonth,
   getMonth,
@@ -29,6 +30,8 @@ export function EarningsOverview({
   month,
   onMonthChange,
 }: EarningsOverviewProps): ReactElement {
+  const navigation = useNavigation();
+
   if (earnings.months.length === 0) {
     return (
       <ScrollBody onRefresh={invalidatePayouts}>
@@ -37,6 +40,10 @@ export function EarningsOverview({
           icon="wallet"
           title="No earnings yet"
           message="You get your whole price for each booking, a day after check-in."
+          action={{
+            label: 'See your listings',
+            onPress: () => navigation.navigate('Tabs', { screen: 'OwnerListings' }, { pop: true }),
+          }}
         />
       </ScrollBody>
     );

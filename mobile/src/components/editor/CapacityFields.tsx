@@ -14,7 +14,7 @@ import { formatBedroomCount } from '../listings/listingLabels';
 export function CapacityFields({ form }: { form: ListingForm }): ReactElement {
   const { values, changeValues } = form;
   const isHotel = values.type === 'hotel';
-  const scopeText = isHotel ? 'In one room' : undefined;
+  const scopeText = isHotel ? 'Per room or suite' : undefined;
 
   return (
     <>

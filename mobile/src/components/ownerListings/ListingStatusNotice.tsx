@@ -1,12 +1,7 @@
-import type { MissingItem, OwnerListingSummary } from '@zaure/domain/listingDrafts';
-import { formatCount } from '@zaure/domain/text';
+import type { OwnerListingSummary } from '@zaure/domain/listingDrafts';
 import type { ReactElement } from 'react';
 import { Notice } from '../common/Notice';
-
-function formatDraftProgress(missingItems: MissingItem[]): string {
-  if (missingItems.length === 0) return 'Ready to submit for verification.';
-  return `${formatCount(missingItems.length, 'thing')} to add before you submit.`;
-}
+import { formatDraftProgress } from './draftLabels';
 
 /** Says why tenants cannot find the listing. A verified listing has no notice. */
 export function ListingStatusNotice({
@@ -14,8 +9,9 @@ export function ListingStatusNotice({
 }: {
   listing: OwnerListingSummary;
 }): ReactElement | null {
-  if (listing.rejectionReason)
+  if (listing.rejectionReason) {
     return <Notice tone="danger" isAlert={false} message={listing.rejectionReason} />;
+  }
 
   switch (listing.status) {
     case 'draft':
