@@ -5,7 +5,7 @@ import { Calendar, type DateData } from 'react-native-calendars';
 import { playSelectionHaptic } from '../../lib/haptics';
 import { AppText } from '../common/AppText';
 import { CircleButton } from '../common/CircleButton';
-import { IsInSheetContext } from '../common/Sheet';
+import { IsInDynamicSheetContext } from '../common/Sheet';
 import { DayCell, type DayDisplay } from './DayCell';
 import { MonthGrid } from './MonthGrid';
 import { MonthTitleButton } from './MonthTitleButton';
@@ -71,8 +71,8 @@ export function MonthCalendar({
   ...dayCallbacks
 }: MonthCalendarProps): ReactElement {
   const [isMonthGridShown, setIsMonthGridShown] = useState(false);
-  // A sheet grows upwards, so it reserves six weeks to keep the month buttons in one position.
-  const heightClassName = use(IsInSheetContext) ? 'min-h-[354px]' : 'min-h-0';
+  // A dynamic sheet grows upwards, so six reserved weeks keep the month buttons in one position.
+  const heightClassName = use(IsInDynamicSheetContext) ? 'min-h-[354px]' : 'min-h-0';
   const monthStart = getMonthStart(month);
   const nextMonthStart = addToDate(monthStart, 1, 'month');
 

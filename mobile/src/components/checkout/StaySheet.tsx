@@ -1,5 +1,8 @@
 import type { Stay } from '@zaure/domain/stays';
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import type { StayChoice } from '../../hooks/useStayChoice';
 import { PillButton } from '../common/PillButton';
 import { Sheet } from '../common/Sheet';
@@ -21,16 +24,29 @@ export function StaySheet({
   confirmLabel,
   onConfirm,
 }: StaySheetProps): ReactElement {
+  const isShortWindow = useIsShortWindow();
+
   function confirmStay(): void {
     onClose();
     if (choice.stay) onConfirm(choice.stay);
   }
 
+  const confirmButton = (
+    <PillButton label={confirmLabel} isDisabled={!choice.stay} onPress={confirmStay} />
+  );
+
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title="Choose your dates">
-      <StayPicker choice={choice} />
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title="Choose your dates"
+      isFullHeight={isShortWindow}
+      footer={isShortWindow && confirmButton}>
+      <View className={clsx(isShortWindow && 'pt-2')}>
+        <StayPicker choice={choice} />
+      </View>
       {choice.isTaken && <DatesTakenNotice />}
-      <PillButton label={confirmLabel} isDisabled={!choice.stay} onPress={confirmStay} />
+      {!isShortWindow && confirmButton}
     </Sheet>
   );
 }

@@ -19,6 +19,8 @@ import { ScreenFooter } from './ScreenFooter';
 import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetDecorations';
 
 export const IsInSheetContext = createContext(false);
+/** True in a sheet whose height follows its content. */
+export const IsInDynamicSheetContext = createContext(false);
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 const ANIMATION_CONFIG = { duration: 250 };
@@ -135,7 +137,7 @@ export function Sheet({
               sheetId={sheetId}
               style={{ paddingBottom: footer ? 24 : insets.bottom + 16 }}
               className="gap-4 px-6">
-              {children}
+              <IsInDynamicSheetContext value={!isFullHeight}>{children}</IsInDynamicSheetContext>
             </AccessibilityLayer>
           </BottomSheetScrollView>
         ) : (
