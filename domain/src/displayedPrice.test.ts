@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { formatCompactNaira, getDisplayedPrice } from './displayedPrice';
+import { formatCompactNaira, formatMarkerPrice, getDisplayedPrice } from './displayedPrice';
 
 const NIGHTLY_LISTING = { priceKobo: 20_000_00, priceUnit: 'night' } as const;
 const THREE_NIGHTS = { startDate: '2027-03-12', endDate: '2027-03-15' };
@@ -38,4 +38,12 @@ test.each([
   [1_050_000_000_00, '₦1.05bn'],
 ])('abbreviates %i kobo to %s', (amountKobo, expectedText) => {
   expect(formatCompactNaira(amountKobo)).toBe(expectedText);
+});
+
+test.each([
+  ['night', '₦998k'],
+  ['month', '₦998k/mo'],
+  ['year', '₦998k/yr'],
+] as const)('formats the marker of a price per %s as %s', (priceUnit, expectedText) => {
+  expect(formatMarkerPrice(997_500_00, priceUnit)).toBe(expectedText);
 });

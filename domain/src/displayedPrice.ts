@@ -1,7 +1,7 @@
 import { countNights, type DateRange } from './calendarDates';
 import type { ListingSummary } from './listings';
 import { KOBO_PER_NAIRA } from './money';
-import { calculatePrice } from './pricing';
+import { calculatePrice, type PriceUnit } from './pricing';
 import { formatCount } from './text';
 
 export interface DisplayedPrice {
@@ -37,4 +37,11 @@ export function formatCompactNaira(amountKobo: number): string {
   const naira = Number((amountKobo / KOBO_PER_NAIRA).toPrecision(3));
   const magnitude = MAGNITUDES.find(({ divisor }) => naira >= divisor);
   return magnitude ? `₦${naira / magnitude.divisor}${magnitude.suffix}` : `₦${naira}`;
+}
+
+const PRICE_UNIT_SUFFIXES = { night: '', month: '/mo', year: '/yr' };
+
+/** "₦998k/mo". A nightly amount has no suffix, because with dates it is the total of the stay. */
+export function formatMarkerPrice(amountKobo: number, priceUnit: PriceUnit): string {
+  return `${formatCompactNaira(amountKobo)}${PRICE_UNIT_SUFFIXES[priceUnit]}`;
 }

@@ -1,5 +1,5 @@
 import type { DateSelection } from '@zaure/domain/dateSelection';
-import { formatCompactNaira, getDisplayedPrice } from '@zaure/domain/displayedPrice';
+import { formatMarkerPrice, getDisplayedPrice } from '@zaure/domain/displayedPrice';
 import { formatNaira } from '@zaure/domain/money';
 import type { MarkerCluster } from '@zaure/domain/searchMap';
 import { clsx } from 'clsx';
@@ -51,7 +51,7 @@ export function getClusterDisplay(
   dates: DateSelection,
   selectedListingId: string | undefined
 ): Pick<MapAnnotation, 'accessibilityLabel' | 'element'> {
-  const selectedMarker = markers.find((marker) => marker.id === selectedListingId);
+  const selectedMarker = markers.find(({ id }) => id === selectedListingId);
 
   if (markers.length > 1 && !selectedMarker) {
     return {
@@ -59,11 +59,15 @@ export function getClusterDisplay(
       element: <CountMarker count={markers.length} />,
     };
   }
-  const { totalKobo, periodLabel } = getDisplayedPrice(selectedMarker ?? markers[0], dates);
+  const marker = selectedMarker ?? markers[0];
+  const { totalKobo, periodLabel } = getDisplayedPrice(marker, dates);
   return {
     accessibilityLabel: `${formatNaira(totalKobo)} ${periodLabel}`,
     element: (
-      <PriceMarker text={formatCompactNaira(totalKobo)} isSelected={selectedMarker !== undefined} />
+      <PriceMarker
+        text={formatMarkerPrice(totalKobo, marker.priceUnit)}
+        isSelected={selectedMarker !== undefined}
+      />
     ),
   };
 }

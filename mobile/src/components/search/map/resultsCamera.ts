@@ -4,12 +4,12 @@ import { CAMERA_LIMITS } from '../../../lib/mapCamera';
 import type { MapCamera } from '../../../lib/mapTypes';
 
 // Keeps markers clear of the header above them and the buttons below them.
-const CAMERA_PADDING = { top: 170, right: 48, bottom: 170, left: 48 };
+const CAMERA_PADDING = { top: 170, right: 56, bottom: 170, left: 56 };
 // About 1 km. A single point would otherwise give bounds with no size.
 const MIN_SPAN_DEGREES = 0.01;
 // MapLibre draws 360 degrees across this many points at zoom 0.
 const WORLD_SIZE = 512;
-const MARKER_WIDTH = 68;
+const MARKER_WIDTH = 90;
 const MARKER_HEIGHT = 38;
 
 /** Shows every point, or the whole country when points is empty. */
