@@ -151,7 +151,23 @@ describe('an owner', () => {
 
     await pressButton('Send response');
 
-    expect(await screen.findByText('This request has closed.')).toBeOnTheScreen();
+    await screen.findByRole('button', { name: 'Back to requests' });
+    expect(screen.getByText('This request has closed.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Your message')).toHaveDisplayValue('It is free from April.');
+  });
+
+  test('returns to the open requests from the form of a closed request', async () => {
+    await createRentalRequest({ note: 'Still open' });
+    const rentalRequest = await createRentalRequest();
+    await renderApp({ user: await signUpOwner(), path: `rental-requests/${rentalRequest.id}` });
+    await pressButton('Respond');
+    await fillField('Your message', 'It is free from April.');
+    await closeRentalRequest(rentalRequest);
+    await pressButton('Send response');
+
+    await pressButton('Back to requests');
+    await pressButton('Discard');
+
+    expect(await screen.findByText('Still open')).toBeOnTheScreen();
   });
 });

@@ -14,6 +14,8 @@ interface FormScreenLayoutProps<Values extends FieldValues, Output> {
   offlineAction: string;
   onSubmit(): void;
   scrollRef?: RefObject<KeyboardAwareScrollViewRef | null>;
+  /** Replaces the failure and the submit button, for a form that can no longer be submitted. */
+  footer?: ReactElement;
   children: ReactNode;
 }
 
@@ -25,9 +27,10 @@ export function FormScreenLayout<Values extends FieldValues, Output>({
   offlineAction,
   onSubmit,
   scrollRef,
+  footer,
   children,
 }: FormScreenLayoutProps<Values, Output>): ReactElement {
-  const footer = (
+  const submitButton = (
     <FormSubmitButton
       control={control}
       label={submitLabel}
@@ -39,7 +42,7 @@ export function FormScreenLayout<Values extends FieldValues, Output>({
   return (
     <>
       <StackHeader title={title} />
-      <ScrollBody footer={footer} scrollRef={scrollRef} className="gap-5 px-6 pt-5">
+      <ScrollBody footer={footer ?? submitButton} scrollRef={scrollRef} className="gap-5 px-6 pt-5">
         {children}
       </ScrollBody>
       <UnsavedChangesGuard control={control} />

@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { rentalResponseInputSchema, type RentalRequest } from '@zaure/domain/rentalRequests';
 import { getFirstName } from '@zaure/domain/text';
 import type { ReactElement } from 'react';
@@ -9,8 +10,25 @@ import { createSubmitHandler } from '../../lib/forms';
 import { Card } from '../common/Card';
 import { FormScreenLayout } from '../common/FormScreenLayout';
 import { FormTextField } from '../common/FormTextField';
+import { Notice } from '../common/Notice';
+import { PillButton } from '../common/PillButton';
 import { LinkedListingField } from './LinkedListingField';
 import { RequestSummary } from './RequestSummary';
+
+function ClosedRequestFooter(): ReactElement {
+  const navigation = useNavigation();
+
+  function returnToRequests(): void {
+    navigation.dispatch(StackActions.popTo('OpenRentalRequests', undefined, { merge: true }));
+  }
+
+  return (
+    <>
+      <Notice tone="danger" message="This request has closed." />
+      <PillButton label="Back to requests" onPress={returnToRequests} />
+    </>
+  );
+}
 
 export function ResponseForm({ rentalRequest }: { rentalRequest: RentalRequest }): ReactElement {
   const createMutation = useCreateRentalResponseMutation(rentalRequest.id);
@@ -33,6 +51,7 @@ export function ResponseForm({ rentalRequest }: { rentalRequest: RentalRequest }
       control={form.control}
       submitLabel="Send response"
       offlineAction="send your response"
+      footer={rentalRequest.status === 'closed' ? <ClosedRequestFooter /> : undefined}
       onSubmit={submitResponse}>
       <Card className="p-4">
         <RequestSummary isTenantShown rentalRequest={rentalRequest} />
