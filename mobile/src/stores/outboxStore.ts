@@ -62,6 +62,11 @@ export function useQueuedMessages(conversationId: string): QueuedMessage[] {
   );
 }
 
+/** Ignores failed messages, which are not sent again without a retry. */
+export function useHasQueuedMessages(): boolean {
+  return useOutboxStore(({ queue }) => queue.some((message) => !hasFailed(message)));
+}
+
 export function retryQueuedMessages(conversationId: string): void {
   updateQueue((queue) =>
     queue.map((message) =>

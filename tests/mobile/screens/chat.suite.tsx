@@ -196,3 +196,22 @@ describe('the outbox', () => {
     }
   );
 });
+
+describe('the offline banner', () => {
+  test('omits messages while none is queued', async () => {
+    await renderChat();
+
+    await setNetworkConnected(false);
+
+    expect(screen.getByText('You’re offline.')).toBeOnTheScreen();
+  });
+
+  test('says that a queued message will send later', async () => {
+    await renderChat();
+    await setNetworkConnected(false);
+
+    await submitMessage('Is it still free?');
+
+    expect(screen.getByText('You’re offline. Messages will send later.')).toBeOnTheScreen();
+  });
+});

@@ -3,14 +3,16 @@ import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useScreenReaderAnnouncement } from '../../hooks/useScreenReaderAnnouncement';
 import { useIsOnline } from '../../stores/connectionStore';
-import { useIsSignedIn } from '../../stores/sessionStore';
+import { useHasQueuedMessages } from '../../stores/outboxStore';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
 /** Pushes its children down while offline. The banner then covers the top inset for them. */
 export function ConnectionBanner({ children }: { children: ReactNode }): ReactElement {
   const isOnline = useIsOnline();
-  const message = useIsSignedIn() ? 'You’re offline. Messages will send later.' : 'You’re offline.';
+  const message = useHasQueuedMessages()
+    ? 'You’re offline. Messages will send later.'
+    : 'You’re offline.';
   const insets = useSafeAreaInsets();
   const contentInsets = useMemo(
     () => (isOnline ? insets : { ...insets, top: 0 }),
