@@ -56,19 +56,16 @@ const STYLES = html`<style>
       sans-serif;
     overflow-wrap: anywhere;
   }
-  header,
-  .button {
-    padding: 16px 24px;
-    background: var(--gradient);
-    color: #0f172a;
-    font: inherit;
-    font-weight: 800;
-    text-align: center;
-  }
   header {
-    font-size: 22px;
+    display: flex;
+    align-items: center;
+    gap: 8px;
+    max-width: 520px;
+    margin: auto;
+    padding: 20px 24px 0;
+    font-size: 24px;
+    font-weight: 800;
   }
-
   main {
     display: grid;
     gap: 12px;
@@ -98,11 +95,31 @@ const STYLES = html`<style>
   }
   .button {
     margin: 8px 0;
+    padding: 16px 24px;
     border: 0;
     border-radius: 28px;
+    background: var(--gradient);
+    color: #0f172a;
+    font: inherit;
+    font-weight: 800;
+    text-align: center;
     text-decoration: none;
   }
 </style>`;
+
+// A copy of mobile/assets/logo-mark.svg, which is not deployed with the server.
+const LOGO_MARK = html`<svg width="36" height="36" aria-hidden="true" viewBox="0 0 64 64">
+  <defs>
+    <linearGradient id="brand" x1="0" y1="1" x2="1" y2="0">
+      <stop stop-color="#10A0F7" />
+      <stop offset="1" stop-color="#01E8AD" />
+    </linearGradient>
+  </defs>
+  <path
+    fill="url(#brand)"
+    d="M27.2 5.7a7.5 7.5 0 0 1 9.6 0l18.5 15.4A7.5 7.5 0 0 1 58 26.9V53a7 7 0 0 1-7 7h-8V39a11 11 0 0 0-22 0v21h-8a7 7 0 0 1-7-7V26.9a7.5 7.5 0 0 1 2.7-5.8z" />
+  <circle cx="37" cy="47" r="2.2" fill="#10A0F7" />
+</svg>`;
 
 export function sendHtmlPage(response: Response, { title, head, body }: HtmlPage): void {
   const page = html`<!doctype html>
@@ -114,7 +131,7 @@ export function sendHtmlPage(response: Response, { title, head, body }: HtmlPage
         ${head} ${STYLES}
       </head>
       <body>
-        <header>Zaure</header>
+        <header>${LOGO_MARK}zaure</header>
         <main>${body}</main>
       </body>
     </html>`;
