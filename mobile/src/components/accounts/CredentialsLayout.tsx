@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useSignInDismissal } from '../../hooks/useSignInCompletion';
@@ -10,11 +10,8 @@ import { AppText } from '../common/AppText';
 import { CircleButton } from '../common/CircleButton';
 import { ScreenStatusBar } from '../common/ScreenStatusBar';
 import { ScrollBody } from '../common/ScrollBody';
-import { Skyline } from '../common/Skyline';
+import { Skyline, SKYLINE_ASPECT_RATIO } from '../common/Skyline';
 import { Wordmark } from './Wordmark';
-
-// With less space under the form, the skyline would be drawn behind the form's last lines.
-const MIN_SKYLINE_SPACE = 48;
 
 interface CredentialsLayoutProps {
   title: string;
@@ -32,6 +29,8 @@ export function CredentialsLayout({
   const insets = useSafeAreaInsets();
   const isShortWindow = useIsShortWindow();
   const [freeHeight, setFreeHeight] = useState(0);
+  const skylineHeight = useWindowDimensions().width / SKYLINE_ASPECT_RATIO;
+  const hasSkylineSpace = freeHeight + insets.bottom >= skylineHeight;
 
   return (
     <LinearGradient
@@ -40,7 +39,7 @@ export function CredentialsLayout({
       className="flex-1">
       <ScreenStatusBar backdrop="background" />
       <ScrollBody className="px-6 pt-3">
-        {freeHeight >= MIN_SKYLINE_SPACE && <Skyline color="textMuted" />}
+        {hasSkylineSpace && <Skyline color="textMuted" />}
         <View className="flex-row items-center justify-between">
           <Wordmark />
           <CircleButton icon="close" label="Close" onPress={dismissSignIn} />

@@ -5,6 +5,8 @@ import SkylineArtwork from '../../../assets/skyline.svg';
 import type { ColorName } from '../../theme/colors';
 import { usePalette } from '../../theme/PaletteProvider';
 
+export const SKYLINE_ASPECT_RATIO = 3;
+
 interface SkylineProps {
   color?: ColorName;
   className?: string;
@@ -15,7 +17,8 @@ export function Skyline({ color = 'skyline', className }: SkylineProps): ReactEl
   return (
     <View
       aria-hidden
-      className={clsx('pointer-events-none absolute inset-x-0 bottom-0 aspect-[3]', className)}>
+      style={{ aspectRatio: SKYLINE_ASPECT_RATIO }}
+      className={clsx('pointer-events-none absolute inset-x-0 bottom-0', className)}>
       <SkylineArtwork width="100%" height="100%" color={usePalette()[color]} />
     </View>
   );

@@ -19,7 +19,7 @@ export function PriceBar({ price, action, secondaryAction }: PriceBarProps): Rea
         <AppText variant="heading" color="brand">
           {formatNaira(price.totalKobo)}
         </AppText>
-        <AppText variant="caption" color="textMuted" className="max-w-[128px]">
+        <AppText variant="caption" color="textMuted" className="max-w-[168px]">
           {price.periodLabel}, with&nbsp;fees
         </AppText>
       </View>
