@@ -105,3 +105,12 @@ test('prompts for a review of a completed stay', async () => {
 
   expect(await screen.findByRole('button', { name: 'Write a review' })).toBeOnTheScreen();
 });
+
+test('tells the owner who requested a booking that is not yet accepted', async () => {
+  const listing = await createApartmentListing();
+  const booking = await createRequestedBooking(listing);
+
+  await renderApp({ user: listing.owner, mode: 'owner', path: `bookings/${booking.id}` });
+
+  expect(await screen.findByText(/^Requested by /)).toBeOnTheScreen();
+});

@@ -28,7 +28,7 @@ export function BookingActions({ booking, onPay, onBookAgain }: BookingActionsPr
     }
     if (status === 'pending_payment') {
       const hasPendingPayment = booking.payment?.status === 'pending';
-      const label = hasPendingPayment ? 'See payment' : `Pay ${formatNaira(booking.totalKobo)}`;
+      const label = hasPendingPayment ? 'Finish paying' : `Pay ${formatNaira(booking.totalKobo)}`;
       return <PillButton icon="lock-closed" label={label} onPress={onPay} />;
     }
     if (cancellationReason === 'hold_expired') {

@@ -23,9 +23,11 @@ interface BookingDetailsProps {
 }
 
 function TenantRow({ booking }: { booking: Booking }): ReactElement {
+  const titlePrefix = booking.confirmedAt ? 'Booked by' : 'Requested by';
+
   return (
     <ListRow
-      title={`Booked by ${booking.tenant.displayName}`}
+      title={`${titlePrefix} ${booking.tenant.displayName}`}
       subtitle={formatStaySize(booking)}
       leading={<Avatar user={booking.tenant} />}
       trailing={<ResponseDeadlineBadge booking={booking} />}
