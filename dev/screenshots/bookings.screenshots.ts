@@ -70,6 +70,16 @@ scenario('tenant bookings signed out', async ({ page }) => {
   await captureScreen(page, 'bookings-signed-out');
 });
 
+scenario('offline booking', async ({ page, context }) => {
+  const listing = await getShowcaseListing('2-bed near the lagoon');
+  const booking = await createConfirmedBooking(listing, { startDate: FREE_RANGE.startDate });
+  await openApp(page, { user: booking.tenant, path: `bookings/${booking.id}` });
+  await getButton(page, 'Cancel booking').waitFor();
+  await context.setOffline(true);
+  await getVisibleText(page, 'You’re offline').waitFor();
+  await captureScreen(page, 'booking-offline');
+});
+
 scenario('booking cancellation', async ({ page }) => {
   const listing = await getShowcaseListing('2-bed near the lagoon');
   const user = await signInSeedUser('amaka');

@@ -35,7 +35,7 @@ function readControlPositions(page: Page) {
     .evaluateAll((controls) => controls.map((control) => control.getBoundingClientRect().y).join());
 }
 
-async function waitForStableLayout(page: Page) {
+export async function waitForStableLayout(page: Page) {
   await expect(async () => {
     const previousPositions = await readControlPositions(page);
     await page.waitForTimeout(ANIMATION_DURATION_MS);

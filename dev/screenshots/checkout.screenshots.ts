@@ -121,7 +121,37 @@ scenario('transfer of the wrong amount', async ({ page }) => {
   await captureScreen(page, 'payment-wrong-amount');
 });
 
-scenario('checkout refusals', async ({ page, context }) => {
+scenario('late payment', async ({ page }) => {
+  const listing = await getShowcaseListing('2-bed near the lagoon');
+  const booking = await createPendingBooking(listing, { startDate: FREE_RANGE.startDate });
+  const payment = await startPayment(booking);
+  await runJobsAt(booking.holdExpiresAt);
+  await blockDates(listing, [FREE_RANGE.startDate]);
+  await setPaymentOutcome(payment, 'succeeded');
+  await openApp(page, { user: booking.tenant, path: `bookings/${booking.id}` });
+  await getVisibleText(page, 'The money arrived after the dates were released').waitFor();
+  await captureScreen(page, 'payment-late');
+});
+
+scenario('checkout in progress', async ({ page }) => {
+  const listing = await getShowcaseListing('2-bed near the lagoon');
+  await openCheckout(page, listing, await signInSeedUser('amaka'), FREE_RANGE);
+  // A request stays pending while its route is unhandled.
+  await page.route('**/api/v1/bookings', () => undefined);
+  await pressButton(page, /^Pay ₦/);
+  await captureScreen(page, 'checkout-submitting');
+});
+
+scenario('offline checkout', async ({ page, context }) => {
+  const listing = await getShowcaseListing('2-bed near the lagoon');
+  await openCheckout(page, listing, await signInSeedUser('amaka'), FREE_RANGE);
+  await getButton(page, /^Pay ₦/).waitFor();
+  await context.setOffline(true);
+  await getVisibleText(page, 'Connect to the internet to pay').waitFor();
+  await captureScreen(page, 'checkout-offline');
+});
+
+scenario('checkout refusals', async ({ page }) => {
   const listing = await getShowcaseListing('2-bed near the lagoon');
   await openCheckout(page, listing, await signInSeedUser('amaka'), FREE_RANGE);
   await listing.owner.patch(`/listings/${listing.id}`, { priceKobo: 90_000_00 });
@@ -129,11 +159,6 @@ scenario('checkout refusals', async ({ page, context }) => {
   await pressButton(page, /^Pay ₦/);
   await page.getByText('The price has changed').waitFor();
   await captureScreen(page, 'checkout-price-changed');
-
-  await context.setOffline(true);
-  await getVisibleText(page, 'Connect to the internet to pay').waitFor();
-  await captureScreen(page, 'checkout-offline');
-  await context.setOffline(false);
 
   await blockDates(listing, listNights(FREE_RANGE));
   await pressButton(page, /^Pay ₦/);

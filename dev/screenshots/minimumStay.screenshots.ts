@@ -5,7 +5,7 @@ import { submitSearchText } from '../../tests/e2e/support/search';
 import { signInSeedUser } from '../../tests/support/accounts';
 import { blockDates } from '../../tests/support/availability';
 import { editListing } from '../../tests/support/listings';
-import { captureScreen, scenario } from './capture';
+import { captureScreen, scenario, waitForStableLayout } from './capture';
 import { FREE_RANGE, getShowcaseListing } from './showcaseListings';
 
 scenario('let apartment', async ({ page }) => {
@@ -40,6 +40,8 @@ scenario('minimum raised during checkout', async ({ page }) => {
   await captureScreen(page, 'minimum-stay-checkout');
 
   await pressButton(page, 'Choose other dates');
+  // A sheet that is resized while it opens keeps its offset for the previous viewport.
+  await waitForStableLayout(page);
   await captureScreen(page, 'minimum-stay-sheet');
 });
 
@@ -48,5 +50,7 @@ scenario('minimum stay in the editor', async ({ page }) => {
   await openApp(page, { user: listing.owner, mode: 'owner', path: `owner/listings/${listing.id}` });
   await pressButton(page, /^Price and policy/);
   await pressButton(page, 'More nights');
-  await captureScreen(page, 'minimum-stay-editor');
+  await captureScreen(page, 'minimum-stay-editor', {
+    scrollTarget: getButton(page, 'More nights'),
+  });
 });

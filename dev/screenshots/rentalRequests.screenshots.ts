@@ -18,7 +18,9 @@ import { LONG_NAME } from './longContent';
 scenario('posting a rental request', async ({ page }) => {
   await openApp(page, { user: await signUpTenant() });
   await getButton(page, /^Let owners come to you/).waitFor();
-  await captureScreen(page, 'requests-entry-home');
+  await captureScreen(page, 'requests-entry-home', {
+    scrollTarget: getButton(page, /^Let owners come to you/),
+  });
 
   await submitSearchText(page, 'Ikorodu');
   await getButton(page, 'Post a request').waitFor();
@@ -96,7 +98,9 @@ scenario('responding to a rental request', async ({ page }) => {
 
   await pressButton(page, 'Respond');
   await pressButton(page, 'Send response');
-  await captureScreen(page, 'response-form-invalid');
+  await captureScreen(page, 'response-form-invalid', {
+    scrollTarget: getVisibleText(page, 'Your message'),
+  });
 
   await fillField(
     page,
@@ -146,7 +150,7 @@ scenario('rental requests for a new owner', async ({ page }) => {
   await fillField(page, 'Your message', 'I will have a flat there next month.');
   await closeRentalRequest(rentalRequest);
   await pressButton(page, 'Send response');
-  await getVisibleText(page, 'This request has closed.').waitFor();
+  await getButton(page, 'Back to requests').waitFor();
   await captureScreen(page, 'response-form-refused');
 
   await pressButton(page, 'Go back');

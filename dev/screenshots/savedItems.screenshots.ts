@@ -34,6 +34,15 @@ scenario('saved items', async ({ page, context }) => {
   await captureScreen(page, 'saved-searches-offline');
 });
 
+scenario('offline wishlist', async ({ page, context }) => {
+  await openApp(page, { user: await signInSeedUser('amaka') });
+  await openTab(page, 'Wishlist');
+  await getVisibleText(page, 'Verified').waitFor();
+  await context.setOffline(true);
+  await getVisibleText(page, 'You’re offline').waitFor();
+  await captureScreen(page, 'wishlist-offline');
+});
+
 scenario('saved items of a new tenant', async ({ page }) => {
   const user = await signUpTenant();
   await captureLoadingAndError(page, 'wishlist', /\/wishlist/, async () => {

@@ -43,6 +43,14 @@ scenario('home', async ({ page }) => {
   await captureScreen(page, 'home-scrolled');
 });
 
+scenario('offline home', async ({ page, context }) => {
+  await openApp(page, { user: await signInSeedUser('amaka') });
+  await getVisibleText(page, 'Newly listed').waitFor();
+  await context.setOffline(true);
+  await getVisibleText(page, 'You’re offline').waitFor();
+  await captureScreen(page, 'home-offline');
+});
+
 scenario('search filters', async ({ page }) => {
   await openApp(page, { user: await signInSeedUser('amaka') });
   await enterSearchText(page, 'Lekki');

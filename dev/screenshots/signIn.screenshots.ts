@@ -1,7 +1,7 @@
 import { fillField, getVisibleText, openApp, pressButton } from '../../tests/e2e/support/app';
 import { captureScreen, scenario } from './capture';
 
-scenario('sign in', async ({ page, context }) => {
+scenario('sign in', async ({ page }) => {
   await openApp(page, { path: 'sign-in' });
   await captureScreen(page, 'sign-in');
 
@@ -13,7 +13,10 @@ scenario('sign in', async ({ page, context }) => {
   await pressButton(page, 'Sign in');
   await page.getByText('is not right').waitFor();
   await captureScreen(page, 'sign-in-refused');
+});
 
+scenario('offline sign-in', async ({ page, context }) => {
+  await openApp(page, { path: 'sign-in' });
   await context.setOffline(true);
   await page.getByText('You’re offline').waitFor();
   await captureScreen(page, 'sign-in-offline');
