@@ -10,6 +10,8 @@ export interface Job {
   name: string;
   /** The time from enqueueJob to the first attempt. Defaults to 0. */
   delaySeconds?: number;
+  /** Jobs with the same queueName run one at a time, across all processes. */
+  queueName?: string;
   run(context: ServerContext, recordId: string): Promise<void>;
 }
 
@@ -39,6 +41,7 @@ export async function enqueueJob(
     SELECT 1 FROM graphile_worker.add_job(
       ${job.name},
       ${payload}::json,
+      queue_name => ${job.queueName ?? null},
       run_at => now() + make_interval(secs => ${job.delaySeconds ?? 0}),
       priority => ${priority}
     )

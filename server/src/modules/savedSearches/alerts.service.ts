@@ -14,12 +14,20 @@ import { findLocation } from '../locations/locations.repository';
 import { notifyUsers } from '../notifications/delivery.service';
 import { insertSearchAlerts } from './alerts.repository';
 
-/** recordId is the id of the listing that became verified. */
-export const SEND_SEARCH_ALERTS_JOB: Job = { name: 'send_search_alerts', run: sendSearchAlerts };
+// Matching occupies a database core, so concurrent alert jobs would slow requests.
+const ALERTS_QUEUE_NAME = 'search_alerts';
 
-/** recordId is the id of a restored owner. A job for each listing would occupy every worker. */
+/** recordId is the id of the listing that became verified. */
+export const SEND_SEARCH_ALERTS_JOB: Job = {
+  name: 'send_search_alerts',
+  queueName: ALERTS_QUEUE_NAME,
+  run: sendSearchAlerts,
+};
+
+/** recordId is the id of a restored owner, who can have hundreds of listings. */
 export const SEND_RESTORED_LISTING_ALERTS_JOB: Job = {
   name: 'send_restored_listing_alerts',
+  queueName: ALERTS_QUEUE_NAME,
   async run(context, ownerId) {
     for (const { id } of await listVerifiedListings(context.database, ownerId)) {
       await sendSearchAlerts(context, id);
