@@ -100,5 +100,11 @@ export async function createTemporaryDatabase(templateUrl?: string): Promise<str
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {
-  await runMaintenanceQuery(`DROP DATABASE ${quoteDatabaseName(databaseUrl)} WITH (FORCE)`);
+  // WITH (FORCE) would also terminate an autovacuum worker, which only a superuser may do.
+  await runMaintenanceQuery(
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+     WHERE datname = $1 AND usename = current_user`,
+    [getDatabaseName(databaseUrl)]
+  );
+  await runMaintenanceQuery(`DROP DATABASE ${quoteDatabaseName(databaseUrl)}`);
 }
