@@ -12,6 +12,12 @@ configure({ asyncUtilTimeout: 30_000 });
 // React's development build captures a stack for each element, and Jest raises this limit to 100.
 Error.stackTraceLimit = 10;
 
+// The test renderer has no native view handles, and every sheet logs a warning about that.
+const logWarning = console.warn;
+console.warn = (message, ...values) => {
+  if (message !== "Couldn't find the scrollable node handle id!") logWarning(message, ...values);
+};
+
 // Nothing cancels the timer of a throttled cache write, which would keep the worker from exiting.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
