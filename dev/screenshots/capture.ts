@@ -8,6 +8,8 @@ import { applyVariant, VARIANTS } from './variants';
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../screenshots');
 // Reanimated drives its animations from JavaScript, so the browser cannot report their end.
 const ANIMATION_DURATION_MS = 300;
+// A map fades to the style of a new colour scheme, slowly with software WebGL.
+const MAP_RESTYLE_DURATION_MS = 1_000;
 
 /** Each scenario gets its own copy of the sample data, whose dates follow the real clock. */
 export const scenario = endToEndTest.extend({ startTime: null });
@@ -75,6 +77,8 @@ export async function captureScreen(
       await scrollToElement(scrollTarget);
       await waitForStableLayout(page);
     }
+    const hasMap = (await page.locator('canvas:visible').count()) > 0;
+    if (hasMap) await page.waitForTimeout(MAP_RESTYLE_DURATION_MS);
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
 
     const violations = await listLayoutViolations(page);
