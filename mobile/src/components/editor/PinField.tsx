@@ -48,7 +48,7 @@ export function PinField({ initialCenter, error, onChange }: PinFieldProps): Rea
           centerElement={<ExactPin />}
           onViewportChange={handleViewportChange}
           onPress={movePin}
-          className="h-52 rounded-card"
+          className="h-52 rounded-card border border-border"
         />
       </FieldLayout>
       {canRequestPosition && (

@@ -18,7 +18,7 @@ export function PinMap({ coordinates, isApproximate = false }: PinMapProps): Rea
       initialCamera={{ center: coordinates, zoom: NEIGHBOURHOOD_ZOOM }}
       isInteractive={false}
       centerElement={isApproximate ? <ApproximatePin /> : <ExactPin />}
-      className="h-48 rounded-card"
+      className="h-48 rounded-card border border-border"
     />
   );
 }
